@@ -1,0 +1,38 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const PURE_FOLDERS = '<rootDir>/src/(domain|utils|config)/';
+const [untransformed, ...otherPatterns] = transformIgnorePatterns;
+
+const common = {
+  testEnvironment: '<rootDir>/test/environment.js',
+  modulePathIgnorePatterns: ['<rootDir>/bench/', '<rootDir>/dist/'],
+};
+
+const phone = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupRules.js', '<rootDir>/test/setupPhone.js'],
+  testMatch: ['<rootDir>/src/**/*.test.js'],
+  testPathIgnorePatterns: [PURE_FOLDERS],
+  transformIgnorePatterns: [
+    untransformed.replace('(?!(', '(?!(immer|react-redux|'),
+    ...otherPatterns,
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'rules',
+      setupFilesAfterEnv: ['<rootDir>/test/setupRules.js'],
+      testMatch: [`${PURE_FOLDERS}**/*.test.js`, '<rootDir>/test/*.test.js'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,23 @@
+const { defineConfig } = require('@playwright/test');
+const { launchOptions } = require('./scripts/chromium');
+
+const port = Number(process.env.TEST_PORT ?? 8643);
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '75%',
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 1180, height: 820 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    launchOptions: launchOptions(),
+  },
+  webServer: { command: `node bin/family-command-center.js --port ${port}`, port },
+});

@@ -1,0 +1,41 @@
+// A day is a local calendar date written "yyyy-MM-dd", so days sort and compare as text.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
+
+export const MINUTE = 60_000;
+export const DAY_MINUTES = 24 * 60;
+
+/** The local day of a Date or of epoch milliseconds. */
+export const dayOf = (instant) => formatISO(instant, { representation: 'date' });
+
+/** Epoch milliseconds at which the wall clock shows `minutes` past midnight on that day. */
+export const instantOf = (day, minutes = 0) => parseISO(day).setHours(0, minutes, 0, 0);
+
+/** Minutes past midnight on the wall clock. */
+export function minutesOf(instant) {
+  const date = new Date(instant);
+  return date.getHours() * 60 + date.getMinutes();
+}
+
+export const shiftDay = (day, count) => dayOf(addDays(parseISO(day), count));
+
+export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
+
+export const daysFrom = (day, count) =>
+  Array.from({ length: count }, (_, index) => shiftDay(day, index));
+
+export const weekStartOf = (day, weekStartsOn) =>
+  dayOf(startOfWeek(parseISO(day), { weekStartsOn }));
+
+/** "07:30" for 450. */
+export const toClockText = (minutes) =>
+  [Math.floor(minutes / 60), minutes % 60].map((part) => String(part).padStart(2, '0')).join(':');
+
+/** 450 for "07:30". */
+export function fromClockText(text) {
+  const [hours, minutes] = text.split(':').map(Number);
+  return hours * 60 + minutes;
+}
