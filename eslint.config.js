@@ -36,6 +36,7 @@ module.exports = defineConfig([
   {
     rules: {
       'import/named': 'error',
+      'import/no-named-as-default-member': 'off',
       'no-empty': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
