@@ -39,3 +39,12 @@ export function fromClockText(text) {
   const [hours, minutes] = text.split(':').map(Number);
   return hours * 60 + minutes;
 }
+
+/** The interval, in epoch milliseconds, of `count` days from `day` on. */
+export const rangeOfDays = (day, count = 1) => ({
+  start: instantOf(day),
+  end: instantOf(shiftDay(day, count)),
+});
+
+/** The last day that an interval reaches into. One that ends at midnight stops short of it. */
+export const lastDayOf = ({ start, end }) => dayOf(Math.max(start, end - 1));

@@ -1,0 +1,4 @@
+import { createCollectionsAdapter } from './collections';
+import { STORES } from './stores';
+
+export const reminders = createCollectionsAdapter(STORES.reminder, 'reminder');

@@ -1,0 +1,167 @@
+// The stored format: every record type, its fields and their defaults.
+import { LIMITS } from '../config/limits';
+import { MEAL_SLOTS } from '../config/meals';
+import { EVERYONE_COLOR } from '../config/theme';
+
+export const FORMAT_VERSION = 1;
+
+const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+const text = (value) => typeof value === 'string';
+const flag = (value) => typeof value === 'boolean';
+const number = Number.isFinite;
+const matching = (pattern) => (value) => text(value) && pattern.test(value);
+const oneOf = (values) => (value) => values.includes(value);
+const orNull = (check) => (value) => value === null || check(value);
+const listOf = (check) => (value) => Array.isArray(value) && value.every(check);
+const within = (range) => (value) => number(value) && value >= range.min && value <= range.max;
+const instant = (value) => text(value) && !Number.isNaN(Date.parse(value));
+const day = (value) => matching(/^\d{4}-\d\d-\d\d$/)(value) && instant(value);
+const clockText = matching(/^([01]\d|2[0-3]):[0-5]\d$/);
+const ingredient = (value) => isObject(value) && text(value.name) && text(value.qty ?? '');
+
+const NEVER = new Date(0).toISOString();
+const STAMPED = { id: [text], updatedAt: [instant, NEVER] };
+const TOMBSTONE = { ...STAMPED, deleted: [flag] };
+
+/**
+ * A field is `[check]`, or `[check, default]` if it may be left out. A shared record is stamped
+ * with `updatedAt` and leaves a tombstone; its `localFields` mean something on this device only.
+ */
+const local = (label, fields, keyOf = (record) => record.id) => ({
+  label,
+  fields: Object.entries(fields),
+  keyOf,
+  isShared: false,
+  localFields: [],
+});
+
+const shared = (label, fields, localFields = []) => ({
+  ...local(label, { ...STAMPED, ...fields }),
+  isShared: true,
+  localFields,
+});
+
+/** The types that the app holds in memory, in the order in which they are saved. */
+export const FAMILY_TYPES = {
+  settings: local(
+    'settings',
+    {
+      theme: [oneOf(['light', 'dark', 'system']), 'system'],
+      weekStartsOn: [oneOf([0, 1]), 1],
+      hour12: [orNull(flag), null],
+      hubMode: [flag, false],
+      aiEnabled: [flag, true],
+      linkedCalendarIds: [listOf(text), []],
+      linkedListIds: [listOf(text), []],
+      knownCalendars: [isObject, {}],
+    },
+    () => 'settings',
+  ),
+  members: shared(
+    'members',
+    {
+      name: [text],
+      color: [matching(/^#[0-9a-f]{6}$/i), EVERYONE_COLOR],
+      isChild: [flag, false],
+      calendarIds: [listOf(text), []],
+      sortIndex: [number, 0],
+    },
+    ['calendarIds'],
+  ),
+  eventTags: local(
+    'event members',
+    { eventId: [text], memberIds: [listOf(text), []] },
+    (tag) => tag.eventId,
+  ),
+  routineTasks: shared('routines', {
+    title: [text],
+    section: [oneOf(['morning', 'evening']), 'morning'],
+    ownerId: [text, 'shared'],
+    icon: [text, '⭐'],
+    sortIndex: [number, 0],
+  }),
+  routineCompletions: local(
+    'routine ticks',
+    { taskId: [text], date: [day], memberId: [text, 'shared'] },
+    (completion) => `${completion.date}:${completion.taskId}`,
+  ),
+  recipes: shared('recipes', {
+    name: [text],
+    servings: [within(LIMITS.servings), 4],
+    ingredients: [listOf(ingredient), []],
+    steps: [text, ''],
+    favorite: [flag, false],
+  }),
+  mealPlan: shared(
+    'meal plan',
+    {
+      date: [day],
+      slot: [oneOf(MEAL_SLOTS.map((slot) => slot.id))],
+      recipeId: [orNull(text), null],
+      text: [orNull(text), null],
+      calendarEventId: [orNull(text), null],
+    },
+    ['calendarEventId'],
+  ),
+  favorites: shared('favourites', {
+    kind: [oneOf(['item', 'event'])],
+    label: [text],
+    payload: [text, ''],
+  }),
+  participants: shared('participants', { name: [text, ''] }),
+  // Last, because a stored family means that onboarding is complete.
+  family: shared(
+    'family',
+    {
+      name: [text],
+      wakeStart: [clockText, '06:30'],
+      wakeEnd: [clockText, '22:00'],
+      dimAfterSec: [within(LIMITS.dimAfterSec), 120],
+      mealCalendarId: [orNull(text), null],
+      shareStatus: [oneOf(['private', 'shared']), 'private'],
+    },
+    ['mealCalendarId'],
+  ),
+};
+
+/** The built-in calendar and reminders store, in expo-calendar's field names. */
+export const BUILT_IN_TYPES = {
+  calendars: local('calendars', {
+    id: [text],
+    title: [text, ''],
+    entityType: [oneOf(['event', 'reminder']), 'event'],
+    allowsModifications: [flag, true],
+  }),
+  events: local('events', {
+    id: [text],
+    calendarId: [text],
+    startDate: [instant],
+    endDate: [instant],
+    title: [orNull(text), null],
+    notes: [orNull(text), null],
+    allDay: [flag, false],
+  }),
+  reminders: local('shopping lists', {
+    id: [text],
+    calendarId: [text],
+    title: [orNull(text), null],
+    notes: [orNull(text), null],
+    completed: [flag, false],
+  }),
+};
+
+export const RECORD_TYPES = { ...FAMILY_TYPES, ...BUILT_IN_TYPES };
+
+/** The record with its defaults filled in and unknown fields kept, or null if it is not valid. */
+export function readRecord(type, stored) {
+  if (!isObject(stored)) return null;
+  const { fields, isShared } = RECORD_TYPES[type];
+  const record = { ...stored };
+  for (const [name, [check, fallback]] of isShared && stored.deleted
+    ? Object.entries(TOMBSTONE)
+    : fields) {
+    if (record[name] === undefined) record[name] = fallback;
+    if (!check(record[name])) return null;
+  }
+  return record;
+}

@@ -1,0 +1,67 @@
+// The stores announce no changes, so the calendar is read again whenever it may have changed.
+import { createSelector, isAnyOf } from '@reduxjs/toolkit';
+import { calendar } from '../api/calendar';
+import { rememberIdentities } from '../domain/calendarLinks';
+import { coalesced } from '../utils/async';
+import { isSame } from '../utils/collections';
+import { rangeOfDays, shiftDay } from '../utils/days';
+import { byStart, clustersOf, spanOf } from '../utils/intervals';
+import { checkAccess, selectAccess } from './slices/accessSlice';
+import {
+  listCalendars,
+  selectLinkedIds,
+  selectShownCalendars,
+} from './slices/calendarLinks';
+import { calendarReadFailed, calendarReadRequested, entriesRead } from './slices/calendarSlice';
+import { clockTicked } from './slices/clockSlice';
+import { selectSettings, settingsChanged } from './slices/settingsSlice';
+import { loadFinished, selectIsLoaded, selectReadProblems } from './slices/storageSlice';
+import { selectShownWeek, selectThisWeek } from './slices/weekSlice';
+
+/** The neighbours are drawn ahead, and theirs are read ahead so that they are drawn only once. */
+const WEEKS_AROUND = 2;
+
+/** The weeks around the one on screen, and this week and the next for Today and the summary. */
+function wantedRanges(state) {
+  const around = shiftDay(selectShownWeek(state), -7 * WEEKS_AROUND);
+  const ranges = [
+    rangeOfDays(around, 7 * (2 * WEEKS_AROUND + 1)),
+    rangeOfDays(selectThisWeek(state), 14),
+  ];
+  return clustersOf(ranges.sort(byStart)).map(spanOf);
+}
+
+const rememberCalendars = (calendars) => (dispatch, getState) => {
+  const state = getState();
+  // Without the stored links, what is remembered of them would be dropped.
+  if (['settings', 'members', 'family'].some((type) => selectReadProblems(state)[type])) return;
+  const known = selectSettings(state).knownCalendars;
+  const knownCalendars = rememberIdentities(known, selectLinkedIds(state), calendars);
+  if (!isSame(known, knownCalendars)) dispatch(settingsChanged({ knownCalendars }));
+};
+
+const readCalendar = () => async (dispatch, getState) => {
+  if (!(await dispatch(checkAccess('event')))) return;
+  dispatch(rememberCalendars(await dispatch(listCalendars())));
+  const ids = selectShownCalendars(getState()).map((one) => one.id);
+  const ranges = wantedRanges(getState());
+  dispatch(entriesRead({ entries: await calendar.listEntries(ids, ranges), ranges }));
+};
+
+const selectWhatToRead = createSelector(
+  [selectLinkedIds, selectShownCalendars, (state) => selectAccess(state, 'event')],
+  (...parts) => parts,
+);
+
+const isReadTrigger = isAnyOf(clockTicked, calendarReadRequested, loadFinished);
+
+export function keepCalendarRead({ dispatch }, listen) {
+  listen({
+    predicate: (action, state, previous) =>
+      selectIsLoaded(state) &&
+      (isReadTrigger(action) || selectWhatToRead(state) !== selectWhatToRead(previous)),
+    effect: coalesced(() =>
+      dispatch(readCalendar()).catch((error) => dispatch(calendarReadFailed(error.message))),
+    ),
+  });
+}

@@ -1,0 +1,53 @@
+import { createAction, createSlice, original } from '@reduxjs/toolkit';
+import { isSame, keepUnchanged } from '../../utils/collections';
+import { byStart } from '../../utils/intervals';
+import { accessFound } from './accessSlice';
+
+export const calendarReadRequested = createAction('calendar/readRequested');
+
+/** `calendars` is null until listed. `ranges` are the intervals that `entries` cover. */
+const initialState = { calendars: null, entries: [], ranges: [], error: null };
+
+const keyOf = (entry) => entry.key;
+
+const calendarSlice = createSlice({
+  name: 'calendar',
+  initialState,
+  reducers: {
+    calendarsListed(state, { payload }) {
+      if (!isSame(original(state).calendars, payload)) state.calendars = payload;
+    },
+    // Frozen at the top, thousands of entries are spared Immer's walk through each of them.
+    entriesRead(state, { payload: { entries, ranges } }) {
+      const before = original(state);
+      state.entries = Object.freeze(keepUnchanged(before.entries, entries, keyOf));
+      if (!isSame(before.ranges, ranges)) state.ranges = ranges;
+      state.error = null;
+    },
+    /** Shows a write at once: `entry` takes the place of `replacedKey`. Either can be absent. */
+    entryWritten(state, { payload: { replacedKey, entry } }) {
+      const others = original(state).entries.filter(
+        ({ key }) => key !== replacedKey && key !== entry?.key,
+      );
+      state.entries = Object.freeze(entry ? [...others, entry].sort(byStart) : others);
+    },
+    calendarReadFailed(state, { payload }) {
+      state.error = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(accessFound, (state, { payload: { kind, access } }) =>
+      kind === 'event' && access !== 'granted' ? initialState : state,
+    ),
+});
+
+export const { calendarsListed, entriesRead, entryWritten, calendarReadFailed } =
+  calendarSlice.actions;
+
+export const selectCalendarError = (state) => state.calendar.error;
+
+/** Whether an interval has been read, so that an empty one really is empty. */
+export const selectHasRead = (state, { start, end }) =>
+  state.calendar.ranges.some((range) => range.start <= start && range.end >= end);
+
+export default calendarSlice;

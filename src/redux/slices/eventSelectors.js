@@ -1,0 +1,65 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { listConflicts } from '../../domain/conflicts';
+import { deriveEvents } from '../../domain/events';
+import { keepUnchanged } from '../../utils/collections';
+import { rangeOfDays } from '../../utils/days';
+import { touches } from '../../utils/intervals';
+import { records } from '../records';
+import { BY_CONTENT, selectOwners, selectShownCalendars } from './calendarLinks';
+import { selectZoneOffset } from './clockSlice';
+import { selectMemberAliases } from './familySlice';
+
+/** More than the days and weeks that are drawn at one time. */
+const AGENDAS_KEPT = 40;
+
+/** Every entry of the shown calendars that has been read, meals and carriers included. */
+export const selectEntries = createSelector(
+  [(state) => state.calendar.entries, selectShownCalendars],
+  (entries, calendars) => {
+    const shownIds = new Set(calendars.map((one) => one.id));
+    return entries.filter((entry) => shownIds.has(entry.calendarId));
+  },
+);
+
+const selectLinks = createSelector(
+  [selectOwners, selectMemberAliases, records.eventTags.selectByKey, selectShownCalendars],
+  (owners, aliases, tags, calendars) => ({
+    owners,
+    aliases,
+    tags,
+    writableIds: new Set(calendars.filter((one) => one.isWritable).map((one) => one.id)),
+  }),
+);
+
+let lastEvents = [];
+
+/** The family's events by start. An event that did not change keeps its identity. */
+export const selectEvents = createSelector(selectEntries, selectLinks, (entries, links) => {
+  lastEvents = keepUnchanged(lastEvents, deriveEvents(entries, links), (event) => event.key);
+  return lastEvents;
+});
+
+export const selectEvent = (state, key) => selectEvents(state).find((event) => event.key === key);
+
+const agendaSelector = lruMemoize(
+  (day, count) => {
+    const selectRange = createSelector(selectZoneOffset, () => rangeOfDays(day, count));
+    return createSelector(
+      [selectEvents, selectRange],
+      (events, range) => ({ day, ...range, events: events.filter((one) => touches(one, range)) }),
+      BY_CONTENT,
+    );
+  },
+  { maxSize: AGENDAS_KEPT },
+);
+
+/**
+ * `{ day, start, end, events }` for `count` days from `day` on. It keeps its identity until one
+ * of those events changes, which is why an edit redraws only the days that it touches.
+ */
+export const selectAgenda = (state, day, count = 1) => agendaSelector(day, count)(state);
+
+export const selectWeekConflicts = createSelector(
+  (state, weekStart) => selectAgenda(state, weekStart, 7),
+  (agenda) => listConflicts(agenda.events),
+);

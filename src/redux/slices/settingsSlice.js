@@ -1,0 +1,18 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { deviceUsesHour12 } from '../../api/locale';
+import { readRecord } from '../../domain/recordTypes';
+import { records } from '../records';
+
+const DEFAULTS = readRecord('settings', {});
+
+/** Takes the settings that change. */
+export const settingsChanged = records.settings.saved;
+
+export const selectSettings = (state) => records.settings.selectOne(state, 'settings') ?? DEFAULTS;
+
+export const selectWeekStartsOn = (state) => selectSettings(state).weekStartsOn;
+
+export const selectHour12 = createSelector(
+  (state) => selectSettings(state).hour12,
+  (hour12) => hour12 ?? deviceUsesHour12(),
+);

@@ -1,0 +1,34 @@
+import { createAction, createSlice } from '@reduxjs/toolkit';
+
+/** Asks for these record types to be read again, or for all of them. */
+export const loadRequested = createAction('storage/loadRequested');
+export const saveRequested = createAction('storage/saveRequested');
+
+const storageSlice = createSlice({
+  name: 'storage',
+  initialState: { isLoaded: false, readProblems: {}, saveError: null },
+  reducers: {
+    loadFinished(state, { payload: problems }) {
+      state.isLoaded = true;
+      for (const [type, problem] of Object.entries(problems)) {
+        if (problem) state.readProblems[type] = problem;
+        else delete state.readProblems[type];
+      }
+    },
+    readProblemDismissed(state, { payload: type }) {
+      delete state.readProblems[type];
+    },
+    saveFinished(state, { payload: errorMessage }) {
+      state.saveError = errorMessage;
+    },
+  },
+  selectors: {
+    selectIsLoaded: (state) => state.isLoaded,
+    selectReadProblems: (state) => state.readProblems,
+    selectSaveError: (state) => state.saveError,
+  },
+});
+
+export const { loadFinished, readProblemDismissed, saveFinished } = storageSlice.actions;
+export const { selectIsLoaded, selectReadProblems, selectSaveError } = storageSlice.selectors;
+export default storageSlice;

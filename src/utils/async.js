@@ -1,0 +1,24 @@
+/** Makes a function that runs the tasks given to it one at a time, in order. */
+export function createQueue() {
+  let last = Promise.resolve();
+  return (task) => {
+    last = last.then(task, task);
+    return last;
+  };
+}
+
+/**
+ * Wraps a task so that it never runs twice at once. Calls that come while it runs are all
+ * answered by one more run, so replies cannot arrive out of order or pile up.
+ */
+export function coalesced(task) {
+  const enqueue = createQueue();
+  let waiting = null;
+  return () => {
+    waiting ??= enqueue(() => {
+      waiting = null;
+      return task();
+    });
+    return waiting;
+  };
+}
