@@ -1,13 +1,13 @@
 /** Each has a contrast of 5:1 or better under white text. */
 export const MEMBER_COLORS = [
-  { name: 'Red', value: '#C2452D' },
-  { name: 'Blue', value: '#2563A8' },
-  { name: 'Purple', value: '#7A47B8' },
-  { name: 'Teal', value: '#17796B' },
-  { name: 'Pink', value: '#B02A6B' },
-  { name: 'Amber', value: '#9A5B00' },
-  { name: 'Green', value: '#4D7A1F' },
-  { name: 'Slate', value: '#4A5568' },
+  { name: 'Red', hex: '#C2452D' },
+  { name: 'Blue', hex: '#2563A8' },
+  { name: 'Purple', hex: '#7A47B8' },
+  { name: 'Teal', hex: '#17796B' },
+  { name: 'Pink', hex: '#B02A6B' },
+  { name: 'Amber', hex: '#9A5B00' },
+  { name: 'Green', hex: '#4D7A1F' },
+  { name: 'Slate', hex: '#4A5568' },
 ];
 
 export const EVERYONE_COLOR = '#7A6A55';

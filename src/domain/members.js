@@ -12,10 +12,11 @@ export const bySortIndex = (a, b) => a.sortIndex - b.sortIndex || (a.id < b.id ?
 
 export const nextSortIndex = (sorted) => (sorted.at(-1)?.sortIndex ?? 0) + SORT_GAP;
 
-/** The first colour that the fewest members have. */
-export function suggestColor(members) {
-  const uses = ({ value }) => members.filter((member) => member.color === value).length;
-  return [...MEMBER_COLORS].sort((a, b) => uses(a) - uses(b))[0].value;
+/** A blank member, in the first colour that the fewest others have. */
+export function newMember(others) {
+  const uses = ({ hex }) => others.filter((member) => member.color === hex).length;
+  const [color] = [...MEMBER_COLORS].sort((a, b) => uses(a) - uses(b));
+  return { name: '', color: color.hex, isChild: false, calendarIds: [] };
 }
 
 export const findByName = (members, name) =>

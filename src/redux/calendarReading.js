@@ -7,11 +7,7 @@ import { isSame } from '../utils/collections';
 import { rangeOfDays, shiftDay } from '../utils/days';
 import { byStart, clustersOf, spanOf } from '../utils/intervals';
 import { checkAccess, selectAccess } from './slices/accessSlice';
-import {
-  listCalendars,
-  selectLinkedIds,
-  selectShownCalendars,
-} from './slices/calendarLinks';
+import { listCalendars, selectLinkedIds, selectShownCalendars } from './slices/calendarLinks';
 import { calendarReadFailed, calendarReadRequested, entriesRead } from './slices/calendarSlice';
 import { clockTicked } from './slices/clockSlice';
 import { selectSettings, settingsChanged } from './slices/settingsSlice';
@@ -33,8 +29,9 @@ function wantedRanges(state) {
 
 const rememberCalendars = (calendars) => (dispatch, getState) => {
   const state = getState();
-  // Without the stored links, what is remembered of them would be dropped.
-  if (['settings', 'members', 'family'].some((type) => selectReadProblems(state)[type])) return;
+  // While stored links are out of reach, what is remembered of them would be dropped.
+  const problems = Object.values(selectReadProblems(state));
+  if (problems.includes('unavailable') || problems.includes('newer')) return;
   const known = selectSettings(state).knownCalendars;
   const knownCalendars = rememberIdentities(known, selectLinkedIds(state), calendars);
   if (!isSame(known, knownCalendars)) dispatch(settingsChanged({ knownCalendars }));

@@ -1,3 +1,4 @@
+import { BUILT_IN_TYPES } from '../../domain/recordTypes';
 import { describeProblem, readRecords, writeRecords } from '../storage';
 import { createBuiltInStore } from './builtInStore';
 
@@ -21,3 +22,9 @@ export const SAVED_STORE = {
     newCalendarDetails: () => ({}),
   },
 };
+
+export async function eraseBuiltInStore() {
+  for (const type of Object.keys(BUILT_IN_TYPES)) {
+    await writeRecords(type, new Map((await read(type)).map(({ id }) => [id, null])));
+  }
+}

@@ -21,8 +21,6 @@ export const BY_CONTENT = { memoizeOptions: { resultEqualityCheck: isSame } };
 
 export const selectCalendars = (state) => state.calendar.calendars ?? NONE;
 
-export const selectHasListedCalendars = (state) => state.calendar.calendars !== null;
-
 export const selectOwners = createSelector(selectMembers, ownersByCalendar);
 
 export const selectLinkedIds = createSelector(
@@ -47,6 +45,20 @@ export const selectShownCalendars = selectLinked(false);
 /** Linked calendars that are not read until the user confirms them. */
 export const selectDoubtfulCalendars = selectLinked(true);
 
+/** Links to calendars that the device no longer lists. */
+export const selectMissingIds = createSelector(
+  [(state) => state.calendar.calendars, selectLinkedIds],
+  (calendars, ids) =>
+    calendars ? ids.filter((id) => !calendars.some((one) => one.id === id)) : [],
+);
+
+/** Why events may be absent: "doubtful", "missing", "none" (nothing is linked), or null. */
+export function selectLinkTrouble(state) {
+  if (selectDoubtfulCalendars(state).length > 0) return 'doubtful';
+  if (selectMissingIds(state).length > 0) return 'missing';
+  return selectLinkedIds(state).length === 0 ? 'none' : null;
+}
+
 /** The calendars that can take a new event, the device's default first. */
 export const selectTargetCalendars = createSelector(selectShownCalendars, (calendars) =>
   calendars.filter((one) => one.isWritable).sort((a, b) => b.isDefault - a.isDefault),
@@ -61,7 +73,9 @@ export const showCalendar = (id) => (dispatch, getState) => {
 export const hideCalendar = (id) => (dispatch, getState) => {
   const state = getState();
   const without = (ids) => ids.filter((other) => other !== id);
-  dispatch(settingsChanged({ linkedCalendarIds: without(selectSettings(state).linkedCalendarIds) }));
+  dispatch(
+    settingsChanged({ linkedCalendarIds: without(selectSettings(state).linkedCalendarIds) }),
+  );
   dispatch(
     records.members.saved(
       selectMembers(state).map((member) => ({
@@ -81,7 +95,9 @@ export const toggleOwner = (calendarId, member) => (dispatch) => {
 
 export const confirmCalendar = (confirmed) => (dispatch, getState) => {
   const known = selectSettings(getState()).knownCalendars;
-  dispatch(settingsChanged({ knownCalendars: { ...known, [confirmed.id]: identityOf(confirmed) } }));
+  dispatch(
+    settingsChanged({ knownCalendars: { ...known, [confirmed.id]: identityOf(confirmed) } }),
+  );
 };
 
 export const listCalendars = () => async (dispatch) => {

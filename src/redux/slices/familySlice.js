@@ -15,7 +15,7 @@ export const selectMemberAliases = createSelector(records.members.selectWithDele
 export const changeFamily = (fields) => (dispatch, getState) =>
   dispatch(records.family.saved({ id: selectFamily(getState()).id, ...fields }));
 
-/** Adds a member, or changes the one whose `id` is given. Returns the id. */
+/** Adds a member, or changes the given fields of the one with that `id`. */
 export const saveMember = (fields) => (dispatch, getState) => {
   const member = { ...fields, id: fields.id ?? nanoid(10) };
   if (member.name) member.name = tidy(member.name);
@@ -24,7 +24,6 @@ export const saveMember = (fields) => (dispatch, getState) => {
     member.sortIndex = nextSortIndex(selectMembers(getState()));
   }
   dispatch(records.members.saved(member));
-  return member.id;
 };
 
 export const selectTasksOfMember = (state, memberId) =>

@@ -15,9 +15,6 @@ const storageSlice = createSlice({
         else delete state.readProblems[type];
       }
     },
-    readProblemDismissed(state, { payload: type }) {
-      delete state.readProblems[type];
-    },
     saveFinished(state, { payload: errorMessage }) {
       state.saveError = errorMessage;
     },
@@ -29,6 +26,6 @@ const storageSlice = createSlice({
   },
 });
 
-export const { loadFinished, readProblemDismissed, saveFinished } = storageSlice.actions;
+export const { loadFinished, saveFinished } = storageSlice.actions;
 export const { selectIsLoaded, selectReadProblems, selectSaveError } = storageSlice.selectors;
 export default storageSlice;

@@ -40,7 +40,8 @@ export const selectThisWeek = createSelector(selectToday, selectWeekStartsOn, we
 /** The first day of the week on screen. Its middle decides, in case the week's start changed. */
 export const selectShownWeek = createSelector(
   [(state) => state.week.pagedTo, selectThisWeek, selectWeekStartsOn],
-  (pagedTo, thisWeek, startsOn) => (pagedTo ? weekStartOf(shiftDay(pagedTo, 3), startsOn) : thisWeek),
+  (pagedTo, thisWeek, startsOn) =>
+    pagedTo ? weekStartOf(shiftDay(pagedTo, 3), startsOn) : thisWeek,
 );
 
 export const selectTodayIndex = createSelector(selectThisWeek, selectToday, daysBetween);

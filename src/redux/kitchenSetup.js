@@ -1,0 +1,3 @@
+export const SLICES = [];
+export const LISTENERS = [];
+export const addSample = () => () => {};

@@ -1,0 +1,2 @@
+export const SLICES = [];
+export const LISTENERS = [];

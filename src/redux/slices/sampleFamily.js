@@ -1,0 +1,35 @@
+import { calendar } from '../../api/calendar';
+import { eraseBuiltInStore } from '../../api/stores/savedStore';
+import { FAMILY_TYPES } from '../../domain/recordTypes';
+import { SAMPLE_FAMILY, SAMPLE_MEMBERS, sampleEvents } from '../../domain/sample/family';
+import * as kitchen from '../kitchenSetup';
+import { records } from '../records';
+import { recordsReplaced } from '../recordSlice';
+import * as routines from '../routineSetup';
+import { createCalendar } from './calendarLinks';
+import { selectToday } from './clockSlice';
+import { selectFamily } from './familySlice';
+import { settingsChanged } from './settingsSlice';
+import { selectThisWeek } from './weekSlice';
+
+export const selectIsSample = (state) => selectFamily(state)?.id === SAMPLE_FAMILY.id;
+
+export const loadSampleFamily = () => async (dispatch, getState) => {
+  const calendarId = await dispatch(createCalendar('Sample family'));
+  for (const event of sampleEvents(selectThisWeek(getState()), selectToday(getState()))) {
+    await calendar.createEntry(calendarId, event);
+  }
+  dispatch(settingsChanged({ linkedCalendarIds: [calendarId] }));
+  dispatch(records.members.saved(SAMPLE_MEMBERS));
+  await dispatch(routines.addSample());
+  await dispatch(kitchen.addSample());
+  dispatch(records.family.saved(SAMPLE_FAMILY));
+};
+
+/** Erases everything that the app keeps, which leads back to onboarding. */
+export const clearSampleFamily = () => async (dispatch) => {
+  await eraseBuiltInStore();
+  dispatch(
+    recordsReplaced(Object.fromEntries(Object.keys(FAMILY_TYPES).map((type) => [type, []]))),
+  );
+};
