@@ -1,0 +1,34 @@
+import { AppState } from 'react-native';
+import { appStateListeners, device } from './device';
+import { disk } from './disk';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-calendar', () => require('./device').device.api);
+jest.mock('@react-native-async-storage/async-storage', () => require('./disk').disk.api);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-brightness');
+jest.mock('expo-keep-awake');
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  device.reset();
+  disk.reset();
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockImplementation((name, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+// React and the listener middleware report faults by logging them.
+afterEach(() => expect(console.error.mock.calls).toEqual([]));

@@ -1,0 +1,55 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { selectLacksAccess } from '../../redux/slices/accessSlice';
+import {
+  confirmCalendar,
+  hideCalendar,
+  selectDoubtfulCalendars,
+  selectLinkedIds,
+  selectMissingIds,
+  showCalendar,
+  toggleOwner,
+} from '../../redux/slices/calendarLinks';
+import { selectMembers } from '../../redux/slices/familySlice';
+import { counted } from '../../utils/text';
+import Notice from '../common/Notice';
+import PermissionCard from '../common/PermissionCard';
+import CalendarChooser from './CalendarChooser';
+
+/** The family's calendar links, saved as they are changed. */
+const LinkedCalendars = () => {
+  const dispatch = useDispatch();
+  const lacksAccess = useSelector((state) => selectLacksAccess(state, 'event'));
+  const linkedIds = useSelector(selectLinkedIds);
+  const doubtful = useSelector(selectDoubtfulCalendars);
+  const missingIds = useSelector(selectMissingIds);
+  const members = useSelector(selectMembers);
+  const hide = (id) => dispatch(hideCalendar(id));
+
+  if (lacksAccess) return <PermissionCard kind="event" />;
+  return (
+    <>
+      {doubtful.map((calendar) => (
+        <Notice
+          key={calendar.id}
+          message={`A link now leads to “${calendar.title}”, which is not the calendar that was linked. Show it, or untick it below.`}
+          action={{ label: 'Show it', onPress: () => dispatch(confirmCalendar(calendar)) }}
+        />
+      ))}
+      {missingIds.length > 0 && (
+        <Notice
+          message={`${counted(missingIds.length, 'linked calendar')} cannot be found. If it is listed below, tick it again.`}
+          action={{ label: 'Forget the old link', onPress: () => missingIds.forEach(hide) }}
+        />
+      )}
+      <CalendarChooser
+        shownIds={linkedIds}
+        members={members}
+        onShow={(id) => dispatch(showCalendar(id))}
+        onHide={hide}
+        onToggleOwner={(id, member) => dispatch(toggleOwner(id, member))}
+      />
+    </>
+  );
+};
+
+export default LinkedCalendars;

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TOUCH_SIZE } from '../../config/theme';
+import Icon from './Icon';
+import Label from './Label';
+import Tap from './Tap';
+
+const CHEVRON = <Icon name="chevron-forward" tone="quiet" />;
+
+/** A tappable line with a label and a `detail`, between a `leading` and a `trailing` element. */
+const ListRow = ({ label, detail, leading, trailing = CHEVRON, style, ...props }) => (
+  <Tap aria-label={detail ? `${label}, ${detail}` : label} style={[styles.row, style]} {...props}>
+    {leading}
+    <View style={styles.text}>
+      <Label>{label}</Label>
+      {Boolean(detail) && (
+        <Label size="small" tone="quiet">
+          {detail}
+        </Label>
+      )}
+    </View>
+    {trailing}
+  </Tap>
+);
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  text: { flex: 1 },
+});
+
+export default ListRow;

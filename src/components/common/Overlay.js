@@ -1,0 +1,63 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE } from '../../config/theme';
+import { useDismissKey } from '../../hooks/useDismissKey';
+import { useTakeFocus } from '../../hooks/useTakeFocus';
+import { themedStyles } from '../../hooks/useTheme';
+
+/** A panel over a scrim, or over everything if it `fills`. A tap outside or Escape dismisses it. */
+const Overlay = ({
+  label,
+  role = 'dialog',
+  fills,
+  isActive = true,
+  onDismiss,
+  style,
+  children,
+}) => {
+  const styles = useStyles();
+  const ref = useTakeFocus();
+  useDismissKey(isActive, onDismiss);
+  return (
+    <View style={[StyleSheet.absoluteFill, !fills && styles.scrim]}>
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
+      <View
+        ref={ref}
+        role={role}
+        aria-label={label}
+        aria-modal
+        onAccessibilityEscape={onDismiss}
+        style={fills ? styles.filling : [styles.floating, style]}
+      >
+        {children}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, liftedShadow }) =>
+  StyleSheet.create({
+    scrim: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: SPACE.l,
+      backgroundColor: colors.scrim,
+    },
+    filling: {
+      flex: 1,
+      outlineWidth: 0,
+      outlineStyle: 'solid',
+      backgroundColor: colors.background,
+    },
+    floating: {
+      width: '100%',
+      maxHeight: '100%',
+      outlineWidth: 0,
+      outlineStyle: 'solid',
+      borderRadius: RADIUS.sheet,
+      backgroundColor: colors.sheet,
+      boxShadow: liftedShadow,
+    },
+  }),
+);
+
+export default Overlay;

@@ -1,0 +1,18 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '../../config/theme';
+
+/** Padded content that scrolls, and keeps the field being typed in clear of the keyboard. */
+const ScrollArea = ({ contentStyle, ...props }) => (
+  <ScrollView
+    automaticallyAdjustKeyboardInsets
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={[styles.content, contentStyle]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l },
+});
+
+export default ScrollArea;

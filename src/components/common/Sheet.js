@@ -1,0 +1,65 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { READING_WIDTH, SPACE } from '../../config/theme';
+import { themedStyles, useIsTablet } from '../../hooks/useTheme';
+import Button from './Button';
+import Label from './Label';
+import Notice from './Notice';
+import Overlay from './Overlay';
+import Row from './Row';
+import ScrollArea from './ScrollArea';
+
+/**
+ * The frame of a modal screen. `action` holds the main button's props; it and the `error` stay in
+ * view above the keyboard. With `scrolls={false}` the child is a list that scrolls by itself.
+ */
+const Sheet = ({ title, action, error, errorAction, scrolls = true, children }) => {
+  const styles = useStyles();
+  const { goBack } = useNavigation();
+  const isTablet = useIsTablet();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay
+      label={title}
+      fills={!isTablet}
+      isActive={useIsFocused()}
+      onDismiss={goBack}
+      style={[styles.panel, !scrolls && styles.tall]}
+    >
+      <Row style={styles.header}>
+        <Button iconOnly icon="close" label="Close" onPress={() => goBack()} />
+        <Label heading={1} size="large" numberOfLines={2} style={styles.title}>
+          {title}
+        </Label>
+        {action && <Button kind="primary" {...action} />}
+      </Row>
+      {error && <Notice message={error.message} action={errorAction} style={styles.error} />}
+      {scrolls ? (
+        <ScrollArea contentStyle={!isTablet && { paddingBottom: SPACE.l + bottom }}>
+          {children}
+        </ScrollArea>
+      ) : (
+        children
+      )}
+    </Overlay>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) =>
+  StyleSheet.create({
+    panel: { maxWidth: READING_WIDTH },
+    tall: { height: '100%' },
+    header: {
+      gap: SPACE.m,
+      paddingHorizontal: SPACE.l,
+      paddingVertical: SPACE.m,
+      borderBottomWidth: 1,
+      borderColor: colors.line,
+    },
+    title: { flex: 1 },
+    error: { marginHorizontal: SPACE.l, marginTop: SPACE.m },
+  }),
+);
+
+export default Sheet;

@@ -1,0 +1,3 @@
+const KitchenSettings = () => null;
+
+export default KitchenSettings;

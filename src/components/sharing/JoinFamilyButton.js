@@ -1,0 +1,3 @@
+const JoinFamilyButton = () => null;
+
+export default JoinFamilyButton;

@@ -1,0 +1,3 @@
+const SharingSection = () => null;
+
+export default SharingSection;

@@ -1,0 +1,3 @@
+const MealsCard = () => null;
+
+export default MealsCard;

@@ -1,0 +1,3 @@
+const RoutineCard = () => null;
+
+export default RoutineCard;

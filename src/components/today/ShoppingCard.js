@@ -1,0 +1,3 @@
+const ShoppingCard = () => null;
+
+export default ShoppingCard;

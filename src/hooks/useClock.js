@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { clockTicked } from '../redux/slices/clockSlice';
+import { MINUTE } from '../utils/days';
+
+/** Drives the one clock: on each minute, and at once on the return from the background. */
+export function useClock() {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    let timer;
+    function schedule() {
+      clearTimeout(timer);
+      timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
+    }
+    function tick() {
+      schedule();
+      dispatch(clockTicked());
+    }
+    schedule();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') tick();
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [dispatch]);
+}

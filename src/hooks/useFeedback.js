@@ -1,0 +1,31 @@
+import { createContext, useCallback, useContext } from 'react';
+import { useDispatch } from 'react-redux';
+
+export const FeedbackContext = createContext(null);
+
+/** `toast(message, action)` shows a passing message; `action` is `{ label, onPress }`. */
+export const useToast = () => useContext(FeedbackContext).toast;
+
+/**
+ * `ask({ title, message, choices, cancelLabel })` opens a dialog. It resolves with the `value` of
+ * the chosen `{ label, value, kind }`, true if it has none, or false if the user cancels.
+ */
+export const useAsk = () => useContext(FeedbackContext).ask;
+
+/** Like `dispatch`, but a failure is shown as a toast. Resolves with whether it worked. */
+export function useAttempt() {
+  const dispatch = useDispatch();
+  const toast = useToast();
+  return useCallback(
+    async (action) => {
+      try {
+        await dispatch(action);
+        return true;
+      } catch (error) {
+        toast(error.message);
+        return false;
+      }
+    },
+    [dispatch, toast],
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { changedFields } from '../utils/collections';
+import { useAsk } from './useFeedback';
+import { useSubmit } from './useSubmit';
+
+const DISCARD = {
+  title: 'Discard your changes?',
+  choices: [{ label: 'Discard', kind: 'danger' }],
+  cancelLabel: 'Keep editing',
+};
+
+/**
+ * The state of an editor in a sheet. `findProblems(values)` gives a message per faulty field; they
+ * show from the first attempt to save on. Leaving with changes asks first.
+ */
+export function useForm(initialValues, findProblems) {
+  const navigation = useNavigation();
+  const ask = useAsk();
+  const { submit, isBusy, error } = useSubmit();
+  const [initial] = useState(initialValues);
+  const [values, setValues] = useState(initial);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const isFinished = useRef(false);
+  const changes = changedFields(initial, values);
+
+  usePreventRemove(Object.keys(changes).length > 0, async ({ data }) => {
+    if (isFinished.current || (await ask(DISCARD))) navigation.dispatch(data.action);
+  });
+
+  /** Runs a task and closes the sheet. If the task fails, the form stays, with the error. */
+  const finishWith = (task) =>
+    submit(async () => {
+      if (isFinished.current) return;
+      await task();
+      isFinished.current = true;
+      if (navigation.isFocused()) navigation.goBack();
+    });
+
+  return {
+    initial,
+    values,
+    /** The fields that the user changed. */
+    changes,
+    problems: wasSubmitted ? findProblems(values) : {},
+    isBusy,
+    error,
+    change: (fields) => setValues((current) => ({ ...current, ...fields })),
+    finishWith,
+    /** Like `finishWith`, if no field has a problem. */
+    saveWith(task) {
+      setWasSubmitted(true);
+      if (!Object.values(findProblems(values)).some(Boolean)) finishWith(task);
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import CrashGuard from '../components/app/CrashGuard';
+import Inert from '../components/common/Inert';
+import { useReducedMotion, useTheme } from '../hooks/useTheme';
+import { selectStage } from '../redux/slices/onboarding';
+import OnboardingScreen from '../screens/OnboardingScreen';
+import RecoveryScreen from '../screens/RecoveryScreen';
+import FamilyTabs from './FamilyTabs';
+import { linking } from './linking';
+import { SHEETS } from './screens';
+
+const Stack = createStackNavigator();
+
+const FIRST_SCREENS = {
+  onboarding: { name: 'Onboarding', component: OnboardingScreen },
+  recovery: { name: 'Recovery', component: RecoveryScreen },
+  ready: { name: 'Tabs', component: FamilyTabs },
+};
+
+const StackFrame = ({ navigation, children }) => (
+  <Inert when={!useIsFocused()} style={styles.fill}>
+    <CrashGuard onClose={navigation.canGoBack() ? navigation.goBack : undefined}>
+      {children}
+    </CrashGuard>
+  </Inert>
+);
+
+const frameScreen = (props) => <StackFrame {...props} />;
+
+const DOCUMENT_TITLE = { formatter: () => 'Family Command Center' };
+
+/** The tabs, or what must come before them, under a stack of sheets. */
+const FamilyNavigation = () => {
+  const { colors, isDark } = useTheme();
+  const stage = useSelector(selectStage);
+  const animation = useReducedMotion() || Platform.OS === 'web' ? 'none' : 'fade';
+
+  const theme = useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.background } };
+  }, [colors, isDark]);
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator
+        screenLayout={frameScreen}
+        screenOptions={{ headerShown: false, animation, cardStyle: styles.fill }}
+      >
+        <Stack.Screen {...FIRST_SCREENS[stage]} />
+        <Stack.Group navigationKey={stage} screenOptions={{ presentation: 'transparentModal' }}>
+          {Object.entries(SHEETS).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+export default FamilyNavigation;

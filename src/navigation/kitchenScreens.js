@@ -1,0 +1,2 @@
+export const TABS = [];
+export const SHEETS = {};

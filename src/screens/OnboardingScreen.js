@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import AccessStep from '../components/onboarding/AccessStep';
+import CalendarsStep from '../components/onboarding/CalendarsStep';
+import MemberStep from '../components/onboarding/MemberStep';
+import StartCard from '../components/onboarding/StartCard';
+import WelcomeStep from '../components/onboarding/WelcomeStep';
+import { newMember } from '../domain/members';
+import { isBuiltIn } from '../redux/slices/accessSlice';
+
+const STEPS = [
+  { title: 'Welcome', Step: WelcomeStep },
+  { title: 'Who is the first member?', Step: MemberStep },
+  { title: 'Your calendars', Step: AccessStep, kind: 'event' },
+  { title: 'Your shopping lists', Step: AccessStep, kind: 'reminder' },
+  { title: 'Which calendars should show?', Step: CalendarsStep },
+].filter(({ kind }) => !kind || !isBuiltIn(kind));
+
+const OnboardingScreen = () => {
+  const [index, setIndex] = useState(0);
+  const [answers, setAnswers] = useState({ familyName: '', member: newMember([]) });
+  const { title, Step, kind } = STEPS[index];
+  const change = (fields) => setAnswers({ ...answers, ...fields });
+
+  function next(fields) {
+    change(fields);
+    setIndex(index + 1);
+  }
+
+  return (
+    <StartCard
+      title={title}
+      progress={`Step ${index + 1} of ${STEPS.length}`}
+      onBack={index > 0 ? () => setIndex(index - 1) : undefined}
+    >
+      <Step key={index} kind={kind} answers={answers} onChange={change} onDone={next} />
+    </StartCard>
+  );
+};
+
+export default OnboardingScreen;

@@ -1,0 +1,32 @@
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../components/common/Button';
+import Label from '../components/common/Label';
+import FamilyNameForm from '../components/family/FamilyNameForm';
+import StartCard from '../components/onboarding/StartCard';
+import { rebuildFamily, selectCanRebuildFamily } from '../redux/slices/onboarding';
+import { loadRequested } from '../redux/slices/storageSlice';
+
+const RecoveryScreen = () => {
+  const dispatch = useDispatch();
+  const canRebuild = useSelector(selectCanRebuildFamily);
+  return (
+    <StartCard title="Your family could not be opened">
+      <Label tone="quiet">Nothing was deleted, and your calendars are untouched.</Label>
+      <Button label="Read it again" onPress={() => dispatch(loadRequested())} />
+      {canRebuild && (
+        <>
+          <Label tone="quiet">
+            Or enter the family’s name to carry on. Members, routines, recipes and meals are kept;
+            waking hours and the meal calendar must be set again.
+          </Label>
+          <FamilyNameForm
+            submitLabel="Carry on"
+            onSubmit={(name) => dispatch(rebuildFamily(name))}
+          />
+        </>
+      )}
+    </StartCard>
+  );
+};
+
+export default RecoveryScreen;

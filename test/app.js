@@ -1,0 +1,65 @@
+// Runs the whole app, or only its store, against the stand-ins and a fake clock.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Dimensions } from 'react-native';
+import App from '../App';
+import { loadRequested } from '../src/redux/slices/storageSlice';
+import { createAppStore } from '../src/redux/store';
+import { appStateListeners, device } from './device';
+import { disk } from './disk';
+import { CALENDARS, FAMILY } from './household';
+
+export const TABLET = { width: 1180, height: 820 };
+export const PHONE = { width: 390, height: 844 };
+
+/** Lets `ms` pass, with everything that it sets off. */
+export const pass = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Fills the device with the test family. `stored` adds or replaces record types; null is none. */
+function prepare({ now = '2027-06-15T09:00', stored = {}, calendars = CALENDARS, events = [] }) {
+  jest.useFakeTimers({ now: new Date(now), doNotFake: ['nextTick', 'queueMicrotask'] });
+  jest.clearAllTimers();
+  if (stored) disk.fill({ ...FAMILY, ...stored });
+  device.calendars = [...calendars];
+  device.events = [...events];
+}
+
+/** A loaded store on what the device holds now, as after a restart. */
+export async function reopenStore() {
+  const store = createAppStore();
+  store.dispatch(loadRequested());
+  await pass();
+  return store;
+}
+
+export function openStore(options = {}) {
+  prepare(options);
+  return reopenStore();
+}
+
+export async function restartApp() {
+  screen.unmount();
+  render(<App />);
+  await pass();
+}
+
+export async function openApp({ size = TABLET, ...options } = {}) {
+  prepare(options);
+  Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } });
+  render(<App />);
+  await pass();
+}
+
+/** Presses the control with this accessible name. */
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await pass();
+}
+
+export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+/** Tells the app that it is now "active" or in the "background". */
+export async function setAppState(state) {
+  AppState.currentState = state;
+  await act(async () => appStateListeners.forEach((listener) => listener(state)));
+  await pass();
+}
