@@ -1,0 +1,57 @@
+// A clue is one thing that a sentence says about its day. `next(from)` is the first day that it
+// allows from that day on, if any, and `fits(day)` is whether it agrees with a day. The clue of
+// the highest `rank` picks the day; the others must agree.
+import { addMonths } from 'date-fns/addMonths';
+import { getDay } from 'date-fns/getDay';
+import { isExists } from 'date-fns/isExists';
+import { parseISO } from 'date-fns/parseISO';
+import { dayOf, shiftDay } from '../../../utils/days';
+
+export const RANK = { week: 0, weekday: 1, dayOfMonth: 2, date: 3 };
+
+// 29 February can be eight years away.
+const YEARS_AHEAD = 9;
+
+const existingDay = (year, month, date) =>
+  isExists(year, month - 1, date) ? dayOf(new Date(year, month - 1, date)) : undefined;
+
+const clueOf = (rank, next) => ({ rank, next, fits: (day) => next(day) === day });
+
+const firstFrom = (from, count, candidateAt) =>
+  Array.from({ length: count }, (_, index) => candidateAt(index)).find((day) => day >= from);
+
+export const shiftMonth = (day, count) => dayOf(addMonths(parseISO(day), count));
+
+export const dayClue = (day) => clueOf(RANK.date, () => day);
+
+/** Without a year, the next such date. */
+export function dateClue(month, date, year) {
+  if (year) return dayClue(existingDay(year, month, date));
+  return clueOf(RANK.date, (from) =>
+    firstFrom(from, YEARS_AHEAD, (years) =>
+      existingDay(parseISO(from).getFullYear() + years, month, date),
+    ),
+  );
+}
+
+/** That date of the month in which `day` lies. */
+export function dateInMonthOf(day, date) {
+  const [year, month] = day.split('-').map(Number);
+  return existingDay(year, month, date);
+}
+
+export const dayOfMonthClue = (date) =>
+  clueOf(RANK.dayOfMonth, (from) =>
+    firstFrom(from, 3, (months) => dateInMonthOf(shiftMonth(from, months), date)),
+  );
+
+export const weekdayClue = (weekday) =>
+  clueOf(RANK.weekday, (from) => shiftDay(from, (weekday - getDay(parseISO(from)) + 7) % 7));
+
+/** A week that a weekday can narrow down. Alone, it means `day`. */
+export const weekClue = (weekStart, day) => ({
+  rank: RANK.week,
+  notBefore: weekStart,
+  next: () => day,
+  fits: (other) => other >= weekStart && other < shiftDay(weekStart, 7),
+});

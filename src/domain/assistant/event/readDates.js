@@ -1,0 +1,104 @@
+import { dateClue, dateInMonthOf, dayClue, dayOfMonthClue, shiftMonth } from './clues';
+import { END, fold, MARK, take } from './sentence';
+import {
+  anyOf,
+  MONTH,
+  monthOf,
+  NOT_AN_HOUR,
+  NUMBER_START,
+  ORDINAL,
+  RANGE_SIGN,
+  WEEKDAY,
+} from './words';
+
+const DATE = `${NUMBER_START}(\\d{1,2})${ORDINAL}?`;
+const YEAR = `(?:(?:, ?|[ -])(20\\d\\d)${END})?`;
+const JOIN = `(?:${RANGE_SIGN}| and | ?& ?)`;
+const NOT_HOURS = `${END}${NOT_AN_HOUR}(?!(?:-| to )\\d{1,2}(?!\\d)(?!${NOT_AN_HOUR}))`;
+const RANKED_THING = anyOf(`birthday bday anniversary floor grade form annual round avenue street
+  hole time lesson session dose brownies scouts cubs team`);
+
+const deviceIsDayFirst = () => {
+  const sample = new Intl.DateTimeFormat(undefined, {
+    day: 'numeric',
+    month: 'numeric',
+    numberingSystem: 'latn',
+  }).format(new Date(2000, 10, 22));
+  return sample.indexOf('22') < sample.indexOf('11');
+};
+
+const yearOf = (digits) => digits && Number(digits.padStart(4, '20'));
+
+function readNumericDates(sentence, dayFirst) {
+  const read = (first, second, year) => {
+    // 25/12 and 12/25 have one reading only, whatever the device's order.
+    const isDayFirst = first > 12 || (second <= 12 && (dayFirst ?? deviceIsDayFirst()));
+    const [date, month] = (isDayFirst ? [first, second] : [second, first]).map(Number);
+    return dateClue(month, date, yearOf(year));
+  };
+  const takeDates = (pattern, reader) => take(sentence, MARK.day, NUMBER_START + pattern, reader);
+  return [
+    ...takeDates('(\\d{4})[-/.](\\d\\d?)[-/.](\\d\\d?)', (year, month, date) =>
+      dateClue(Number(month), Number(date), yearOf(year)),
+    ),
+    ...takeDates('(\\d\\d?)/(\\d\\d?)(?:/(\\d{4}|\\d\\d))?', read),
+    ...takeDates('(\\d\\d?)\\.(\\d\\d?)\\.(\\d{4}|\\d\\d)', read),
+    ...takeDates('(\\d\\d?)-(\\d\\d?)-(\\d{4}|\\d\\d)(?![.:]\\d)', read),
+  ];
+}
+
+function readMonthNames(sentence, members) {
+  const clueOf = (month, date, year) => dateClue(monthOf(month), Number(date), yearOf(year));
+  const isName = (word) => members.some(({ name }) => fold(name) === word);
+  const dateThenMonth = take(
+    sentence,
+    MARK.day,
+    `(?<!(?:\\bat|@) )${DATE}(?: of |[ -])?(${MONTH})${END}(?!'s| \\d\\d?${ORDINAL})\\.?${YEAR}`,
+    (date, month, year) => clueOf(month, date, year),
+  );
+  const monthThenDate = take(
+    sentence,
+    MARK.day,
+    `(${MONTH})\\.? ?(?:the )?(\\d{1,2})${ORDINAL}?${NOT_HOURS}` +
+      `(?=( ${RANKED_THING}${END})|)` +
+      `(?:${RANGE_SIGN}(\\d{1,2})${ORDINAL}?${NOT_HOURS}(?!-\\d))?${YEAR}`,
+    (month, date, rankedThing, lastDate, year) =>
+      !(rankedThing && isName(month)) && {
+        ...clueOf(month, date, year),
+        last: lastDate && dayOfMonthClue(Number(lastDate)),
+      },
+  );
+  return [...dateThenMonth, ...monthThenDate];
+}
+
+function readDaysOfMonth(sentence, today) {
+  const ordinal = `(\\d{1,2})${ORDINAL}`;
+  const inNamedMonth = take(
+    sentence,
+    MARK.day,
+    `${ordinal} (?:of )?(this|next) month|(this|next) month (?:on )?(?:the )?${ordinal}`,
+    (date, which, whichBefore, dateAfter) => {
+      const month = shiftMonth(today, (which ?? whichBefore) === 'next' ? 1 : 0);
+      return dayClue(dateInMonthOf(month, Number(date ?? dateAfter)));
+    },
+  );
+  const patterns = [
+    // The 14 of "14-16 June" and of "Mon 14 to Wed 16 June".
+    `(?<!\\bat )${DATE}(?=${JOIN}(?:the )?(?:${WEEKDAY} )?${MARK.day})`,
+    `(?<=\\b(?:the|on|${WEEKDAY},?) )${ordinal}(?! ${RANKED_THING}${END})`,
+    `(?<!'s )${ordinal}(?=$|[,.]|${JOIN}| (?:at|from|@|\\d|${WEEKDAY}${END}))`,
+    `(?<=\\b${WEEKDAY} )(1[3-9]|2\\d|3[01])${NOT_HOURS}(?=$|,| at | \\d)`,
+  ];
+  const read = (date) => dayOfMonthClue(Number(date));
+  return [
+    ...inNamedMonth,
+    ...patterns.flatMap((pattern) => take(sentence, MARK.day, pattern, read)),
+  ];
+}
+
+/** Clues from dates with digits: "2027-06-14", "3/4", "Sept 3rd", "the 14th". */
+export const readDates = (sentence, { today, dayFirst, members }) => [
+  ...readNumericDates(sentence, dayFirst),
+  ...readMonthNames(sentence, members),
+  ...readDaysOfMonth(sentence, today),
+];

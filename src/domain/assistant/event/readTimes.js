@@ -1,0 +1,80 @@
+import { CLOCK, isPlainNumber, readingsOf } from './clock';
+import { DAY_PART } from './readDayWords';
+import { END, MARK, take, TAKEN } from './sentence';
+import { anyOf, HOURS, MINUTES, NUMBER_START, RANGE_SIGN } from './words';
+
+const UNIT = anyOf(`${HOURS} ${MINUTES} days? nights? weeks? months? years? yrs? k km miles? kg
+  pounds? quid dollars? euros? each people kids children guests players`);
+const TIME = `${NUMBER_START}(${CLOCK})(?![.:/]\\d|%|(?<![a-z.])[ -]${UNIT}${END})`;
+const LEAD = `(?:\\b${anyOf('at around about approx by from starts? starting')} |@ ?)`;
+const END_LEAD = `${anyOf("until untill '?till? ends? ending finish(?:es|ing)?")}(?: at)?`;
+const AFTER_DAY = `${MARK.day}[ ,${MARK.other}]{1,16}`;
+const CLAUSE_END = `(?=$|[,.!;)]| (?:${TAKEN}|(?:on|at|in|with|for)${END}))`;
+
+const clockOf = (text) => ({ readings: readingsOf(text) });
+const rangeOf = (start, end) => ({ ...clockOf(start), endReadings: readingsOf(end) });
+
+// A fee such as "50p", or a length such as "1h30", is no time of day.
+const isLookalike = (text) => /^(?:1[3-9]|[2-9]\d)p$|^[0-6]h/.test(text);
+const isClear = (text) => !isPlainNumber(text) && !isLookalike(text);
+const isPossible = (text) => readingsOf(text).length > 0 && !isLookalike(text);
+
+function readRanges(sentence) {
+  const range = `(?<!\\d-)(?!(?:ten|five|2[05]) to (?<!from \\w+ to ))${TIME}${RANGE_SIGN}${TIME}`;
+  const ifPossible = (start, end) =>
+    start !== end && isPossible(start) && isPossible(end) && rangeOf(start, end);
+  return [
+    [`between ${TIME} (?:and|&) ${TIME}`, rangeOf],
+    [range, (start, end) => (isClear(start) || isClear(end)) && rangeOf(start, end)],
+    [`(?<=${LEAD}|${AFTER_DAY})${range}`, ifPossible],
+    [`${range}${CLAUSE_END}`, ifPossible],
+  ].flatMap((rule) => take(sentence, MARK.time, ...rule));
+}
+
+function readSingleTimes(sentence) {
+  const ifPossible = (text) => isPossible(text) && clockOf(text);
+  return [
+    [TIME, (text) => isClear(text) && clockOf(text)],
+    [`(?<=\\bat |@ ?)${TIME}${CLAUSE_END}`, (text) => !isLookalike(text) && clockOf(text)],
+  ]
+    .flatMap((rule) => take(sentence, MARK.time, ...rule))
+    .concat(readPlainHour(sentence, ifPossible));
+}
+
+/** A number such as "4" is a time only where nothing else is, and its neighbours say so. */
+function readPlainHour(sentence, read) {
+  const patterns = [
+    `(?<=${LEAD})${TIME}`,
+    `(?<=${AFTER_DAY})${TIME}${CLAUSE_END}`,
+    `${TIME}(?= ${MARK.other}| (?:on )?${MARK.day}(?<=(?:\\b0\\d{3}|[12]\\d[03]0) (?:on )?.))`,
+  ];
+  const hasTime = () => sentence.rest.includes(MARK.time);
+  return patterns.flatMap((pattern) => (hasTime() ? [] : take(sentence, MARK.time, pattern, read)));
+}
+
+/** Takes "morning" from "Friday morning" but not from "coffee morning", and gives that word. */
+export function readDayPart(sentence) {
+  const patterns = [
+    `(?<=${MARK.day} )(${DAY_PART}|[ap]m)`,
+    `(?:in the|at) (${DAY_PART})(?=$|[,.!]| ${TAKEN}| (?:at|on|from|for|with) | \\d)`,
+  ];
+  return patterns.flatMap((pattern) => take(sentence, MARK.other, pattern, (word) => ({ word })))[0]
+    ?.word;
+}
+
+/**
+ * Each time of day in the sentence, in order, as its possible `readings`. A range also has
+ * `endReadings`, and "until 6" has only those.
+ */
+export function readTimes(sentence) {
+  const ranges = readRanges(sentence);
+  const ends = take(
+    sentence,
+    MARK.other,
+    `(?:and )?${END_LEAD} ${TIME}(?!(?<=\\d) ${MARK.day})`,
+    (text) => ({ endReadings: readingsOf(text) }),
+  );
+  const singles = readSingleTimes(sentence);
+  take(sentence, MARK.other, `starts?(?= (?:at )?${MARK.time})`);
+  return [...ranges, ...ends, ...singles].sort((a, b) => a.at - b.at);
+}

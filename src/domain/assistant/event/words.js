@@ -1,0 +1,41 @@
+// Patterns that several readers share. They match folded text, and none of them captures.
+import { END } from './sentence';
+
+/** A pattern for any one of the space-separated words; "_" stands for a space inside one. */
+export const anyOf = (words) => `(?:${words.trim().split(/\s+/).join('|').replace(/_/g, ' ')})`;
+
+const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const OTHER_NUMBERS = { a: 1, an: 1, 'a couple of': 2, fifteen: 15, twenty: 20, thirty: 30 };
+
+export const NUMBER_WORD = anyOf(NUMBER_WORDS.join(' '));
+export const COUNT = `(?:\\d{1,3}|${NUMBER_WORD}|${Object.keys(OTHER_NUMBERS).join('|')})`;
+
+export const numberOf = (word) =>
+  OTHER_NUMBERS[word] ?? (NUMBER_WORDS.indexOf(word) + 1 || Number(word.replace(',', '.')));
+
+export const MONTH = anyOf(`jan(?:uary)? feb(?:r?uary)? mar(?:ch)? apr(?:il)? may june? july?
+  aug(?:ust)? sep(?:t|tember)? oct(?:ober)? nov(?:ember)? dec(?:ember)?`);
+
+/** 1 for January. */
+export const monthOf = (word) =>
+  'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ').indexOf(word.slice(0, 3)) + 1;
+
+export const WEEKDAY = anyOf(`sun(?:day)? mon(?:day)? tue(?:s|sday)? wed(?:s|nesday|ensday|nsday)?
+  thu(?:r|rs|rsday)? fri(?:day)? sat(?:urday)?`);
+
+/** 0 for Sunday. */
+export const weekdayOf = (word) =>
+  'sun mon tue wed thu fri sat'.split(' ').indexOf(word.slice(0, 3));
+
+export const ORDINAL = '(?:st|nd|rd|th)';
+export const UNTIL = anyOf("to until untill '?till? through thru");
+export const RANGE_SIGN = `(?: ?- ?| ${UNTIL} )`;
+export const MERIDIEM = '(?:[ap]\\.m\\.?|[ap]m)';
+export const HOURS = '(?:hours?|hrs?|h)';
+export const MINUTES = '(?:minutes?|mins?)';
+
+/** Before a number: it is not the tail of a price, a time or another number. */
+export const NUMBER_START = '(?<![£$€#]|\\d[.:/])';
+
+/** After a number: it is not the hour of a time. */
+export const NOT_AN_HOUR = `(?![.:]\\d| ?(?:${MERIDIEM}|o'? ?clock)${END})`;
