@@ -1,0 +1,13 @@
+import { LIMITS } from '../../config/limits';
+import { lengthProblem } from '../../utils/text';
+import { categoryOf } from './groceries/categoryOf';
+import { splitNote } from './groceries/splitNote';
+
+export { categoryOf };
+
+/** The items of a pasted note, in order, as `{ title, category }`. Throws if it is too long. */
+export function categorizeItems(text) {
+  const problem = lengthProblem('A note', text, LIMITS.longText);
+  if (problem) throw new Error(problem);
+  return splitNote(text).map((title) => ({ title, category: categoryOf(title) }));
+}

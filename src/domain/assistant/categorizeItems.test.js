@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import { CATEGORIES } from '../../config/categories';
+import { LIMITS } from '../../config/limits';
+import { categorizeItems, categoryOf } from './categorizeItems';
+import { FOOD_WORDS } from './groceries/foodWords';
+import { OTHER_WORDS } from './groceries/otherWords';
+
+const titlesOf = (text) => categorizeItems(text).map(({ title }) => title);
+
+const LISTED = Object.entries({ ...FOOD_WORDS, ...OTHER_WORDS }).flatMap(([category, items]) =>
+  items.split(/\s+/).map((item) => ({ title: item.replace(/-/g, ' '), category })),
+);
+
+test.each(
+  Object.entries({
+    produce:
+      '2 lbs tomatoes; Jalapeños; brocoli; bag of cherries; carrots for the soup; fresh peas',
+    dairy: 'chocolate milk; 1,5 l milk; a dozen eggs; crème fraîche; yogurt with honey',
+    bakery: '2 loaves; hot dog buns; rolls; carrot cake; quiches',
+    meat: 'chicken breasts; ground beef; fresh tuna; salmon (not frozen)',
+    pantry: `milk chocolate; almond butter; tinned peaches; 2 cans of corn; dried basil;
+      tuna in spring water; red wine vinegar; garlic powder; ground ginger; pancake mix`,
+    frozen: 'frozen berries; spinach (frozen); chocolate ice cream; sweet potato fries',
+    drinks: 'orange juice; 6 cans of coke; instant coffee; tea bags',
+    household: 'toilet paper rolls; tin foil; washing-up liquid; dog biscuits; AA batteries',
+    other: 'shoelaces; tin of paint; birthday card; 🦄; 牛乳',
+  }).flatMap(([category, items]) => items.split(/;\s+/).map((title) => [title, category])),
+)('"%s" is %s', (title, category) => {
+  expect(categorizeItems(title)).toEqual([{ title, category }]);
+});
+
+test('each of over 900 listed items is in one category only', () => {
+  expect(LISTED.length).toBeGreaterThan(900);
+  expect(LISTED.filter(({ title, category }) => categoryOf(title) !== category)).toEqual([]);
+});
+
+test.each([
+  ['milk\r\neggs\rtea\u2028jam\n\n', ['milk', 'eggs', 'tea', 'jam']],
+  ['- [ ] milk\n* [x] eggs\n☐ tea\n✔️ jam\n-----', ['milk', 'eggs', 'tea', 'jam']],
+  ['1. milk\n2) 6 eggs\n1.5 kg rice', ['milk', '6 eggs', '1.5 kg rice']],
+  ['• milk • eggs; tea,jam', ['milk', 'eggs', 'tea', 'jam']],
+  ['apples (red, not green), 1,5 l milk', ['apples (red, not green)', '1,5 l milk']],
+  ['apples (red, milk', ['apples (red', 'milk']],
+  ['milk, 2 pints, eggs', ['milk, 2 pints', 'eggs']],
+  ['milk, eggs and bread', ['milk', 'eggs', 'bread']],
+  ['milk, and salt and pepper', ['milk', 'salt and pepper']],
+  ['Shopping list:\nDairy: milk, milk', ['milk', 'milk']],
+  [' \n', []],
+])('splits %j', (text, titles) => {
+  expect(titlesOf(text)).toEqual(titles);
+});
+
+test('a note over the limit is refused with the limit', () => {
+  const note = 'milk\n'.repeat(LIMITS.longText / 5);
+  expect(categorizeItems(note)).toHaveLength(LIMITS.longText / 5);
+  expect(() => categorizeItems(`${note}x`)).toThrow('at most 20,000 characters');
+});
+
+test('no item is dropped, whatever its bullet and line end', () => {
+  const unknown = fc.stringMatching(/^[a-zé]{2,9}$/);
+  const listed = fc.constantFrom(...LISTED.map(({ title }) => title));
+  const bullets = fc.constantFrom('', '- ', '• ', '[x] ', '12. ', '\t☐ ');
+  const ends = fc.constantFrom('\n', '\r\n', '\r', '\n\n', ', ', ';');
+  fc.assert(
+    fc.property(fc.array(fc.oneof(unknown, listed)), bullets, ends, (titles, bullet, end) => {
+      expect(titlesOf(titles.map((title) => bullet + title).join(end))).toEqual(titles);
+    }),
+  );
+});
+
+test('letter case and spacing do not change a category', () => {
+  const gaps = fc.constantFrom('  ', '\u00a0', '\t');
+  fc.assert(
+    fc.property(fc.constantFrom(...LISTED), gaps, ({ title, category }, gap) => {
+      expect(categoryOf(gap + title.toUpperCase().replace(/ /g, gap))).toBe(category);
+    }),
+  );
+});
+
+test('any text within the limit gives titled items in known categories', () => {
+  const stutter = fc
+    .string({ minLength: 1, maxLength: 3 })
+    .map((text) => text.repeat(LIMITS.longText / 4));
+  fc.assert(
+    fc.property(fc.oneof(fc.string({ unit: 'binary', size: 'medium' }), stutter), (text) => {
+      const isSound = ({ title, category }) => title !== '' && CATEGORIES.includes(category);
+      expect(categorizeItems(text).every(isSound)).toBe(true);
+    }),
+  );
+});

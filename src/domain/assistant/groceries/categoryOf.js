@@ -1,0 +1,53 @@
+import { phraseAt, stemsOf } from './lookup';
+
+const setOf = (words) => new Set(stemsOf(words));
+
+// What follows these describes the item: "tuna in olive oil", "carrots for the soup".
+const ASIDE = setOf(', for with without in from not or if to');
+const FROZEN = setOf('frozen');
+const PRESERVED = setOf('tinned canned jarred dried pickled');
+// These say less: a tin can hold paint as well as peaches.
+const PACKED = setOf('tin can jar instant powder powdered granules');
+const GROUND = setOf('ground crushed');
+const MIX = setOf('mix');
+const FRESH = setOf('fresh');
+const FRESH_KINDS = { tuna: 'meat', sardine: 'meat', oregano: 'produce', pea: 'produce' };
+const PERISHABLE = ['produce', 'dairy', 'bakery', 'meat', 'frozen'];
+
+/**
+ * The phrase that names the item. English puts it last ("chocolate milk", "milk chocolate"), and
+ * of the phrases that end there the longest counts ("almond butter").
+ */
+function headOf(stems) {
+  let head;
+  let from = 0;
+  for (; from < stems.length; from += 1) {
+    if (head && from >= head.to && ASIDE.has(stems[from])) break;
+    const phrase = phraseAt(stems, from);
+    const isBetter = phrase && (!head || (phrase.to > head.to && (head.isWeak || !phrase.isWeak)));
+    if (isBetter) head = phrase;
+  }
+  return { head, naming: stems.slice(0, from) };
+}
+
+/** The shopping category of one item; "other" if the word lists do not know it. */
+export function categoryOf(title) {
+  const stems = stemsOf(title);
+  const { head, naming } = headOf(stems);
+  const category = head?.category ?? 'other';
+  if (category === 'household') return category;
+
+  // "Peas (frozen)" is frozen; "peas (not frozen)" is not.
+  const isSaid = (words) =>
+    stems.some(
+      (stem, at) =>
+        words.has(stem) &&
+        (at < naming.length || (stems[at - 1] === ',' && at === stems.length - 1)),
+    );
+  if (isSaid(FROZEN)) return 'frozen';
+  if (isSaid(PRESERVED) && category !== 'drinks') return 'pantry';
+  if (isSaid(PACKED) && PERISHABLE.includes(category)) return 'pantry';
+  if (category === 'produce' && isSaid(GROUND)) return 'pantry';
+  if (category === 'bakery' && isSaid(MIX)) return 'pantry';
+  return (head && isSaid(FRESH) && FRESH_KINDS[stems[head.to - 1]]) || category;
+}
