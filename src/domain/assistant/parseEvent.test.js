@@ -39,11 +39,13 @@ const DAYS = table(`
   yoga Wednesday 9am => yoga | 16 Jun 9:00-10:00
   yoga Wednesday 6pm => yoga | 9 Jun 18:00-19:00
   MOT on the 14th => MOT | 14 Jun before 15 Jun
+  MOT 18th between 9 and 11 => MOT | 18 Jun 9:00-11:00
   MOT on the 31st => MOT | 31 Jul before 1 Aug
   rent 1st of next month => rent | 1 Jul before 2 Jul
   term starts Sept 3rd => term starts | 3 Sep before 4 Sep
   gala Monday 14th of June, 2027 at 2 => gala | 14 Jun 14:00-15:00
   gala 2027-07-01 18:00 => gala | 1 Jul 18:00-19:00
+  gala 2027-07-01T18:00 => gala | 1 Jul 18:00-19:00
   gala 3/4 => gala | 3 Apr 2028 before 4 Apr 2028
   leap party 29 Feb => leap party | 29 Feb 2028 before 1 Mar 2028
   camp 14-16 June => camp | 14 Jun before 17 Jun
@@ -75,8 +77,11 @@ const TIMES = table(`
   piano Friday morning at 7 => piano | 11 Jun 7:00-8:00
   piano tonight at 8 => piano | 9 Jun 20:00-21:00
   piano today at 8 => piano | 9 Jun 20:00-21:00
+  piano Friday 4pm for 1/2 hour => piano | 11 Jun 16:00-16:30
   piano 9am => piano | 10 Jun 9:00-10:00
   piano in half an hour => piano | 9 Jun 10:30-11:30
+  piano 6 this evening => piano | 9 Jun 18:00-19:00
+  disco Fri 8 till late => disco | 11 Jun 20:00-21:00
   dinner Friday at 8 => dinner | 11 Jun 20:00-21:00
   party Sat 10pm-1am => party | 12 Jun 22:00-13 Jun 1:00
   taxi Friday night at 1am => taxi | 12 Jun 1:00-2:00
@@ -138,6 +143,7 @@ test.each([
   'dentist Friday morning 4pm',
   'dentist Friday 4-5pm for 2 hours',
   'dentist next month 3pm',
+  'dentist Firday 3pm',
   'camp 16-14 June',
   'judo every Monday 5pm',
   'judo Mondays 5pm',

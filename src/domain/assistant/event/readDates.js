@@ -16,7 +16,7 @@ const YEAR = `(?:(?:, ?|[ -])(20\\d\\d)${END})?`;
 const JOIN = `(?:${RANGE_SIGN}| and | ?& ?)`;
 const NOT_HOURS = `${END}${NOT_AN_HOUR}(?!(?:-| to )\\d{1,2}(?!\\d)(?!${NOT_AN_HOUR}))`;
 const RANKED_THING = anyOf(`birthday bday anniversary floor grade form annual round avenue street
-  hole time lesson session dose brownies scouts cubs team`);
+  hole time lesson session dose brownies scouts cubs team aid`);
 
 const deviceIsDayFirst = () => {
   const sample = new Intl.DateTimeFormat(undefined, {
@@ -41,7 +41,7 @@ function readNumericDates(sentence, dayFirst) {
     ...takeDates('(\\d{4})[-/.](\\d\\d?)[-/.](\\d\\d?)', (year, month, date) =>
       dateClue(Number(month), Number(date), yearOf(year)),
     ),
-    ...takeDates('(\\d\\d?)/(\\d\\d?)(?:/(\\d{4}|\\d\\d))?', read),
+    ...takeDates('(?!1/2 h(?:ou)?r)(\\d\\d?)/(\\d\\d?)(?:/(\\d{4}|\\d\\d))?', read),
     ...takeDates('(\\d\\d?)\\.(\\d\\d?)\\.(\\d{4}|\\d\\d)', read),
     ...takeDates('(\\d\\d?)-(\\d\\d?)-(\\d{4}|\\d\\d)(?![.:]\\d)', read),
   ];
@@ -86,7 +86,7 @@ function readDaysOfMonth(sentence, today) {
     // The 14 of "14-16 June" and of "Mon 14 to Wed 16 June".
     `(?<!\\bat )${DATE}(?=${JOIN}(?:the )?(?:${WEEKDAY} )?${MARK.day})`,
     `(?<=\\b(?:the|on|${WEEKDAY},?) )${ordinal}(?! ${RANKED_THING}${END})`,
-    `(?<!'s )${ordinal}(?=$|[,.]|${JOIN}| (?:at|from|@|\\d|${WEEKDAY}${END}))`,
+    `(?<!'s )${ordinal}(?=$|[,.]|${JOIN}| (?:at|from|between|around|for|with|in|all|@|\\d|${WEEKDAY}${END}))`,
     `(?<=\\b${WEEKDAY} )(1[3-9]|2\\d|3[01])${NOT_HOURS}(?=$|,| at | \\d)`,
   ];
   const read = (date) => dayOfMonthClue(Number(date));

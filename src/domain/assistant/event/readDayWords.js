@@ -7,7 +7,8 @@ const SATURDAY = 6;
 const TOMORROW = anyOf('tomm?orr?ow tmrw? tmw tomo tomoz tomm 2moro 2morrow');
 export const TONIGHT = anyOf('tonight tonite 2nite');
 export const DAY_PART = anyOf('morning morn afternoon arvo evening eve night lunchtime');
-const TODAY = `(?:today|${TONIGHT}|this ${DAY_PART})`;
+export const PART_OF_TODAY = `(?:${TONIGHT}|this ${DAY_PART})`;
+const TODAY = `(?:today|${PART_OF_TODAY})`;
 const WEEKS = `(?:(${COUNT}) (?:weeks?|wks?)|(?:a )?(fortnight))`;
 
 // "Sunday lunch" names its day, and is no title without it.
@@ -68,10 +69,7 @@ function rulesFor({ today, weekStartsOn }) {
     [`${TOMORROW}(?!')`, () => inDays(1)],
     ['yesterday', () => inDays(-1)],
     [`this (?:coming )?(${WEEKDAY})`, (word) => ({ ...readWeekday(word), canBeOver: true })],
-    [
-      `(?:coming )?(?!${SUNDAY_THING}${END}|(?<!\\bon |-|\\bto )${DOUBTFUL})(${WEEKDAY})(?!')`,
-      readWeekday,
-    ],
+    [`(?!${SUNDAY_THING}${END}|(?<!\\bon |-|\\bto )${DOUBTFUL})(${WEEKDAY})(?!')`, readWeekday],
   ];
 }
 

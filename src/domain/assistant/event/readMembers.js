@@ -18,10 +18,9 @@ const NEEDS_SUBJECT = anyOf(`to at in on and & is are was will needs? away off o
   birthday b-?day turns? go(?:es|ing)? tak(?:es|ing) pick(?:s|ing) drop(?:s|ping) collect(?:s|ing)
   driv(?:es|ing) gets? comes? flies leaves arrives starts works plays visits meets sees`);
 // And after these: "pick up Zoe", "lunch with Mum".
-const NEEDS_OBJECT =
-  anyOf(`with w/ to from and & of at about up off collect fetch get take drop pick
-  call ring phone text meet see visit help drive bring wake ask tell remind feed bath pickup
-  (?:present|gift|card|cake|flowers|party|wait)s?_for`);
+const NEEDS_OBJECT = anyOf(`with w/ to from and & of at on in by re about without up off
+  collect fetch get take drop pick call ring phone text meet see visit help drive bring wake ask tell remind feed bath
+  pickup (?:present|gift|card|cake|flowers|party|wait)s?_for`);
 
 const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 

@@ -1,7 +1,7 @@
 import { CLOCK, isPlainNumber, readingsOf } from './clock';
-import { DAY_PART } from './readDayWords';
-import { END, MARK, take, TAKEN } from './sentence';
-import { anyOf, HOURS, MINUTES, NUMBER_START, RANGE_SIGN } from './words';
+import { DAY_PART, PART_OF_TODAY } from './readDayWords';
+import { contains, END, MARK, take, TAKEN } from './sentence';
+import { anyOf, HOURS, MINUTES, NUMBER_START, RANGE_SIGN, UNTIL } from './words';
 
 const UNIT = anyOf(`${HOURS} ${MINUTES} days? nights? weeks? months? years? yrs? k km miles? kg
   pounds? quid dollars? euros? each people kids children guests players`);
@@ -31,25 +31,34 @@ function readRanges(sentence) {
   ].flatMap((rule) => take(sentence, MARK.time, ...rule));
 }
 
-function readSingleTimes(sentence) {
-  const ifPossible = (text) => isPossible(text) && clockOf(text);
-  return [
-    [TIME, (text) => isClear(text) && clockOf(text)],
-    [`(?<=\\bat |@ ?)${TIME}${CLAUSE_END}`, (text) => !isLookalike(text) && clockOf(text)],
-  ]
-    .flatMap((rule) => take(sentence, MARK.time, ...rule))
-    .concat(readPlainHour(sentence, ifPossible));
-}
-
 /** A number such as "4" is a time only where nothing else is, and its neighbours say so. */
-function readPlainHour(sentence, read) {
-  const patterns = [
-    `(?<=${LEAD})${TIME}`,
-    `(?<=${AFTER_DAY})${TIME}${CLAUSE_END}`,
-    `${TIME}(?= ${MARK.other}| (?:on )?${MARK.day}(?<=(?:\\b0\\d{3}|[12]\\d[03]0) (?:on )?.))`,
+function readPlainHour(sentence) {
+  const ifPossible = (text) => isPossible(text) && clockOf(text);
+  const beforeDay = `${TIME}(?= (?:on )?${MARK.day})`;
+  const namesDayPart = contains(sentence.folded, PART_OF_TODAY);
+  const rules = [
+    [`(?<=${LEAD})${TIME}`, ifPossible],
+    [`(?<=${AFTER_DAY})${TIME}${CLAUSE_END}`, ifPossible],
+    // "8 in the morning", "8 tomorrow morning", "8 till late".
+    [`(?<!for )${TIME}(?=(?: (?:on )?${MARK.day}+)? ${MARK.other})`, ifPossible],
+    [
+      `(?<!for )${beforeDay}`,
+      (text) => (namesDayPart || /^0\d{3}$|^\d\d?[03]0$/.test(text)) && ifPossible(text),
+    ],
   ];
   const hasTime = () => sentence.rest.includes(MARK.time);
-  return patterns.flatMap((pattern) => (hasTime() ? [] : take(sentence, MARK.time, pattern, read)));
+  return rules.flatMap((rule) => (hasTime() ? [] : take(sentence, MARK.time, ...rule)));
+}
+
+function readSingleTimes(sentence) {
+  const clear = take(sentence, MARK.time, TIME, (text) => isClear(text) && clockOf(text));
+  const announced = take(
+    sentence,
+    MARK.time,
+    `(?<=\\bat |@ ?)${TIME}${CLAUSE_END}`,
+    (text) => !isLookalike(text) && clockOf(text),
+  );
+  return [...clear, ...announced, ...readPlainHour(sentence)];
 }
 
 /** Takes "morning" from "Friday morning" but not from "coffee morning", and gives that word. */
@@ -67,6 +76,7 @@ export function readDayPart(sentence) {
  * `endReadings`, and "until 6" has only those.
  */
 export function readTimes(sentence) {
+  take(sentence, MARK.other, `${UNTIL} late|(?<=[\\dm] )(?:onwards?|sharp)`);
   const ranges = readRanges(sentence);
   const ends = take(
     sentence,

@@ -22,8 +22,10 @@ const REPEAT =
 const UNPLACEABLE =
   anyOf(`${WEEKDAY}_or_(?:on_)?${WEEKDAY} ${WEEKDAY}_(?:before|after)_(?:christmas|easter)
   (?:first|second|third|fourth|last|\\d${ORDINAL})_${WEEKDAY}_(?:of|in)_(?:${MONTH}|the_month|next|term)`);
+const MISSPELT_WEEKDAY = '(?!midday|today|workday)[mtwfs][a-z]{1,6}(?:day|dya)';
 // With these and no clear day, a time does not mean today.
 const VAGUE = anyOf(`(?:this|next)_(?:week|month|year|term) (?:in|of|early|mid|late|next)_${MONTH}
+  end_of_(?:the_)?(?:week|month) weekend ${MISSPELT_WEEKDAY}
   sometime soon ${NAMED_DAY} christmas_(?:day|eve) boxing_day new_year'?s_(?:day|eve)`);
 
 const dateAt = (day, minutes) => new Date(instantOf(day, minutes));

@@ -9,7 +9,7 @@ const NIGHT = `(?:night|${TONIGHT})`;
 const LATER = `(?:afternoon|arvo|evening|eve|pm|${NIGHT})`;
 const EARLY_THING = anyOf('breakfast wake alarm sunrise school_run before_school');
 const LATE_THING = anyOf(`dinner supper drinks pub bed bedtime cinema movies? film concert gig
-  theat(?:re|er) babysit(?:ter|ting)? sleepover quiz fireworks curry book_club disco`);
+  theat(?:re|er) babysit(?:ter|ting)? sleepover quiz fireworks curry book_club disco till?_late`);
 
 // With no other hint, 8 to 11 are in the morning and 12 to 7 after noon.
 const USUAL_START = 8 * 60;

@@ -9,6 +9,9 @@ const WORD_CHARACTER = '[a-z0-9\\u00df-\\u1fff\\u3040-\\ud7ff]';
 export const START = `(?<!${WORD_CHARACTER})`;
 export const END = `(?!${WORD_CHARACTER})`;
 
+// Invisible characters, and the T that joins an ISO date to its time.
+const NOT_A_WORD = /[\x00-\x1f\u200b]|(?<=\d-\d\d)t(?=\d\d:)/gi;
+
 export const hasWord = (text) => new RegExp(WORD_CHARACTER, 'i').test(text);
 
 /** Lower case, with plain letters, apostrophes and dashes. Every character keeps its position. */
@@ -26,7 +29,7 @@ export const fold = (text) =>
  * marks cover what readers have taken, so that no word is read twice.
  */
 export function sentenceOf(text) {
-  const typed = tidy(text.replace(/[\x00-\x1f\u200b]/g, ' '));
+  const typed = tidy(text.replace(NOT_A_WORD, ' '));
   const folded = fold(typed);
   return { typed, folded, rest: folded };
 }

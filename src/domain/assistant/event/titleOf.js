@@ -3,10 +3,11 @@ import { fold, hasWord } from './sentence';
 
 const DANGLING = new Set(
   `on at from for by the of @ around about approx starting is until till til and &
-  between`.split(/\s+/),
+  between before to`.split(/\s+/),
 );
 const SEPARATORS = ' ,;:-–—';
-const REQUEST = /^(?:please )?(?:remind me (?:to|about)|remember to|don['’]?t forget(?: to)?) /i;
+const REQUEST =
+  /^(?:please )?(?:remind me (?:to|about)|remember to|don['’]?t forget(?: to)?|(?:we|i) have(?: an?| to)?) /i;
 
 function trimmed(text, atStart, atEnd) {
   let [from, to] = [0, text.length];

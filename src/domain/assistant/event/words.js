@@ -20,8 +20,8 @@ export const MONTH = anyOf(`jan(?:uary)? feb(?:r?uary)? mar(?:ch)? apr(?:il)? ma
 export const monthOf = (word) =>
   'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ').indexOf(word.slice(0, 3)) + 1;
 
-export const WEEKDAY = anyOf(`sun(?:day)? mon(?:day)? tue(?:s|sday)? wed(?:s|nesday|ensday|nsday)?
-  thu(?:r|rs|rsday)? fri(?:day)? sat(?:urday)?`);
+export const WEEKDAY = anyOf(`sun(?:day)? mon(?:day)? tue(?:s|s?day)? wed(?:s|nesday|ensday|nsday)?
+  thu(?:r|rs|r?s?day)? fri(?:day)? sat(?:[ue]rday)?`);
 
 /** 0 for Sunday. */
 export const weekdayOf = (word) =>

@@ -4,6 +4,7 @@ const setOf = (words) => new Set(stemsOf(words));
 
 // What follows these describes the item: "tuna in olive oil", "carrots for the soup".
 const ASIDE = setOf(', for with without in from not or if to');
+const TAIL_LEAD = setOf(', a');
 const FROZEN = setOf('frozen');
 const PRESERVED = setOf('tinned canned jarred dried pickled');
 // These say less: a tin can hold paint as well as peaches.
@@ -37,12 +38,12 @@ export function categoryOf(title) {
   const category = head?.category ?? 'other';
   if (category === 'household') return category;
 
-  // "Peas (frozen)" is frozen; "peas (not frozen)" is not.
+  // In an aside, only a plain last word counts: "(frozen)" or "in a jar", but not "(not frozen)".
   const isSaid = (words) =>
     stems.some(
       (stem, at) =>
         words.has(stem) &&
-        (at < naming.length || (stems[at - 1] === ',' && at === stems.length - 1)),
+        (at < naming.length || (at === stems.length - 1 && TAIL_LEAD.has(stems[at - 1]))),
     );
   if (isSaid(FROZEN)) return 'frozen';
   if (isSaid(PRESERVED) && category !== 'drinks') return 'pantry';

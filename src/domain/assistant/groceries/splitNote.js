@@ -36,6 +36,6 @@ function itemsOf(line) {
 /** The items of a pasted note, without bullets, checkboxes, numbering or aisle headings. */
 export const splitNote = (text) =>
   text
-    .replace(/[\u200b\u200e\u200f\u2060]/g, '')
+    .replace(/[\0\u200b\u200e\u200f\u2060]/g, '')
     .split(LINE_END)
     .flatMap(itemsOf);
