@@ -1,0 +1,53 @@
+import { dayOf, daysBetween, instantOf, shiftDay } from '../../utils/days';
+import { formatDay, formatTime } from '../../utils/format';
+import { byStart, touches } from '../../utils/intervals';
+import { counted, listed } from '../../utils/text';
+import { listConflicts } from '../conflicts';
+import { belongsTo } from '../members';
+
+const DAYS_AHEAD = 7;
+const MOST_NAMED = 3;
+
+/** "today", "tomorrow" or "on Friday". What began earlier is still on today. */
+function dayPhrase(instant, now) {
+  const day = dayOf(Math.max(instant, now));
+  return ['today', 'tomorrow'][daysBetween(dayOf(now), day)] ?? `on ${formatDay(day, 'EEEE')}`;
+}
+
+function eventPhrase({ title, start, allDay }, { now, hour12 }) {
+  const showsTime = !allDay && start >= instantOf(dayOf(now));
+  return `${title} ${dayPhrase(start, now)}${showsTime ? ` at ${formatTime(start, hour12)}` : ''}`;
+}
+
+function conflictPhrase(conflicts, { now }) {
+  // The first two events of a run always overlap each other, from the second one's start.
+  const [first, second, ...others] = conflicts[0].events;
+  const day = dayPhrase(second.start, now);
+  const more = conflicts.length - 1 + others.length;
+  const rest = more > 0 ? `, plus ${counted(more, 'more conflict')}` : '';
+  return `${first.title} conflicts with ${second.title} ${day}${rest}`;
+}
+
+function sentenceFor(events, conflicts, context) {
+  if (events.length === 0) return 'Nothing scheduled';
+  const count = counted(events.length, 'event');
+  if (conflicts.length > 0) return `${count}; ${conflictPhrase(conflicts, context)}.`;
+  return events.length > MOST_NAMED
+    ? `${count}, starting with ${eventPhrase(events[0], context)}.`
+    : `${count}: ${listed(events.map((event) => eventPhrase(event, context)))}.`;
+}
+
+/** One sentence for each member about what is left of today and the six days after it. */
+export function summarizeWeek(events, { now, members, hour12 }) {
+  const week = { start: Number(now), end: instantOf(shiftDay(dayOf(now), DAYS_AHEAD)) };
+  const coming = events.filter((event) => touches(event, week)).sort(byStart);
+  const conflicts = listConflicts(coming);
+  return members.map(({ id }) => ({
+    memberId: id,
+    sentence: sentenceFor(
+      coming.filter((event) => belongsTo(event, id)),
+      conflicts.filter((conflict) => conflict.memberId === id),
+      { now, hour12 },
+    ),
+  }));
+}
