@@ -5,3 +5,6 @@ export const deviceUsesHour12 = () =>
   !new Intl.DateTimeFormat(undefined, { hour: 'numeric', numberingSystem: 'latn' })
     .format(ONE_IN_THE_AFTERNOON)
     .includes('13');
+
+export const deviceSpeaksEnglish = () =>
+  /^en\b/i.test(new Intl.DateTimeFormat().resolvedOptions().locale);

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { assistant } from '../../api/assistant';
 import { deviceUsesHour12 } from '../../api/locale';
 import { readRecord } from '../../domain/recordTypes';
 import { records } from '../records';
@@ -15,4 +16,9 @@ export const selectWeekStartsOn = (state) => selectSettings(state).weekStartsOn;
 export const selectHour12 = createSelector(
   (state) => selectSettings(state).hour12,
   (hour12) => hour12 ?? deviceUsesHour12(),
+);
+
+export const selectAssistantOn = createSelector(
+  (state) => selectSettings(state).aiEnabled,
+  (isEnabled) => isEnabled && assistant.isSupported(),
 );
