@@ -1,5 +1,9 @@
 import { dayOf, lastDayOf } from '../utils/days';
 import { formatDay, formatTime } from '../utils/format';
+import { counted, listed } from '../utils/text';
+import { namesOf, peopleOf } from './members';
+
+const CLASHES_NAMED = 3;
 
 const shortDay = (day) => formatDay(day, 'EEE d MMM');
 
@@ -28,3 +32,13 @@ export function daysAndTimes(event, hour12) {
 /** How an event is read out: its title, the details given, and whether it conflicts. */
 export const describeEvent = (event, ...details) =>
   `${event.title}, ${details.join(', ')}${event.conflict ? ', conflict' : ''}`;
+
+/** "Clashes with Dentist (Maya, Mon 14 Jun, 10:00 – 11:00)." for a draft with these members. */
+export function describeClashes(clashes, memberIds, members, hour12) {
+  const named = clashes.slice(0, CLASHES_NAMED).map((event) => {
+    const sharedIds = event.memberIds.filter((id) => memberIds.includes(id));
+    return `${event.title} (${namesOf(peopleOf(sharedIds, members))}, ${daysAndTimes(event, hour12)})`;
+  });
+  const others = clashes.length - named.length;
+  return `Clashes with ${listed(others > 0 ? [...named, counted(others, 'other')] : named)}.`;
+}

@@ -8,7 +8,14 @@ import { rangeOfDays, shiftDay } from '../utils/days';
 import { byStart, clustersOf, spanOf } from '../utils/intervals';
 import { checkAccess, selectAccess } from './slices/accessSlice';
 import { listCalendars, selectLinkedIds, selectShownCalendars } from './slices/calendarLinks';
-import { calendarReadFailed, calendarReadRequested, entriesRead } from './slices/calendarSlice';
+import {
+  calendarReadFailed,
+  calendarReadRequested,
+  draftRangeChanged,
+  entriesRead,
+  entryWritten,
+  selectHasRead,
+} from './slices/calendarSlice';
 import { clockTicked } from './slices/clockSlice';
 import { selectSettings, settingsChanged } from './slices/settingsSlice';
 import { loadFinished, selectIsLoaded, selectReadProblems } from './slices/storageSlice';
@@ -17,14 +24,15 @@ import { selectShownWeek, selectThisWeek } from './slices/weekSlice';
 /** The neighbours are drawn ahead, and theirs are read ahead so that they are drawn only once. */
 const WEEKS_AROUND = 2;
 
-/** The weeks around the one on screen, and this week and the next for Today and the summary. */
+/** The weeks around the one on screen, and this and next week for Today and the summary, and a draft's. */
 function wantedRanges(state) {
   const around = shiftDay(selectShownWeek(state), -7 * WEEKS_AROUND);
   const ranges = [
     rangeOfDays(around, 7 * (2 * WEEKS_AROUND + 1)),
     rangeOfDays(selectThisWeek(state), 14),
+    state.calendar.draftRange,
   ];
-  return clustersOf(ranges.sort(byStart)).map(spanOf);
+  return clustersOf(ranges.filter(Boolean).sort(byStart)).map(spanOf);
 }
 
 const rememberCalendars = (calendars) => (dispatch, getState) => {
@@ -52,6 +60,9 @@ const selectWhatToRead = createSelector(
 
 const isReadTrigger = isAnyOf(clockTicked, calendarReadRequested, loadFinished);
 
+/** A write is shown from its own reply. The read that confirms it waits until that is painted. */
+const CONFIRM_AFTER_MS = 80;
+
 export function keepCalendarRead({ dispatch }, listen) {
   listen({
     predicate: (action, state, previous) =>
@@ -60,5 +71,18 @@ export function keepCalendarRead({ dispatch }, listen) {
     effect: coalesced(() =>
       dispatch(readCalendar()).catch((error) => dispatch(calendarReadFailed(error.message))),
     ),
+  });
+  listen({
+    actionCreator: entryWritten,
+    async effect(action, { delay }) {
+      await delay(CONFIRM_AFTER_MS);
+      dispatch(calendarReadRequested());
+    },
+  });
+  listen({
+    actionCreator: draftRangeChanged,
+    effect({ payload: range }, { getState }) {
+      if (range && !selectHasRead(getState(), range)) dispatch(calendarReadRequested());
+    },
   });
 }

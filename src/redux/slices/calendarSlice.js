@@ -6,13 +6,13 @@ import { accessFound } from './accessSlice';
 export const calendarReadRequested = createAction('calendar/readRequested');
 
 /** `calendars` is null until listed. `ranges` are the intervals that `entries` cover. */
-const initialState = { calendars: null, entries: [], ranges: [], error: null };
+const UNREAD = { calendars: null, entries: [], ranges: [], error: null };
 
 const keyOf = (entry) => entry.key;
 
 const calendarSlice = createSlice({
   name: 'calendar',
-  initialState,
+  initialState: { ...UNREAD, draftRange: null },
   reducers: {
     calendarsListed(state, { payload }) {
       if (!isSame(original(state).calendars, payload)) state.calendars = payload;
@@ -31,17 +31,21 @@ const calendarSlice = createSlice({
       );
       state.entries = Object.freeze(entry ? [...others, entry].sort(byStart) : others);
     },
+    /** The days of the event being edited are read too, so that its clashes can be named. */
+    draftRangeChanged(state, { payload }) {
+      state.draftRange = payload;
+    },
     calendarReadFailed(state, { payload }) {
       state.error = payload;
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(accessFound, (state, { payload: { kind, access } }) =>
-      kind === 'event' && access !== 'granted' ? initialState : state,
-    ),
+    builder.addCase(accessFound, (state, { payload: { kind, access } }) => {
+      if (kind === 'event' && access !== 'granted') Object.assign(state, UNREAD);
+    }),
 });
 
-export const { calendarsListed, entriesRead, entryWritten, calendarReadFailed } =
+export const { calendarsListed, entriesRead, entryWritten, draftRangeChanged, calendarReadFailed } =
   calendarSlice.actions;
 
 export const selectCalendarError = (state) => state.calendar.error;

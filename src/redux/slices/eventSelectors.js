@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { listConflicts } from '../../domain/conflicts';
 import { deriveEvents } from '../../domain/events';
+import { layoutBanners } from '../../domain/week/banners';
 import { keepUnchanged } from '../../utils/collections';
 import { rangeOfDays } from '../../utils/days';
 import { touches } from '../../utils/intervals';
@@ -59,7 +60,13 @@ const agendaSelector = lruMemoize(
  */
 export const selectAgenda = (state, day, count = 1) => agendaSelector(day, count)(state);
 
-export const selectWeekConflicts = createSelector(
-  (state, weekStart) => selectAgenda(state, weekStart, 7),
-  (agenda) => listConflicts(agenda.events),
+const selectWeekAgenda = (state, week) => selectAgenda(state, week, 7);
+
+export const selectWeekConflicts = createSelector(selectWeekAgenda, (agenda) =>
+  listConflicts(agenda.events),
+);
+
+export const selectBanners = createSelector(
+  [selectWeekAgenda, (state, week, memberId) => memberId],
+  layoutBanners,
 );

@@ -5,7 +5,7 @@ import { selectMembers } from './familySlice';
 import { selectWeekStartsOn } from './settingsSlice';
 
 /** With null, the Week follows today, widens today's weekday and shows all members. */
-const initialState = { pagedTo: null, wideIndex: null, memberId: null };
+const initialState = { pagedTo: null, wideIndex: null, memberId: null, resets: 0 };
 
 const weekSlice = createSlice({
   name: 'week',
@@ -24,7 +24,7 @@ const weekSlice = createSlice({
       state.pagedTo = null;
       state.wideIndex = null;
     },
-    weekReset: () => initialState,
+    weekReset: (state) => ({ ...initialState, resets: state.resets + 1 }),
   },
   extraReducers: (builder) =>
     builder.addCase(clockTicked, (state, { payload: { today } }) => {
@@ -47,6 +47,12 @@ export const selectShownWeek = createSelector(
 export const selectTodayIndex = createSelector(selectThisWeek, selectToday, daysBetween);
 
 export const selectWideIndex = (state) => state.week.wideIndex ?? selectTodayIndex(state);
+
+export const selectIsAwayFromToday = (state) =>
+  state.week.pagedTo !== null || selectWideIndex(state) !== selectTodayIndex(state);
+
+/** Changes whenever the Week should scroll back to the daytime. */
+export const selectWeekResets = (state) => state.week.resets;
 
 export const selectChosenMember = (state) =>
   selectMembers(state).find((member) => member.id === state.week.memberId);
