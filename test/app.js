@@ -1,10 +1,11 @@
 // Runs the whole app, or only its store, against the stand-ins and a fake clock.
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Dimensions } from 'react-native';
 import App from '../App';
 import { loadRequested } from '../src/redux/slices/storageSlice';
 import { createAppStore } from '../src/redux/store';
-import { appStateListeners, device } from './device';
+import { appStateListeners, device, isIos } from './device';
 import { disk } from './disk';
 import { CALENDARS, FAMILY } from './household';
 
@@ -52,6 +53,25 @@ export async function openApp({ size = TABLET, ...options } = {}) {
 /** Presses the control with this accessible name. */
 export async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await pass();
+}
+
+/** Opens the Week and gives its board a size, as a phone's layout would. */
+export async function openWeek() {
+  await press('Week', 'tab');
+  const { width, height } = Dimensions.get('window');
+  const layout = { width: width - 24, height: height - 140 };
+  fireEvent(screen.getByTestId('week-board'), 'layout', { nativeEvent: { layout } });
+  await pass();
+  await pass();
+}
+
+/** Picks a date or a time, given as local "yyyy-MM-ddTHH:mm", in the platform's own picker. */
+export async function pick(label, moment) {
+  const input = screen.getByLabelText(label);
+  if (!isIos) fireEvent.press(input);
+  const picker = isIos ? input.props : DateTimePickerAndroid.open.mock.lastCall[0];
+  await act(async () => picker.onValueChange({}, new Date(moment)));
   await pass();
 }
 

@@ -14,7 +14,15 @@ import ScrollArea from './ScrollArea';
  * The frame of a modal screen. `action` holds the main button's props; it and the `error` stay in
  * view above the keyboard. With `scrolls={false}` the child is a list that scrolls by itself.
  */
-const Sheet = ({ title, action, error, errorAction, scrolls = true, children }) => {
+const Sheet = ({
+  title,
+  action,
+  error,
+  errorAction,
+  scrolls = true,
+  fitsContent = scrolls,
+  children,
+}) => {
   const styles = useStyles();
   const { goBack } = useNavigation();
   const isTablet = useIsTablet();
@@ -25,7 +33,7 @@ const Sheet = ({ title, action, error, errorAction, scrolls = true, children }) 
       fills={!isTablet}
       isActive={useIsFocused()}
       onDismiss={goBack}
-      style={[styles.panel, !scrolls && styles.tall]}
+      style={[styles.panel, !fitsContent && styles.tall]}
     >
       <Row style={styles.header}>
         <Button iconOnly icon="close" label="Close" onPress={() => goBack()} />

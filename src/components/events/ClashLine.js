@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { clashesOf } from '../../domain/conflicts';
+import { describeClashes } from '../../domain/eventText';
+import { draftRangeChanged } from '../../redux/slices/calendarSlice';
+import { selectEvents } from '../../redux/slices/eventSelectors';
+import { selectMembers } from '../../redux/slices/familySlice';
+import { selectHour12 } from '../../redux/slices/settingsSlice';
+import { rangeOfDays } from '../../utils/days';
+import Notice from '../common/Notice';
+
+/** Clashes of a longer draft are looked for in its first month. */
+const DAYS_READ = 31;
+
+/** Names what a draft, `{ start, end, allDay, memberIds }` from `startDay` on, would clash with. */
+const ClashLine = ({ draft, startDay, ownKey }) => {
+  const dispatch = useDispatch();
+  const events = useSelector(selectEvents);
+  const members = useSelector(selectMembers);
+  const hour12 = useSelector(selectHour12);
+  const { end } = draft;
+
+  useEffect(() => {
+    const month = rangeOfDays(startDay, DAYS_READ);
+    dispatch(draftRangeChanged({ ...month, end: Math.max(month.start, Math.min(month.end, end)) }));
+    return () => dispatch(draftRangeChanged(null));
+  }, [startDay, end, dispatch]);
+
+  const clashes = clashesOf(draft, events).filter((event) => event.key !== ownKey);
+  if (clashes.length === 0) return null;
+  return <Notice message={describeClashes(clashes, draft.memberIds, members, hour12)} />;
+};
+
+export default ClashLine;

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { daysAndTimes, describeEvent } from '../../domain/eventText';
+import { namesOf, peopleOf } from '../../domain/members';
+import { selectMembers } from '../../redux/slices/familySlice';
+import { selectHour12 } from '../../redux/slices/settingsSlice';
+import Avatar from '../common/Avatar';
+import ListRow from '../common/ListRow';
+import ConflictMark from './ConflictMark';
+
+/** An event in a list. It opens the editor. */
+const EventRow = ({ event }) => {
+  const { navigate } = useNavigation();
+  const people = peopleOf(event.memberIds, useSelector(selectMembers));
+  const details = [daysAndTimes(event, useSelector(selectHour12)), namesOf(people)];
+  return (
+    <ListRow
+      label={event.title}
+      detail={details.join(' · ')}
+      aria-label={describeEvent(event, ...details)}
+      leading={<Avatar person={people[0]} size={32} />}
+      trailing={event.conflict ? <ConflictMark /> : undefined}
+      onPress={() => navigate('EventEditor', { eventKey: event.key })}
+    />
+  );
+};
+
+export default EventRow;

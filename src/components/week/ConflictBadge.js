@@ -1,0 +1,25 @@
+import { FIXED_COLORS } from '../../config/theme';
+import { Plate } from './Plate';
+import PlateIcon from './PlateIcon';
+
+export const BADGE_SIZE = 18;
+
+const CAP = { top: 0, left: 0, right: 0, height: 4, backgroundColor: FIXED_COLORS.badge };
+
+const DISC = {
+  width: BADGE_SIZE,
+  height: BADGE_SIZE,
+  borderRadius: BADGE_SIZE / 2,
+  backgroundColor: FIXED_COLORS.badge,
+};
+
+/** The warning on a block, placed by `position`. Without one it is a cap, for a mere sliver. */
+const ConflictBadge = ({ position }) => (
+  <Plate testID="conflict-badge" style={position ? { ...DISC, ...position } : CAP}>
+    {position && (
+      <PlateIcon name="warning" size={12} height={BADGE_SIZE - 1} color={FIXED_COLORS.onBadge} />
+    )}
+  </Plate>
+);
+
+export default ConflictBadge;

@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { useSelector } from 'react-redux';
+import { selectToday } from '../../redux/slices/clockSlice';
+import { formatDay } from '../../utils/format';
+import { initialOf } from '../../utils/text';
+import { Plate, PlateText } from './Plate';
+import { usePlacedDay } from './usePlacedDay';
+
+const NARROWEST_NAMED = 44;
+const NARROWEST_INITIALLED = 9;
+
+/** The date in as many words, on one or two lines, as the column has room for. */
+function datePatterns(width) {
+  if (width >= 140) return { size: 18, lines: ['EEEE d'] };
+  if (width >= 64) return { size: 16, lines: ['EEE d'] };
+  return { size: 12, lines: [width >= 27 ? 'EEE' : 'EEEEE', 'd'] };
+}
+
+function laneLabel({ id, left, width }, { lanes, textScale }) {
+  const { name, ink } = lanes.find((lane) => lane.id === id);
+  const isNamed = width >= NARROWEST_NAMED * textScale;
+  const style = {
+    left: left + 1,
+    bottom: 0,
+    width: width - 1,
+    borderBottomWidth: 3,
+    borderColor: ink,
+  };
+  return (
+    <Plate key={id} style={style}>
+      {width >= NARROWEST_INITIALLED && (
+        <PlateText
+          centered
+          size={Math.min((isNamed ? 13 : 11) * textScale, width - 1)}
+          lineHeight={18 * textScale}
+          color={ink}
+        >
+          {isNamed ? name : initialOf(name)}
+        </PlateText>
+      )}
+    </Plate>
+  );
+}
+
+/** A day's date and the names of its lanes. A tap makes it the wide day. */
+const DayHeader = ({ day, index, view }) => {
+  const { lanes } = usePlacedDay(day, index, view);
+  const isToday = useSelector((state) => selectToday(state) === day);
+  const { colors } = view.theme;
+  const { size, lines } = datePatterns(view.columns[index].width / view.textScale);
+  const hasLaneLabels = lanes.length > 1;
+  const style = {
+    ...view.columns[index],
+    height: view.headerHeight,
+    justifyContent: 'center',
+    paddingBottom: hasLaneLabels ? 18 * view.textScale : 0,
+  };
+  return (
+    <Plate
+      label={`${formatDay(day)}${isToday ? ', today' : ''}`}
+      onPress={() => view.actions.widenDay(index)}
+      style={style}
+    >
+      {(hasLaneLabels && lines.length > 1 ? ['EEE d'] : lines).map((pattern) => (
+        <PlateText
+          key={pattern}
+          centered
+          size={size * view.textScale}
+          lineHeight={(size + 5) * view.textScale}
+          color={isToday ? colors.accent : colors.text}
+        >
+          {formatDay(day, pattern)}
+        </PlateText>
+      ))}
+      {hasLaneLabels && lanes.map((lane) => laneLabel(lane, view))}
+    </Plate>
+  );
+};
+
+export default memo(DayHeader);

@@ -1,0 +1,48 @@
+import { countOutside } from '../../domain/week/dayGeometry';
+import { formatDay } from '../../utils/format';
+import { counted } from '../../utils/text';
+import { Plate, PlateText } from './Plate';
+import PlateIcon from './PlateIcon';
+import { usePlacedDay } from './usePlacedDay';
+
+const HEIGHT = 20;
+const WIDEST = 44;
+
+const EDGES = {
+  earlier: { icon: 'chevron-up', place: { top: 2 } },
+  later: { icon: 'chevron-down', place: { bottom: 2 } },
+};
+
+/** Marks at the grid's edges for a day's events that are scrolled out of view. */
+const EdgeHints = ({ day, index, view, visible, onReveal }) => {
+  const { lanes } = usePlacedDay(day, index, view);
+  const { colors } = view.theme;
+  const column = view.columns[index];
+  const width = Math.min(WIDEST, column.width - 2);
+
+  return Object.entries(countOutside(lanes, visible))
+    .filter(([, count]) => count > 0)
+    .map(([edge, count]) => (
+      <Plate
+        key={edge}
+        label={`${counted(count, `${edge} event`)} on ${formatDay(day, 'EEEE')}`}
+        onPress={() => onReveal(edge)}
+        style={{
+          ...EDGES[edge].place,
+          left: view.gutterWidth + column.left + (column.width - width) / 2,
+          width,
+          flexDirection: 'row',
+          justifyContent: 'center',
+          borderRadius: HEIGHT / 2,
+          backgroundColor: colors.text,
+        }}
+      >
+        <PlateIcon name={EDGES[edge].icon} size={12} height={HEIGHT} color={colors.card} />
+        <PlateText size={12} lineHeight={HEIGHT} color={colors.card}>
+          {count}
+        </PlateText>
+      </Plate>
+    ));
+};
+
+export default EdgeHints;

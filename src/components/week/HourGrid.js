@@ -1,0 +1,74 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from '../../hooks/useTheme';
+import { DAY_MINUTES, daysFrom } from '../../utils/days';
+import EdgeHints from './EdgeHints';
+import HourLines from './HourLines';
+import { DAYTIME } from './useWeekView';
+
+/** An event with no more than this many minutes on screen counts as out of view. */
+const GLIMPSE = 15;
+
+/** The 24 hours behind its children, scrolled to the daytime at first and when `resetKey` changes. */
+const HourGrid = ({ week, view, height, resetKey, children }) => {
+  const { minuteHeight } = view;
+  const animated = !useReducedMotion();
+  const scroller = useRef(null);
+  const [topMinutes, setTopMinutes] = useState(DAYTIME.start);
+
+  useEffect(() => {
+    scroller.current.scrollTo({ y: DAYTIME.start * minuteHeight, animated: false });
+  }, [minuteHeight, resetKey]);
+
+  const follow = ({ nativeEvent }) =>
+    setTopMinutes(Math.round(nativeEvent.contentOffset.y / minuteHeight / GLIMPSE) * GLIMPSE);
+
+  const reveal = (edge) =>
+    edge === 'earlier'
+      ? scroller.current.scrollTo({ y: 0, animated })
+      : scroller.current.scrollToEnd({ animated });
+
+  const bottomMinutes = topMinutes + height / minuteHeight;
+  const visible = {
+    start: topMinutes > 0 ? topMinutes + GLIMPSE : 0,
+    end: bottomMinutes + GLIMPSE < DAY_MINUTES ? bottomMinutes - GLIMPSE - 1 : DAY_MINUTES,
+  };
+
+  return (
+    <View style={styles.fill}>
+      <ScrollView
+        ref={scroller}
+        role="group"
+        aria-label="Hours"
+        tabIndex={0}
+        showsVerticalScrollIndicator={false}
+        contentOffset={{ x: 0, y: DAYTIME.start * minuteHeight }}
+        contentContainerStyle={{ height: DAY_MINUTES * minuteHeight }}
+        scrollEventThrottle={100}
+        onScroll={follow}
+        style={styles.scroller}
+      >
+        <HourLines view={view} />
+        {children}
+      </ScrollView>
+      {daysFrom(week, 7).map((day, index) => (
+        <EdgeHints
+          key={index}
+          day={day}
+          index={index}
+          view={view}
+          visible={visible}
+          onReveal={reveal}
+        />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // A browser otherwise claims a sideways drag that starts inside a scrolling element.
+  scroller: { touchAction: 'pan-y' },
+});
+
+export default HourGrid;

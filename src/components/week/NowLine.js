@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { RADIUS } from '../../config/theme';
+import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
+import { selectNow } from '../../redux/slices/clockSlice';
+import { minutesOf } from '../../utils/days';
+
+/** A CSS animation, so that it costs the JavaScript thread nothing. */
+const PULSE = {
+  animationName: {
+    from: { opacity: 0.45, transform: [{ scale: 0.5 }] },
+    to: { opacity: 0, transform: [{ scale: 1.3 }] },
+  },
+  animationDuration: '2s',
+  animationIterationCount: 'infinite',
+};
+
+const NowLine = ({ minuteHeight }) => {
+  const styles = useStyles();
+  const top = minutesOf(useSelector(selectNow)) * minuteHeight;
+  return (
+    <View testID="now-line" style={[styles.line, { top: top - 1 }]}>
+      {!useReducedMotion() && <Animated.View testID="now-pulse" style={[styles.halo, PULSE]} />}
+      <View style={styles.dot} />
+    </View>
+  );
+};
+
+const disc = (size, backgroundColor) => ({
+  position: 'absolute',
+  left: -size / 2,
+  top: 1 - size / 2,
+  width: size,
+  height: size,
+  borderRadius: RADIUS.round,
+  backgroundColor,
+});
+
+const useStyles = themedStyles(({ colors }) =>
+  StyleSheet.create({
+    line: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      height: 2,
+      backgroundColor: colors.now,
+      pointerEvents: 'none',
+    },
+    dot: disc(10, colors.now),
+    halo: disc(24, colors.now),
+  }),
+);
+
+export default NowLine;

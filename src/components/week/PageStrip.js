@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Inert from '../common/Inert';
+
+/** Weeks side by side, slid so that the one at `position` shows. `Page` draws each of them. */
+const PageStrip = ({ pages, position, width, Page }) => {
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
+  return (
+    <View style={[styles.window, { width }]}>
+      <Animated.View style={[StyleSheet.absoluteFill, slide]}>
+        {pages.map(({ slot, number, isShown, week, view }) => (
+          <Inert key={slot} when={!isShown} style={[styles.page, { left: number * width, width }]}>
+            <Page week={week} view={view} />
+          </Inert>
+        ))}
+      </Animated.View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  window: { position: 'absolute', top: 0, right: 0, bottom: 0, overflow: 'hidden' },
+  page: { position: 'absolute', top: 0, bottom: 0 },
+});
+
+export default PageStrip;

@@ -1,0 +1,13 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { PlateText } from './Plate';
+
+const FONT = Ionicons.getFontFamily();
+
+/** An Ionicon as plain text, centred in a line of `height`. */
+const PlateIcon = ({ name, size, height, color }) => (
+  <PlateText centered font={FONT} size={size} lineHeight={height} color={color}>
+    {String.fromCodePoint(Ionicons.glyphMap[name])}
+  </PlateText>
+);
+
+export default PlateIcon;

@@ -1,0 +1,28 @@
+import { useSelector } from 'react-redux';
+import EmptyState from '../components/common/EmptyState';
+import Sheet from '../components/common/Sheet';
+import EventList from '../components/events/EventList';
+import { namesOf, peopleOf } from '../domain/members';
+import { selectWeekConflicts } from '../redux/slices/eventSelectors';
+import { selectMembers } from '../redux/slices/familySlice';
+import { selectShownWeek } from '../redux/slices/weekSlice';
+
+const ConflictsScreen = () => {
+  const conflicts = useSelector((state) => selectWeekConflicts(state, selectShownWeek(state)));
+  const members = useSelector(selectMembers);
+  const sections = conflicts.map(({ memberId, events }) => ({
+    key: `${memberId} ${events[0].key}`,
+    title: `${namesOf(peopleOf([memberId], members))} is double-booked`,
+    data: events,
+  }));
+  return (
+    <Sheet title="Conflicts" scrolls={false} fitsContent>
+      <EventList
+        sections={sections}
+        empty={<EmptyState icon="checkmark" title="No conflicts this week" />}
+      />
+    </Sheet>
+  );
+};
+
+export default ConflictsScreen;

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { assistant } from '../api/assistant';
+import CalendarNotices from '../components/calendars/CalendarNotices';
+import Avatar from '../components/common/Avatar';
+import Label from '../components/common/Label';
+import Row from '../components/common/Row';
+import Sheet from '../components/common/Sheet';
+import { SPACE } from '../config/theme';
+import { selectHasRead } from '../redux/slices/calendarSlice';
+import { selectNow, selectToday } from '../redux/slices/clockSlice';
+import { selectAgenda } from '../redux/slices/eventSelectors';
+import { selectMembers } from '../redux/slices/familySlice';
+import { selectHour12 } from '../redux/slices/settingsSlice';
+
+const SummaryScreen = () => {
+  const agenda = useSelector((state) => selectAgenda(state, selectToday(state), 7));
+  const hasRead = useSelector((state) => selectHasRead(state, agenda));
+  const members = useSelector(selectMembers);
+  const options = { now: useSelector(selectNow), members, hour12: useSelector(selectHour12) };
+  const summaries = hasRead ? assistant.summarizeWeek(agenda.events, options) : [];
+
+  return (
+    <Sheet title="The next seven days">
+      <CalendarNotices />
+      {!hasRead && <Label tone="quiet">The calendar has not been read yet.</Label>}
+      {summaries.map(({ memberId, sentence }) => {
+        const member = members.find(({ id }) => id === memberId);
+        return (
+          <Row key={memberId} style={styles.row}>
+            <Avatar person={member} />
+            <View style={styles.text}>
+              <Label heading={2}>{member.name}</Label>
+              <Label>{sentence}</Label>
+            </View>
+          </Row>
+        );
+      })}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({ row: { gap: SPACE.m }, text: { flex: 1 } });
+
+export default SummaryScreen;
