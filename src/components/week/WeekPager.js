@@ -1,10 +1,9 @@
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { countRows } from '../../domain/week/banners';
 import { selectBanners } from '../../redux/slices/eventSelectors';
-import { selectShownWeek, selectWeekResets, turnWeek } from '../../redux/slices/weekSlice';
+import { selectShownWeek, selectWeekResets } from '../../redux/slices/weekSlice';
 import HourGrid from './HourGrid';
 import PageStrip from './PageStrip';
 import { usePages } from './usePages';
@@ -17,13 +16,11 @@ const MOST_BANNER_ROWS = 3.5;
 
 /** The weeks as pages: their heads in one strip, and their bodies in another over the hours. */
 const WeekPager = ({ size }) => {
-  const dispatch = useDispatch();
   const week = useSelector(selectShownWeek);
   const resets = useSelector(selectWeekResets);
   const view = useWeekView(size);
   const { pages, shown } = usePages(week, view);
-  const turn = useCallback((count) => dispatch(turnWeek(count)), [dispatch]);
-  const { position, gesture } = useWeekSwipe(shown, view.pageWidth, turn);
+  const { position, gesture } = useWeekSwipe(shown, view.pageWidth, view.actions);
 
   const rows = useSelector((state) => countRows(selectBanners(state, week, view.chosen?.id)));
   const headHeight =

@@ -11,7 +11,7 @@ const FLICK_SECONDS = 0.15;
 const SETTLE = { duration: 180 };
 
 /** The pages' `position`, which follows a sideways drag, and the `gesture` that drives it. */
-export function useWeekSwipe(shown, width, onTurn) {
+export function useWeekSwipe(shown, width, { startSwipe, endSwipe }) {
   const isStill = useReducedMotion();
   const position = useSharedValue(shown);
   const target = useSharedValue(shown);
@@ -29,6 +29,7 @@ export function useWeekSwipe(shown, width, onTurn) {
         .withTestId('week-swipe')
         .activeOffsetX([-START_AFTER, START_AFTER])
         .failOffsetY([-START_AFTER, START_AFTER])
+        .onStart(() => scheduleOnRN(startSwipe))
         .onUpdate(({ translationX }) => {
           position.set(target.get() - Math.max(-1, Math.min(1, translationX / width)));
         })
@@ -38,9 +39,9 @@ export function useWeekSwipe(shown, width, onTurn) {
           const next = target.get() + turn;
           target.set(next);
           position.set(isStill ? next : withTiming(next, SETTLE));
-          if (turn !== 0) scheduleOnRN(onTurn, turn);
+          scheduleOnRN(endSwipe, turn);
         }),
-    [width, isStill, onTurn, position, target],
+    [width, isStill, startSwipe, endSwipe, position, target],
   );
 
   return { position, gesture };

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { EVERYONE } from '../../domain/members';
 import { dayColumns } from '../../domain/week/dayGeometry';
 import { ALL_LANE } from '../../domain/week/dayLayout';
 import { useIsTablet, useTheme } from '../../hooks/useTheme';
 import { selectMembers } from '../../redux/slices/familySlice';
 import { selectHour12 } from '../../redux/slices/settingsSlice';
-import { dayWidened, selectChosenMember, selectWideIndex } from '../../redux/slices/weekSlice';
+import { selectChosenMember, selectWideIndex } from '../../redux/slices/weekSlice';
 import { inkOf } from '../../utils/color';
+import { useWeekActions } from './useWeekActions';
 
 /** The minutes that fill the grid before it is scrolled: 06:00 to 22:00 and room for their labels. */
 export const DAYTIME = { start: 6 * 60 - 15, end: 22 * 60 + 15 };
@@ -21,25 +21,6 @@ const PHONE = { gutter: 30, header: 44, wideShare: 0.44 };
 /** On a screen wider than this, the text grows with it. */
 const USUAL_WIDTH = 1400;
 
-function useActions() {
-  const dispatch = useDispatch();
-  const { navigate } = useNavigation();
-  return useMemo(
-    () => ({
-      widenDay: (index) => dispatch(dayWidened(index)),
-      openEvent: (event) => navigate('EventEditor', { eventKey: event.key }),
-      openCluster: ({ pieces }) =>
-        navigate('Cluster', { eventKeys: pieces.map(({ event }) => event.key) }),
-      openMeal: (date, slot) => navigate('MealEditor', { date, slot }),
-      addEvent(day, minutes, laneId) {
-        const memberId = [ALL_LANE, EVERYONE.id].includes(laneId) ? undefined : laneId;
-        navigate('EventEditor', { day, minutes, memberId });
-      },
-    }),
-    [dispatch, navigate],
-  );
-}
-
 /** Everything that a week needs to draw itself in a board of this size, apart from its events. */
 export function useWeekView({ width, height }) {
   const theme = useTheme();
@@ -49,7 +30,7 @@ export function useWeekView({ width, height }) {
   const chosen = useSelector(selectChosenMember);
   const wideIndex = useSelector((state) => (chosen ? null : selectWideIndex(state)));
   const hour12 = useSelector(selectHour12);
-  const actions = useActions();
+  const actions = useWeekActions();
 
   return useMemo(() => {
     const sizes = isTablet ? TABLET : PHONE;

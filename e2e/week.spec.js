@@ -1,0 +1,185 @@
+const { storedEvent } = require('../test/household');
+const { PHONE, button, expect, openApp, openTab, test } = require('./support/app');
+const { centreOf, fingerOn } = require('./support/finger');
+const { storedRecords } = require('./support/storage');
+const { blocks, slotPoint } = require('./support/week');
+
+const event = (title, day, start, end, fields) =>
+  storedEvent(title, `2027-06-${day}T${start}+01:00`, `2027-06-${day}T${end}+01:00`, fields);
+
+const DENTIST = event('Dentist', 15, '10:00', '11:00');
+const CALL = event('Call', 15, '10:30', '11:30');
+
+const openWeek = (page, ...events) => openApp(page, '/week', { stored: { events } });
+const title = (page) => page.getByRole('heading', { level: 1 });
+
+test('check 2: two overlapping events sit side by side, each with a badge', async ({ page }) => {
+  await openWeek(page);
+  const { x, y } = await slotPoint(page, '2027-06-15', 'Cleo', 10.2);
+  await page.touchscreen.tap(x, y);
+  await expect(page.getByLabel('Start time')).toHaveValue('10:00');
+  await expect(page.getByRole('checkbox', { name: 'Cleo', exact: true })).toBeChecked();
+  await page.getByLabel('Title').fill('Dentist');
+  await button(page, 'Save').tap();
+  const alone = await blocks(page, 'Dentist').boundingBox();
+
+  await button(page, 'Add event').tap();
+  await page.getByLabel('Title').fill('Piano');
+  await page.getByLabel('Start time').fill('10:30');
+  await expect(page.getByLabel('End time')).toHaveValue('11:30');
+  await page.getByRole('checkbox', { name: 'Cleo', exact: true }).tap();
+  await expect(
+    page.getByText('Clashes with Dentist (Cleo, Tue 15 Jun, 10:00 – 11:00).'),
+  ).toBeVisible();
+  await button(page, 'Save').tap();
+
+  await expect(blocks(page).getByTestId('conflict-badge')).toHaveCount(2);
+  const [first, second] = [
+    await blocks(page, 'Dentist').boundingBox(),
+    await blocks(page, 'Piano').boundingBox(),
+  ];
+  expect(Math.abs(first.width - alone.width / 2)).toBeLessThan(1);
+  expect(second.x).toBeGreaterThanOrEqual(first.x + first.width);
+  expect(second.x + second.width).toBeCloseTo(alone.x + alone.width, 0);
+  expect(await storedRecords(page, 'events')).toHaveLength(2);
+});
+
+test('check 3: moving one event clear of the other removes both badges', async ({ page }) => {
+  await openWeek(page, DENTIST, CALL);
+  await expect(button(page, '1 conflict')).toBeVisible();
+  await blocks(page, 'Call').tap();
+  await page.getByLabel('Start time').fill('11:00');
+  await button(page, 'Save').tap();
+
+  await expect(blocks(page, 'Call')).toHaveAccessibleName('Call, Tue 15 Jun, 11:00 – 12:00, Ana');
+  await expect(page.getByTestId('conflict-badge')).toHaveCount(0);
+  await expect(button(page, '1 conflict')).toHaveCount(0);
+});
+
+test('06:00 to 22:00 is in view, and a hint leads to what lies outside', async ({ page }) => {
+  await openWeek(
+    page,
+    event('Flight', 16, '04:00', '05:30'),
+    event('Early', 15, '06:00', '07:00'),
+    event('Late', 15, '21:00', '22:00'),
+  );
+  await expect(blocks(page, 'Early')).toBeInViewport({ ratio: 0.99 });
+  await expect(blocks(page, 'Late')).toBeInViewport({ ratio: 0.99 });
+  await expect(blocks(page, 'Flight')).not.toBeInViewport();
+  await button(page, '1 earlier event on Wednesday').tap();
+  await expect(blocks(page, 'Flight')).toBeInViewport({ ratio: 0.99 });
+  await expect(button(page, '1 later event on Tuesday')).toBeVisible();
+});
+
+test('a header widens its day, and a chip shows one member in seven equal columns', async ({
+  page,
+}) => {
+  await openWeek(page, DENTIST, event('Gym', 17, '08:00', '09:00', { calendarId: 'ben-calendar' }));
+  const widthOf = async (day) =>
+    Math.round((await page.getByTestId(`slots-2027-06-${day}`).boundingBox()).width);
+  const wide = await widthOf(15);
+  await button(page, 'Thursday 17 June').tap();
+  await expect.poll(() => widthOf(17)).toBe(wide);
+
+  await page.getByRole('checkbox', { name: 'Only Ben' }).tap();
+  await expect(blocks(page)).toHaveText([/Gym/]);
+  expect(await widthOf(17)).toBe(await widthOf(15));
+});
+
+for (const [name, viewport] of Object.entries({
+  tablet: { width: 1180, height: 820 },
+  phone: PHONE,
+})) {
+  test(`on a ${name}, a sideways swipe turns the week and an upward one scrolls`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await openWeek(page, DENTIST, event('Later', 22, '10:00', '11:00'));
+    const finger = await fingerOn(page);
+    const start = await centreOf(blocks(page, 'Dentist'));
+    const from = { x: viewport.width * 0.9, y: 500 };
+
+    await finger.swipe(from, { x: viewport.width * 0.3, y: 510 });
+    await expect(title(page)).toHaveText(/21 – 27 Jun/);
+    await expect
+      .poll(async () => (await centreOf(blocks(page, 'Later'))).x)
+      .toBeCloseTo(start.x, 0);
+    await expect(blocks(page)).toHaveCount(1);
+
+    await finger.swipe(from, { ...from, y: 420 });
+    await expect
+      .poll(async () => (await centreOf(blocks(page, 'Later'))).y)
+      .toBeLessThan(start.y - 40);
+    await expect(title(page)).toHaveText(/21 – 27 Jun/);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+}
+
+test('a mouse drag turns the week without opening what it started on', async ({ page }) => {
+  await openWeek(page, DENTIST);
+  for (const [grip, distance, week] of [
+    [await centreOf(blocks(page, 'Dentist')), 400, '7 – 13 June'],
+    [{ x: 900, y: 500 }, -400, '14 – 20 June'],
+  ]) {
+    await page.mouse.move(grip.x, grip.y);
+    await page.mouse.down();
+    await page.mouse.move(grip.x + distance, grip.y, { steps: 15 });
+    await page.mouse.up();
+    await expect(title(page)).toHaveText(week);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+});
+
+test.describe('in an American browser', () => {
+  test.use({ locale: 'en-US' });
+
+  test('the clock follows the device until Settings changes it everywhere', async ({ page }) => {
+    const stored = {
+      events: [event('Tea', 15, '17:00', '18:00')],
+      settings: [{ linkedCalendarIds: ['home'] }],
+    };
+    await openApp(page, '/today', { stored });
+    await expect(page.getByText('5:00 pm – 6:00 pm')).toBeVisible();
+    await openTab(page, 'Settings');
+    await page.getByRole('radio', { name: '24-hour' }).tap();
+
+    await openTab(page, 'Today');
+    await expect(page.getByText('17:00 – 18:00')).toBeVisible();
+    await openTab(page, 'Week');
+    await blocks(page, 'Tea, Tue 15 Jun, 17:00 – 18:00').tap();
+    await expect(page.getByRole('dialog').getByText('17:00')).toBeVisible();
+  });
+});
+
+test('titles and notes that look like markup or markers stay text', async ({ page }) => {
+  const text = '<img src=x onerror=alert(1)> [family: ben]';
+  const notes = '[meal: 2027-06-15 dinner]';
+  await openWeek(page);
+  await button(page, 'Add event').tap();
+  await page.getByLabel('Title').fill(text);
+  await page.getByLabel('Notes').fill(notes);
+  await button(page, 'Save').tap();
+  await expect(blocks(page)).toHaveCount(1);
+  await page.reload();
+
+  await expect(blocks(page)).toHaveAccessibleName(`${text}, Tue 15 Jun, 10:00 – 11:00, Everyone`);
+  await blocks(page).tap();
+  await expect(page.getByLabel('Notes')).toHaveValue(notes);
+});
+
+test('two tabs see each other’s changes and overwrite nothing', async ({ page, context }) => {
+  await openWeek(page);
+  const other = await context.newPage();
+  await other.goto('/week');
+  for (const [tab, name] of [
+    [page, 'One'],
+    [other, 'Two'],
+  ]) {
+    await button(tab, 'Add event').tap();
+    await tab.getByLabel('Title').fill(name);
+  }
+  await button(page, 'Save').tap();
+  await expect(other.getByTestId('event-block')).toHaveCount(1);
+  await button(other, 'Save').tap();
+  await expect(blocks(page)).toHaveCount(2);
+});

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useDispatch } from 'react-redux';
+import { EVERYONE } from '../../domain/members';
+import { ALL_LANE } from '../../domain/week/dayLayout';
+import { dayWidened, turnWeek } from '../../redux/slices/weekSlice';
+
+function createActions(dispatch, navigate) {
+  // A browser ends a mouse drag with a click on whatever the pointer held, which is no tap.
+  let isSwiping = false;
+  const open = (sheet, params) => isSwiping || navigate(sheet, params);
+
+  return {
+    startSwipe() {
+      isSwiping = true;
+    },
+    endSwipe(turn) {
+      setTimeout(() => (isSwiping = false));
+      if (turn !== 0) dispatch(turnWeek(turn));
+    },
+    widenDay: (index) => isSwiping || dispatch(dayWidened(index)),
+    openEvent: (event) => open('EventEditor', { eventKey: event.key }),
+    openMeal: (date, slot) => open('MealEditor', { date, slot }),
+    openCluster: ({ pieces }) =>
+      open('Cluster', { eventKeys: pieces.map(({ event }) => event.key) }),
+    addEvent(day, minutes, laneId) {
+      const memberId = [ALL_LANE, EVERYONE.id].includes(laneId) ? undefined : laneId;
+      open('EventEditor', { day, minutes, memberId });
+    },
+  };
+}
+
+/** What taps and swipes on the board do. */
+export function useWeekActions() {
+  const dispatch = useDispatch();
+  const { navigate } = useNavigation();
+  return useMemo(() => createActions(dispatch, navigate), [dispatch, navigate]);
+}

@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { clashesOf, flagConflicts, listConflicts } from './conflicts';
+
+const anyEvents = fc.array(
+  fc
+    .record({
+      start: fc.nat(40),
+      length: fc.nat(12),
+      allDay: fc.nat(5).map((value) => value === 0),
+      memberIds: fc.subarray(['a', 'b', 'c']),
+    })
+    .map(({ length, ...event }) => ({ ...event, end: event.start + length, conflict: false })),
+  { maxLength: 25 },
+);
+
+const conflictBySpec = (a, b) =>
+  a !== b &&
+  !a.allDay &&
+  !b.allDay &&
+  a.memberIds.some((id) => b.memberIds.includes(id)) &&
+  a.start < b.end &&
+  b.start < a.end;
+
+test('the flags equal the rule tried on every pair', () => {
+  fc.assert(
+    fc.property(anyEvents, (events) => {
+      const expected = events.map((a) => events.some((b) => conflictBySpec(a, b)));
+      expect(flagConflicts(events).map((event) => event.conflict)).toEqual(expected);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('a draft clashes with just the events that it would conflict with', () => {
+  fc.assert(
+    fc.property(anyEvents, ([draft, ...others]) => {
+      expect(clashesOf(draft, others)).toEqual(
+        others.filter((other) => conflictBySpec(draft, other)),
+      );
+    }),
+  );
+});
+
+test('a chain of overlaps is one conflict per member', () => {
+  const event = (start, end, ...memberIds) => ({ start, end, memberIds });
+  const events = [event(0, 2, 'a'), event(1, 4, 'a', 'b'), event(3, 5, 'a'), event(4, 6, 'b')];
+  expect(listConflicts(events)).toEqual([{ memberId: 'a', events: events.slice(0, 3) }]);
+});

@@ -1,0 +1,27 @@
+import { editRecord } from './stamps';
+
+const NOW = Date.parse('2027-06-15T09:00Z');
+const ana = editRecord('members', undefined, { id: 'a', name: 'Ana' }, NOW);
+
+test('a clock that is behind still stamps later than before', () => {
+  expect(editRecord('members', ana, { name: 'Anna' }, 0).updatedAt).toBe(
+    '2027-06-15T09:00:00.001Z',
+  );
+});
+
+test('an edit that changes nothing, or only this device’s fields, is not stamped', () => {
+  expect(editRecord('members', ana, { name: 'Ana' }, NOW + 5)).toBe(ana);
+  expect(editRecord('members', ana, { calendarIds: ['1'] }, NOW + 5).updatedAt).toBe(ana.updatedAt);
+});
+
+test('a restored record is later than its tombstone', () => {
+  const tombstone = { id: 'a', updatedAt: '2030-01-01T00:00:00.000Z', deleted: true };
+  expect(editRecord('members', tombstone, ana, NOW)).toEqual({
+    ...ana,
+    updatedAt: '2030-01-01T00:00:00.001Z',
+  });
+});
+
+test('a record that could not be read back is refused', () => {
+  expect(() => editRecord('members', ana, { color: 'red' }, NOW)).toThrow('members is not valid');
+});
