@@ -49,4 +49,10 @@ const storedEvent = (title, start, end, fields) => ({
   ...fields,
 });
 
-module.exports = { CALENDARS, FAMILY, calendar, storedEvent };
+/** The records that make the family's screen a hub: awake from 7 to 21, dim after 30 s. */
+const hubRecords = () => ({
+  family: [{ ...FAMILY.family[0], wakeStart: '07:00', wakeEnd: '21:00', dimAfterSec: 30 }],
+  settings: [{ ...FAMILY.settings[0], hubMode: true }],
+});
+
+module.exports = { CALENDARS, FAMILY, calendar, hubRecords, storedEvent };

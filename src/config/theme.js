@@ -77,6 +77,8 @@ export const DARK = {
   liftedShadow: '0px 10px 28px rgba(0, 0, 0, 0.6)',
 };
 
+export const NIGHT_COLORS = { background: '#000000', text: '#B8703A' };
+
 export const FONTS = { regular: 'Nunito-Medium', bold: 'Nunito-Bold' };
 export const TEXT_SIZES = { caption: 12, small: 14, body: 16, large: 18, title: 24, display: 64 };
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };

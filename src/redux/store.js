@@ -8,6 +8,7 @@ import * as sharing from './sharingSetup';
 import accessSlice from './slices/accessSlice';
 import calendarSlice from './slices/calendarSlice';
 import clockSlice from './slices/clockSlice';
+import hubSlice from './slices/hubSlice';
 import storageSlice from './slices/storageSlice';
 import weekSlice, { widenEachNewDay } from './slices/weekSlice';
 
@@ -16,6 +17,7 @@ const reducer = combineSlices(
   accessSlice,
   calendarSlice,
   clockSlice,
+  hubSlice,
   storageSlice,
   weekSlice,
   ...kitchen.SLICES,

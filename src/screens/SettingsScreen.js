@@ -1,6 +1,8 @@
 import Page from '../components/common/Page';
+import AssistantSettings from '../components/settings/AssistantSettings';
 import DisplaySettings from '../components/settings/DisplaySettings';
 import FamilySettings from '../components/settings/FamilySettings';
+import HubSettings from '../components/settings/HubSettings';
 import KitchenSettings from '../components/settings/KitchenSettings';
 import SampleSettings from '../components/settings/SampleSettings';
 
@@ -10,6 +12,8 @@ const SettingsScreen = () => (
     <FamilySettings />
     <KitchenSettings />
     <DisplaySettings />
+    <HubSettings />
+    <AssistantSettings />
   </Page>
 );
 

@@ -9,6 +9,7 @@ import { FONTS } from '../../config/theme';
 import { useClock } from '../../hooks/useClock';
 import { useStoredData } from '../../hooks/useStoredData';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
+import WallHub from '../hub/WallHub';
 import CrashGuard from './CrashGuard';
 import FeedbackProvider from './FeedbackProvider';
 import StorageNotices from './StorageNotices';
@@ -40,12 +41,14 @@ const AppFrame = ({ children }) => {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {isReady && (
         <CrashGuard>
-          <FeedbackProvider>
-            <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
-              <StorageNotices />
-              {children}
-            </SafeAreaView>
-          </FeedbackProvider>
+          <WallHub>
+            <FeedbackProvider>
+              <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
+                <StorageNotices />
+                {children}
+              </SafeAreaView>
+            </FeedbackProvider>
+          </WallHub>
         </CrashGuard>
       )}
     </KeyboardAvoidingView>

@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { TextInput } from 'react-native';
+import { InputContext } from '../../hooks/useIdle';
 import { useTheme } from '../../hooks/useTheme';
 import Field from './Field';
 import { useInputStyles } from './inputStyles';
@@ -7,6 +9,7 @@ import { useInputStyles } from './inputStyles';
 const TextField = ({ label, hideLabel, hint, problem, highlighted, style, ...input }) => {
   const styles = useInputStyles();
   const { colors, isDark } = useTheme();
+  const noteInput = useContext(InputContext);
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} problem={problem} style={style}>
       <TextInput
@@ -16,6 +19,7 @@ const TextField = ({ label, hideLabel, hint, problem, highlighted, style, ...inp
         placeholderTextColor={colors.quiet}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         autoComplete="off"
+        onChange={noteInput}
         style={[
           styles.box,
           styles.text,

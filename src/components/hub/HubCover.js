@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { DIMMED_SHARE } from '../../domain/hub';
+import NightClock from './NightClock';
+
+/** A browser sends its click a moment after the finger lifts. */
+const CLICK_WAIT_MS = 150;
+
+/**
+ * Lies over the app while it is dim or night. A touch wakes the hub at once, and the cover stays,
+ * clear, until that touch is over, so that it does nothing else.
+ */
+const HubCover = ({ isDim, needsOverlay, isNight, onWake }) => {
+  const [touch, setTouch] = useState(null);
+
+  useEffect(() => {
+    if (touch !== 'lifted') return undefined;
+    const timer = setTimeout(() => setTouch(null), CLICK_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [touch]);
+
+  const wake = (nextTouch) => () => {
+    setTouch(nextTouch);
+    onWake();
+  };
+
+  return (
+    <>
+      {isNight && <NightClock onKey={onWake} />}
+      {(isDim || isNight || touch) && (
+        <Pressable
+          role="button"
+          aria-label="Wake the screen"
+          delayPressIn={0}
+          onPressIn={wake('down')}
+          onPressOut={() => setTouch((current) => current && 'lifted')}
+          onPress={wake(null)}
+          style={[StyleSheet.absoluteFill, needsOverlay && !isNight && styles.dark]}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  dark: { backgroundColor: `rgba(0, 0, 0, ${1 - DIMMED_SHARE})` },
+});
+
+export default HubCover;
