@@ -1,10 +1,14 @@
-const ONE_IN_THE_AFTERNOON = new Date(2000, 0, 1, 13);
+// Selectors ask often and Intl is slow, so each answer is worked out once.
+import { lruMemoize as once } from '@reduxjs/toolkit';
 
 /** Whether the device's locale tells the time in twelve hours. */
-export const deviceUsesHour12 = () =>
-  !new Intl.DateTimeFormat(undefined, { hour: 'numeric', numberingSystem: 'latn' })
-    .format(ONE_IN_THE_AFTERNOON)
-    .includes('13');
+export const deviceUsesHour12 = once(
+  () =>
+    !new Intl.DateTimeFormat(undefined, { hour: 'numeric', numberingSystem: 'latn' })
+      .format(new Date(2000, 0, 1, 13))
+      .includes('13'),
+);
 
-export const deviceSpeaksEnglish = () =>
-  /^en\b/i.test(new Intl.DateTimeFormat().resolvedOptions().locale);
+export const deviceSpeaksEnglish = once(() =>
+  /^en\b/i.test(new Intl.DateTimeFormat().resolvedOptions().locale),
+);

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { assistant } from '../../api/assistant';
 import { deviceUsesHour12 } from '../../api/locale';
 import { readRecord } from '../../domain/recordTypes';
@@ -13,12 +12,7 @@ export const selectSettings = (state) => records.settings.selectOne(state, 'sett
 
 export const selectWeekStartsOn = (state) => selectSettings(state).weekStartsOn;
 
-export const selectHour12 = createSelector(
-  (state) => selectSettings(state).hour12,
-  (hour12) => hour12 ?? deviceUsesHour12(),
-);
+export const selectHour12 = (state) => selectSettings(state).hour12 ?? deviceUsesHour12();
 
-export const selectAssistantOn = createSelector(
-  (state) => selectSettings(state).aiEnabled,
-  (isEnabled) => isEnabled && assistant.isSupported(),
-);
+export const selectAssistantOn = (state) =>
+  selectSettings(state).aiEnabled && assistant.isSupported();
