@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { appStateListeners, device } from './device';
 import { disk } from './disk';
+import { files } from './files';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-calendar', () => require('./device').device.api);
@@ -15,6 +16,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-file-system', () => require('./files').files.api);
+jest.mock('expo-sharing', () => require('./files').files.api);
 jest.mock('expo-brightness');
 jest.mock('expo-keep-awake');
 
@@ -22,6 +25,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   device.reset();
   disk.reset();
+  files.reset();
   AppState.currentState = 'active';
   AppState.addEventListener.mockImplementation((name, listener) => {
     appStateListeners.add(listener);

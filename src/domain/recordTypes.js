@@ -5,7 +5,8 @@ import { EVERYONE_COLOR } from '../config/theme';
 
 export const FORMAT_VERSION = 1;
 
-const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+export const isObject = (value) =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
 const text = (value) => typeof value === 'string';
 const flag = (value) => typeof value === 'boolean';
 const number = Number.isFinite;
@@ -13,11 +14,14 @@ const matching = (pattern) => (value) => text(value) && pattern.test(value);
 const oneOf = (values) => (value) => values.includes(value);
 const orNull = (check) => (value) => value === null || check(value);
 const listOf = (check) => (value) => Array.isArray(value) && value.every(check);
+const mapOf = (check) => (value) => isObject(value) && Object.values(value).every(check);
 const within = (range) => (value) => number(value) && value >= range.min && value <= range.max;
 const instant = (value) => text(value) && !Number.isNaN(Date.parse(value));
 const day = (value) => matching(/^\d{4}-\d\d-\d\d$/)(value) && instant(value);
 const clockText = matching(/^([01]\d|2[0-3]):[0-5]\d$/);
 const ingredient = (value) => isObject(value) && text(value.name) && text(value.qty ?? '');
+const channel = (value) =>
+  isObject(value) && [value.familyId, value.calendarId, value.identity].every(text);
 
 const NEVER = new Date(0).toISOString();
 const STAMPED = { id: [text], updatedAt: [instant, NEVER] };
@@ -43,6 +47,24 @@ const shared = (label, fields, localFields = []) => ({
 
 /** The types that the app holds in memory, in the order in which they are saved. */
 export const FAMILY_TYPES = {
+  // First, so that the copy is safe before what it stands for is overwritten.
+  replacedFamily: local(
+    'replaced family',
+    { name: [text], records: [isObject] },
+    () => 'replacedFamily',
+  ),
+  sharing: local(
+    'sharing settings',
+    {
+      // Between accepting an invitation and choosing this device's calendars.
+      isJoining: [flag, false],
+      channel: [orNull(channel), null],
+      isStopping: [flag, false],
+      carrierDay: [orNull(day), null],
+      heardAt: [mapOf(instant), {}],
+    },
+    () => 'sharing',
+  ),
   settings: local(
     'settings',
     {
@@ -108,7 +130,12 @@ export const FAMILY_TYPES = {
     label: [text],
     payload: [text, ''],
   }),
-  participants: shared('participants', { name: [text, ''] }),
+  // A device, or an invitation that has had no answer.
+  participants: shared('participants', {
+    name: [text, ''],
+    status: [oneOf(['invited', 'joined']), 'joined'],
+    since: [instant, NEVER],
+  }),
   // Last, because a stored family means that onboarding is complete.
   family: shared(
     'family',

@@ -3,15 +3,18 @@ import {
   DefaultTheme,
   NavigationContainer,
   useIsFocused,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import CrashGuard from '../components/app/CrashGuard';
 import Inert from '../components/common/Inert';
+import { useOpenedInvitations, useSyncOnLeaving } from '../hooks/useSharing';
 import { useReducedMotion, useTheme } from '../hooks/useTheme';
 import { selectStage } from '../redux/slices/onboarding';
+import JoinedScreen from '../screens/JoinedScreen';
 import OnboardingScreen from '../screens/OnboardingScreen';
 import RecoveryScreen from '../screens/RecoveryScreen';
 import FamilyTabs from './FamilyTabs';
@@ -23,6 +26,7 @@ const Stack = createStackNavigator();
 const FIRST_SCREENS = {
   onboarding: { name: 'Onboarding', component: OnboardingScreen },
   recovery: { name: 'Recovery', component: RecoveryScreen },
+  joining: { name: 'Joined', component: JoinedScreen },
   ready: { name: 'Tabs', component: FamilyTabs },
 };
 
@@ -43,6 +47,10 @@ const FamilyNavigation = () => {
   const { colors, isDark } = useTheme();
   const stage = useSelector(selectStage);
   const animation = useReducedMotion() || Platform.OS === 'web' ? 'none' : 'fade';
+  const navigation = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useOpenedInvitations(isReady ? navigation : null);
+  useSyncOnLeaving();
 
   const theme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;
@@ -50,7 +58,13 @@ const FamilyNavigation = () => {
   }, [colors, isDark]);
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setIsReady(true)}
+      theme={theme}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+    >
       <Stack.Navigator
         screenLayout={frameScreen}
         screenOptions={{ headerShown: false, animation, cardStyle: styles.fill }}

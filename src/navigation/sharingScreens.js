@@ -1,1 +1,3 @@
-export const SHEETS = {};
+import InviteAcceptScreen from '../screens/InviteAcceptScreen';
+
+export const SHEETS = { InviteAccept: InviteAcceptScreen };

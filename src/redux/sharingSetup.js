@@ -1,2 +1,5 @@
-export const SLICES = [];
-export const LISTENERS = [];
+import { keepFamilyInStep } from './carrierSync';
+import sharingSlice from './slices/sharingSlice';
+
+export const SLICES = [sharingSlice];
+export const LISTENERS = [keepFamilyInStep];

@@ -1,3 +1,8 @@
-const JoinFamilyButton = () => null;
+import { usePickInvitation } from '../../hooks/useSharing';
+import Button from '../common/Button';
+
+const JoinFamilyButton = () => (
+  <Button kind="plain" label="Join a family" onPress={usePickInvitation()} />
+);
 
 export default JoinFamilyButton;

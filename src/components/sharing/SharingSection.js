@@ -1,3 +1,49 @@
-const SharingSection = () => null;
+import { useDispatch } from 'react-redux';
+import { usePickInvitation } from '../../hooks/useSharing';
+import { useSubmit } from '../../hooks/useSubmit';
+import { invite } from '../../redux/slices/invitations';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Label from '../common/Label';
+import Notice from '../common/Notice';
+import Row from '../common/Row';
+import Participants from './Participants';
+import ReplacedFamily from './ReplacedFamily';
+import SyncChoice from './SyncChoice';
+
+const SharingSection = () => {
+  const dispatch = useDispatch();
+  const pickInvitation = usePickInvitation();
+  const { submit, error } = useSubmit();
+  return (
+    <>
+      <Card title="Sharing">
+        <Label tone="quiet">
+          An invitation is a file with your members, routines, recipes, meals and favourites.
+          Whoever has the file can read it.
+        </Label>
+        <Row wrap>
+          <Button
+            kind="primary"
+            icon="share-outline"
+            label="Invite"
+            onPress={() => submit(() => dispatch(invite()))}
+          />
+          <Button icon="document-outline" label="Open an invitation" onPress={pickInvitation} />
+        </Row>
+        {error && <Notice message={error.message} />}
+        <Label size="small" tone="quiet">
+          Events and shopping lists are not in it. Share those calendars and lists through the
+          system’s calendar and reminders apps.
+        </Label>
+      </Card>
+      <ReplacedFamily />
+      <Card title="Keep in step">
+        <SyncChoice />
+      </Card>
+      <Participants />
+    </>
+  );
+};
 
 export default SharingSection;

@@ -6,11 +6,15 @@ import { isBuiltIn } from './accessSlice';
 import { createCalendar, listCalendars } from './calendarLinks';
 import { saveMember, selectFamily, selectMembers } from './familySlice';
 import { settingsChanged } from './settingsSlice';
+import { selectSharing } from './sharingSlice';
 import { selectReadProblems } from './storageSlice';
 
-/** "ready" with a family, "recovery" if the stored one cannot be read, else "onboarding". */
+/**
+ * With a family, "joining" right after an invitation and "ready" otherwise. Without one,
+ * "recovery" if the stored one cannot be read, else "onboarding".
+ */
 export function selectStage(state) {
-  if (selectFamily(state)) return 'ready';
+  if (selectFamily(state)) return selectSharing(state).isJoining ? 'joining' : 'ready';
   return selectReadProblems(state).family ? 'recovery' : 'onboarding';
 }
 

@@ -1,0 +1,83 @@
+const fs = require('node:fs');
+const { default: AxeBuilder } = require('@axe-core/playwright');
+const { invitationText, recipes } = require('../test/invitations');
+const { button, expect, openApp, openTab, test } = require('./support/app');
+const { storedRecords } = require('./support/storage');
+
+async function openFamily(page) {
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: /^Family,/ }).tap();
+}
+
+async function invite(page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Invite').tap(),
+  ]);
+  expect(download.suggestedFilename()).toBe('family-invitation.fccinvite');
+  return fs.readFileSync(await download.path(), 'utf8');
+}
+
+async function pick(page, label, text) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, label).tap(),
+  ]);
+  await chooser.setFiles({
+    name: 'copy (1).txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(text),
+  });
+}
+
+const expectAccessible = async (page) =>
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+
+test('sharing: one profile invites, another accepts and answers', async ({ page, browser }) => {
+  await openApp(page, '/today', { stored: { recipes: recipes(2) } });
+  await openFamily(page);
+  await expect(page.getByText(/cannot carry edits to another/)).toBeVisible();
+  const invitation = await invite(page);
+  await expect(page.getByText(/^Invited 15 Jun 2027/)).toBeVisible();
+  await expectAccessible(page);
+
+  const profile = await browser.newContext({ colorScheme: 'dark' });
+  const guest = await profile.newPage();
+  await openApp(guest, '/', { stored: null, now: '2027-06-16T09:00:00+01:00' });
+  await pick(guest, 'Join a family', `\ufeff${invitation}\r\n`);
+  await expect(guest.getByText('4 members and 2 recipes')).toBeVisible();
+  await button(guest, 'Accept').tap();
+  await expect(guest.getByRole('checkbox', { name: 'Family', exact: true })).toBeChecked();
+  await expectAccessible(guest);
+  await button(guest, 'Finish').tap();
+  await expect(guest).toHaveURL('/today');
+  await guest.reload();
+  expect(await storedRecords(guest, 'recipes')).toEqual(recipes(2));
+
+  await openFamily(guest);
+  await guest.getByLabel('Family name').fill('The Sharers');
+  await pick(page, 'Open an invitation', await invite(guest));
+  await button(page, 'Accept').tap();
+  await expect(page.getByLabel('Family name')).toHaveValue('The Sharers');
+  await expect(page.getByText(/^Joined 16 Jun 2027/)).toBeVisible();
+  await expect(page.getByText(/^Invited/)).toHaveCount(0);
+  await profile.close();
+});
+
+test('sharing: a real family takes the sample’s place, after a wrong file', async ({ page }) => {
+  await openApp(page, '/', { stored: null });
+  await button(page, 'Try a sample family').tap();
+  await openFamily(page);
+  await pick(page, 'Open an invitation', 'milk, eggs');
+  await expect(page.getByRole('alert')).toContainText('not an invitation');
+  await pick(page, 'Choose another file', invitationText());
+  await expect(page.getByRole('radio', { name: 'Replace' })).toBeChecked();
+  await expectAccessible(page);
+  await button(page, 'Accept').tap();
+  await button(page, 'Finish').tap();
+
+  await expect(page.getByText('Nothing planned today')).toBeVisible();
+  await openTab(page, 'Settings');
+  await expect(page.getByRole('button', { name: 'Family, The Rivers · 2 members' })).toBeVisible();
+  await expect(button(page, 'Clear the sample family')).toHaveCount(0);
+});

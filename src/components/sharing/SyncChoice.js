@@ -1,0 +1,62 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { canCarry } from '../../domain/sharing/carriers';
+import { useAsk } from '../../hooks/useFeedback';
+import { isBuiltIn, selectLacksAccess } from '../../redux/slices/accessSlice';
+import { selectCalendars } from '../../redux/slices/calendarLinks';
+import { selectSharing, startSync } from '../../redux/slices/sharingSlice';
+import { describeCalendar } from '../calendars/describeCalendar';
+import Label from '../common/Label';
+import ListRow from '../common/ListRow';
+import PermissionCard from '../common/PermissionCard';
+import SyncStatus from './SyncStatus';
+
+/** Picks the calendar that carries later edits, or shows how that is going. */
+const SyncChoice = () => {
+  const dispatch = useDispatch();
+  const ask = useAsk();
+  const { channel } = useSelector(selectSharing);
+  const lacksAccess = useSelector((state) => selectLacksAccess(state, 'event'));
+  const calendars = useSelector(selectCalendars).filter(canCarry);
+
+  async function choose(calendar) {
+    const isSure = await ask({
+      title: `Sync through “${calendar.title}”?`,
+      message:
+        'Whoever can see this calendar can read your family’s members, routines, recipes and meals. They travel in a few events that the calendar app shows and this app hides. iCloud may alert people when those change.',
+      choices: [{ label: 'Use this calendar' }],
+    });
+    if (isSure) dispatch(startSync(calendar));
+  }
+
+  if (isBuiltIn('event')) {
+    return (
+      <Label tone="quiet">
+        Here the calendars stay on this device, so they cannot carry edits to another. To pass on
+        later edits, send a new invitation and merge it there.
+      </Label>
+    );
+  }
+  if (channel) return <SyncStatus />;
+  if (lacksAccess) return <PermissionCard kind="event" />;
+  return (
+    <>
+      <Label tone="quiet">
+        Later edits can travel by themselves through a calendar that you already share. Choose the
+        same one on every device. Choosing it here does not show its events.
+      </Label>
+      {calendars.map((calendar) => (
+        <ListRow
+          key={calendar.id}
+          label={`Sync through ${calendar.title}`}
+          detail={describeCalendar(calendar)}
+          onPress={() => choose(calendar)}
+        />
+      ))}
+      {calendars.length === 0 && (
+        <Label>No calendar here can take events. Share one in the calendar app first.</Label>
+      )}
+    </>
+  );
+};
+
+export default SyncChoice;

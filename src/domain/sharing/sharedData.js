@@ -1,0 +1,91 @@
+// "Shared data" is what may leave a device: lists of records by type, tombstones included,
+// without the fields that mean something on one device only.
+import { LIMITS } from '../../config/limits';
+import { unique } from '../../utils/collections';
+import { lineProblem } from '../../utils/text';
+import { memberAliases } from '../members';
+import { FAMILY_TYPES, FORMAT_VERSION, readRecord } from '../recordTypes';
+
+export const SHARED_TYPES = Object.keys(FAMILY_TYPES).filter((type) => FAMILY_TYPES[type].isShared);
+
+export const bySharedType = (make) =>
+  Object.fromEntries(SHARED_TYPES.map((type) => [type, make(type)]));
+
+export const living = (records) => records.filter((record) => !record.deleted);
+
+export const byteLength = (text) => new TextEncoder().encode(text).length;
+
+function withoutLocalFields(type, record) {
+  const copy = { ...record };
+  for (const name of FAMILY_TYPES[type].localFields) delete copy[name];
+  return copy;
+}
+
+/** The shared data among the records that a device holds. */
+export const sharedPart = (held) =>
+  bySharedType((type) => held[type].map((record) => withoutLocalFields(type, record)));
+
+/** The calendars of members who were joined with another go to that one. */
+function withOwnCalendars(members, heldMembers) {
+  const aliases = memberAliases(members);
+  return members.map((member) => {
+    if (member.deleted) return member;
+    const selves = living(heldMembers).filter(({ id }) => aliases.get(id) === member.id);
+    return { ...member, calendarIds: unique(selves.flatMap((self) => self.calendarIds)) };
+  });
+}
+
+/** Shared data as a device keeps it: with the local fields of the records that it holds. */
+export function withLocalFields(data, held) {
+  const restored = bySharedType((type) => {
+    const { localFields } = FAMILY_TYPES[type];
+    if (localFields.length === 0) return data[type];
+    const byId = new Map(held[type].map((record) => [record.id, record]));
+    return data[type].map((record) => {
+      if (record.deleted) return record;
+      // The family's id changes on joining another, and its meal calendar stays.
+      const own = type === 'family' ? held.family.at(-1) : byId.get(record.id);
+      const local = Object.fromEntries(localFields.map((name) => [name, own?.[name]]));
+      return readRecord(type, { ...record, ...local });
+    });
+  });
+  return { ...restored, members: withOwnCalendars(restored.members, held.members) };
+}
+
+const isShortLine = (text, limit) => !lineProblem('', text, limit);
+
+/** What the editors ensure on this device, and other code relies on. */
+const IS_SOUND = {
+  // The family's id is written into calendar markers.
+  family: ({ id, name }) => /^[\w-]{1,64}$/.test(id) && isShortLine(name, LIMITS.familyName),
+  members: ({ name }) => isShortLine(name, LIMITS.memberName),
+  routineTasks: ({ title }) => isShortLine(title, LIMITS.taskTitle),
+  recipes: ({ name }) => isShortLine(name, LIMITS.recipeName),
+  mealPlan: ({ id, date, slot }) => id === `${date}:${slot}`,
+};
+
+/** Any other spelling could mean different instants on different devices. */
+const STAMP = /^\d{4}-\d\d-\d\d(T[\d:.]+(Z|[+-]\d\d:\d\d))?$/;
+
+/** A record from another device as shared data, or null if it is not valid. */
+export function readSharedRecord(type, received) {
+  if (!received) return null;
+  const record = readRecord(type, withoutLocalFields(type, received));
+  if (!record || !STAMP.test(record.updatedAt)) return null;
+  const isSound = record.deleted ? type !== 'family' : (IS_SOUND[type]?.(record) ?? true);
+  return isSound ? withoutLocalFields(type, record) : null;
+}
+
+const storedBytes = (records) => byteLength(JSON.stringify({ v: FORMAT_VERSION, records }));
+
+/** Throws if a type would grow past what one storage key can hold. */
+export function checkStorable(next, held = {}) {
+  for (const [type, records] of Object.entries(next)) {
+    const bytes = storedBytes(records);
+    if (bytes > LIMITS.storedBytes && bytes > storedBytes(held[type])) {
+      throw new Error(
+        `The ${FAMILY_TYPES[type].label} would pass the limit of ${LIMITS.storedBytes / 1e6} MB, so nothing was changed. Delete some recipes or meals first.`,
+      );
+    }
+  }
+}

@@ -1,0 +1,173 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { openApp, pass, press, restartApp, setAppState, type } from '../../test/app';
+import { device, isIos } from '../../test/device';
+import { disk } from '../../test/disk';
+import { files } from '../../test/files';
+import { FAMILY, storedEvent } from '../../test/household';
+import { invitationText, recipe, recipes } from '../../test/invitations';
+
+const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+const names = () =>
+  disk
+    .records('members')
+    .flatMap(({ name }) => name ?? [])
+    .sort();
+
+async function openFamily(options) {
+  await openApp(options);
+  await press('Settings', 'tab');
+  await press(/^Family/);
+}
+
+async function pick(text) {
+  files.offer(text);
+  await press('Open an invitation');
+}
+
+async function finishJoining() {
+  if (isIos && screen.queryByText('Your shopping lists')) await press('Allow reminders access');
+  await press('Continue');
+  await press('Finish');
+}
+
+test('sharing: Invite hands over the shared records and nothing local', async () => {
+  await openFamily({ stored: { family: [{ ...FAMILY.family[0], mealCalendarId: 'home' }] } });
+  await press('Invite');
+  await press('Invite');
+  expect(Object.keys(JSON.parse(files.shared[0]).records).sort().join(' ')).toBe(
+    'family favorites mealPlan members participants recipes routineTasks',
+  );
+  expect(files.shared[0]).not.toMatch(/calendar|home/i);
+  shows('Invited 15 Jun 2027 · No answer has reached this device');
+  shows('Joined 15 Jun 2027 · This device');
+
+  type('New name for this device', ' Kitchen  wall ');
+  await press('Rename');
+  shows('Kitchen wall');
+  await press(/^Remove Invitation/);
+  await press('Remove');
+  expect(screen.queryByText(/^Invited/)).toBeNull();
+});
+
+test('sharing: joining from the first screen asks for permissions and calendars', async () => {
+  device.access = { event: 'undetermined', reminder: 'undetermined' };
+  await openApp({ stored: null });
+  files.offer(invitationText());
+  await press('Join a family');
+  shows('ANA and Kit');
+  shows('2 members and 1 recipe');
+  expect(disk.records('members')).toEqual([]);
+
+  await press('Accept');
+  await restartApp();
+  shows('You have joined The Rivers.');
+  await press('Allow calendar access');
+  if (isIos) await press('Allow reminders access');
+  await press('Home', 'checkbox');
+  await press('Home belongs to Kit', 'checkbox');
+  await finishJoining();
+  shows('Nothing planned today');
+  expect(disk.records('members')[1]).toMatchObject({ name: 'Kit', calendarIds: ['home'] });
+});
+
+test('sharing: a merge makes namesakes one, with the events and calendars of both', async () => {
+  const at = (title, fields) => storedEvent(title, '2027-06-15T10:00', '2027-06-15T11:00', fields);
+  await openFamily({
+    events: [
+      at('Linked'),
+      at('Mine', { calendarId: 'home', notes: '[family: ana]' }),
+      at('Theirs', { calendarId: 'home', notes: '[family: r-ana]' }),
+    ],
+  });
+  await pick(invitationText());
+  await press('Accept');
+  await finishJoining();
+  expect(names()).toEqual(['ANA', 'Ben', 'Cleo', 'Dev', 'Kit']);
+  expect(screen.getAllByTestId('conflict-mark')).toHaveLength(3);
+  expect(disk.records('family')).toMatchObject([{ id: 'rivers' }]);
+});
+
+test('sharing: namesakes can stay two people', async () => {
+  await openFamily();
+  await pick(invitationText());
+  await press('Treat Ana as one person', 'checkbox');
+  await press('Accept');
+  expect(names()).toEqual(['ANA', 'Ana', 'Ben', 'Cleo', 'Dev', 'Kit']);
+});
+
+test('sharing: a replace can be undone, also after a restart', async () => {
+  await openFamily({ stored: { recipes: [recipe(7)] } });
+  await pick(invitationText());
+  await press('Replace', 'radio');
+  await press('Accept');
+  expect(names()).toEqual(['ANA', 'Kit']);
+  await restartApp();
+  await press('Undo the replace');
+  await press('Go back');
+
+  shows('The Testers');
+  expect(disk.records('members')).toEqual(expect.arrayContaining(FAMILY.members));
+  expect(disk.records('members')).toHaveLength(4);
+  expect(disk.records('recipes')).toEqual([recipe(7)]);
+  expect(disk.records('replacedFamily')).toEqual([]);
+});
+
+test('sharing: a file that the app is opened with is shown, at start-up and later', async () => {
+  Linking.getInitialURL.mockResolvedValue(files.offer(invitationText()));
+  await openApp();
+  Linking.getInitialURL.mockResolvedValue(null);
+  await pass();
+  shows('The Rivers');
+
+  const url = files.offer('%PDF-1.7', 'file:///inbox/letter.pdf');
+  await act(async () =>
+    Linking.addEventListener.mock.calls.forEach(([, listen]) => listen({ url })),
+  );
+  await pass();
+  shows(/not an invitation/);
+});
+
+test('sharing: an invitation that is too large to read or to store changes nothing', async () => {
+  const steps = 'x'.repeat(19_000);
+  await openFamily({ stored: { recipes: recipes(40, { steps }) } });
+  const before = new Map(disk.values);
+  await pick(invitationText().padEnd(5_000_001));
+  shows(/at most 5 MB/);
+
+  const others = recipes(40, { steps }).map((one) => ({ ...one, id: `other-${one.id}` }));
+  files.offer(invitationText({ recipes: others }));
+  await press('Choose another file');
+  await press('Accept');
+  shows(/recipes would pass the limit of 1.5 MB/);
+  expect(disk.values).toEqual(before);
+});
+
+test('sharing: nothing is sent while stored records are out of reach', async () => {
+  disk.refuses = (call, key) => key === 'fcc/recipes';
+  await openFamily();
+  await press('Invite');
+  expect(screen.getAllByText(/recipes could not be opened/)).toHaveLength(2);
+  expect(files.shared).toEqual([]);
+});
+
+test('sharing: syncing starts after a warning, shows no events, and stops cleanly', async () => {
+  await openFamily({ stored: { settings: [{}], recipes: recipes(300) } });
+  await press('Sync through Home');
+  shows(/^Whoever can see this calendar can read/);
+  expect(device.events).toEqual([]);
+  await press('Use this calendar');
+  shows(/too many recipes/);
+  expect(device.events).toMatchObject([{ calendarId: 'home', availability: 'free', alarms: [] }]);
+  expect(disk.records('settings')[0].linkedCalendarIds ?? []).toEqual([]);
+
+  const [{ notes }] = device.events;
+  type('Family name', 'The Pocketed');
+  await setAppState('background');
+  expect(device.events[0].notes).not.toBe(notes);
+
+  await press('Stop syncing');
+  await press('Stop');
+  expect(device.events).toEqual([]);
+  expect(disk.records('recipes')).toHaveLength(300);
+});

@@ -1,0 +1,117 @@
+// Several phones in one test, each with its own modules, disk, files and calendar store, and the
+// calendar service between them.
+import { MINUTE } from '../src/utils/days';
+import { calendar, FAMILY } from './household';
+
+const settle = () => jest.advanceTimersByTimeAsync(10);
+
+function loadModules(flavour) {
+  let modules;
+  jest.isolateModules(() => {
+    const device = require('./standIn').createStandIn(flavour);
+    const makeStore = require('../src/api/stores/deviceStores')[`${flavour}Store`];
+    jest.doMock('../src/api/stores', () => ({
+      STORES: { event: makeStore(device.api), reminder: makeStore(device.api) },
+    }));
+    modules = {
+      device,
+      ...require('./disk'),
+      ...require('./files'),
+      ...require('../src/redux/records'),
+      ...require('../src/redux/store'),
+      ...require('../src/redux/slices/calendarLinks'),
+      ...require('../src/redux/slices/clockSlice'),
+      ...require('../src/redux/slices/eventSelectors'),
+      ...require('../src/redux/slices/familySlice'),
+      ...require('../src/redux/slices/invitations'),
+      ...require('../src/redux/slices/sharingSlice'),
+      ...require('../src/redux/slices/storageSlice'),
+    };
+  });
+  return modules;
+}
+
+/** `calendarId` is what this phone calls the calendar that the family shares. */
+export function createPhone(flavour, calendarId) {
+  const phone = {
+    ...loadModules(flavour),
+    calendarId,
+
+    async install(stored = {}) {
+      for (const standIn of [phone.device, phone.disk, phone.files]) standIn.reset();
+      phone.disk.fill(stored);
+      phone.device.calendars = [calendar(calendarId, 'Shared')];
+      await phone.restart();
+    },
+    restart() {
+      phone.store = phone.createAppStore();
+      return phone.run(phone.loadRequested());
+    },
+    async run(action) {
+      await phone.store.dispatch(action);
+      await settle();
+    },
+    select: (selector) => selector(phone.store.getState()),
+    startSyncing: () => phone.run(phone.startSync(phone.select(phone.selectCalendars)[0])),
+
+    /** The carriers in its calendar that it wrote itself. */
+    ownCarriers: () =>
+      phone.device.events.filter(({ notes }) =>
+        notes?.includes(` ${phone.select(phone.selectDeviceId)}]`),
+      ),
+    writes: () =>
+      phone.device.calls
+        .map(([name]) => name)
+        .filter((name) => /^(createEvent|event\.)/.test(name)),
+  };
+  return phone;
+}
+
+/** Brings `to` up to date with the carriers of `from`. `alter` gets the list of their notes. */
+export function deliver(from, to, alter = (notes) => notes) {
+  const origin = from.select(from.selectDeviceId);
+  const carriers = from.ownCarriers();
+  const arrived = alter(carriers.map(({ notes }) => notes)).map((notes, index) => ({
+    ...carriers[index],
+    id: `${origin}-${index}`,
+    calendarId: to.calendarId,
+    origin,
+    notes,
+  }));
+  to.device.events = [...to.device.events.filter((event) => event.origin !== origin), ...arrived];
+}
+
+/** Lets time pass, after which these phones' clocks tick. */
+export async function wait(phones, minutes = 5) {
+  jest.setSystemTime(Date.now() + minutes * MINUTE);
+  for (const phone of phones) await phone.run(phone.clockTicked());
+}
+
+/** Keeps these phones online until what one knows has had time to reach the others. */
+export async function goOnline(phones, alter) {
+  for (let round = 0; round < 3; round++) {
+    for (const from of phones) {
+      for (const to of phones) if (to !== from) deliver(from, to, alter);
+    }
+    await wait(phones);
+  }
+}
+
+/** The first phone has the test family and invites the others. All then sync, and are in step. */
+export async function formFamily(phones, stored) {
+  jest.useFakeTimers({
+    now: new Date('2027-06-15T09:00'),
+    doNotFake: ['nextTick', 'queueMicrotask'],
+  });
+  const [host, ...guests] = phones;
+  await host.install({ ...FAMILY, ...stored });
+  await host.run(host.invite());
+  for (const guest of guests) {
+    await guest.install();
+    const file = new guest.files.api.File(guest.files.offer(host.files.shared[0]));
+    const invitation = await guest.readInvitationFile(file);
+    await guest.run(guest.acceptInvitation(invitation, { way: 'replace', namesakes: [] }));
+  }
+  for (const phone of phones) await phone.startSyncing();
+  await goOnline(phones);
+}
