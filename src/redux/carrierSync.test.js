@@ -4,6 +4,7 @@ import { recipe, recipes, invitationText } from '../../test/invitations';
 import { createPhone, deliver, formFamily, goOnline, wait } from '../../test/phones';
 import { readRecord } from '../domain/recordTypes';
 import { readInvitation } from '../domain/sharing/invitation';
+import { describeParticipant } from '../domain/sharing/participants';
 import { bySharedType, sharedPart } from '../domain/sharing/sharedData';
 import { DAY_MINUTES } from '../utils/days';
 
@@ -276,4 +277,20 @@ test('sharing: carriers of a newer app are reported and left unread', async () =
   await wait([ben]);
   expect(find(ben, 'members', 'ana').name).toBe('Ana');
   expect(problemOf(ben)).toMatch(/newer version/);
+});
+
+test('sharing: an answer closes the invitation, and a silent phone keeps its last time', async () => {
+  await formFamily([ana, ben]);
+  await wait([], DAY_MINUTES);
+  await rename(ben, 'ben', 'Benny');
+  await wait([ben]);
+  deliver(ben, ana);
+  await wait([ana], DAY_MINUTES);
+
+  const { heardAt } = ana.select(ana.selectSharing);
+  const [, guest, ...others] = ana.select(ana.selectParticipants);
+  expect(others).toEqual([]);
+  expect(describeParticipant(guest, { heardAt: heardAt[guest.id], hour12: false })).toBe(
+    'Joined 15 Jun 2027 · Last heard from 16 Jun 2027, 9:20',
+  );
 });

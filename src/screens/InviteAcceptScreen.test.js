@@ -42,7 +42,7 @@ test('sharing: Invite hands over the shared records and nothing local', async ()
   shows('Invited 15 Jun 2027 · No answer has reached this device');
   shows('Joined 15 Jun 2027 · This device');
 
-  type('New name for this device', ' Kitchen  wall ');
+  type('This device’s name', ' Kitchen  wall ');
   await press('Rename');
   shows('Kitchen wall');
   await press(/^Remove Invitation/);
@@ -62,6 +62,7 @@ test('sharing: joining from the first screen asks for permissions and calendars'
   await press('Accept');
   await restartApp();
   shows('You have joined The Rivers.');
+  expect(screen.queryByText('Undo the replace')).toBeNull();
   await press('Allow calendar access');
   if (isIos) await press('Allow reminders access');
   await press('Home', 'checkbox');

@@ -9,7 +9,7 @@ import { useToast } from '../../hooks/useFeedback';
 import { useSubmit } from '../../hooks/useSubmit';
 import { selectFamily } from '../../redux/slices/familySlice';
 import { acceptInvitation } from '../../redux/slices/invitations';
-import { selectHeld } from '../../redux/slices/sharingSlice';
+import { selectHeld, selectSharing } from '../../redux/slices/sharingSlice';
 import { toggled } from '../../utils/collections';
 import { capitalised, listed } from '../../utils/text';
 import Card from '../common/Card';
@@ -36,6 +36,7 @@ const InvitationSheet = ({ invitation }) => {
   const { submit, error } = useSubmit();
   const held = useSelector(selectHeld);
   const ownName = useSelector(selectFamily)?.name;
+  const { isJoining } = useSelector(selectSharing);
   const [chosenWay, setChosenWay] = useState(null);
   const [separateIds, setSeparateIds] = useState([]);
 
@@ -51,7 +52,7 @@ const InvitationSheet = ({ invitation }) => {
       const namesakes = pairs.filter(({ own }) => !separateIds.includes(own.id));
       dispatch(acceptInvitation(invitation, { way, namesakes }));
       // Joining another family leads on to its first steps, which closes every sheet.
-      if (!isOwnFamily) return;
+      if (!isOwnFamily && !isJoining) return;
       toast(way === 'merge' ? 'The invitation was merged.' : 'The family was replaced.');
       navigation.goBack();
     });

@@ -68,7 +68,7 @@ const Participants = () => {
         <Participant key={participant.id} participant={participant} />
       ))}
       <NameAdder
-        label="New name for this device"
+        label="This device’s name"
         buttonLabel="Rename"
         onAdd={(name) => dispatch(renameDevice(name))}
       />
