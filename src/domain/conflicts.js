@@ -20,12 +20,13 @@ export function listConflicts(events) {
     .sort((a, b) => a.events[0].start - b.events[0].start);
 }
 
-/** Sets `conflict` on those of these new events that overlap another of the same member. */
-export function flagConflicts(events) {
+/** The Set of events that overlap another of the same member. */
+export function findConflicting(events) {
+  const conflicting = new Set();
   for (const conflict of listConflicts(events)) {
-    for (const event of conflict.events) event.conflict = true;
+    for (const event of conflict.events) conflicting.add(event);
   }
-  return events;
+  return conflicting;
 }
 
 /** The events that a draft would conflict with. */

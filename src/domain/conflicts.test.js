@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { clashesOf, flagConflicts, listConflicts } from './conflicts';
+import { clashesOf, findConflicting, listConflicts } from './conflicts';
 
 const anyEvents = fc.array(
   fc
@@ -9,7 +9,7 @@ const anyEvents = fc.array(
       allDay: fc.nat(5).map((value) => value === 0),
       memberIds: fc.subarray(['a', 'b', 'c']),
     })
-    .map(({ length, ...event }) => ({ ...event, end: event.start + length, conflict: false })),
+    .map(({ length, ...event }) => ({ ...event, end: event.start + length })),
   { maxLength: 25 },
 );
 
@@ -24,8 +24,8 @@ const conflictBySpec = (a, b) =>
 test('the flags equal the rule tried on every pair', () => {
   fc.assert(
     fc.property(anyEvents, (events) => {
-      const expected = events.map((a) => events.some((b) => conflictBySpec(a, b)));
-      expect(flagConflicts(events).map((event) => event.conflict)).toEqual(expected);
+      const expected = events.filter((a) => events.some((b) => conflictBySpec(a, b)));
+      expect(findConflicting(events)).toEqual(new Set(expected));
     }),
     { numRuns: 1000 },
   );

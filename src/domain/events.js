@@ -1,7 +1,8 @@
 // An entry is what a calendar holds. An event is an entry as the family sees it: with its
 // members, without its marker, and standing for all its copies.
-import { addToGroup, unique } from '../utils/collections';
-import { flagConflicts } from './conflicts';
+import { cached, unique } from '../utils/collections';
+import { byStart } from '../utils/intervals';
+import { findConflicting } from './conflicts';
 import { markedMemberIds, splitMarker } from './markers';
 
 export const UNTITLED = 'Untitled';
@@ -18,7 +19,10 @@ export function namedMemberIds(entry, marker, tags, isWritable) {
   return isWritable ? (marked ?? tagged) : (tagged ?? marked);
 }
 
-function toEvent(entry, marker, { owners, aliases, tags, writableIds }) {
+/** Null for a meal or a carrier. */
+function toEvent(entry, { owners, aliases, tags, writableIds }) {
+  const marker = splitMarker(entry.notes);
+  if (marker.name !== null && marker.name !== 'family') return null;
   const isWritable = writableIds.has(entry.calendarId);
   const namedIds = (namedMemberIds(entry, marker, tags, isWritable) ?? [])
     .map((id) => aliases.get(id))
@@ -41,40 +45,49 @@ function toEvent(entry, marker, { owners, aliases, tags, writableIds }) {
   };
 }
 
-/** One event for all the copies, which edits a copy that can be changed if there is one. */
-function unite(copies) {
-  if (copies.length === 1) return copies[0];
-  const edited = copies.find((copy) => copy.isWritable) ?? copies[0];
+/** Lookalikes in different calendars are copies; two in the same calendar are two events. */
+const isCopyOf = (event, other) =>
+  event.title === other.title &&
+  event.allDay === other.allDay &&
+  event.notes.trim() === other.notes.trim() &&
+  event.calendarId !== other.calendarId &&
+  !other.copyCalendarIds?.includes(event.calendarId);
+
+/** One event for both, which edits a copy that can be changed if there is one. */
+function unite(first, copy) {
+  const edited = copy.isWritable && !first.isWritable ? copy : first;
+  const calendarIds = [first.calendarId, ...(first.copyCalendarIds ?? []), copy.calendarId];
   return {
     ...edited,
-    memberIds: unique(copies.flatMap((copy) => copy.memberIds)),
-    copyCalendarIds: copies.filter((copy) => copy !== edited).map((copy) => copy.calendarId),
+    memberIds: unique([...first.memberIds, ...copy.memberIds]),
+    copyCalendarIds: calendarIds.filter((id) => id !== edited.calendarId),
   };
 }
 
-/** Lookalikes in different calendars are copies; two in the same calendar are two events. */
-function uniteLookalikes(lookalikes) {
-  const sets = [];
-  for (const event of lookalikes) {
-    const set = sets.find((copies) => copies.every((c) => c.calendarId !== event.calendarId));
-    if (set) set.push(event);
-    else sets.push([event]);
+/** Among events sorted by start, the index of the one that `event` is a copy of, or -1. */
+function indexOfOriginal(events, event) {
+  for (let at = events.length - 1; at >= 0 && byStart(events[at], event) === 0; at--) {
+    if (isCopyOf(event, events[at])) return at;
   }
-  return sets.map(unite);
+  return -1;
 }
+
+// An unchanged entry gives the very same event again, so one edit does not remake thousands.
+const readerFor = cached((links) => cached((entry) => toEvent(entry, links)));
+const flagged = cached((event) => ({ ...event, conflict: true }));
 
 /**
  * The family's events, from entries sorted by start. Meals and carriers are left out.
  * `links` has `owners` by calendar, member `aliases`, local `tags` and the `writableIds`.
  */
 export function deriveEvents(entries, links) {
-  const lookalikes = new Map();
-  for (const entry of entries) {
-    const marker = splitMarker(entry.notes);
-    if (marker.name !== null && marker.name !== 'family') continue;
-    const event = toEvent(entry, marker, links);
-    const looks = `${event.start}|${event.end}|${event.allDay}|${event.title}|${event.notes.trim()}`;
-    addToGroup(lookalikes, looks, event);
+  const events = [];
+  for (const event of entries.map(readerFor(links))) {
+    if (!event) continue;
+    const at = indexOfOriginal(events, event);
+    if (at < 0) events.push(event);
+    else events[at] = unite(events[at], event);
   }
-  return flagConflicts([...lookalikes.values()].flatMap(uniteLookalikes));
+  const conflicting = findConflicting(events);
+  return events.map((event) => (conflicting.has(event) ? flagged(event) : event));
 }

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { changedFields } from '../utils/collections';
 import { useAsk } from './useFeedback';
+import { useSheetExit } from './useSheetExit';
 import { useSubmit } from './useSubmit';
 
 const DISCARD = {
@@ -17,6 +18,7 @@ const DISCARD = {
 export function useForm(initialValues, findProblems) {
   const navigation = useNavigation();
   const ask = useAsk();
+  const exit = useSheetExit();
   const { submit, isBusy, error } = useSubmit();
   const [initial] = useState(initialValues);
   const [values, setValues] = useState(initial);
@@ -34,7 +36,7 @@ export function useForm(initialValues, findProblems) {
       if (isFinished.current) return;
       await task();
       isFinished.current = true;
-      if (navigation.isFocused()) navigation.goBack();
+      await exit();
     });
 
   return {

@@ -2,15 +2,12 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
-  useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import CrashGuard from '../components/app/CrashGuard';
-import Inert from '../components/common/Inert';
 import { useOpenedInvitations, useSyncOnLeaving } from '../hooks/useSharing';
 import { useReducedMotion, useTheme } from '../hooks/useTheme';
 import { selectStage } from '../redux/slices/onboarding';
@@ -20,6 +17,7 @@ import RecoveryScreen from '../screens/RecoveryScreen';
 import FamilyTabs from './FamilyTabs';
 import { linking } from './linking';
 import { SHEETS } from './screens';
+import StackFrame from './StackFrame';
 
 const Stack = createStackNavigator();
 
@@ -29,14 +27,6 @@ const FIRST_SCREENS = {
   joining: { name: 'Joined', component: JoinedScreen },
   ready: { name: 'Tabs', component: FamilyTabs },
 };
-
-const StackFrame = ({ navigation, children }) => (
-  <Inert when={!useIsFocused()} style={styles.fill}>
-    <CrashGuard onClose={navigation.canGoBack() ? navigation.goBack : undefined}>
-      {children}
-    </CrashGuard>
-  </Inert>
-);
 
 const frameScreen = (props) => <StackFrame {...props} />;
 

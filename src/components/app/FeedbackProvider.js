@@ -1,8 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { FeedbackContext } from '../../hooks/useFeedback';
 import Dialog from '../common/Dialog';
-import Inert from '../common/Inert';
 import Toast from '../common/Toast';
 
 /** Shows the app's toasts and dialogs over its children. */
@@ -29,10 +28,10 @@ const FeedbackProvider = ({ children }) => {
 
   return (
     <FeedbackContext value={feedback}>
-      <Inert when={question !== null} style={styles.fill}>
+      <View aria-hidden={question ? true : undefined} style={styles.fill}>
         {children}
         <Toast toast={toast} onDone={hideToast} />
-      </Inert>
+      </View>
       {question && <Dialog {...question} />}
     </FeedbackContext>
   );

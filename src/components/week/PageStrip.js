@@ -1,6 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Inert from '../common/Inert';
+import { usePageReach } from './usePageReach';
+
+const PageBox = ({ isShown, left, width, children }) => (
+  <View
+    ref={usePageReach(isShown)}
+    aria-hidden={!isShown || undefined}
+    style={[styles.page, { left, width }]}
+  >
+    {children}
+  </View>
+);
 
 /** Weeks side by side, slid so that the one at `position` shows. `Page` draws each of them. */
 const PageStrip = ({ pages, position, width, Page }) => {
@@ -9,9 +19,9 @@ const PageStrip = ({ pages, position, width, Page }) => {
     <View style={[styles.window, { width }]}>
       <Animated.View style={[StyleSheet.absoluteFill, slide]}>
         {pages.map(({ slot, number, isShown, week, view }) => (
-          <Inert key={slot} when={!isShown} style={[styles.page, { left: number * width, width }]}>
+          <PageBox key={slot} isShown={isShown} left={number * width} width={width}>
             <Page week={week} view={view} />
-          </Inert>
+          </PageBox>
         ))}
       </Animated.View>
     </View>

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { MEAL_SLOTS } from '../../config/meals';
 import { MINUTE, rangeOfDays } from '../../utils/days';
 import { overlaps, touches } from '../../utils/intervals';
-import { flagConflicts } from '../conflicts';
+import { findConflicting } from '../conflicts';
 import { layoutBanners } from './banners';
 import { countOutside, placeDay, slotAt } from './dayGeometry';
 import { ALL_LANE, isBanner, layoutDay } from './dayLayout';
@@ -11,12 +11,11 @@ const event = (start, end) => ({
   start: +new Date(start),
   end: +new Date(end),
   memberIds: ['a'],
-  conflict: false,
 });
 
 function agendaOf(day, events, count) {
   const range = rangeOfDays(day, count);
-  return { day, ...range, events: flagConflicts(events).filter((one) => touches(one, range)) };
+  return { day, ...range, events: events.filter((one) => touches(one, range)) };
 }
 
 const boxesOf = (lanes) =>
@@ -39,7 +38,7 @@ const drawn = (day, events) =>
     box.start / 60,
     box.end / 60,
     box.width,
-    box.event.conflict,
+    findConflicting(events).has(box.event),
   ]);
 
 test('each block of a chain gets the column divided by the chain’s size', () => {

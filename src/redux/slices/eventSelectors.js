@@ -2,7 +2,6 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { listConflicts } from '../../domain/conflicts';
 import { deriveEvents } from '../../domain/events';
 import { layoutBanners } from '../../domain/week/banners';
-import { keepUnchanged } from '../../utils/collections';
 import { rangeOfDays } from '../../utils/days';
 import { touches } from '../../utils/intervals';
 import { records } from '../records';
@@ -32,13 +31,8 @@ const selectLinks = createSelector(
   }),
 );
 
-let lastEvents = [];
-
-/** The family's events by start. An event that did not change keeps its identity. */
-export const selectEvents = createSelector(selectEntries, selectLinks, (entries, links) => {
-  lastEvents = keepUnchanged(lastEvents, deriveEvents(entries, links), (event) => event.key);
-  return lastEvents;
-});
+/** The family's events by start. */
+export const selectEvents = createSelector(selectEntries, selectLinks, deriveEvents);
 
 export const selectEvent = (state, key) => selectEvents(state).find((event) => event.key === key);
 
