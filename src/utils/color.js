@@ -10,7 +10,8 @@ export function mix(first, second, share) {
 }
 
 /** A member's colour, adjusted so that it reads as text on the theme's surfaces. */
-export const inkOf = (color, theme) => mix(color, theme.colors.text, theme.isDark ? 0.45 : 0.85);
+export const inkOf = (color, theme) =>
+  theme.isDark ? mix(color, theme.colors.onFill, 0.55) : mix(color, theme.colors.text, 0.85);
 
 /** A pale surface in a member's colour. */
 export const tintOf = (color, theme) => mix(color, theme.colors.card, theme.isDark ? 0.26 : 0.13);

@@ -9,7 +9,7 @@ function emsOf(word) {
   for (const letter of word) {
     if ("iljtfrI.,:'’·".includes(letter)) ems += 0.33;
     else if ('mwMW'.includes(letter) || letter > '\u2e80') ems += 0.92;
-    else ems += letter < 'a' ? 0.66 : 0.56;
+    else ems += letter >= 'A' && letter <= 'Z' ? 0.66 : 0.56;
   }
   return ems;
 }
