@@ -1,3 +1,5 @@
-export const SLICES = [];
+import boardSlice from './slices/boardSlice';
+
+export const SLICES = [boardSlice];
 export const LISTENERS = [];
-export const addSample = () => () => {};
+export { addSampleRoutines as addSample } from './slices/routineTicks';

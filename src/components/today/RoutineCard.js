@@ -1,3 +1,89 @@
-const RoutineCard = () => null;
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { SECTIONS } from '../../config/routines';
+import { SPACE } from '../../config/theme';
+import { progressText } from '../../domain/routines/completions';
+import { useTheme } from '../../hooks/useTheme';
+import { selectCurrentSection } from '../../redux/slices/boardSlice';
+import { selectColumns } from '../../redux/slices/routineTasks';
+import { selectDoneCount } from '../../redux/slices/routineTicks';
+import { inkOf } from '../../utils/color';
+import Avatar from '../common/Avatar';
+import Label from '../common/Label';
+import ProgressBar from '../common/ProgressBar';
+import Row from '../common/Row';
+import ProgressCount from '../routines/ProgressCount';
+import TodayCard from './TodayCard';
+
+/** More columns than this go two to a line, so that the cards below stay on screen. */
+const MOST_FULL_LINES = 4;
+const NO_TASKS = 'No tasks yet. Tap to add some.';
+
+const OwnerProgress = ({ owner, done, total, isHalf }) => {
+  const color = inkOf(owner.color, useTheme());
+  return (
+    <Row style={isHalf ? styles.half : styles.full}>
+      {!isHalf && <Avatar person={owner} icon={owner.icon} size={36} />}
+      <View style={styles.figures}>
+        <Row spread>
+          <Label bold size={isHalf ? 'body' : 'large'} numberOfLines={1} style={styles.name}>
+            {owner.name}
+          </Label>
+          <ProgressCount {...{ done, total, color }} size={isHalf ? 'small' : 'large'} />
+        </Row>
+        <ProgressBar share={done / total} color={color} />
+      </View>
+    </Row>
+  );
+};
+
+const RoutineCard = () => {
+  const section = useSelector(selectCurrentSection);
+  const columns = useSelector((state) => selectColumns(state, section)).filter(
+    ({ tasks }) => tasks.length > 0,
+  );
+  const doneCounts = useSelector(
+    (state) => columns.map(({ tasks }) => selectDoneCount(state, tasks)),
+    shallowEqual,
+  );
+  const lines = columns.map(({ owner, tasks }, index) => ({
+    owner,
+    done: doneCounts[index],
+    total: tasks.length,
+  }));
+  const summary = lines.map(
+    ({ owner, done, total }) => `${owner.name} ${progressText(done, total)}`,
+  );
+  const { label, icon } = SECTIONS.find(({ id }) => id === section);
+
+  return (
+    <TodayCard
+      tab="Routines"
+      icon={icon}
+      title={`${label} routine`}
+      summary={summary.join(', ') || NO_TASKS}
+    >
+      {lines.length === 0 ? (
+        <Label size="large" tone="quiet">
+          {NO_TASKS}
+        </Label>
+      ) : (
+        <Row wrap style={styles.lines}>
+          {lines.map((line) => (
+            <OwnerProgress key={line.owner.id} {...line} isHalf={lines.length > MOST_FULL_LINES} />
+          ))}
+        </Row>
+      )}
+    </TodayCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  lines: { columnGap: SPACE.l },
+  full: { width: '100%', gap: SPACE.m },
+  half: { width: '46%' },
+  figures: { flex: 1, gap: 2 },
+  name: { flexShrink: 1 },
+});
 
 export default RoutineCard;

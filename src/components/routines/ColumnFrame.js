@@ -1,0 +1,31 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { RADIUS } from '../../config/theme';
+import { themedStyles } from '../../hooks/useTheme';
+import ColumnHeader from './ColumnHeader';
+import { placed, translationTo, useSpot } from './useSpot';
+
+/** A column's surface and header. Its tasks lie on top of it, so that they can leave it. */
+const ColumnFrame = ({ column, start, owner, tasks, section, metrics }) => {
+  const styles = useStyles();
+  const spot = useSpot('columns', column, start);
+  const motion = useAnimatedStyle(() => ({
+    height: spot.get().height,
+    transform: translationTo(spot.get()),
+  }));
+  const size = { width: metrics.columnWidth, padding: metrics.padding };
+  return (
+    <Animated.View style={[placed, styles.frame, size, motion]}>
+      <ColumnHeader key={section} owner={owner} tasks={tasks} metrics={metrics} />
+    </Animated.View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, shadow }) =>
+  StyleSheet.create({
+    frame: { borderRadius: RADIUS.card, backgroundColor: colors.card, boxShadow: shadow },
+  }),
+);
+
+export default memo(ColumnFrame);

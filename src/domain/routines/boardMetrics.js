@@ -1,0 +1,81 @@
+import { READING_WIDTH, SPACE, TEXT_SIZES, TOUCH_SIZE } from '../../config/theme';
+
+const GAP = SPACE.m;
+const CARD_GAP = 10;
+const BAR_HEIGHT = 8;
+const ARROWS_WIDTH = 2 * TOUCH_SIZE;
+const NARROWEST_COLUMN = 216;
+const ROOMY_COLUMN = 280;
+
+/** As many columns as fit side by side, spread evenly over the rows that this takes. */
+function columnsAcross(count, width, narrowest) {
+  const fitting = Math.max(1, Math.floor((width - GAP) / (narrowest + GAP)));
+  return Math.ceil(count / Math.ceil(count / fitting));
+}
+
+/** The board's sizes in a scroll view of `width` by `height`. */
+export function boardMetrics({
+  width,
+  height,
+  fontScale,
+  columnCount,
+  isTablet,
+  isEditing,
+  fills,
+}) {
+  const scale = Math.max(1, fontScale);
+  const arrowsWidth = isEditing ? ARROWS_WIDTH : 0;
+  const narrowest = (isEditing ? ROOMY_COLUMN : NARROWEST_COLUMN) * scale;
+  const across = isTablet ? columnsAcross(columnCount, width, narrowest) : 1;
+  const columnWidth = Math.min(READING_WIDTH, Math.floor((width - GAP) / across - GAP));
+  const isCompact = columnWidth < (ROOMY_COLUMN + arrowsWidth / 2) * scale;
+  const padding = isTablet && !isCompact ? SPACE.l : SPACE.m;
+  const cardHeight = Math.round((isTablet ? 76 : 68) * scale);
+  const nameHeight = Math.round(TOUCH_SIZE * scale);
+  return {
+    across,
+    isCompact,
+    scale,
+    gap: GAP,
+    left: Math.floor((width - across * (columnWidth + GAP) + GAP) / 2),
+    top: SPACE.xs,
+    columnWidth,
+    padding,
+    nameHeight,
+    barHeight: BAR_HEIGHT,
+    headerHeight: 2 * padding + nameHeight + SPACE.m + BAR_HEIGHT,
+    footerHeight: nameHeight + padding,
+    leastColumnHeight: fills && across === columnCount ? height - SPACE.xs - GAP : 0,
+    cardWidth: columnWidth - 2 * padding,
+    cardHeight,
+    pitch: cardHeight + CARD_GAP,
+    arrowsWidth,
+    viewWidth: width,
+    viewHeight: height,
+  };
+}
+
+const TITLE_SIZES = [20, TEXT_SIZES.large, TEXT_SIZES.body, TEXT_SIZES.small, TEXT_SIZES.caption];
+const LETTER_WIDTH = 0.56;
+const LINE_HEIGHT = 1.2;
+
+function countLines(words, lettersPerLine) {
+  let lines = 1;
+  let used = -1;
+  for (const { length } of words) {
+    if (length > lettersPerLine) return Infinity;
+    used += length + 1;
+    if (used > lettersPerLine) [lines, used] = [lines + 1, length];
+  }
+  return lines;
+}
+
+/** Cards are all one height, so a title takes the largest text in which it is likely to fit. */
+export function fitTitle(title, width, height) {
+  const linesAt = (size) => Math.floor(height / (size * LINE_HEIGHT));
+  const fontSize =
+    TITLE_SIZES.find(
+      (size) => countLines(title.split(' '), width / (size * LETTER_WIDTH)) <= linesAt(size),
+    ) ?? TITLE_SIZES.at(-1);
+  return { fontSize, lineHeight: fontSize * LINE_HEIGHT, lines: linesAt(fontSize) };
+}
