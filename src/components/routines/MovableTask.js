@@ -32,6 +32,7 @@ const MovableTask = ({ x, y, isHeld, isOnTop, ...card }) => {
 
   return (
     <Animated.View
+      dataSet={{ movable: isHeld ? 'held' : 'resting' }}
       style={[placed, isOnTop ? styles.onTop : styles.resting, isHeld && styles.held, motion]}
     >
       <TaskCard {...card} />

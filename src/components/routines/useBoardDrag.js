@@ -19,7 +19,7 @@ import {
 } from '../../domain/routines/hold';
 import { useReducedMotion } from '../../hooks/useTheme';
 import { holdGesture } from './holdGesture';
-import { useBrowserHold } from './useBrowserHold';
+import { useBrowserTouches } from './useBrowserTouches';
 
 /** After a stall the list scrolls on from where it was, and does not leap. */
 const LONGEST_FRAME_MS = 48;
@@ -135,7 +135,7 @@ export function useBoardDrag({ order, metrics, height, onTap, onDrop }) {
     });
   }, [glides, hold, metrics, order, shown, touched]);
 
-  useBrowserHold(boardRef, hold, lifted.isHeld);
+  useBrowserTouches(boardRef, hold, lifted.isHeld);
 
   const motion = useMemo(
     () => ({ shown, inHand, landing, scrolled }),

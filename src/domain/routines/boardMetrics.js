@@ -59,6 +59,9 @@ const TITLE_SIZES = [20, TEXT_SIZES.large, TEXT_SIZES.body, TEXT_SIZES.small, TE
 const LETTER_WIDTH = 0.56;
 const LINE_HEIGHT = 1.2;
 
+/** East Asian characters and emoji are wide, and a line can break after any of them. */
+const WORDS = /[\u2e80-\uffff]|[^\s\u2e80-\uffff]+/g;
+
 function countLines(words, lettersPerLine) {
   let lines = 1;
   let used = -1;
@@ -70,12 +73,14 @@ function countLines(words, lettersPerLine) {
   return lines;
 }
 
-/** Cards are all one height, so a title takes the largest text in which it is likely to fit. */
+/** Cards are all one height, so a title takes the largest text that fits, or is cut to `lines`. */
 export function fitTitle(title, width, height) {
+  const words = title.match(WORDS) ?? [];
   const linesAt = (size) => Math.floor(height / (size * LINE_HEIGHT));
-  const fontSize =
-    TITLE_SIZES.find(
-      (size) => countLines(title.split(' '), width / (size * LETTER_WIDTH)) <= linesAt(size),
-    ) ?? TITLE_SIZES.at(-1);
-  return { fontSize, lineHeight: fontSize * LINE_HEIGHT, lines: linesAt(fontSize) };
+  const fitting = TITLE_SIZES.find(
+    (size) => countLines(words, width / (size * LETTER_WIDTH)) <= linesAt(size),
+  );
+  const fontSize = fitting ?? TITLE_SIZES.at(-1);
+  const lines = fitting ? undefined : linesAt(fontSize);
+  return { fontSize, lineHeight: fontSize * LINE_HEIGHT, lines };
 }

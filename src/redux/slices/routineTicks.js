@@ -28,8 +28,8 @@ export const toggleTask = (taskId) => (dispatch, getState) => {
     return;
   }
   dispatch(saved(completionOf(state, selectTask(state, taskId))));
-  const expired = expiredKeys(selectAll(getState()), today);
-  if (expired.length > 0) dispatch(removed(expired));
+  const isFirstToday = selectDoneCount(state, records.routineTasks.selectAll(state)) === 0;
+  if (isFirstToday) dispatch(removed(expiredKeys(selectAll(getState()), today)));
 };
 
 export const addSampleRoutines = () => (dispatch, getState) => {

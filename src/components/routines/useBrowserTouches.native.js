@@ -1,2 +1,2 @@
 /** On a phone, an active gesture stops the scrolling and the press beneath it by itself. */
-export function useBrowserHold() {}
+export function useBrowserTouches() {}
