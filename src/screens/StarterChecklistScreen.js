@@ -23,7 +23,7 @@ import { toggled } from '../utils/collections';
 import { counted } from '../utils/text';
 
 const CHECKLIST_OPTIONS = STARTER_CHECKLISTS.map((checklist) => ({
-  value: checklist,
+  value: checklist.name,
   label: checklist.name,
   icon: SECTIONS.find(({ id }) => id === checklist.section).icon,
 }));
@@ -75,8 +75,8 @@ const StarterChecklistScreen = () => {
       <ChoiceField
         label="Checklist"
         options={CHECKLIST_OPTIONS}
-        value={checklist}
-        onChange={setChecklist}
+        value={checklist.name}
+        onChange={(name) => setChecklist(STARTER_CHECKLISTS.find((one) => one.name === name))}
       />
       <Field label="Columns" problem={form.problems.owners}>
         <Row wrap role="group" aria-label="Columns">

@@ -32,7 +32,6 @@ const MovableTask = ({ x, y, isHeld, isOnTop, ...card }) => {
 
   return (
     <Animated.View
-      dataSet={{ movable: isHeld ? 'held' : 'resting' }}
       style={[placed, isOnTop ? styles.onTop : styles.resting, isHeld && styles.held, motion]}
     >
       <TaskCard {...card} />

@@ -135,7 +135,7 @@ export function useBoardDrag({ order, metrics, height, onTap, onDrop }) {
     });
   }, [glides, hold, metrics, order, shown, touched]);
 
-  useBrowserTouches(boardRef, hold, lifted.isHeld);
+  useBrowserTouches({ boardRef, scrollRef, hold, isHeld: lifted.isHeld });
 
   const motion = useMemo(
     () => ({ shown, inHand, landing, scrolled }),

@@ -1,8 +1,9 @@
 // What a phone does by itself and a browser must be told.
 import { useEffect } from 'react';
 
-/** How far beyond the window cards are still drawn during a drag. */
-const DRAWN_MARGIN = 400;
+/** How far beyond the window cards are still drawn. */
+const DRAWN_MARGIN = 500;
+const CLIP_STEP = 200;
 
 /** Adds listeners that run before React's. Returns the function that removes them. */
 function listen(element, listeners) {
@@ -52,35 +53,27 @@ function guardTouches(board, hold) {
   });
 }
 
-/** A browser works through every card on each frame, so those far out of sight are hidden. */
-function hideFarCards(board) {
-  const cards = [...board.querySelectorAll('[data-movable]')];
-  let lastTop = Infinity;
+/** A browser works through every card on each frame, unless those far out of sight are clipped. */
+function clipFarCards(board, view) {
   function update() {
-    const { top: boardTop } = board.getBoundingClientRect();
-    if (Math.abs(boardTop - lastTop) < DRAWN_MARGIN / 2) return;
-    lastTop = boardTop;
-    const tops = cards.map((card) => card.getBoundingClientRect().top);
-    cards.forEach((card, index) => {
-      const isFar = tops[index] < -DRAWN_MARGIN || tops[index] > window.innerHeight + DRAWN_MARGIN;
-      card.style.visibility = isFar && card.dataset.movable !== 'held' ? 'hidden' : '';
-    });
+    const top = Math.round(view.scrollTop / CLIP_STEP) * CLIP_STEP;
+    const below = `calc(100% - 100vh - ${top + DRAWN_MARGIN}px)`;
+    board.style.clipPath = `inset(${top - DRAWN_MARGIN}px 0 ${below})`;
   }
   update();
-  const stop = listen(window, { scroll: update });
-  return () => {
-    stop();
-    for (const card of cards) card.style.visibility = '';
-  };
+  return listen(view, { scroll: update });
 }
 
-export function useBrowserTouches(boardRef, hold, isHeld) {
+export function useBrowserTouches({ boardRef, scrollRef, hold, isHeld }) {
   useEffect(() => guardTouches(boardRef.current, hold), [boardRef, hold]);
 
+  useEffect(
+    () => clipFarCards(boardRef.current, scrollRef.current.getScrollableNode()),
+    [boardRef, scrollRef],
+  );
+
   useEffect(() => {
-    if (!isHeld) return undefined;
     // This event ends a Pressable's press, which would keep the card dimmed.
-    boardRef.current.dispatchEvent(new MouseEvent('dragstart', { bubbles: true }));
-    return hideFarCards(boardRef.current);
+    if (isHeld) boardRef.current.dispatchEvent(new MouseEvent('dragstart', { bubbles: true }));
   }, [boardRef, isHeld]);
 }

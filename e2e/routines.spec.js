@@ -1,0 +1,220 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+const { numberedTitles, storedTasks } = require('../test/routines');
+const { PHONE, button, expect, openApp, test } = require('./support/app');
+const { centreOf, fingerOn } = require('./support/finger');
+const { storedRecords } = require('./support/storage');
+
+const TASKS = [...storedTasks('cleo', ['Wash', 'Dress']), ...storedTasks('dev', ['Eat'])];
+const LONG_LIST = storedTasks('cleo', numberedTitles(20));
+
+const openBoard = (page, routineTasks = TASKS, now) =>
+  openApp(page, '/routines', { now, stored: { routineTasks } });
+
+const task = (page, title) => page.getByRole('checkbox', { name: `${title},` });
+const topOf = async (locator) => (await locator.boundingBox()).y;
+const scrollOf = (page) => page.getByTestId('routine-board').evaluate((view) => view.scrollTop);
+
+const shownTasks = (page) =>
+  page.getByTestId('routine-task').evaluateAll((cards) => cards.map((card) => card.ariaLabel));
+
+const expectTasks = (page, names) => expect.poll(() => shownTasks(page)).toEqual(names);
+
+async function expectNoTicks(page) {
+  await expect(page.getByTestId('drop-mark')).toHaveCount(0);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
+}
+
+/** Holds a finger on a task until it lifts. */
+async function lift(page, title) {
+  const finger = await fingerOn(page);
+  await finger.down(await centreOf(task(page, title)));
+  await expect(page.getByTestId('drop-mark')).toBeVisible();
+  return finger;
+}
+
+test('check 7: a task dragged above the first stays there after a restart', async ({ page }) => {
+  await openBoard(page);
+  const [first, second] = [await centreOf(task(page, 'Wash')), await centreOf(task(page, 'Dress'))];
+  const finger = await lift(page, 'Dress');
+  await finger.moveTo(first);
+  await expect.poll(() => centreOf(task(page, 'Wash'))).toEqual(second);
+  expect((await centreOf(task(page, 'Dress'))).y).toBeCloseTo(first.y, 0);
+  await expect(task(page, 'Dress')).toHaveCSS('opacity', '1');
+  await finger.up();
+
+  await expectTasks(page, ['Dress, Cleo', 'Wash, Cleo', 'Eat, Dev']);
+  await expectNoTicks(page);
+  await page.reload();
+  await expectTasks(page, ['Dress, Cleo', 'Wash, Cleo', 'Eat, Dev']);
+});
+
+test('check 8: past midnight a task is no longer done, and the date has advanced', async ({
+  page,
+}) => {
+  await openBoard(page, TASKS, '2027-06-15T23:59:00+01:00');
+  await page.getByRole('radio', { name: 'Morning' }).tap();
+  await task(page, 'Eat').tap();
+  await expect(task(page, 'Eat')).toBeChecked();
+  await expect(page.getByTestId('confetti')).toBeAttached();
+  await expect(page.getByRole('heading', { name: 'Tuesday 15 June' })).toBeVisible();
+
+  await page.clock.fastForward('01:00');
+  await expect(page.getByRole('heading', { name: 'Wednesday 16 June' })).toBeVisible();
+  await expect(task(page, 'Eat')).not.toBeChecked();
+});
+
+test('a mouse drags after a hold or at once, and a click ticks', async ({ page }) => {
+  await openBoard(page);
+  async function pullTo(target) {
+    const { x, y } = await centreOf(target);
+    await page.mouse.move(x, y, { steps: 5 });
+    await page.mouse.up();
+  }
+  await task(page, 'Wash').hover();
+  await page.mouse.down();
+  await expect(page.getByTestId('drop-mark')).toBeVisible();
+  await pullTo(button(page, 'Add task for Shared'));
+  await expectTasks(page, ['Dress, Cleo', 'Eat, Dev', 'Wash, Shared']);
+
+  await task(page, 'Dress').hover();
+  await page.mouse.down();
+  await pullTo(task(page, 'Eat'));
+  await expectTasks(page, ['Dress, Dev', 'Eat, Dev', 'Wash, Shared']);
+  await expectNoTicks(page);
+
+  await task(page, 'Eat').click();
+  await task(page, 'Wash').click({ delay: 600 });
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
+});
+
+test('a drop outside the board cancels, and a slow press is a tap', async ({ page }) => {
+  await openBoard(page);
+  const home = await centreOf(task(page, 'Wash'));
+  const finger = await lift(page, 'Wash');
+  await finger.moveTo(await centreOf(task(page, 'Eat')));
+  await finger.moveTo(await centreOf(page.getByRole('radio', { name: 'Evening' })));
+  await finger.up();
+  await expect.poll(() => centreOf(task(page, 'Wash'))).toEqual(home);
+  expect(await storedRecords(page, 'routineTasks')).toEqual(TASKS);
+
+  await (await lift(page, 'Dress')).up();
+  await expect(task(page, 'Dress')).toBeChecked();
+  await button(page, 'Add task for Dev').click({ delay: 600 });
+  await expect(page.getByRole('dialog', { name: 'New task' })).toBeVisible();
+  expect(await storedRecords(page, 'routineCompletions')).toHaveLength(1);
+});
+
+test('a board that changes under the finger ends the drag', async ({ page }) => {
+  await openBoard(page, TASKS, '2027-06-15T13:59:00+01:00');
+  const finger = await lift(page, 'Wash');
+  await finger.moveTo(await centreOf(task(page, 'Eat')));
+  await page.clock.fastForward('01:00');
+  await expect(page.getByText('No evening tasks yet')).toBeVisible();
+  await finger.up();
+  await page.getByRole('radio', { name: 'Morning' }).tap();
+  await expectTasks(page, ['Wash, Cleo', 'Dress, Cleo', 'Eat, Dev']);
+  await expectNoTicks(page);
+});
+
+test('a keyboard ticks and moves a task, which keeps the focus', async ({ page }) => {
+  await openBoard(page, storedTasks('cleo', ['Wash', 'Dress', 'Eat']));
+  await task(page, 'Wash').press('Space');
+  await expect(task(page, 'Wash')).toBeChecked();
+  await button(page, 'Edit').press('Enter');
+  await button(page, 'Move Wash down, Cleo').press('Enter');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Wash is now 3 of 3 for Cleo')).toBeAttached();
+
+  await button(page, 'Edit Dress, Cleo').press('Enter');
+  await page.getByRole('radio', { name: 'Shared' }).press('Space');
+  await button(page, 'Save').press('Enter');
+  await expect(button(page, 'Edit Dress, Shared')).toBeFocused();
+  await button(page, 'Done').press('Enter');
+  await expectTasks(page, ['Eat, Cleo', 'Wash, Cleo', 'Dress, Shared']);
+});
+
+test('under reduced motion nothing tilts, glides or bursts', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openBoard(page);
+  const [first, second] = [await centreOf(task(page, 'Wash')), await centreOf(task(page, 'Dress'))];
+  const places = await task(page, 'Wash').evaluateHandle((card) => {
+    const seen = new Set();
+    requestAnimationFrame(function frame() {
+      seen.add(card.getBoundingClientRect().top);
+      requestAnimationFrame(frame);
+    });
+    return seen;
+  });
+  const finger = await lift(page, 'Dress');
+  await finger.moveTo(first);
+  await expect.poll(() => centreOf(task(page, 'Wash'))).toEqual(second);
+  expect((await task(page, 'Dress').boundingBox()).height).toBeCloseTo(76);
+  await finger.up();
+  expect(await places.evaluate((seen) => seen.size)).toBe(2);
+
+  await task(page, 'Eat').tap();
+  await expect(page.getByText('All done!')).toBeVisible();
+  await expect(page.getByTestId('confetti')).toHaveCount(0);
+});
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds nothing on the board and its sheets, ${colorScheme}`, async ({ page }) => {
+    const expectClean = async () =>
+      expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    await page.emulateMedia({ colorScheme });
+    await openBoard(page);
+    await task(page, 'Wash').tap();
+    await expectClean();
+    await button(page, 'Edit').tap();
+    await expectClean();
+    await button(page, 'Edit Wash, Cleo').tap();
+    await expectClean();
+    await button(page, 'Close').tap();
+    await button(page, 'Use starter checklist').tap();
+    await expectClean();
+  });
+}
+
+test.describe('on a phone', () => {
+  test.use({ viewport: PHONE });
+
+  test('a swipe only scrolls, and a drag in the scrolled list neither jumps nor ticks', async ({
+    page,
+  }) => {
+    await openBoard(page, LONG_LIST);
+    const swiping = await fingerOn(page);
+    await swiping.swipe({ x: 200, y: 700 }, { x: 200, y: 200 });
+    await expect.poll(() => scrollOf(page)).toBeGreaterThan(400);
+    await task(page, 'Task 14').click({ trial: true });
+    await task(page, 'Task 14').evaluate((card) => card.scrollIntoView({ block: 'center' }));
+    expect(await storedRecords(page, 'routineTasks')).toEqual(LONG_LIST);
+
+    const [scroll, start] = [await scrollOf(page), await centreOf(task(page, 'Task 15'))];
+    const target = await centreOf(task(page, 'Task 13'));
+    const finger = await lift(page, 'Task 15');
+    expect((await centreOf(task(page, 'Task 15'))).y).toBeCloseTo(start.y, 0);
+    await finger.moveTo({ x: target.x, y: target.y - 20 });
+    await finger.up();
+
+    await expect
+      .poll(async () => (await shownTasks(page)).slice(11, 15))
+      .toEqual([12, 15, 13, 14].map((number) => `Task ${number}, Cleo`));
+    expect(await scrollOf(page)).toBe(scroll);
+    await expectNoTicks(page);
+  });
+
+  test('the list scrolls by itself at its edge, to an empty column far below', async ({ page }) => {
+    await openBoard(page, LONG_LIST);
+    const finger = await lift(page, 'Task 2');
+    const edge = { x: 195, y: (await topOf(page.getByRole('tablist'))) - 10 };
+    await finger.moveTo(edge);
+    await expect(page.getByRole('heading', { name: 'Shared' })).toBeInViewport();
+    await expect(button(page, 'Add task for Shared')).toBeInViewport();
+    await expect(task(page, 'Task 20')).toBeVisible();
+    expect(Math.abs((await centreOf(task(page, 'Task 2'))).y - edge.y)).toBeLessThan(50);
+    await finger.up();
+
+    await expect(task(page, 'Task 2')).toHaveAccessibleName('Task 2, Shared');
+    await expect(page.getByRole('checkbox')).toHaveCount(20);
+  });
+});
