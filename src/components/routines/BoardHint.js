@@ -21,7 +21,7 @@ const BoardHint = ({ hasChildren, section }) => {
     <EmptyState
       icon="happy-outline"
       title="Each child gets a column"
-      message="Add a member with “Child” switched on, here or in Settings → Family."
+      message="Add a member and switch on “Child”."
     >
       <Button
         kind="primary"

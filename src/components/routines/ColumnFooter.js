@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Button from '../common/Button';
-import { placed, translationTo, useSpot } from './useSpot';
+import { placed, positionAt, useSpot } from './useSpot';
 
 const ColumnFooter = ({ column, start, owner, metrics }) => {
   const { navigate } = useNavigation();
   const spot = useSpot('footers', column, start);
-  const motion = useAnimatedStyle(() => ({ transform: translationTo(spot.get()) }));
+  const motion = useAnimatedStyle(() => positionAt(spot));
   return (
     <Animated.View style={[placed, { width: metrics.cardWidth }, motion]}>
       <Button

@@ -4,15 +4,15 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import ColumnHeader from './ColumnHeader';
-import { placed, translationTo, useSpot } from './useSpot';
+import { placed, positionAt, useSpot } from './useSpot';
 
 /** A column's surface and header. Its tasks lie on top of it, so that they can leave it. */
 const ColumnFrame = ({ column, start, owner, tasks, section, metrics }) => {
   const styles = useStyles();
   const spot = useSpot('columns', column, start);
   const motion = useAnimatedStyle(() => ({
-    height: spot.get().height,
-    transform: translationTo(spot.get()),
+    height: spot.now.get().height,
+    ...positionAt(spot),
   }));
   const size = { width: metrics.columnWidth, padding: metrics.padding };
   return (

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { inkOf, tintOf } from '../../utils/color';
-import { MotionContext, placed, translationTo, useSpot } from './useSpot';
+import { MotionContext, placed, positionAt, useSpot } from './useSpot';
 
 /** The outline of the place where the held task would land, in the colour of that column. */
 const DropMark = ({ taskId, start, owners, metrics }) => {
@@ -17,7 +17,7 @@ const DropMark = ({ taskId, start, owners, metrics }) => {
   }));
   const motion = useAnimatedStyle(() => ({
     ...looks[landing.get().column],
-    transform: translationTo(spot.get()),
+    ...positionAt(spot),
   }));
   const size = { width: metrics.cardWidth, height: metrics.cardHeight };
   return <Animated.View testID="drop-mark" style={[placed, styles.mark, size, motion]} />;

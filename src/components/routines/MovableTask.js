@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { RADIUS } from '../../config/theme';
 import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
 import TaskCard from './TaskCard';
-import { GLIDE, placed, translationTo, useSpot } from './useSpot';
+import { GLIDE, placed, positionAt, useSpot } from './useSpot';
 
 const TILT_DEGREES = -1.5;
 const GROWTH = 0.03;
@@ -22,13 +22,13 @@ const MovableTask = ({ x, y, isHeld, isOnTop, ...card }) => {
     return () => lift.set(withTiming(0, GLIDE));
   }, [isTilted, lift]);
 
-  const motion = useAnimatedStyle(() => ({
-    transform: [
-      ...translationTo(spot.get()),
+  const motion = useAnimatedStyle(() => {
+    const tilt = [
       { rotate: `${lift.get() * TILT_DEGREES}deg` },
       { scale: 1 + lift.get() * GROWTH },
-    ],
-  }));
+    ];
+    return positionAt(spot, lift.get() > 0 ? tilt : []);
+  });
 
   return (
     <Animated.View

@@ -28,7 +28,7 @@ const TaskCard = ({ task, owner, owners, isFirst, isLast, isEditing, metrics, ac
   const { cardWidth: width, cardHeight: height, arrowsWidth, scale } = metrics;
   const { picture, check, gap } = metrics.isCompact ? COMPACT : ROOMY;
   const titleWidth = width - picture - 3 * gap - (arrowsWidth || check + gap);
-  const { lines, ...font } = fitTitle(task.title, titleWidth / scale, height / scale - SPACE.s);
+  const { lines, ...font } = fitTitle(task.title, titleWidth / scale);
 
   const canStep = (step) => (step < 0 ? !isFirst : !isLast);
   const spokenActions = [

@@ -1,4 +1,4 @@
-// The drag runs on the UI thread. React hears of it twice: when a card is lifted, and when it is let go.
+// The drag runs on the UI thread. React hears of it when a card is lifted and when it is let go.
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import {
   scrollTo,

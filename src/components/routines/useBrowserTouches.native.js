@@ -1,2 +1,2 @@
-/** On a phone, an active gesture stops the scrolling and the press beneath it by itself. */
+/** A phone needs no help: an active gesture stops the scrolling and the press beneath it. */
 export function useBrowserTouches() {}

@@ -55,7 +55,13 @@ export function boardMetrics({
   };
 }
 
-const TITLE_SIZES = [20, TEXT_SIZES.large, TEXT_SIZES.body, TEXT_SIZES.small, TEXT_SIZES.caption];
+const TITLE_SIZES = [
+  { fontSize: 20, lines: 1 },
+  { fontSize: TEXT_SIZES.large, lines: 2 },
+  { fontSize: TEXT_SIZES.body, lines: 2 },
+  { fontSize: TEXT_SIZES.small, lines: 3 },
+  { fontSize: TEXT_SIZES.caption, lines: 4 },
+];
 const LETTER_WIDTH = 0.56;
 const LINE_HEIGHT = 1.2;
 
@@ -74,13 +80,11 @@ function countLines(words, lettersPerLine) {
 }
 
 /** Cards are all one height, so a title takes the largest text that fits, or is cut to `lines`. */
-export function fitTitle(title, width, height) {
+export function fitTitle(title, width) {
   const words = title.match(WORDS) ?? [];
-  const linesAt = (size) => Math.floor(height / (size * LINE_HEIGHT));
   const fitting = TITLE_SIZES.find(
-    (size) => countLines(words, width / (size * LETTER_WIDTH)) <= linesAt(size),
+    ({ fontSize, lines }) => countLines(words, width / (fontSize * LETTER_WIDTH)) <= lines,
   );
-  const fontSize = fitting ?? TITLE_SIZES.at(-1);
-  const lines = fitting ? undefined : linesAt(fontSize);
-  return { fontSize, lineHeight: fontSize * LINE_HEIGHT, lines };
+  const { fontSize, lines } = fitting ?? TITLE_SIZES.at(-1);
+  return { fontSize, lineHeight: fontSize * LINE_HEIGHT, lines: fitting ? undefined : lines };
 }

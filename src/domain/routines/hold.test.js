@@ -93,8 +93,8 @@ test('columns share rows evenly, and stack on a phone', () => {
 });
 
 test('a long title takes smaller text before it is cut', () => {
-  expect(fitTitle('Brush teeth', 200, 68)).toMatchObject({ fontSize: 20, lines: undefined });
-  const long = fitTitle('Put the reading book back in the red bag', 100, 68);
+  expect(fitTitle('Brush teeth', 200)).toMatchObject({ fontSize: 20, lines: undefined });
+  const long = fitTitle('Put the reading book back in the red bag', 120);
   expect(long).toMatchObject({ fontSize: 14, lines: undefined });
-  expect(fitTitle('W'.repeat(40), 100, 68)).toMatchObject({ fontSize: 12, lines: 4 });
+  expect(fitTitle('W'.repeat(40), 100)).toMatchObject({ fontSize: 12, lines: 4 });
 });
