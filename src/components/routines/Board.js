@@ -34,7 +34,7 @@ const Board = () => {
     isEditing,
     !needsHint,
   );
-  const { scrollRef, boardRef, gesture, motion, lifted } = useBoardDrag({
+  const { scrollRef, boardRef, onScroll, gesture, motion, lifted } = useBoardDrag({
     order,
     metrics,
     height: layout.height,
@@ -77,6 +77,7 @@ const Board = () => {
         testID="routine-board"
         contentContainerStyle={styles.content}
         onLayout={onViewLayout}
+        onScroll={onScroll}
       >
         <GestureDetector gesture={gesture} touchAction="manipulation">
           <View

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import ColumnHeader from './ColumnHeader';
-import { placed, positionAt, useSpot } from './useSpot';
+import { contained, placed, positionAt, useSpot } from './useSpot';
 
 /** A column's surface and header. Its tasks lie on top of it, so that they can leave it. */
 const ColumnFrame = ({ column, start, owner, tasks, section, metrics }) => {
@@ -16,7 +16,7 @@ const ColumnFrame = ({ column, start, owner, tasks, section, metrics }) => {
   }));
   const size = { width: metrics.columnWidth, padding: metrics.padding };
   return (
-    <Animated.View style={[placed, styles.frame, size, motion]}>
+    <Animated.View style={[placed, contained, styles.frame, size, motion]}>
       <ColumnHeader key={section} owner={owner} tasks={tasks} metrics={metrics} />
     </Animated.View>
   );

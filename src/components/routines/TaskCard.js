@@ -11,6 +11,7 @@ import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
 import TaskPicture from './TaskPicture';
+import { contained } from './useSpot';
 
 const ROOMY = { picture: 52, check: 36, gap: SPACE.m };
 const COMPACT = { picture: 44, check: 28, gap: 6 };
@@ -44,7 +45,7 @@ const TaskCard = ({ task, owner, owners, isFirst, isLast, isEditing, metrics, ac
 
   const surface = isDone ? { backgroundColor: tintOf(owner.color, theme) } : styles.open;
   return (
-    <View style={[styles.card, surface, { width, height }]}>
+    <View style={[styles.card, contained, surface, { width, height }]}>
       <Tap
         {...(isEditing
           ? { 'aria-label': `Edit ${task.title}, ${owner.name}` }

@@ -3,8 +3,8 @@ import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } fr
 import {
   scrollTo,
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
@@ -35,7 +35,8 @@ export function useBoardDrag({ order, metrics, height, onTap, onDrop }) {
   const glides = !useReducedMotion();
   const scrollRef = useAnimatedRef();
   const boardRef = useRef(null);
-  const scrolled = useScrollOffset(scrollRef);
+  const scrolled = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrolled.set(contentOffset.y));
   const shown = useSharedValue(() => toShow(order, metrics, false));
   const touched = useSharedValue(null);
   const hold = useSharedValue(null);
@@ -141,5 +142,5 @@ export function useBoardDrag({ order, metrics, height, onTap, onDrop }) {
     () => ({ shown, inHand, landing, scrolled }),
     [inHand, landing, scrolled, shown],
   );
-  return { scrollRef, boardRef, gesture, motion, lifted };
+  return { scrollRef, boardRef, onScroll, gesture, motion, lifted };
 }

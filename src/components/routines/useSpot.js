@@ -9,7 +9,11 @@ export const GLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
 /** The shared values of `useBoardDrag`. */
 export const MotionContext = createContext(null);
 
-export const { placed } = StyleSheet.create({ placed: { position: 'absolute', left: 0, top: 0 } });
+export const { placed, contained } = StyleSheet.create({
+  placed: { position: 'absolute', left: 0, top: 0 },
+  // For views of a set size: a tick inside one does not make a browser lay out the whole board.
+  contained: IS_WEB ? { contain: 'size layout' } : {},
+});
 
 /**
  * The style that puts a `placed` view at a spot, with any further `effects` of a transform. A
