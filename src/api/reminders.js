@@ -1,4 +1,4 @@
-import { createCollectionsAdapter } from './collections';
+import { createRemindersAdapter } from './remindersAdapter';
 import { STORES } from './stores';
 
-export const reminders = createCollectionsAdapter(STORES.reminder, 'reminder');
+export const reminders = createRemindersAdapter(STORES.reminder);

@@ -1,0 +1,30 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '../../config/theme';
+
+/** Like ScrollArea, for a list of any length: only the rows near the screen are drawn. */
+const ListArea = ({ header, ...props }) => {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <FlatList
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      // Clipping would take the focus from a field in the header.
+      removeClippedSubviews={false}
+      initialNumToRender={14}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      ListHeaderComponent={header && <>{header}</>}
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={[styles.content, { paddingBottom: SPACE.l + bottom }]}
+      {...props}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: SPACE.l },
+  header: { gap: SPACE.l, marginBottom: SPACE.s },
+});
+
+export default ListArea;

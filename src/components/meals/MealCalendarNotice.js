@@ -1,0 +1,18 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { updateMealCalendar } from '../../redux/slices/mealCalendar';
+import { selectMealCalendarError } from '../../redux/slices/mealsSlice';
+import Notice from '../common/Notice';
+
+const MealCalendarNotice = () => {
+  const dispatch = useDispatch();
+  const error = useSelector(selectMealCalendarError);
+  if (!error) return null;
+  return (
+    <Notice
+      message={error}
+      action={{ label: 'Try again', onPress: () => dispatch(updateMealCalendar()) }}
+    />
+  );
+};
+
+export default MealCalendarNotice;

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { MEAL_SLOTS } from '../../config/meals';
+import { RADIUS, SPACE } from '../../config/theme';
+import { themedStyles, useIsTablet } from '../../hooks/useTheme';
+import { selectMealsOfDay } from '../../redux/slices/mealSelectors';
+import { formatDay } from '../../utils/format';
+import Icon from '../common/Icon';
+import Label from '../common/Label';
+import Row from '../common/Row';
+import Tap from '../common/Tap';
+
+const Slot = ({ date, slot, title }) => {
+  const styles = useStyles();
+  const isTablet = useIsTablet();
+  const { navigate } = useNavigation();
+  return (
+    <Tap
+      aria-label={`${slot.label}, ${formatDay(date)}: ${title ?? 'not planned'}`}
+      onPress={() => navigate('MealEditor', { date, slot: slot.id })}
+      style={[styles.slot, title ? styles.filled : styles.empty]}
+    >
+      <Label size={isTablet ? 'small' : 'caption'} tone="quiet">
+        {slot.label}
+      </Label>
+      {title ? (
+        <Label bold size={isTablet ? 'large' : 'small'} numberOfLines={isTablet ? 2 : 3}>
+          {title}
+        </Label>
+      ) : (
+        <Icon name="add" tone="accent" />
+      )}
+    </Tap>
+  );
+};
+
+/** A day of the plan with its three slots. */
+const MealDay = ({ date, isToday }) => {
+  const styles = useStyles();
+  const isTablet = useIsTablet();
+  const meals = useSelector((state) => selectMealsOfDay(state, date));
+  return (
+    <View style={[styles.day, isTablet && styles.wideDay]}>
+      <Label
+        heading={2}
+        size={isTablet ? 'large' : 'body'}
+        tone={isToday ? 'accent' : 'text'}
+        style={isTablet && styles.date}
+      >
+        {formatDay(date, 'EEEE d')}
+        {isToday && `${isTablet ? '\n' : ' · '}Today`}
+      </Label>
+      <Row style={[styles.slots, isTablet && styles.wideSlots]}>
+        {MEAL_SLOTS.map((slot) => (
+          <Slot
+            key={slot.id}
+            date={date}
+            slot={slot}
+            title={meals.find((meal) => meal.slot === slot.id)?.title}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, shadow }) =>
+  StyleSheet.create({
+    day: { gap: SPACE.xs },
+    wideDay: { flexGrow: 1, flexDirection: 'row' },
+    date: { width: 150, alignSelf: 'center' },
+    slots: { alignItems: 'stretch' },
+    wideSlots: { flex: 1, gap: SPACE.m },
+    slot: {
+      flex: 1,
+      justifyContent: 'center',
+      padding: SPACE.s + 2,
+      borderWidth: 1,
+      borderRadius: RADIUS.card,
+    },
+    filled: { borderColor: colors.card, backgroundColor: colors.card, boxShadow: shadow },
+    empty: { borderColor: colors.outline, borderStyle: 'dashed' },
+  }),
+);
+
+export default memo(MealDay);

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import { describeAdded } from '../../domain/shopping/items';
+import { useAsk, useToast } from '../../hooks/useFeedback';
+import { useSubmit } from '../../hooks/useSubmit';
+import { addIngredients } from '../../redux/slices/shoppingItems';
+import { selectLinkedLists } from '../../redux/slices/shoppingSlice';
+import Button from '../common/Button';
+import Field from '../common/Field';
+
+const AddIngredientsButton = ({ recipe }) => {
+  const dispatch = useDispatch();
+  const { navigate } = useNavigation();
+  const ask = useAsk();
+  const toast = useToast();
+  const { submit, error } = useSubmit();
+  const lists = useSelector(selectLinkedLists).filter((list) => list.isWritable);
+
+  const chooseList = () =>
+    ask({
+      title: 'Add to which list?',
+      choices: lists.map((list) => ({ label: list.title, value: list })),
+    });
+
+  async function add() {
+    if (lists.length === 0) {
+      toast('Choose a shopping list first.');
+      navigate('ShoppingLists');
+      return;
+    }
+    const list = lists.length === 1 ? lists[0] : await chooseList();
+    if (list) toast(describeAdded(await dispatch(addIngredients(list.id, recipe)), list));
+  }
+
+  if (recipe.ingredients.length === 0) return null;
+  return (
+    <Field problem={error?.message}>
+      <Button icon="cart-outline" label="Add ingredients to shopping" onPress={() => submit(add)} />
+    </Field>
+  );
+};
+
+export default AddIngredientsButton;

@@ -1,0 +1,79 @@
+// A slot's meal is told by this device's plan and by the events that any device wrote for it.
+// Each carries a `version`, and versions compare as text: the plan's stamp, then the recipe's.
+import { LIMITS } from '../../config/limits';
+import { MEAL_SLOTS } from '../../config/meals';
+import { groupBy } from '../../utils/collections';
+import { lineProblem } from '../../utils/text';
+import { UNTITLED } from '../events';
+import { joinMarker, splitMarker } from '../markers';
+
+/** Almost two years of three meals a day, in about a quarter of what one key can hold. */
+export const MEALS_KEPT = 2000;
+
+const NEVER = new Date(0).toISOString();
+
+export const mealIdOf = (date, slot) => `${date}:${slot}`;
+
+/** A cleared slot's record keeps nothing but its id to tell its date by. */
+export const dateOfMeal = ({ id }) => id.slice(0, 10);
+
+export const slotById = (id) => MEAL_SLOTS.find((slot) => slot.id === id);
+
+export const mealTextProblem = (text) => lineProblem('The meal', text, LIMITS.title);
+
+function toStamp(text) {
+  const time = /^\d{4}-/.test(text) ? Date.parse(text) : NaN;
+  return Number.isNaN(time) ? NEVER : new Date(time).toISOString();
+}
+
+function versioned(planStamp, recipeStamp) {
+  const stamp = toStamp(planStamp);
+  return { stamp, version: `${stamp} ${toStamp(recipeStamp)}` };
+}
+
+/** The meal that a plan's record stands for. A cleared slot has no `title`. */
+export function toPlannedMeal(record, recipesById) {
+  const recipe = recipesById[record.recipeId];
+  const hasRecipe = Boolean(recipe) && !recipe.deleted;
+  return {
+    id: record.id,
+    date: dateOfMeal(record),
+    slot: record.slot,
+    title: record.deleted ? null : (hasRecipe ? recipe.name : record.text) || UNTITLED,
+    recipeId: hasRecipe ? recipe.id : null,
+    eventId: record.calendarEventId ?? null,
+    ...versioned(record.updatedAt, recipe?.updatedAt),
+  };
+}
+
+/** The notes of a meal's event. `token` tells twins apart on every device, which ids cannot. */
+export const mealNotes = (text, { date, slot, version }, token) =>
+  joinMarker(text, 'meal', `${date} ${slot} ${version} ${token}`);
+
+function toMealEvent(entry) {
+  const marker = splitMarker(entry.notes);
+  if (marker.name !== 'meal') return [];
+  const [date, slot, planStamp, recipeStamp, token = ''] = marker.value.split(/\s+/);
+  const title = entry.title.trim() || UNTITLED;
+  return { id: mealIdOf(date, slot), title, token, entry, ...versioned(planStamp, recipeStamp) };
+}
+
+/** A Map from a meal's id to the events, among these entries, that are marked as that meal. */
+export const mealEventsById = (entries) =>
+  groupBy(entries.flatMap(toMealEvent), (event) => event.id);
+
+/** What is known last of a slot: `planned`, unless an event is newer. Either can be absent. */
+export const latestMeal = (planned, events = []) =>
+  events.reduce(
+    (latest, event) => (!latest || event.version > latest.version ? event : latest),
+    planned,
+  );
+
+/** The plan without its oldest days, once it is too long. Nothing from today on is dropped. */
+export function withoutOldMeals(records, today) {
+  const excess = records.length - MEALS_KEPT;
+  if (excess <= 0) return records;
+  return [...records]
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
+    .filter((record, index) => index >= excess || dateOfMeal(record) >= today);
+}

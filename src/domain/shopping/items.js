@@ -1,0 +1,81 @@
+// An item is a reminder as the family sees it, with the category taken out of its notes.
+import { CATEGORIES } from '../../config/categories';
+import { LIMITS } from '../../config/limits';
+import { groupBy } from '../../utils/collections';
+import { comparable, counted, lineProblem, tidy } from '../../utils/text';
+import { UNTITLED } from '../events';
+
+export const NO_CATEGORY = 'other';
+export const CHECKED_OFF = 'checked off';
+
+const PREFIX = new RegExp(`^\\s*\\[(${CATEGORIES.join('|')})\\]`, 'i');
+
+export const itemTitleProblem = (title) => lineProblem('An item', title, LIMITS.title);
+
+export const toFavorite = ({ title, category }) => ({
+  kind: 'item',
+  label: title,
+  payload: category,
+});
+
+export const fromFavorite = ({ label, payload }) => ({
+  title: label,
+  category: CATEGORIES.includes(payload) ? payload : NO_CATEGORY,
+});
+
+/** The notes under another category. Whatever else they say stays as it is. */
+export const withCategory = (notes, category) =>
+  PREFIX.test(notes)
+    ? notes.replace(PREFIX, `[${category}]`)
+    : `[${category}]${notes && ' '}${notes}`;
+
+export function toItem({ id, listId, title, notes, completed }) {
+  const shownTitle = title.trim() || UNTITLED;
+  return {
+    id,
+    listId,
+    title: shownTitle,
+    plainTitle: comparable(shownTitle),
+    category: notes.match(PREFIX)?.[1].toLowerCase() ?? NO_CATEGORY,
+    note: notes.replace(PREFIX, '').trim(),
+    completed,
+  };
+}
+
+/** The reminder fields for a new item. Throws if its title will not do. */
+export function toReminderDetails({ title, category, note = '' }) {
+  const problem = itemTitleProblem(title);
+  if (problem) throw new Error(problem);
+  return { title: tidy(title), notes: `[${category}] ${note}`.trim() };
+}
+
+/** Says how adding several items to a list went. */
+export function describeAdded({ count, error }, list) {
+  const added = `Added ${counted(count, 'item')} to ${list.title}.`;
+  if (error) return `${added} The rest could not be added. ${error.message}`;
+  return count === 0 ? `${added} Everything is on it already.` : added;
+}
+
+const compareText = (a, b) => Number(a > b) - Number(a < b);
+
+export const byCategory = (a, b) => CATEGORIES.indexOf(a.category) - CATEGORIES.indexOf(b.category);
+
+/** The stores keep no order, so items go by category and then by title. */
+export const inListOrder = (a, b) =>
+  byCategory(a, b) || compareText(a.plainTitle, b.plainTitle) || compareText(a.id, b.id);
+
+/**
+ * The lines of a list, from its sorted items: `{ key, heading }` or, for an item, `{ key }`.
+ * Checked items come last, except those in `heldIds`, which stay where the finger left them.
+ */
+export function linesOf(items, heldIds) {
+  const groups = groupBy(items, (item) =>
+    item.completed && !heldIds.includes(item.id) ? CHECKED_OFF : item.category,
+  );
+  return [...CATEGORIES, CHECKED_OFF]
+    .filter((heading) => groups.has(heading))
+    .flatMap((heading) => [
+      { key: heading, heading },
+      ...groups.get(heading).map((item) => ({ key: item.id })),
+    ]);
+}

@@ -1,0 +1,44 @@
+import { useDispatch } from 'react-redux';
+import Button from '../components/common/Button';
+import Sheet from '../components/common/Sheet';
+import TextField from '../components/common/TextField';
+import CategoryField from '../components/shopping/CategoryField';
+import { useDeleteItem } from '../components/shopping/useDeleteItem';
+import { itemTitleProblem } from '../domain/shopping/items';
+import { useForm } from '../hooks/useForm';
+import { changeItem } from '../redux/slices/shoppingItems';
+
+const ItemEditorScreen = ({ route }) => {
+  const { item } = route.params;
+  const dispatch = useDispatch();
+  const deleteItem = useDeleteItem();
+  const form = useForm({ title: item.title, category: item.category }, ({ title }) => ({
+    title: title === item.title ? undefined : itemTitleProblem(title),
+  }));
+
+  const save = () => form.saveWith(() => dispatch(changeItem(item, form.changes)));
+
+  return (
+    <Sheet title="Edit item" action={{ label: 'Save', onPress: save }} error={form.error}>
+      <TextField
+        label="Item"
+        value={form.values.title}
+        problem={form.problems.title}
+        onChangeText={(title) => form.change({ title })}
+        onSubmitEditing={save}
+      />
+      <CategoryField
+        value={form.values.category}
+        onChange={(category) => form.change({ category })}
+      />
+      <Button
+        kind="warning"
+        icon="trash-outline"
+        label="Delete item"
+        onPress={() => form.finishWith(() => deleteItem(item))}
+      />
+    </Sheet>
+  );
+};
+
+export default ItemEditorScreen;

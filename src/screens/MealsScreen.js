@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../components/common/Button';
+import Page from '../components/common/Page';
+import MealCalendarNotice from '../components/meals/MealCalendarNotice';
+import MealDay from '../components/meals/MealDay';
+import { SPACE } from '../config/theme';
+import { selectToday } from '../redux/slices/clockSlice';
+import {
+  returnedToToday,
+  selectShownWeek,
+  selectThisWeek,
+  turnWeek,
+} from '../redux/slices/weekSlice';
+import { daysFrom } from '../utils/days';
+import { formatWeek } from '../utils/format';
+
+/** The plan for the week that the Week shows; turning one turns the other. */
+const MealsScreen = () => {
+  const dispatch = useDispatch();
+  const { navigate } = useNavigation();
+  const today = useSelector(selectToday);
+  const week = useSelector(selectShownWeek);
+  const isThisWeek = useSelector(selectThisWeek) === week;
+
+  const turnButton = (label, icon, count) => (
+    <Button iconOnly icon={icon} label={label} onPress={() => dispatch(turnWeek(count))} />
+  );
+
+  const actions = (
+    <>
+      {turnButton('Previous week', 'chevron-back', -1)}
+      {turnButton('Next week', 'chevron-forward', 1)}
+      <Button icon="book-outline" label="Recipes" onPress={() => navigate('Recipes')} />
+    </>
+  );
+
+  return (
+    <Page title={`Meals, ${formatWeek(week, today, 'MMM')}`} actions={actions}>
+      <MealCalendarNotice />
+      <View style={styles.days}>
+        {daysFrom(week, 7).map((date) => (
+          <MealDay key={date} date={date} isToday={date === today} />
+        ))}
+      </View>
+      {!isThisWeek && (
+        <Button kind="plain" label="Back to today" onPress={() => dispatch(returnedToToday())} />
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ days: { flexGrow: 1, gap: SPACE.m } });
+
+export default MealsScreen;
