@@ -61,7 +61,7 @@ const MealEditorScreen = ({ route }) => {
         onSubmitEditing={save}
       />
       {meal && <Button kind="warning" icon="trash-outline" label="Clear meal" onPress={clear} />}
-      {recipe && <AddIngredientsButton recipe={recipe} />}
+      {recipes.length > 0 && <AddIngredientsButton recipe={recipe} />}
     </>
   );
 

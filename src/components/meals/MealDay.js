@@ -20,7 +20,7 @@ const Slot = ({ date, slot, title }) => {
     <Tap
       aria-label={`${slot.label}, ${formatDay(date)}: ${title ?? 'not planned'}`}
       onPress={() => navigate('MealEditor', { date, slot: slot.id })}
-      style={[styles.slot, title ? styles.filled : styles.empty]}
+      style={[styles.slot, isTablet && styles.wideSlot, title ? styles.filled : styles.empty]}
     >
       <Label size={isTablet ? 'small' : 'caption'} tone="quiet">
         {slot.label}
@@ -75,11 +75,11 @@ const useStyles = themedStyles(({ colors, shadow }) =>
     wideSlots: { flex: 1, gap: SPACE.m },
     slot: {
       flex: 1,
-      justifyContent: 'center',
       padding: SPACE.s + 2,
       borderWidth: 1,
       borderRadius: RADIUS.card,
     },
+    wideSlot: { justifyContent: 'center', paddingHorizontal: SPACE.l },
     filled: { borderColor: colors.card, backgroundColor: colors.card, boxShadow: shadow },
     empty: { borderColor: colors.outline, borderStyle: 'dashed' },
   }),

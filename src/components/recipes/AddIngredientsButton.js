@@ -32,10 +32,14 @@ const AddIngredientsButton = ({ recipe }) => {
     if (list) toast(describeAdded(await dispatch(addIngredients(list.id, recipe)), list));
   }
 
-  if (recipe.ingredients.length === 0) return null;
   return (
     <Field problem={error?.message}>
-      <Button icon="cart-outline" label="Add ingredients to shopping" onPress={() => submit(add)} />
+      <Button
+        icon="cart-outline"
+        label="Add ingredients to shopping"
+        disabled={!recipe?.ingredients.length}
+        onPress={() => submit(add)}
+      />
     </Field>
   );
 };

@@ -1,12 +1,30 @@
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { SPACE } from '../../config/theme';
 import { fromFavorite } from '../../domain/shopping/items';
 import { useAttempt } from '../../hooks/useFeedback';
+import { useIsTablet } from '../../hooks/useTheme';
 import { selectFavorites, toggleFavorite } from '../../redux/slices/favorites';
 import { addUnlessOpen } from '../../redux/slices/shoppingItems';
 import Button from '../common/Button';
 import Field from '../common/Field';
 import Row from '../common/Row';
+
+/** On a phone the buttons keep to one line that scrolls, so that the list stays in view. */
+const Shelf = ({ children }) =>
+  useIsTablet() ? (
+    <Row wrap>{children}</Row>
+  ) : (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.shelf}
+    >
+      <Row style={styles.line}>{children}</Row>
+    </ScrollView>
+  );
 
 /** The starred items. A tap adds one to the list or, while they are edited, unstars it. */
 const FavoriteItems = ({ listId }) => {
@@ -22,7 +40,7 @@ const FavoriteItems = ({ listId }) => {
   if (favorites.length === 0) return null;
   return (
     <Field label="Favourites">
-      <Row wrap>
+      <Shelf>
         {favorites.map((favorite) => (
           <Button
             key={favorite.id}
@@ -38,9 +56,14 @@ const FavoriteItems = ({ listId }) => {
           aria-label={isEditing ? 'Done editing favourites' : 'Edit favourites'}
           onPress={() => setIsEditing(!isEditing)}
         />
-      </Row>
+      </Shelf>
     </Field>
   );
 };
+
+const styles = StyleSheet.create({
+  shelf: { marginHorizontal: -SPACE.l },
+  line: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+});
 
 export default FavoriteItems;

@@ -1,0 +1,135 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, pass, press, setAppState, type } from '../../test/app';
+import { device, isIos } from '../../test/device';
+import { disk } from '../../test/disk';
+import { KITCHEN, list, recipe, reminder } from '../../test/kitchen';
+
+const onIos = isIos ? test : test.skip;
+
+/** Reminders on iOS, and the built-in store on Android. */
+const held = () => (isIos ? device.reminders : disk.records('reminders'));
+const box = (name) => screen.getByRole('checkbox', { name });
+
+async function open(tab, { reminders = [], ...changed } = {}) {
+  const { calendars, ...stored } = { ...KITCHEN, ...changed };
+  if (isIos) device.reminders = reminders;
+  await openApp(isIos ? { stored, calendars } : { stored: { ...stored, calendars, reminders } });
+  await press(tab, 'tab');
+}
+
+async function add(title) {
+  type('Add an item', title);
+  await press('Add');
+}
+
+test('check 6: an added item that is checked off is completed in the store', async () => {
+  await open('Shopping');
+  expect(screen.getByText('List is empty')).toBeOnTheScreen();
+  expect(screen.queryAllByText('This list stays on this device.')).toHaveLength(isIos ? 0 : 1);
+  await add('x'.repeat(201));
+  expect(screen.getByText('An item can have at most 200 characters.')).toBeOnTheScreen();
+  await add(' milk ');
+  await press('milk', 'checkbox');
+  expect(held()).toMatchObject([{ title: 'milk', notes: '[dairy]', completed: true }]);
+});
+
+test('check 12: with the helpers off, nothing is suggested and adding works', async () => {
+  await open('Shopping', { settings: [{ ...KITCHEN.settings[0], aiEnabled: false }] });
+  expect(screen.queryByText('Paste note')).toBeNull();
+  await add('milk');
+  expect(held()).toMatchObject([{ title: 'milk', notes: '[other]' }]);
+});
+
+test('a change of category and an undone delete keep the rest of the reminder', async () => {
+  const fields = { notes: 'the big bag\nnot smoked', dueDate: '2027-06-18T10:00:00.000Z' };
+  await open('Shopping', { reminders: [reminder('Prawns', fields)] });
+  await press('Edit Prawns');
+  await press('Frozen', 'radio');
+  await press('Save');
+  await press('Edit Prawns');
+  await press('Delete item');
+  expect(held()).toEqual([]);
+  await press('Undo');
+  expect(held()).toMatchObject([{ ...fields, notes: `[frozen] ${fields.notes}` }]);
+});
+
+test('only Reminders needs a permission, and revoking it keeps the link', async () => {
+  await open('Shopping', { reminders: [reminder('Milk')] });
+  device.access.reminder = 'denied';
+  await setAppState('active');
+  expect(screen.queryAllByText('Reminders access is needed')).toHaveLength(isIos ? 1 : 0);
+  device.access.reminder = 'granted';
+  await setAppState('active');
+  expect(box('Milk')).toBeOnTheScreen();
+});
+
+onIos('taps show before a slow store answers, and roll back if it refuses', async () => {
+  await open('Shopping', { reminders: [reminder('Milk')] });
+  device.delay = () => 1000;
+  device.refuses = (name) => name === 'reminder.update' || name === 'createReminder';
+  await press('Milk', 'checkbox');
+  await add('Rice');
+  expect(box('Milk')).toBeChecked();
+  expect(box('Rice')).toBeOnTheScreen();
+  await pass(4000);
+  expect(box('Milk')).not.toBeChecked();
+  expect(screen.getByText('The store refused reminder.update.')).toBeOnTheScreen();
+  expect(screen.getByText(/“Rice” was not added/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('Rice');
+});
+
+onIos('linked lists alone are read each minute, and a failed read keeps the items', async () => {
+  await open('Shopping', { calendars: [...KITCHEN.calendars, list('gifts', 'Gifts')] });
+  device.reminders = [reminder('Tea'), reminder('Bike', { calendarId: 'gifts' })];
+  await pass(60_000);
+  device.refuses = (name) => name === 'listReminders';
+  await pass(60_000);
+  expect(screen.getByText(/^The lists could not be read, so/)).toBeOnTheScreen();
+  expect(screen.getAllByRole('checkbox')).toEqual([box('Tea')]);
+});
+
+onIos('a pasted note that fails part-way says how far it got, and can be finished', async () => {
+  await open('Shopping');
+  await press('Paste note');
+  type('Note', 'apples\nmilk\nrice');
+  await pass();
+  device.refuses = (name, details) => name === 'createReminder' && details.title === 'milk';
+  await press('Add 3 items');
+  expect(screen.getByText(/^Added 1 item to Groceries. The rest could not/)).toBeOnTheScreen();
+  device.refuses = () => false;
+  await press('Add 2 items');
+  expect(held().map(({ title }) => title)).toEqual(['apples', 'milk', 'rice']);
+});
+
+describe('a recipe’s ingredients', () => {
+  async function addIngredients(stored) {
+    await open('Meals', stored);
+    await press('Recipes');
+    await press(/^Pancakes/);
+    await press('Add ingredients to shopping');
+  }
+
+  test('check 5: one that is open is skipped, and the toast reports 2', async () => {
+    await addIngredients({ reminders: [reminder('Milk')] });
+    expect(screen.getByText('Added 2 items to Groceries.')).toBeOnTheScreen();
+    expect(held().map(({ title }) => title)).toEqual(['Milk', 'Flour', 'Eggs']);
+  });
+
+  test('are compared with open items and each other, and a second tap adds none', async () => {
+    await addIngredients({
+      reminders: [reminder('Milk'), reminder('Eggs', { completed: true })],
+      recipes: [recipe('Pancakes', [' milk ', 'eggs', 'Rice', 'rice'])],
+    });
+    expect(screen.getByText('Added 2 items to Groceries.')).toBeOnTheScreen();
+    await press('Add ingredients to shopping');
+    expect(screen.getByText(/^Added 0 items/)).toBeOnTheScreen();
+    expect(held().map(({ title }) => title)).toEqual(['Milk', 'Eggs', 'eggs', 'Rice']);
+  });
+
+  onIos('are counted truly if the store refuses one', async () => {
+    device.refuses = (name, details) => name === 'createReminder' && details.title === 'Eggs';
+    await addIngredients();
+    expect(screen.getByText(/^Added 1 item to Groceries.*refused/)).toBeOnTheScreen();
+    expect(held()).toHaveLength(1);
+  });
+});
