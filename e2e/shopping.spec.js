@@ -41,7 +41,11 @@ test('a swipe deletes with Undo, while a short one or a scroll does nothing', as
   await page.mouse.up();
 
   const from = await centreOf(box(page, 'Item 12'));
-  await finger.swipe({ ...from, x: 270 }, { ...from, x: 60 });
+  await finger.down({ ...from, x: 270 });
+  await finger.moveTo({ ...from, x: 60 });
+  // It comes to rest first, since Chromium spends the tap after a fling on stopping it.
+  await finger.moveTo({ ...from, x: 59 });
+  await finger.up();
   await expect(box(page, 'Item 12')).toHaveCount(0);
   await held(page).toHaveLength(29);
   await button(page, 'Undo').tap();

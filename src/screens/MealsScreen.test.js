@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, press, type } from '../../test/app';
+import { openApp, openWeek, press, type } from '../../test/app';
 import { device } from '../../test/device';
 import { disk } from '../../test/disk';
 import { KITCHEN, recipe } from '../../test/kitchen';
@@ -19,7 +19,7 @@ test('check 4: Tuesday’s dinner shows once in the Week and is in the device ca
   expect(device.events).toMatchObject([
     { title: 'Pancakes', calendarId: 'home', startDate: '2027-06-15T17:30:00.000Z' },
   ]);
-  await press('Week', 'tab');
+  await openWeek();
   expect(screen.getByTestId('meal-slot')).toHaveAccessibleName(
     'Pancakes, dinner, Tue 15 Jun, 18:30',
   );

@@ -4,6 +4,11 @@ import { device, isIos } from '../../test/device';
 import { disk } from '../../test/disk';
 import { KITCHEN, list, recipe, reminder } from '../../test/kitchen';
 
+// Metro takes this from its source, where the worklets plugin can find the gesture's callbacks.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 const onIos = isIos ? test : test.skip;
 
 /** Reminders on iOS, and the built-in store on Android. */
@@ -71,6 +76,7 @@ onIos('taps show before a slow store answers, and roll back if it refuses', asyn
   await add('Rice');
   expect(box('Milk')).toBeChecked();
   expect(box('Rice')).toBeOnTheScreen();
+  device.delay = () => 0;
   await pass(4000);
   expect(box('Milk')).not.toBeChecked();
   expect(screen.getByText('The store refused reminder.update.')).toBeOnTheScreen();
