@@ -13,6 +13,7 @@ import CheckRow from '../common/CheckRow';
 import Row from '../common/Row';
 import Star from '../common/Star';
 import SwipeToDelete from './SwipeToDelete';
+import Tick from './Tick';
 import { useDeleteItem } from './useDeleteItem';
 
 const ItemControls = ({ id, unlessSwiped }) => {
@@ -29,6 +30,7 @@ const ItemControls = ({ id, unlessSwiped }) => {
         checked={item.completed}
         disabled={item.isUnsaved}
         onChange={unlessSwiped((completed) => attempt(changeItem(item, { completed })))}
+        leading={<Tick isChecked={item.completed} />}
         style={styles.check}
       />
       <Star

@@ -24,10 +24,15 @@ const selectStarredTitles = createSelector(
 
 export const selectIsStarred = (state, item) => selectStarredTitles(state).has(item.plainTitle);
 
+const nextPaint = () =>
+  new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+
 /** Shows a change at once. `write` resolves with it as saved; if it fails, it is rolled back. */
 const showAhead = (change, write) => async (dispatch) => {
   const changeId = nanoid();
   dispatch(changeStarted({ ...change, changeId }));
+  // The built-in store works on this thread, so the change is drawn first.
+  await nextPaint();
   try {
     dispatch(changeEnded({ changeId, saved: await write() }));
   } catch (error) {
