@@ -67,7 +67,7 @@ const MealEditorScreen = ({ route }) => {
 
   return (
     <Sheet
-      title={`${slotById(slot).label}, ${formatDay(date)}`}
+      title={`${slotById(slot).label}, ${formatDay(date, 'EEE d MMM')}`}
       action={{ label: 'Save', onPress: save }}
       error={form.error}
       scrolls={false}

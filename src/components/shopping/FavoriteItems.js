@@ -8,6 +8,7 @@ import { useIsTablet } from '../../hooks/useTheme';
 import { selectFavorites, toggleFavorite } from '../../redux/slices/favorites';
 import { addUnlessOpen } from '../../redux/slices/shoppingItems';
 import Button from '../common/Button';
+import Chip from '../common/Chip';
 import Field from '../common/Field';
 import Row from '../common/Row';
 
@@ -42,8 +43,10 @@ const FavoriteItems = ({ listId }) => {
     <Field label="Favourites">
       <Shelf>
         {favorites.map((favorite) => (
-          <Button
+          <Chip
             key={favorite.id}
+            role="button"
+            aria-checked={undefined}
             icon={isEditing ? 'close' : 'add'}
             label={favorite.label}
             aria-label={`${isEditing ? 'Remove favourite' : 'Add'} ${favorite.label}`}

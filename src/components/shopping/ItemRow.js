@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector, useStore } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { SPACE, TOUCH_SIZE } from '../../config/theme';
 import { toFavorite } from '../../domain/shopping/items';
 import { useAttempt } from '../../hooks/useFeedback';
@@ -16,58 +16,73 @@ import SwipeToDelete from './SwipeToDelete';
 import Tick from './Tick';
 import { useDeleteItem } from './useDeleteItem';
 
-const ItemControls = ({ id, unlessSwiped }) => {
-  const { navigate } = useNavigation();
-  const attempt = useAttempt();
+const ItemCheck = ({ id, onChange }) => {
   const item = useSelector((state) => selectItem(state, id));
-  const isStarred = useSelector((state) => item && selectIsStarred(state, item));
   if (!item) return null;
   return (
-    <Row style={styles.row}>
-      <CheckRow
-        label={item.title}
-        detail={item.note}
-        checked={item.completed}
-        disabled={item.isUnsaved}
-        onChange={unlessSwiped((completed) => attempt(changeItem(item, { completed })))}
-        leading={<Tick isChecked={item.completed} />}
-        style={styles.check}
-      />
-      <Star
-        name={item.title}
-        isStarred={isStarred}
-        onPress={unlessSwiped(() => attempt(toggleFavorite(toFavorite(item))))}
-      />
-      <Button
-        iconOnly
-        kind="plain"
-        icon="ellipsis-horizontal"
-        label={`Edit ${item.title}`}
-        disabled={item.isUnsaved}
-        onPress={unlessSwiped(() => navigate('ItemEditor', { item }))}
-      />
-    </Row>
+    <CheckRow
+      label={item.title}
+      detail={item.note}
+      checked={item.completed}
+      disabled={item.isUnsaved}
+      leading={<Tick isChecked={item.completed} />}
+      onChange={onChange}
+      style={styles.check}
+    />
   );
 };
 
-/** Only the controls follow the item, so that a tick does not set the swipe up again. */
+function selectLooks(state, id) {
+  const item = selectItem(state, id);
+  return (
+    item && {
+      title: item.title,
+      isUnsaved: item.isUnsaved,
+      isStarred: selectIsStarred(state, item),
+    }
+  );
+}
+
+/** Only the checkbox follows the whole item, so that a tick draws nothing else again. */
 const ItemRow = ({ id }) => {
   const store = useStore();
+  const { navigate } = useNavigation();
   const attempt = useAttempt();
   const deleteItem = useDeleteItem();
-  const isUnsaved = useSelector((state) => selectItem(state, id)?.isUnsaved);
+  const looks = useSelector((state) => selectLooks(state, id), shallowEqual);
   // A browser ends a drag of the mouse with a click.
   const isSwiped = useRef(false);
-  const unlessSwiped = (act) => (value) => isSwiped.current || act(value);
 
+  const currentItem = () => selectItem(store.getState(), id);
+  const tap = (act) => isSwiped.current || act(currentItem());
+
+  if (!looks) return null;
   return (
     <SwipeToDelete
-      enabled={!isUnsaved}
+      enabled={!looks.isUnsaved}
       onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
       onSwipeableClose={() => (isSwiped.current = false)}
-      onDelete={() => attempt(() => deleteItem(selectItem(store.getState(), id)))}
+      onDelete={() => attempt(() => deleteItem(currentItem()))}
     >
-      <ItemControls id={id} unlessSwiped={unlessSwiped} />
+      <Row style={styles.row}>
+        <ItemCheck
+          id={id}
+          onChange={(completed) => tap((item) => attempt(changeItem(item, { completed })))}
+        />
+        <Star
+          name={looks.title}
+          isStarred={looks.isStarred}
+          onPress={() => tap((item) => attempt(toggleFavorite(toFavorite(item))))}
+        />
+        <Button
+          iconOnly
+          kind="plain"
+          icon="ellipsis-horizontal"
+          label={`Edit ${looks.title}`}
+          disabled={looks.isUnsaved}
+          onPress={() => tap((item) => navigate('ItemEditor', { item }))}
+        />
+      </Row>
     </SwipeToDelete>
   );
 };

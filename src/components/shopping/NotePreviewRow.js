@@ -5,7 +5,7 @@ import { capitalised } from '../../utils/text';
 import CheckRow from '../common/CheckRow';
 import Notice from '../common/Notice';
 
-const QUOTED_LENGTH = 30;
+const QUOTED_LENGTH = 16;
 
 /** An item found in a pasted note. One with a `problem` cannot be chosen. */
 const NotePreviewRow = ({ item, isChosen, onChoose }) => {

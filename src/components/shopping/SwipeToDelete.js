@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { RADIUS, SPACE } from '../../config/theme';
-import { themedStyles } from '../../hooks/useTheme';
+import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
 import Icon from '../common/Icon';
 
 const DELETING_DISTANCE = 90;
+const WITHOUT_MOTION = { reduceMotion: 'always' };
 
 const Bin = () => (
   <View style={useStyles().bin}>
@@ -22,6 +23,7 @@ const SwipeToDelete = ({ onDelete, ...props }) => {
       renderRightActions={drawBin}
       rightThreshold={DELETING_DISTANCE}
       overshootRight={false}
+      animationOptions={useReducedMotion() ? WITHOUT_MOTION : undefined}
       onSwipeableWillOpen={onDelete}
       containerStyle={styles.frame}
       childrenContainerStyle={styles.card}
