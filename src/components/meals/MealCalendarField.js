@@ -3,12 +3,7 @@ import { selectLacksAccess } from '../../redux/slices/accessSlice';
 import { selectCalendars } from '../../redux/slices/calendarLinks';
 import { chooseMealCalendar, selectMealCalendarId } from '../../redux/slices/mealsSlice';
 import ChoiceField from '../common/ChoiceField';
-
-/** Calendars of the same name are told apart by their accounts. */
-function toOption({ id, title, account }, index, all) {
-  const isAmbiguous = account && all.some((other) => other.id !== id && other.title === title);
-  return { value: id, label: isAmbiguous ? `${title} (${account})` : title };
-}
+import { collectionOptions } from '../common/collectionOptions';
 
 const MealCalendarField = () => {
   const dispatch = useDispatch();
@@ -22,7 +17,7 @@ const MealCalendarField = () => {
           ? 'Allow calendar access to choose one.'
           : 'Each meal becomes an event there, and that calendar is shown in the Week. With none, meals show only in this app.'
       }
-      options={[{ value: null, label: 'None' }, ...calendars.map(toOption)]}
+      options={[{ value: null, label: 'None' }, ...collectionOptions(calendars)]}
       value={useSelector(selectMealCalendarId)}
       onChange={(id) => dispatch(chooseMealCalendar(id))}
     />

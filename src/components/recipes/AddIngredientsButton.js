@@ -6,6 +6,7 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { addIngredients } from '../../redux/slices/shoppingItems';
 import { selectLinkedLists } from '../../redux/slices/shoppingSlice';
 import Button from '../common/Button';
+import { collectionOptions } from '../common/collectionOptions';
 import Field from '../common/Field';
 
 const AddIngredientsButton = ({ recipe }) => {
@@ -16,11 +17,10 @@ const AddIngredientsButton = ({ recipe }) => {
   const { submit, error } = useSubmit();
   const lists = useSelector(selectLinkedLists).filter((list) => list.isWritable);
 
-  const chooseList = () =>
-    ask({
-      title: 'Add to which list?',
-      choices: lists.map((list) => ({ label: list.title, value: list })),
-    });
+  async function chooseList() {
+    const id = await ask({ title: 'Add to which list?', choices: collectionOptions(lists) });
+    return lists.find((list) => list.id === id);
+  }
 
   async function add() {
     if (lists.length === 0) {

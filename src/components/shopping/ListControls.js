@@ -5,6 +5,7 @@ import { selectAssistantOn } from '../../redux/slices/settingsSlice';
 import { listChosen, selectLinkedLists } from '../../redux/slices/shoppingSlice';
 import Button from '../common/Button';
 import ChoiceField from '../common/ChoiceField';
+import { collectionOptions } from '../common/collectionOptions';
 import Label from '../common/Label';
 import Row from '../common/Row';
 import FavoriteItems from './FavoriteItems';
@@ -43,7 +44,7 @@ const ListControls = ({ list }) => {
       <ChoiceField
         label="List"
         hint={hintFor(list)}
-        options={lists.map(({ id, title }) => ({ value: id, label: title }))}
+        options={collectionOptions(lists)}
         value={list.id}
         onChange={(id) => dispatch(listChosen(id))}
       />
