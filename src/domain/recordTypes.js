@@ -76,6 +76,8 @@ export const FAMILY_TYPES = {
       linkedCalendarIds: [listOf(text), []],
       linkedListIds: [listOf(text), []],
       knownCalendars: [isObject, {}],
+      mealCalendarChosenAt: [orNull(instant), null],
+      formerMealCalendars: [isObject, {}],
     },
     () => 'settings',
   ),

@@ -3,25 +3,34 @@ import ClusterScreen from '../screens/ClusterScreen';
 import ConflictsScreen from '../screens/ConflictsScreen';
 import EventEditorScreen from '../screens/EventEditorScreen';
 import FamilyScreen from '../screens/FamilyScreen';
+import InviteAcceptScreen from '../screens/InviteAcceptScreen';
+import ItemEditorScreen from '../screens/ItemEditorScreen';
+import MealEditorScreen from '../screens/MealEditorScreen';
+import MealsScreen from '../screens/MealsScreen';
 import MemberEditorScreen from '../screens/MemberEditorScreen';
+import PasteNoteScreen from '../screens/PasteNoteScreen';
+import RecipeEditorScreen from '../screens/RecipeEditorScreen';
+import RecipeScreen from '../screens/RecipeScreen';
+import RecipesScreen from '../screens/RecipesScreen';
+import RoutinesScreen from '../screens/RoutinesScreen';
 import SettingsScreen from '../screens/SettingsScreen';
+import ShoppingListsScreen from '../screens/ShoppingListsScreen';
+import ShoppingScreen from '../screens/ShoppingScreen';
+import StarterChecklistScreen from '../screens/StarterChecklistScreen';
 import SummaryScreen from '../screens/SummaryScreen';
+import TaskEditorScreen from '../screens/TaskEditorScreen';
 import TodayScreen from '../screens/TodayScreen';
 import WeekScreen from '../screens/WeekScreen';
-import * as kitchen from './kitchenScreens';
-import * as routines from './routineScreens';
-import * as sharing from './sharingScreens';
-
-const ORDER = ['Today', 'Week', 'Shopping', 'Routines', 'Meals', 'Settings'];
 
 /** An icon is named without "-outline", which it gets while its tab is not active. */
 export const TABS = [
   { name: 'Today', icon: 'today', component: TodayScreen },
   { name: 'Week', icon: 'calendar', component: WeekScreen },
+  { name: 'Shopping', icon: 'cart', component: ShoppingScreen },
+  { name: 'Routines', icon: 'checkmark-circle', component: RoutinesScreen },
+  { name: 'Meals', icon: 'restaurant', component: MealsScreen },
   { name: 'Settings', icon: 'settings', component: SettingsScreen },
-  ...kitchen.TABS,
-  ...routines.TABS,
-].sort((a, b) => ORDER.indexOf(a.name) - ORDER.indexOf(b.name));
+];
 
 /** The modal screens, by route name. */
 export const SHEETS = {
@@ -29,10 +38,17 @@ export const SHEETS = {
   Cluster: ClusterScreen,
   Conflicts: ConflictsScreen,
   EventEditor: EventEditorScreen,
-  Summary: SummaryScreen,
   Family: FamilyScreen,
+  InviteAccept: InviteAcceptScreen,
+  ItemEditor: ItemEditorScreen,
+  MealEditor: MealEditorScreen,
   MemberEditor: MemberEditorScreen,
-  ...kitchen.SHEETS,
-  ...routines.SHEETS,
-  ...sharing.SHEETS,
+  PasteNote: PasteNoteScreen,
+  Recipe: RecipeScreen,
+  RecipeEditor: RecipeEditorScreen,
+  Recipes: RecipesScreen,
+  ShoppingLists: ShoppingListsScreen,
+  StarterChecklist: StarterChecklistScreen,
+  Summary: SummaryScreen,
+  TaskEditor: TaskEditorScreen,
 };

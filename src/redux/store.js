@@ -1,28 +1,33 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { keepCalendarRead } from './calendarReading';
-import * as kitchen from './kitchenSetup';
+import { keepFamilyInStep } from './carrierSync';
+import { dropOldMeals, keepMealCalendar } from './mealUpkeep';
 import { keepRecordsSaved } from './persistence';
 import { recordsReducer } from './records';
-import * as routines from './routineSetup';
-import * as sharing from './sharingSetup';
+import { keepListsRead } from './shoppingReading';
 import accessSlice from './slices/accessSlice';
+import boardSlice from './slices/boardSlice';
 import calendarSlice from './slices/calendarSlice';
 import clockSlice from './slices/clockSlice';
 import hubSlice from './slices/hubSlice';
+import mealsSlice from './slices/mealsSlice';
+import sharingSlice from './slices/sharingSlice';
+import shoppingSlice from './slices/shoppingSlice';
 import storageSlice from './slices/storageSlice';
 import weekSlice, { widenEachNewDay } from './slices/weekSlice';
 
 const reducer = combineSlices(
   { records: recordsReducer },
   accessSlice,
+  boardSlice,
   calendarSlice,
   clockSlice,
   hubSlice,
+  mealsSlice,
+  sharingSlice,
+  shoppingSlice,
   storageSlice,
   weekSlice,
-  ...kitchen.SLICES,
-  ...routines.SLICES,
-  ...sharing.SLICES,
 );
 
 /** Each takes the store and the listener middleware's `startListening`. */
@@ -30,9 +35,10 @@ const LISTENERS = [
   keepRecordsSaved,
   keepCalendarRead,
   widenEachNewDay,
-  ...kitchen.LISTENERS,
-  ...routines.LISTENERS,
-  ...sharing.LISTENERS,
+  keepListsRead,
+  keepMealCalendar,
+  dropOldMeals,
+  keepFamilyInStep,
 ];
 
 export function createAppStore() {

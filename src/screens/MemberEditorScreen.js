@@ -30,7 +30,8 @@ const MemberEditorScreen = ({ route }) => {
   const member = members.find(({ id }) => id === memberId);
   const others = members.filter((other) => other !== member);
 
-  const form = useForm(member ?? newMember(members), ({ name }) => ({
+  const blank = { ...newMember(members), isChild: route.params?.isChild ?? false };
+  const form = useForm(member ?? blank, ({ name }) => ({
     name: name === member?.name ? undefined : memberNameProblem(name, others),
   }));
   const { values } = form;

@@ -4,11 +4,6 @@ import { device, isIos } from '../../test/device';
 import { disk } from '../../test/disk';
 import { KITCHEN, list, recipe, reminder } from '../../test/kitchen';
 
-// Metro takes this from its source, where the worklets plugin can find the gesture's callbacks.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
 const onIos = isIos ? test : test.skip;
 
 /** Reminders on iOS, and the built-in store on Android. */

@@ -1,5 +1,6 @@
 import { useStore } from 'react-redux';
 import { assistant } from '../../api/assistant';
+import { NOT_UNDERSTOOD } from '../../config/messages';
 import { selectMembers } from '../../redux/slices/familySlice';
 import { selectWeekStartsOn } from '../../redux/slices/settingsSlice';
 import NameAdder from '../common/NameAdder';
@@ -15,7 +16,7 @@ const SentenceField = ({ onDraft }) => {
       members: selectMembers(state),
       weekStartsOn: selectWeekStartsOn(state),
     });
-    if (!draft) throw new Error("Couldn't understand, please fill in manually");
+    if (!draft) throw new Error(NOT_UNDERSTOOD);
     onDraft(draft);
   }
 

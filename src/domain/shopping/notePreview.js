@@ -1,9 +1,8 @@
 import { LIMITS } from '../../config/limits';
+import { NOT_UNDERSTOOD } from '../../config/messages';
 import { lengthProblem } from '../../utils/text';
 import { withoutDuplicates } from './duplicates';
 import { byCategory, itemTitleProblem } from './items';
-
-const NOT_UNDERSTOOD = "Couldn't understand, please fill in manually";
 
 /**
  * The `items` that `categorize` finds in a note, by category, or the `problem` with the note. An

@@ -16,7 +16,7 @@ import { selectSettings, settingsChanged } from './settingsSlice';
 
 const TOKEN_LENGTH = 8;
 
-const selectFormerCalendars = (state) => selectSettings(state).formerMealCalendars ?? {};
+const selectFormerCalendars = (state) => selectSettings(state).formerMealCalendars;
 
 const selectDueMeals = (state) =>
   records.mealPlan

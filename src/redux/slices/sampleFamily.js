@@ -2,13 +2,13 @@ import { calendar } from '../../api/calendar';
 import { eraseBuiltInStore } from '../../api/stores/savedStore';
 import { FAMILY_TYPES } from '../../domain/recordTypes';
 import { SAMPLE_FAMILY, SAMPLE_MEMBERS, sampleEvents } from '../../domain/sample/family';
-import * as kitchen from '../kitchenSetup';
 import { records } from '../records';
 import { recordsReplaced } from '../recordSlice';
-import * as routines from '../routineSetup';
 import { createCalendar } from './calendarLinks';
 import { selectToday } from './clockSlice';
 import { selectFamily } from './familySlice';
+import { addSampleRoutines } from './routineTicks';
+import { addSampleKitchen } from './sampleKitchen';
 import { settingsChanged } from './settingsSlice';
 import { selectThisWeek } from './weekSlice';
 
@@ -21,8 +21,8 @@ export const loadSampleFamily = () => async (dispatch, getState) => {
   }
   dispatch(settingsChanged({ linkedCalendarIds: [calendarId] }));
   dispatch(records.members.saved(SAMPLE_MEMBERS));
-  await dispatch(routines.addSample());
-  await dispatch(kitchen.addSample());
+  dispatch(addSampleRoutines());
+  await dispatch(addSampleKitchen());
   dispatch(records.family.saved(SAMPLE_FAMILY));
 };
 

@@ -3,6 +3,7 @@ import { assistant } from '../../api/assistant';
 import { reminders } from '../../api/reminders';
 import { withoutDuplicates } from '../../domain/shopping/duplicates';
 import { NO_CATEGORY, toItem, toReminderDetails, withCategory } from '../../domain/shopping/items';
+import { afterPaint } from '../../utils/afterPaint';
 import { comparable, tidy } from '../../utils/text';
 import { selectFavorites } from './favorites';
 import { selectAssistantOn } from './settingsSlice';
@@ -24,15 +25,12 @@ const selectStarredTitles = createSelector(
 
 export const selectIsStarred = (state, item) => selectStarredTitles(state).has(item.plainTitle);
 
-const nextPaint = () =>
-  new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-
 /** Shows a change at once. `write` resolves with it as saved; if it fails, it is rolled back. */
 const showAhead = (change, write) => async (dispatch) => {
   const changeId = nanoid();
   dispatch(changeStarted({ ...change, changeId }));
   // The built-in store works on this thread, so the change is drawn first.
-  await nextPaint();
+  await new Promise(afterPaint);
   try {
     dispatch(changeEnded({ changeId, saved: await write() }));
   } catch (error) {

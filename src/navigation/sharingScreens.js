@@ -1,3 +1,0 @@
-import InviteAcceptScreen from '../screens/InviteAcceptScreen';
-
-export const SHEETS = { InviteAccept: InviteAcceptScreen };

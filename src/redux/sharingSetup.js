@@ -1,5 +1,0 @@
-import { keepFamilyInStep } from './carrierSync';
-import sharingSlice from './slices/sharingSlice';
-
-export const SLICES = [sharingSlice];
-export const LISTENERS = [keepFamilyInStep];
