@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LIMITS } from '../config/limits';
 import { FORMAT_VERSION, readRecord, RECORD_TYPES } from '../domain/recordTypes';
 import { createQueue } from '../utils/async';
+import { byteLength } from '../utils/text';
 
 export const KEY_PREFIX = 'fcc/';
 
@@ -27,7 +28,11 @@ function parse(type, text) {
   return { rows: value.records.map((stored) => toRow(type, stored)) };
 }
 
-const toRow = (type, stored) => ({ stored, record: readRecord(type, stored) });
+/** A stored value with its readable `record` and that record's `key`, both null if it is bad. */
+function toRow(type, stored) {
+  const record = readRecord(type, stored);
+  return { stored, record, key: record && RECORD_TYPES[type].keyOf(record) };
+}
 
 async function open(type) {
   const text = await AsyncStorage.getItem(KEY_PREFIX + type);
@@ -47,17 +52,16 @@ export const readRecords = (type) =>
   });
 
 function applyChanges(type, rows, changes) {
-  const { keyOf } = RECORD_TYPES[type];
   const unplaced = new Map(changes);
-  const changed = rows.flatMap((row) => {
-    const key = row.record && keyOf(row.record);
+  const changed = rows.map((row) => {
+    const { key } = row;
     if (!changes.has(key)) return row;
     unplaced.delete(key);
     const change = changes.get(key);
-    return change ? toRow(type, { ...row.stored, ...change.fields }) : [];
+    return change && toRow(type, { ...row.stored, ...change.fields });
   });
   const added = [...unplaced.values()].filter(Boolean).map(({ record }) => toRow(type, record));
-  return [...changed, ...added];
+  return [...changed.filter(Boolean), ...added];
 }
 
 /**
@@ -75,7 +79,7 @@ export const writeRecords = (type, changes) =>
     const rows = applyChanges(type, before.rows, changes);
     const text = JSON.stringify({ v: FORMAT_VERSION, records: rows.map((row) => row.stored) });
     const isGrowing = text.length > (before.text?.length ?? 0);
-    if (isGrowing && new TextEncoder().encode(text).length > LIMITS.storedBytes) {
+    if (isGrowing && byteLength(text) > LIMITS.storedBytes) {
       const megabytes = LIMITS.storedBytes / 1e6;
       throw new Error(`The ${label} would pass the limit of ${megabytes} MB. Delete some first.`);
     }

@@ -20,12 +20,13 @@ const TYPES = Object.keys(FAMILY_TYPES);
 function changesBetween(type, before, after) {
   const changes = new Map();
   if (before === after) return changes;
-  for (const key of Object.keys({ ...before, ...after })) {
+  for (const key in before) if (!after[key]) changes.set(key, null);
+  for (const key in after) {
     const record = after[key];
     if (record === before[key]) continue;
     // Settings that could not be read stand at their defaults, which must not replace them.
     const base = before[key] ?? readRecord(type, {}) ?? {};
-    changes.set(key, record ? { record, fields: changedFields(base, record) } : null);
+    changes.set(key, { record, fields: changedFields(base, record) });
   }
   return changes;
 }

@@ -34,20 +34,22 @@ export function createRecordSlice(type) {
     for (const edit of payload) {
       next[keyOf(edit)] = editRecord(type, next[keyOf(edit)], edit, meta.now);
     }
-    return isSame(state, next) ? state : next;
+    return payload.some((edit) => next[keyOf(edit)] !== state[keyOf(edit)]) ? next : state;
   }
 
   function remove(state, { payload, meta }) {
+    const keys = payload.filter((key) => state[key] && !state[key].deleted);
+    if (keys.length === 0) return state;
     const next = { ...state };
-    for (const key of payload.filter((key) => state[key] && !state[key].deleted)) {
+    for (const key of keys) {
       if (isShared) next[key] = tombstoneOf(state[key], meta.now);
       else delete next[key];
     }
-    return isSame(state, next) ? state : next;
+    return next;
   }
 
-  // These build new state from plain records; drafts of hundreds of records would only slow them.
-  const plain = (reduce) => (draft, action) => reduce(original(draft), action);
+  // Built from plain records and frozen at the top, the state is spared Immer's walk through each.
+  const plain = (reduce) => (draft, action) => Object.freeze(reduce(original(draft), action));
 
   const { reducer, actions } = createSlice({
     name: type,

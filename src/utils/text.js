@@ -30,3 +30,5 @@ export function lengthProblem(label, text, limit) {
 /** The message for a one-line text that is empty or too long, if it is. */
 export const lineProblem = (label, text, limit) =>
   text.trim() === '' ? `${label} cannot be empty.` : lengthProblem(label, tidy(text), limit);
+
+export const byteLength = (text) => new TextEncoder().encode(text).length;

@@ -7,6 +7,7 @@ import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FONTS } from '../../config/theme';
 import { useClock } from '../../hooks/useClock';
+import { useQuickTaps } from '../../hooks/useQuickTaps';
 import { useStoredData } from '../../hooks/useStoredData';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import WallHub from '../hub/WallHub';
@@ -27,6 +28,7 @@ const AppFrame = ({ children }) => {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const hasData = useStoredData();
   useClock();
+  useQuickTaps();
 
   // Without its fonts the app still works, in the system's.
   const isReady = hasData && (hasFonts || fontError !== null);

@@ -1,9 +1,9 @@
 // The invitation file: a family's shared data as JSON, under a format name and a version.
 import { LIMITS } from '../../config/limits';
-import { counted } from '../../utils/text';
+import { byteLength, counted } from '../../utils/text';
 import { FAMILY_TYPES, FORMAT_VERSION, isObject } from '../recordTypes';
 import { mergeData } from './merge';
-import { bySharedType, byteLength, living, readSharedRecord } from './sharedData';
+import { bySharedType, living, readSharedRecord } from './sharedData';
 
 const FORMAT = 'family-command-center-invitation';
 

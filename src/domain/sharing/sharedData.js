@@ -2,7 +2,7 @@
 // without the fields that mean something on one device only.
 import { LIMITS } from '../../config/limits';
 import { unique } from '../../utils/collections';
-import { lineProblem } from '../../utils/text';
+import { byteLength, lineProblem } from '../../utils/text';
 import { memberAliases } from '../members';
 import { FAMILY_TYPES, FORMAT_VERSION, readRecord } from '../recordTypes';
 
@@ -12,8 +12,6 @@ export const bySharedType = (make) =>
   Object.fromEntries(SHARED_TYPES.map((type) => [type, make(type)]));
 
 export const living = (records) => records.filter((record) => !record.deleted);
-
-export const byteLength = (text) => new TextEncoder().encode(text).length;
 
 function withoutLocalFields(type, record) {
   const copy = { ...record };

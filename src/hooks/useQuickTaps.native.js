@@ -1,0 +1,2 @@
+/** A phone presses a control as the finger lifts, with no help. */
+export const useQuickTaps = () => {};
