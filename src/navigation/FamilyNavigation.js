@@ -30,13 +30,19 @@ const FIRST_SCREENS = {
 
 const frameScreen = (props) => <StackFrame {...props} />;
 
+const FADE = { animation: 'fade' };
+const NO_TIME = { animation: 'timing', config: { duration: 0 } };
+
+// With "none", the stack switches a style on the screen beneath that makes a browser restyle it all.
+const INSTANT = { ...FADE, transitionSpec: { open: NO_TIME, close: NO_TIME } };
+
 const DOCUMENT_TITLE = { formatter: () => 'Family Command Center' };
 
 /** The tabs, or what must come before them, under a stack of sheets. */
 const FamilyNavigation = () => {
   const { colors, isDark } = useTheme();
   const stage = useSelector(selectStage);
-  const animation = useReducedMotion() || Platform.OS === 'web' ? 'none' : 'fade';
+  const transition = useReducedMotion() || Platform.OS === 'web' ? INSTANT : FADE;
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useOpenedInvitations(isReady ? navigation : null);
@@ -57,7 +63,7 @@ const FamilyNavigation = () => {
     >
       <Stack.Navigator
         screenLayout={frameScreen}
-        screenOptions={{ headerShown: false, animation, cardStyle: styles.fill }}
+        screenOptions={{ headerShown: false, ...transition, cardStyle: styles.fill }}
       >
         <Stack.Screen {...FIRST_SCREENS[stage]} />
         <Stack.Group navigationKey={stage} screenOptions={{ presentation: 'transparentModal' }}>

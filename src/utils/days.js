@@ -2,17 +2,19 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
 export const MINUTE = 60_000;
 export const DAY_MINUTES = 24 * 60;
 
+/** With a time and no zone, the text is read as local. */
+export const midnightOf = (day) => new Date(`${day}T00:00:00`);
+
 /** The local day of a Date or of epoch milliseconds. */
 export const dayOf = (instant) => formatISO(instant, { representation: 'date' });
 
 /** Epoch milliseconds at which the wall clock shows `minutes` past midnight on that day. */
-export const instantOf = (day, minutes = 0) => parseISO(day).setHours(0, minutes, 0, 0);
+export const instantOf = (day, minutes = 0) => midnightOf(day).setHours(0, minutes, 0, 0);
 
 /** Minutes past midnight on the wall clock. */
 export function minutesOf(instant) {
@@ -20,15 +22,15 @@ export function minutesOf(instant) {
   return date.getHours() * 60 + date.getMinutes();
 }
 
-export const shiftDay = (day, count) => dayOf(addDays(parseISO(day), count));
+export const shiftDay = (day, count) => dayOf(addDays(midnightOf(day), count));
 
-export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
+export const daysBetween = (from, to) => differenceInCalendarDays(midnightOf(to), midnightOf(from));
 
 export const daysFrom = (day, count) =>
   Array.from({ length: count }, (_, index) => shiftDay(day, index));
 
 export const weekStartOf = (day, weekStartsOn) =>
-  dayOf(startOfWeek(parseISO(day), { weekStartsOn }));
+  dayOf(startOfWeek(midnightOf(day), { weekStartsOn }));
 
 /** "07:30" for 450. */
 export const toClockText = (minutes) =>

@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import { minutesOf, shiftDay } from './days';
+import { midnightOf, minutesOf, shiftDay } from './days';
 
 /** "17:00" or "5:00 pm", for minutes past midnight. */
 export function formatMinutes(minutes, hour12) {
@@ -12,7 +11,7 @@ export function formatMinutes(minutes, hour12) {
 export const formatTime = (instant, hour12) => formatMinutes(minutesOf(instant), hour12);
 
 /** A day in a date-fns pattern; "Monday 14 June" by default. */
-export const formatDay = (day, pattern = 'EEEE d MMMM') => format(parseISO(day), pattern);
+export const formatDay = (day, pattern = 'EEEE d MMMM') => format(midnightOf(day), pattern);
 
 /** "14 – 20 June", or "28 Jun – 4 Jul" across months. The year is added unless it is today's. */
 export function formatWeek(weekStart, today, monthPattern = 'MMMM') {

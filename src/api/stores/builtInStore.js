@@ -1,10 +1,12 @@
 // A calendar and reminders store of the app's own, in the shapes of expo-calendar's object API.
 import { nanoid } from '@reduxjs/toolkit';
+import { cached } from '../../utils/collections';
 import { touches } from '../../utils/intervals';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true, expires: 'never' };
 
 const toInterval = (start, end) => ({ start: +new Date(start), end: +new Date(end) });
+const intervalOf = cached((event) => toInterval(event.startDate, event.endDate));
 
 /** `tables.read(type)` gives a type's records; `tables.write(type, changes)` is `writeRecords`. */
 export function createBuiltInStore(tables) {
@@ -32,9 +34,7 @@ export function createBuiltInStore(tables) {
     ...calendar,
     listEvents(start, end) {
       const range = toInterval(start, end);
-      return list('events', calendar.id, (event) =>
-        touches(toInterval(event.startDate, event.endDate), range),
-      );
+      return list('events', calendar.id, (event) => touches(intervalOf(event), range));
     },
     listReminders: () => list('reminders', calendar.id),
     createEvent: (details) =>

@@ -4,7 +4,7 @@ import { namesOf, peopleOf } from '../../domain/members';
 import { ALL_LANE } from '../../domain/week/dayLayout';
 import { BADGE_SIZE } from './ConflictBadge';
 import EventBlock, { THINNEST_TITLED } from './EventBlock';
-import { Plate, PlateText } from './Plate';
+import { PlateText } from './Plate';
 
 /** How many slivers a cluster holds, as they cannot say what they are. */
 const Count = ({ cluster, lane, top, view }) => {
@@ -18,16 +18,16 @@ const Count = ({ cluster, lane, top, view }) => {
   };
   const color = hasConflict ? FIXED_COLORS.onBadge : view.theme.colors.card;
   return (
-    <Plate style={style}>
-      <PlateText
-        centered
-        size={cluster.pieces.length > 99 ? 9 : 11}
-        lineHeight={BADGE_SIZE}
-        color={color}
-      >
-        {cluster.pieces.length}
-      </PlateText>
-    </Plate>
+    <PlateText
+      isWhole
+      box={style}
+      centered
+      size={cluster.pieces.length > 99 ? 9 : 11}
+      lineHeight={BADGE_SIZE}
+      color={color}
+    >
+      {cluster.pieces.length}
+    </PlateText>
   );
 };
 
@@ -44,7 +44,7 @@ const Cluster = ({ cluster, lane, agenda, dayName, view }) => {
     const times = timesOnDay(event, agenda, view.hour12);
     return (
       <EventBlock
-        key={event.key}
+        key={index}
         event={event}
         label={describeEvent(event, dayName, times, names)}
         times={times}

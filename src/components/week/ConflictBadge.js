@@ -14,12 +14,18 @@ const DISC = {
 };
 
 /** The warning on a block, placed by `position`. Without one it is a cap, for a mere sliver. */
-const ConflictBadge = ({ position }) => (
-  <Plate testID="conflict-badge" style={position ? { ...DISC, ...position } : CAP}>
-    {position && (
-      <PlateIcon name="warning" size={12} height={BADGE_SIZE - 1} color={FIXED_COLORS.onBadge} />
-    )}
-  </Plate>
-);
+const ConflictBadge = ({ position }) =>
+  position ? (
+    <PlateIcon
+      testID="conflict-badge"
+      name="warning"
+      size={12}
+      height={BADGE_SIZE - 1}
+      color={FIXED_COLORS.onBadge}
+      box={{ ...DISC, ...position }}
+    />
+  ) : (
+    <Plate testID="conflict-badge" style={CAP} />
+  );
 
 export default ConflictBadge;

@@ -16,6 +16,8 @@ const DayBody = ({ day, index, view }) => {
   const isToday = useSelector((state) => selectToday(state) === day);
   const { colors } = view.theme;
   const dayName = formatDay(day, 'EEE d MMM');
+  // Keyed by position, the blocks of the week that a page held before are reused.
+  const clusters = lanes.flatMap((lane) => lane.clusters.map((cluster) => ({ lane, cluster })));
 
   return (
     <View
@@ -41,18 +43,9 @@ const DayBody = ({ day, index, view }) => {
       {meals.map((meal) => (
         <MealSlot key={meal.slot} meal={meal} day={day} dayName={dayName} view={view} />
       ))}
-      {lanes.flatMap((lane) =>
-        lane.clusters.map((cluster) => (
-          <Cluster
-            key={`${lane.id} ${cluster.start}`}
-            cluster={cluster}
-            lane={lane}
-            agenda={agenda}
-            dayName={dayName}
-            view={view}
-          />
-        )),
-      )}
+      {clusters.map((placed, position) => (
+        <Cluster key={position} {...placed} agenda={agenda} dayName={dayName} view={view} />
+      ))}
       {isToday && <NowLine minuteHeight={view.minuteHeight} />}
     </View>
   );

@@ -19,26 +19,19 @@ function datePatterns(width) {
 function laneLabel({ id, left, width }, { lanes, textScale }) {
   const { name, ink } = lanes.find((lane) => lane.id === id);
   const isNamed = width >= NARROWEST_NAMED * textScale;
-  const style = {
-    left: left + 1,
-    bottom: 0,
-    width: width - 1,
-    borderBottomWidth: 3,
-    borderColor: ink,
-  };
+  const initial = width >= NARROWEST_INITIALLED ? initialOf(name) : ' ';
   return (
-    <Plate key={id} style={style}>
-      {width >= NARROWEST_INITIALLED && (
-        <PlateText
-          centered
-          size={Math.min((isNamed ? 13 : 11) * textScale, width - 1)}
-          lineHeight={18 * textScale}
-          color={ink}
-        >
-          {isNamed ? name : initialOf(name)}
-        </PlateText>
-      )}
-    </Plate>
+    <PlateText
+      key={id}
+      centered
+      isWhole={!isNamed}
+      size={Math.min((isNamed ? 13 : 11) * textScale, Math.max(width - 1, NARROWEST_INITIALLED))}
+      lineHeight={18 * textScale}
+      color={ink}
+      box={{ left: left + 1, bottom: 0, width: width - 1, borderBottomWidth: 3, borderColor: ink }}
+    >
+      {isNamed ? name : initial}
+    </PlateText>
   );
 }
 
@@ -64,6 +57,7 @@ const DayHeader = ({ day, index, view }) => {
       {(hasLaneLabels && lines.length > 1 ? ['EEE d'] : lines).map((pattern) => (
         <PlateText
           key={pattern}
+          isWhole
           centered
           size={size * view.textScale}
           lineHeight={(size + 5) * view.textScale}

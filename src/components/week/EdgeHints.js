@@ -1,4 +1,7 @@
+import { useSelector } from 'react-redux';
 import { countOutside } from '../../domain/week/dayGeometry';
+import { selectShownWeek } from '../../redux/slices/weekSlice';
+import { daysFrom } from '../../utils/days';
 import { formatDay } from '../../utils/format';
 import { counted } from '../../utils/text';
 import { Plate, PlateText } from './Plate';
@@ -13,8 +16,7 @@ const EDGES = {
   later: { icon: 'chevron-down', place: { bottom: 2 } },
 };
 
-/** Marks at the grid's edges for a day's events that are scrolled out of view. */
-const EdgeHints = ({ day, index, view, visible, onReveal }) => {
+const DayHints = ({ day, index, view, visible, onReveal }) => {
   const { lanes } = usePlacedDay(day, index, view);
   const { colors } = view.theme;
   const column = view.columns[index];
@@ -44,5 +46,11 @@ const EdgeHints = ({ day, index, view, visible, onReveal }) => {
       </Plate>
     ));
 };
+
+/** Marks at the grid's edges for each day's events that are scrolled out of view. */
+const EdgeHints = (props) =>
+  daysFrom(useSelector(selectShownWeek), 7).map((day, index) => (
+    <DayHints key={index} day={day} index={index} {...props} />
+  ));
 
 export default EdgeHints;

@@ -16,12 +16,6 @@ const { onFill } = FIXED_COLORS;
 
 const scaled = (textScale) => TITLE_SIZES.map((size) => size * textScale);
 
-const titleText = (text, { size, lineHeight, lines }) => (
-  <PlateText size={size} lineHeight={lineHeight} lines={lines} color={onFill}>
-    {text}
-  </PlateText>
-);
-
 /** The title turned to read downwards, with the names if they fit too. */
 function sideways({ event, names, width, height, textScale }) {
   const top = event.conflict ? BELOW_BADGE : 3;
@@ -29,17 +23,16 @@ function sideways({ event, names, width, height, textScale }) {
   const fit = (text) => fitText(text, length, width - 1, scaled(textScale));
   const named = `${event.title} · ${names}`;
   const text = names && fit(named).isWhole ? named : event.title;
-  const turned = {
-    left: (width - length) / 2,
-    top: top + (length - width) / 2,
-    width: length,
-    height: width,
-    justifyContent: 'center',
-    transform: 'rotate(90deg)',
-  };
+  const title = fit(text);
+  const depth = title.lines * title.lineHeight;
+  const box = { left: (width - depth) / 2, top, width: depth, height: length };
   return {
     badge: { top: BADGE_TOP, left: (width - BADGE_SIZE) / 2 },
-    content: <Plate style={turned}>{titleText(text, fit(text))}</Plate>,
+    content: (
+      <PlateText {...title} color={onFill} turnedIn={box}>
+        {text}
+      </PlateText>
+    ),
   };
 }
 
@@ -58,7 +51,9 @@ function upright({ event, names, times, width, height, textScale }) {
     badge: { top: BADGE_TOP, right: -1 },
     content: (
       <>
-        {titleText(event.title, title)}
+        <PlateText {...title} color={onFill}>
+          {event.title}
+        </PlateText>
         {details.map((detail) => (
           <PlateText
             key={detail}

@@ -1,7 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useReducedMotion } from '../../hooks/useTheme';
-import { DAY_MINUTES, daysFrom } from '../../utils/days';
+import { selectWeekResets } from '../../redux/slices/weekSlice';
+import { DAY_MINUTES } from '../../utils/days';
 import EdgeHints from './EdgeHints';
 import HourLines from './HourLines';
 import { DAYTIME } from './useWeekView';
@@ -9,10 +11,12 @@ import { DAYTIME } from './useWeekView';
 /** An event with no more than this many minutes on screen counts as out of view. */
 const GLIMPSE = 15;
 
-/** The 24 hours behind its children, scrolled to the daytime at first and when `resetKey` changes. */
-const HourGrid = ({ week, view, height, resetKey, children }) => {
+/** The 24 hours behind its children, scrolled to the daytime at first and when the Week is reset. */
+const HourGrid = ({ view, children }) => {
   const { minuteHeight } = view;
   const animated = !useReducedMotion();
+  const resetKey = useSelector(selectWeekResets);
+  const [height, setHeight] = useState(Infinity);
   const scroller = useRef(null);
   const [topMinutes, setTopMinutes] = useState(DAYTIME.start);
 
@@ -35,7 +39,7 @@ const HourGrid = ({ week, view, height, resetKey, children }) => {
   };
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <ScrollView
         ref={scroller}
         role="group"
@@ -51,16 +55,7 @@ const HourGrid = ({ week, view, height, resetKey, children }) => {
         <HourLines view={view} />
         {children}
       </ScrollView>
-      {daysFrom(week, 7).map((day, index) => (
-        <EdgeHints
-          key={index}
-          day={day}
-          index={index}
-          view={view}
-          visible={visible}
-          onReveal={reveal}
-        />
-      ))}
+      <EdgeHints view={view} visible={visible} onReveal={reveal} />
     </View>
   );
 };

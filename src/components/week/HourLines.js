@@ -32,18 +32,21 @@ const HourLines = ({ view }) => {
             backgroundColor: colors.line,
           }}
         >
-          <Plate
-            style={{
+          <PlateText
+            isWhole
+            size={size}
+            lineHeight={size + 2}
+            color={colors.quiet}
+            font={FONTS.regular}
+            box={{
               top: -size / 2 - 1,
               left: -gutterWidth,
               width: gutterWidth - 5,
-              alignItems: 'flex-end',
+              textAlign: 'right',
             }}
           >
-            <PlateText size={size} lineHeight={size + 2} color={colors.quiet} font={FONTS.regular}>
-              {labelOf(minutes)}
-            </PlateText>
-          </Plate>
+            {labelOf(minutes)}
+          </PlateText>
         </Plate>
       ))}
     </View>

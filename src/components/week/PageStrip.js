@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { PagesContext } from './Pages';
 import { usePageReach } from './usePageReach';
 
 const PageBox = ({ isShown, left, width, children }) => (
@@ -13,7 +15,8 @@ const PageBox = ({ isShown, left, width, children }) => (
 );
 
 /** Weeks side by side, slid so that the one at `position` shows. `Page` draws each of them. */
-const PageStrip = ({ pages, position, width, Page }) => {
+const PageStrip = ({ position, width, Page }) => {
+  const pages = useContext(PagesContext);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
   return (
     <View style={[styles.window, { width }]}>

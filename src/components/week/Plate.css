@@ -22,18 +22,34 @@ button.plate:active {
   opacity: 0.6;
 }
 
-.plate-line,
-.plate-lines {
+.plate-text {
   min-width: 0;
+  pointer-events: none;
+}
+
+.plate-text.line {
+  white-space: nowrap;
+}
+
+.plate-text.cut {
   overflow: hidden;
   text-overflow: ellipsis;
 }
 
-.plate-line {
-  white-space: nowrap;
-}
-
-.plate-lines {
+.plate-text.cut.lines {
   display: -webkit-box;
   -webkit-box-orient: vertical;
+}
+
+.plate-text.centered {
+  text-align: center;
+}
+
+.plate-text.placed {
+  position: absolute;
+  border: 0 solid;
+}
+
+.plate-text.turned {
+  writing-mode: vertical-rl;
 }

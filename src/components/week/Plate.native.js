@@ -20,28 +20,38 @@ export const Plate = ({ style, label, onPress, testID, children }) =>
     </View>
   );
 
-/** Text on at most `lines` lines. The caller scales `size`, since it must know how much fits. */
-export const PlateText = ({
-  size,
-  lineHeight,
-  color,
-  font = FONTS.bold,
-  lines = 1,
-  centered,
-  children,
-}) => (
-  <Text
-    allowFontScaling={false}
-    numberOfLines={lines}
-    style={[
-      styles.text,
-      { fontSize: size, lineHeight, color, fontFamily: font },
-      centered && styles.centered,
-    ]}
-  >
-    {children}
-  </Text>
-);
+/** The style that makes a text read downwards in a box. */
+const turned = ({ left, top, width, height }) => ({
+  left: left + (width - height) / 2,
+  top: top + (height - width) / 2,
+  width: height,
+  height: width,
+  transform: [{ rotate: '90deg' }],
+});
+
+/**
+ * Text on at most `lines` lines. It flows in its plate, unless it has a `box` of its own or is
+ * `turnedIn` one. The caller scales `size`, since it must know how much fits.
+ */
+export const PlateText = (props) => {
+  const { size, lineHeight, color, font = FONTS.bold, lines = 1, centered, box, turnedIn } = props;
+  const place = turnedIn ? turned(turnedIn) : box;
+  return (
+    <Text
+      testID={props.testID}
+      allowFontScaling={false}
+      numberOfLines={lines}
+      style={[
+        styles.text,
+        { fontSize: size, lineHeight, color, fontFamily: font },
+        centered && styles.centered,
+        place && [styles.plate, styles.passive, place],
+      ]}
+    >
+      {props.children}
+    </Text>
+  );
+};
 
 const styles = StyleSheet.create({
   plate: { position: 'absolute' },

@@ -22,24 +22,30 @@ export const Plate = ({ style, label, onPress, testID, children }) =>
     </span>
   );
 
-export const PlateText = ({
-  size,
-  lineHeight,
-  color,
-  font = FONTS.bold,
-  lines = 1,
-  centered,
-  children,
-}) => (
-  <span
-    className={lines > 1 ? 'plate-lines' : 'plate-line'}
-    style={{
-      color,
-      font: `${size}px/${lineHeight}px ${font}`,
-      textAlign: centered ? 'center' : undefined,
-      WebkitLineClamp: lines > 1 ? lines : undefined,
-    }}
-  >
-    {children}
-  </span>
-);
+// Each clip and each transform costs a browser time on every frame, so text that is whole is not
+// clipped, and sideways text is written downwards instead of being rotated.
+export const PlateText = (props) => {
+  const {
+    size,
+    lineHeight,
+    color,
+    font = FONTS.bold,
+    lines = 1,
+    isWhole,
+    centered,
+    box,
+    turnedIn,
+  } = props;
+  const style = { color, font: `${size}px/${lineHeight}px ${font}`, ...box, ...turnedIn };
+  let className = `plate-text ${lines > 1 ? 'lines' : 'line'}`;
+  if (!isWhole) className += ' cut';
+  if (!isWhole && lines > 1) style.WebkitLineClamp = lines;
+  if (centered) className += ' centered';
+  if (box) className += ' placed';
+  if (turnedIn) className += ' placed turned';
+  return (
+    <span className={className} data-testid={props.testID} style={style}>
+      {props.children}
+    </span>
+  );
+};

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,17 +11,20 @@ const FLICK_SECONDS = 0.15;
 const SETTLE = { duration: 180 };
 
 /** The pages' `position`, which follows a sideways drag, and the `gesture` that drives it. */
-export function useWeekSwipe(shown, width, { startSwipe, endSwipe }) {
+export function useWeekSwipe(width, { startSwipe, endSwipe }) {
   const isStill = useReducedMotion();
-  const position = useSharedValue(shown);
-  const target = useSharedValue(shown);
+  const position = useSharedValue(0);
+  const target = useSharedValue(0);
 
   // After a swipe the pages are already on their way; after an arrow they jump.
-  useLayoutEffect(() => {
-    if (target.get() === shown) return;
-    target.set(shown);
-    position.set(shown);
-  }, [shown, position, target]);
+  const showPage = useCallback(
+    (page) => {
+      if (target.get() === page) return;
+      target.set(page);
+      position.set(page);
+    },
+    [position, target],
+  );
 
   const gesture = useMemo(
     () =>
@@ -44,5 +47,5 @@ export function useWeekSwipe(shown, width, { startSwipe, endSwipe }) {
     [width, isStill, startSwipe, endSwipe, position, target],
   );
 
-  return { position, gesture };
+  return { position, gesture, showPage };
 }

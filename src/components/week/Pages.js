@@ -1,21 +1,27 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { createContext, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { calendarReadRequested } from '../../redux/slices/calendarSlice';
+import { selectShownWeek } from '../../redux/slices/weekSlice';
 import { daysBetween, shiftDay } from '../../utils/days';
 
 const SLOTS = 3;
 
+export const PagesContext = createContext([]);
+
 /**
- * The week on screen and its neighbours, which are drawn ahead so that turning to one only slides
+ * Provides the week on screen and its neighbours, which are drawn ahead so that turning to one only slides
  * it in. The next neighbour is drawn after that is painted, in the slot that fell free.
  */
-export function usePages(week, view) {
+const Pages = ({ view, onShow, children }) => {
+  const week = useSelector(selectShownWeek);
   const dispatch = useDispatch();
   const [firstWeek] = useState(week);
   const shown = daysBetween(firstWeek, week) / 7;
   const ahead = useAfterPaint(useMemo(() => ({ shown, view }), [shown, view]));
   const centre = ahead?.shown;
+
+  useLayoutEffect(() => onShow(shown), [onShow, shown]);
 
   useEffect(() => {
     if (centre !== undefined) dispatch(calendarReadRequested());
@@ -31,5 +37,7 @@ export function usePages(week, view) {
       view: number === shown ? view : ahead.view,
     }))
     .sort((a, b) => a.slot - b.slot);
-  return { pages, shown };
-}
+  return <PagesContext value={pages}>{children}</PagesContext>;
+};
+
+export default Pages;
