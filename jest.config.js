@@ -29,6 +29,7 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

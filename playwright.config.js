@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { defineConfig } = require('@playwright/test');
 const { launchOptions } = require('./scripts/chromium');
 
@@ -7,13 +8,14 @@ module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: Math.max(2, availableParallelism() - 1),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 1180, height: 820 },
+    actionTimeout: 15_000,
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Europe/London',

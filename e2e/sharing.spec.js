@@ -1,7 +1,7 @@
 const fs = require('node:fs');
-const { default: AxeBuilder } = require('@axe-core/playwright');
 const { invitationText, recipes } = require('../test/invitations');
 const { button, expect, openApp, openTab, test } = require('./support/app');
+const { expectAccessible } = require('./support/axe');
 const { storedRecords } = require('./support/storage');
 
 async function openFamily(page) {
@@ -29,9 +29,6 @@ async function pick(page, label, text) {
     buffer: Buffer.from(text),
   });
 }
-
-const expectAccessible = async (page) =>
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 
 test('sharing: one profile invites, another accepts and answers', async ({ page, browser }) => {
   await openApp(page, '/today', { stored: { recipes: recipes(2) } });

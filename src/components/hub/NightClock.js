@@ -27,13 +27,19 @@ const NightClock = ({ onKey }) => {
 
   useEffect(() => Keyboard.dismiss(), []);
 
+  function wake(event) {
+    // The focus goes back to a form at once, which must not receive this key.
+    event.preventDefault();
+    onKey();
+  }
+
   return (
     <View
       ref={ref}
       testID="night-screen"
       role="group"
       aria-label={`${time}, ${date}`}
-      onKeyDown={onKey}
+      onKeyDown={wake}
       style={styles.night}
     >
       <StatusBar hidden />

@@ -1,0 +1,129 @@
+const { hubRecords, storedEvent } = require('../test/household');
+const { button, expect, openApp, test } = require('./support/app');
+const { expectAccessible } = require('./support/axe');
+const { TOURS, walk } = require('./support/tour');
+const { blocks } = require('./support/week');
+
+async function openSample(page) {
+  await openApp(page, '/', { stored: null });
+  await button(page, 'Try a sample family').tap();
+  await expect(page.getByText('The Parkers', { exact: true })).toBeVisible();
+}
+
+/** Runs in the page: the controls in reach that no scrolling can bring into the window. */
+function lostControls() {
+  const controls = document.querySelectorAll(
+    ':is(input, textarea, [tabindex="0"][role]):not([aria-hidden="true"] *, [role=group])',
+  );
+  return [...controls]
+    .filter((control) => control.checkVisibility())
+    .filter((control) => {
+      for (let box = control.parentElement; box; box = box.parentElement) {
+        const { overflowX, overflowY } = getComputedStyle(box);
+        const [inner, outer] = [control, box].map((element) => element.getBoundingClientRect());
+        if (overflowX === 'auto') box.scrollLeft += inner.left - outer.left;
+        if (overflowY === 'auto') box.scrollTop += inner.top - outer.top;
+      }
+      const { left, right, top, width } = control.getBoundingClientRect();
+      return (
+        width === 0 || left < -1 || right > innerWidth + 1 || top < -1 || top > innerHeight - 20
+      );
+    })
+    .map((control) => control.ariaLabel);
+}
+
+for (const [tour, stops] of Object.entries(TOURS)) {
+  for (const colorScheme of ['light', 'dark']) {
+    test(`axe finds nothing on the ${tour} screens, ${colorScheme}`, async ({ page }) => {
+      await page.emulateMedia({ colorScheme });
+      await openSample(page);
+      await walk(page, stops, (name) => expectAccessible(page, name));
+    });
+  }
+
+  // A browser's zoom to 200% halves the window.
+  test(`at 200% the ${tour} screens lose no control`, async ({ page }) => {
+    for (const size of [
+      { width: 590, height: 410 },
+      { width: 320, height: 568 },
+    ]) {
+      await page.setViewportSize(size);
+      await openSample(page);
+      await walk(page, stops, async (name) =>
+        expect.soft(await page.evaluate(lostControls), name).toEqual([]),
+      );
+      await page.evaluate(() => localStorage.clear());
+    }
+  });
+}
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds nothing on onboarding, a crowded day or the night screen, ${colorScheme}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ colorScheme });
+    await openApp(page, '/', { stored: null });
+    for (const label of ['Family name', 'Name']) {
+      await page.getByLabel(label).fill('Parker');
+      await expectAccessible(page, label);
+      await button(page, 'Continue').tap();
+    }
+    await expect(button(page, 'Finish')).toBeVisible();
+    await expectAccessible(page, 'calendars');
+
+    const events = [...'ABCDE'].map((title) =>
+      storedEvent(title, '2027-06-17T09:00Z', '2027-06-17T10:00Z'),
+    );
+    await openApp(page, '/week', {
+      now: '2027-06-15T20:59:00+01:00',
+      stored: { ...hubRecords(), events },
+    });
+    await blocks(page, 'C').tap();
+    await expectAccessible(page, 'cluster');
+    await page.clock.fastForward(180_000);
+    await expect(page.getByTestId('night-screen')).toBeVisible();
+    await expectAccessible(page, 'night');
+  });
+}
+
+test('an event is added, opened and left by keyboard alone', async ({ page }) => {
+  const focused = page.locator(':focus');
+  async function tabTo(name) {
+    for (let presses = 0; presses < 60; presses++) {
+      await page.keyboard.press('Tab');
+      await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+      if ((await page.evaluate(() => document.activeElement.ariaLabel))?.startsWith(name)) return;
+    }
+    throw new Error(`The Tab key never reached "${name}"`);
+  }
+
+  await openApp(page, '/today', {
+    stored: { events: [storedEvent('Next', '2027-06-22T09:00Z', '2027-06-22T10:00Z')] },
+  });
+  for (const [name, key] of [
+    ['Week', 'Enter'],
+    ['Add event', 'Enter'],
+    ['Cleo', 'Space'],
+    ['Title', 'G'],
+  ]) {
+    await tabTo(name);
+    await page.keyboard.press(key);
+  }
+  await page.keyboard.press('Enter');
+  await expect(focused).toHaveAccessibleName('Add event');
+
+  await tabTo('Today');
+  await tabTo('G, ');
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Title')).toHaveValue('G');
+  await page.keyboard.press('Escape');
+  await expect(focused).toHaveAccessibleName('G, Tue 15 Jun, 10:00 – 11:00, Cleo');
+});
+
+test('the now-line stops pulsing as soon as motion is reduced', async ({ page }) => {
+  const running = () => page.evaluate(() => document.getAnimations().length);
+  await openApp(page, '/week');
+  await expect.poll(running).toBe(1);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await expect.poll(running).toBe(0);
+});

@@ -1,0 +1,11 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+const { expect } = require('@playwright/test');
+
+/** Fails the test, once it ends, if axe finds any violation on the page. */
+async function expectAccessible(page, name) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(found, name).toEqual([]);
+}
+
+module.exports = { expectAccessible };

@@ -1,0 +1,55 @@
+// A walk through every screen and dialog of the sample family. A stop is `[name, ...steps]`, and a
+// step opens a tab, presses the button with a name, or is a function of the page.
+const { openTab } = require('./app');
+
+const tab = (name) => (page) => openTab(page, name);
+const fill = (label, text) => (page) => page.getByLabel(label, { exact: true }).last().fill(text);
+
+const TOURS = {
+  week: [
+    ['Today'],
+    ['Week', tab('Week')],
+    ['conflicts', /conflicts?$/],
+    ['event editor', /^Dentist/],
+    ['delete dialog', 'Delete event'],
+    ['summary', 'Cancel', 'Close', 'Close', 'This week'],
+    ['faulty event', 'Close', 'Add event', 'Save'],
+  ],
+  kitchen: [
+    ['Shopping', tab('Shopping')],
+    ['item editor', /^Edit .*[Mm]ilk/],
+    ['paste note', 'Close', 'Paste note', fill('Note', 'rice, 2 pears')],
+    ['lists', 'Close', 'Discard', 'Lists'],
+    ['Meals', 'Close', tab('Meals')],
+    ['meal editor', /^Dinner/],
+    ['recipes', 'Close', 'Recipes'],
+    ['recipe', /^Pancakes/],
+    ['recipe editor', 'Edit'],
+  ],
+  family: [
+    ['Routines', tab('Routines')],
+    ['routines being edited', 'Edit'],
+    ['task editor', /^Add task/],
+    ['starter checklist', 'Close', /starter checklist/i],
+    ['Settings', 'Close', tab('Settings')],
+    ['calendars', /^Calendars/],
+    ['family', 'Close', /^Family/],
+    ['member editor', /^Zoe/],
+    ['discard dialog', fill('Name', 'Zoë'), 'Close'],
+  ],
+};
+
+async function take(page, step) {
+  if (typeof step === 'function') return step(page);
+  return page.getByRole('button', { name: step, exact: true }).first().tap();
+}
+
+/** Calls `visit(name)` at each of the stops. */
+async function walk(page, stops, visit) {
+  for (const [name, ...steps] of stops) {
+    for (const step of steps) await take(page, step);
+    await visit(name);
+  }
+}
+
+module.exports = { TOURS, walk };
