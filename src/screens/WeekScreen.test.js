@@ -282,7 +282,10 @@ describe('days and zones', () => {
     expect(heading('21 – 27 June')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Monday 21 June, today' })).toBeOnTheScreen();
 
-    await pass(24 * 60 * MINUTE);
+    for (let hour = 0; hour < 24; hour++) {
+      jest.setSystemTime(Date.now() + 59 * MINUTE);
+      await pass(MINUTE);
+    }
     await press('Today', 'tab');
     expect(heading('Tuesday 22 June')).toBeOnTheScreen();
   });

@@ -16,13 +16,16 @@ const { onFill } = FIXED_COLORS;
 
 const scaled = (textScale) => TITLE_SIZES.map((size) => size * textScale);
 
-/** The title turned to read downwards, with the names if they fit too. */
+/** The title turned to read downwards, with the names if they fit on the same line. */
 function sideways({ event, names, width, height, textScale }) {
   const top = event.conflict ? BELOW_BADGE : 3;
   const length = Math.max(1, height - top - 1);
   const fit = (text) => fitText(text, length, width - 1, scaled(textScale));
   const named = `${event.title} · ${names}`;
-  const text = names && fit(named).isWhole ? named : event.title;
+  const text =
+    names && fitText(named, length, 1.5 * DETAIL_SIZE * textScale, scaled(textScale)).isWhole
+      ? named
+      : event.title;
   const title = fit(text);
   const depth = title.lines * title.lineHeight;
   const box = { left: (width - depth) / 2, top, width: depth, height: length };

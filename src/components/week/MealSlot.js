@@ -4,6 +4,7 @@ import { Plate, PlateText } from './Plate';
 import PlateIcon from './PlateIcon';
 
 const NARROWEST_TITLED = 52;
+const NARROWEST_WITH_ICON = 14;
 
 const MealSlot = ({ meal, day, dayName, view }) => {
   const { colors } = view.theme;
@@ -28,9 +29,15 @@ const MealSlot = ({ meal, day, dayName, view }) => {
       onPress={() => view.actions.openMeal(day, meal.slot)}
       style={style}
     >
-      <Plate style={{ left: 0, width: isTitled ? 24 : style.width }}>
-        <PlateIcon name="restaurant" size={12} height={height} color={colors.text} />
-      </Plate>
+      {meal.width >= NARROWEST_WITH_ICON && (
+        <PlateIcon
+          name="restaurant"
+          size={12}
+          height={height}
+          color={colors.text}
+          box={{ left: 0, width: isTitled ? 24 : style.width }}
+        />
+      )}
       {isTitled && (
         <PlateText
           size={12 * view.textScale}

@@ -4,7 +4,9 @@ import { byStart, clustersOf, overlaps, spanOf } from '../../utils/intervals';
 
 /** Below this width a finger cannot pick one block of a cluster. */
 const THINNEST_TARGET = 16;
-const SMALLEST_MEAL = 20;
+const MEAL_STRIP = 20;
+/** In a phone's narrow day a meal is a mere tab, so that the events keep their titles. */
+const MEAL_TAB = 5;
 const SLOT_MINUTES = 30;
 const EMPTY_LANE_WEIGHT = 1;
 
@@ -75,7 +77,7 @@ export function placeDay(layout, meals, width, isWide) {
     const lanes = placeLanes(layout, lanesWidth, isWide);
     return { lanes, meals: placeMeals(meals, lanes, width) };
   };
-  const strip = Math.min(SMALLEST_MEAL, width / 2);
+  const strip = width >= 3 * MEAL_STRIP ? MEAL_STRIP : MEAL_TAB;
   const placed = place(width);
   return placed.meals.every((meal) => meal.width >= strip) ? placed : place(width - strip);
 }
