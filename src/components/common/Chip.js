@@ -7,7 +7,7 @@ import Label from './Label';
 import Tap from './Tap';
 
 /** One of several options: a checkbox, or a radio if `role` says so. `color` is a member's. */
-const Chip = ({ label, color, selected, role = 'checkbox', icon, ...props }) => {
+const Chip = ({ label, color, selected, role = 'checkbox', icon, style, ...props }) => {
   const styles = useStyles();
   const theme = useTheme();
   const tone = selected ? 'onFill' : 'text';
@@ -17,7 +17,11 @@ const Chip = ({ label, color, selected, role = 'checkbox', icon, ...props }) => 
       role={role}
       aria-label={label}
       aria-checked={Boolean(selected)}
-      style={[styles.chip, selected && { backgroundColor: color ?? theme.colors.accentFill }]}
+      style={[
+        styles.chip,
+        selected && { backgroundColor: color ?? theme.colors.accentFill },
+        style,
+      ]}
       {...props}
     >
       {shownIcon && <Icon name={shownIcon} size={16} tone={tone} />}

@@ -57,7 +57,7 @@ const DayPlan = () => {
     .filter(({ person, events }) => person !== EVERYONE || events.length > 0);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, (agenda.events.length === 0 || plans.length > 2) && styles.filling]}>
       {agenda.events.length === 0 ? (
         <NoEvents agenda={agenda} />
       ) : (
@@ -69,6 +69,9 @@ const DayPlan = () => {
   );
 };
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, gap: 0, paddingVertical: SPACE.xs } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACE.xs },
+  filling: { flexGrow: 1 },
+});
 
 export default DayPlan;

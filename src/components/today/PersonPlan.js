@@ -13,6 +13,8 @@ import Row from '../common/Row';
 import Tap from '../common/Tap';
 import EventChip from './EventChip';
 
+const LONGEST_LARGE_NAME = 8;
+
 /** One person's events on a day, as coloured chips. It opens the Week. */
 const PersonPlan = ({ person, events, dayRange, isFirst }) => {
   const styles = useStyles();
@@ -40,7 +42,12 @@ const PersonPlan = ({ person, events, dayRange, isFirst }) => {
           icon={person === EVERYONE ? 'people' : undefined}
           size={isTablet ? 44 : 32}
         />
-        <Label bold size={isTablet ? 'title' : 'large'} numberOfLines={2} style={styles.name}>
+        <Label
+          bold
+          size={isTablet && person.name.length <= LONGEST_LARGE_NAME ? 'title' : 'large'}
+          numberOfLines={2}
+          style={styles.name}
+        >
           {person.name}
         </Label>
       </Row>
@@ -61,10 +68,10 @@ const PersonPlan = ({ person, events, dayRange, isFirst }) => {
 const useStyles = themedStyles(({ colors }) =>
   StyleSheet.create({
     plan: { flexGrow: 1, gap: SPACE.s, paddingVertical: SPACE.m },
-    sideBySide: { maxHeight: 180, flexDirection: 'row', alignItems: 'center' },
+    sideBySide: { flexDirection: 'row', alignItems: 'center' },
     divided: { borderTopWidth: 1, borderColor: colors.line },
     person: { width: 176, gap: SPACE.m },
-    name: { flex: 1 },
+    name: { flex: 1, minWidth: 0 },
     chips: { gap: SPACE.m },
   }),
 );

@@ -10,7 +10,7 @@ import { PlateText } from './Plate';
 const Count = ({ cluster, lane, top, view }) => {
   const hasConflict = cluster.pieces.some(({ event }) => event.conflict);
   const style = {
-    left: lane.left + (lane.width - BADGE_SIZE) / 2,
+    left: lane.left + Math.min(0, (lane.width - BADGE_SIZE) / 2),
     top: top - BADGE_SIZE / 2,
     width: BADGE_SIZE,
     borderRadius: BADGE_SIZE / 2,

@@ -23,6 +23,7 @@ const MemberChips = ({ alignsEnd }) => {
           label={member.name}
           aria-label={`Only ${member.name}`}
           color={member.color}
+          style={styles.chip}
           selected={member === chosen}
           onPress={() => dispatch(memberChosen(member === chosen ? null : member.id))}
         />
@@ -35,6 +36,7 @@ const styles = StyleSheet.create({
   // The padding keeps the chips' shadows from being cut off.
   scroller: { flex: 1, margin: -SPACE.xs },
   chips: { flexGrow: 1, gap: SPACE.s, padding: SPACE.xs },
+  chip: { maxWidth: 140 },
   atEnd: { justifyContent: 'flex-end' },
 });
 
