@@ -1,19 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { RADIUS } from '../../config/theme';
 import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
+
+/** A CSS transition, so that it costs the JavaScript thread nothing. */
+const GLIDE = { transitionProperty: 'transform', transitionDuration: '300ms' };
 
 /** A thin bar, filled to a `share` from 0 to 1. It is decorative: say the figure beside it. */
 const ProgressBar = ({ share, color, height = 8 }) => {
   const styles = useStyles();
-  const isStill = useReducedMotion();
-  const slide = useAnimatedStyle(() => {
-    const offset = `${(share - 1) * 100}%`;
-    return { transform: [{ translateX: isStill ? offset : withTiming(offset) }] };
-  });
+  const fill = { backgroundColor: color, transform: [{ translateX: `${(share - 1) * 100}%` }] };
   return (
     <View aria-hidden style={[styles.track, { height }]}>
-      <Animated.View style={[styles.fill, { backgroundColor: color }, slide]} />
+      <Animated.View style={[styles.fill, fill, !useReducedMotion() && GLIDE]} />
     </View>
   );
 };

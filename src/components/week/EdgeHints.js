@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { countOutside } from '../../domain/week/dayGeometry';
 import { selectShownWeek } from '../../redux/slices/weekSlice';
@@ -47,10 +48,12 @@ const DayHints = ({ day, index, view, visible, onReveal }) => {
     ));
 };
 
+const SteadyHints = memo(DayHints);
+
 /** Marks at the grid's edges for each day's events that are scrolled out of view. */
 const EdgeHints = (props) =>
-  daysFrom(useSelector(selectShownWeek), 7).map((day, index) => (
-    <DayHints key={index} day={day} index={index} {...props} />
+  daysFrom(useDeferredValue(useSelector(selectShownWeek)), 7).map((day, index) => (
+    <SteadyHints key={index} day={day} index={index} {...props} />
   ));
 
 export default EdgeHints;
