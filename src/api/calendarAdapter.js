@@ -108,6 +108,10 @@ export function createCalendarAdapter(store) {
         if (Object.keys(changes).length === 0) return entry;
         if ('start' in changes) refuseWholeSeries(entry);
         const fields = toFields(changes, entry.allDay);
+        if (changes.allDay === entry.allDay) {
+          if (changes.start === entry.start) delete fields.startDate;
+          if (changes.end === entry.end) delete fields.endDate;
+        }
         await event.update(fields);
         // iOS applies `allDay` after the dates, which it has rounded to whole days by then.
         if (fields.allDay === false && traits.allDayEncoding === 'local') {

@@ -17,7 +17,8 @@ import { notesWithMembers, splitMarker } from './markers';
 
 const HOUR = 60;
 const USUAL_START = 9 * HOUR;
-const TIME_FIELDS = ['allDay', 'startDay', 'startMinutes', 'endDay', 'endMinutes'];
+const START_FIELDS = ['allDay', 'startDay', 'startMinutes'];
+const END_FIELDS = ['allDay', 'endDay', 'endMinutes'];
 
 /** The wall-clock minutes from a form's start to its end. */
 export const lengthOf = (form) =>
@@ -94,7 +95,7 @@ export function formProblems(form, original) {
     : 'The end must be after the start.';
   return {
     title: isChanged('title') ? lineProblem('The title', form.title, LIMITS.title) : undefined,
-    end: isChanged(...TIME_FIELDS) && end <= start ? endProblem : undefined,
+    end: isChanged(...START_FIELDS, ...END_FIELDS) && end <= start ? endProblem : undefined,
     notes: isChanged('notes') ? lengthProblem('The notes', form.notes, LIMITS.longText) : undefined,
   };
 }
@@ -130,7 +131,18 @@ export function entryChanges(entry, form, changed, { aliases, tags }) {
   const changes = {};
   if ('title' in changed) changes.title = tidy(form.title);
   if ('calendarId' in changed) changes.calendarId = form.calendarId;
-  if (TIME_FIELDS.some((name) => name in changed)) Object.assign(changes, timesOf(form));
+  const [movesStart, movesEnd] = [START_FIELDS, END_FIELDS].map((names) =>
+    names.some((name) => name in changed),
+  );
+  if (movesStart || movesEnd) {
+    // The form holds neither seconds nor which of a repeated hour is meant, so the other end is kept.
+    const { start, end, allDay } = timesOf(form);
+    Object.assign(changes, {
+      allDay,
+      start: movesStart ? start : entry.start,
+      end: movesEnd ? end : entry.end,
+    });
+  }
   if ('notes' in changed || 'memberIds' in changed) {
     const marker = splitMarker(entry.notes);
     const storedIds = namedMemberIds(entry, marker, tags, true);

@@ -72,6 +72,15 @@ test('only the changed fields are sent', async () => {
   expect(device.events).toEqual([{ ...stored, title: 'Hygienist' }]);
 });
 
+test('changing the end leaves the start to the second', async () => {
+  await openEditor(/^Dentist/, {
+    events: [storedEvent('Dentist', '2027-06-15T10:00:30', '2027-06-15T11:00')],
+  });
+  await pick('End time', '2001-01-15T11:30');
+  await save();
+  expect(callsOf('event.update')).toEqual([{ endDate: '2027-06-15T10:30:00.000Z' }]);
+});
+
 test('changing members keeps unknown ids, and notes that were edited elsewhere meanwhile', async () => {
   await openEditor(/^Dentist.*Ana/, {
     events: [dentist({ notes: 'Floss<br>[family:&nbsp;stranger]' })],
