@@ -8,7 +8,7 @@ const StackFrame = ({ navigation, children }) => {
   const [isHidden, setIsHidden] = useState(false);
   const hide = useCallback(() => setIsHidden(true), []);
   return (
-    <View style={[styles.frame, isHidden && styles.hidden]}>
+    <View collapsable={false} style={[styles.frame, isHidden && styles.hidden]}>
       <HideSheetContext value={hide}>
         <CrashGuard onClose={navigation.canGoBack() ? navigation.goBack : undefined}>
           {children}

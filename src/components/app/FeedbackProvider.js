@@ -28,7 +28,7 @@ const FeedbackProvider = ({ children }) => {
 
   return (
     <FeedbackContext value={feedback}>
-      <View aria-hidden={question ? true : undefined} style={styles.fill}>
+      <View collapsable={false} aria-hidden={question ? true : undefined} style={styles.fill}>
         {children}
         <Toast toast={toast} onDone={hideToast} />
       </View>

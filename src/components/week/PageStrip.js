@@ -6,6 +6,7 @@ import { usePageReach } from './usePageReach';
 
 const PageBox = ({ isShown, left, width, children }) => (
   <View
+    collapsable={false}
     ref={usePageReach(isShown)}
     aria-hidden={!isShown || undefined}
     style={[styles.page, { left, width }]}

@@ -44,7 +44,7 @@ export const selectShownWeek = createSelector(
     pagedTo ? weekStartOf(shiftDay(pagedTo, 3), startsOn) : thisWeek,
 );
 
-export const selectTodayIndex = createSelector(selectThisWeek, selectToday, daysBetween);
+const selectTodayIndex = createSelector(selectThisWeek, selectToday, daysBetween);
 
 export const selectWideIndex = (state) => state.week.wideIndex ?? selectTodayIndex(state);
 
