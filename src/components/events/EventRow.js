@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { daysAndTimes, describeEvent } from '../../domain/eventText';
 import { namesOf, peopleOf } from '../../domain/members';
@@ -25,4 +26,4 @@ const EventRow = ({ event }) => {
   );
 };
 
-export default EventRow;
+export default memo(EventRow);

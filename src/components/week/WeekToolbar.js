@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { SPACE } from '../../config/theme';
@@ -32,7 +33,9 @@ const Title = ({ isTablet }) => (
 
 const ConflictCount = ({ isTablet }) => {
   const { navigate } = useNavigation();
-  const count = useSelector((state) => selectWeekConflicts(state, selectShownWeek(state)).length);
+  // The week is painted first, and its count follows.
+  const week = useDeferredValue(useSelector(selectShownWeek));
+  const count = useSelector((state) => selectWeekConflicts(state, week).length);
   if (count === 0) return null;
   const words = counted(count, 'conflict');
   return (

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { afterPaint } from '../../utils/afterPaint';
 
 /**
  * A ref for a page, whose buttons the Tab key reaches only while it is shown. Making the page
@@ -11,10 +12,13 @@ export function usePageReach(isShown) {
     const apply = () => {
       for (const button of page.querySelectorAll('button')) button.tabIndex = isShown ? 0 : -1;
     };
-    apply();
+    const cancel = afterPaint(apply);
     const observer = new MutationObserver(apply);
     if (!isShown) observer.observe(page, { childList: true, subtree: true });
-    return () => observer.disconnect();
+    return () => {
+      cancel();
+      observer.disconnect();
+    };
   }, [isShown]);
   return ref;
 }
