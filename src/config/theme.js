@@ -83,6 +83,7 @@ export const FONTS = { regular: 'Nunito-Medium', bold: 'Nunito-Bold' };
 export const TEXT_SIZES = { caption: 12, small: 14, body: 16, large: 18, title: 24, display: 64 };
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const RADIUS = { small: 6, card: 12, sheet: 20, round: 999 };
+export const OPACITY = { pressed: 0.6, disabled: 0.55 };
 
 /** The least width and height of a control. */
 export const TOUCH_SIZE = 44;

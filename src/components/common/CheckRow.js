@@ -1,18 +1,12 @@
-import Icon from './Icon';
 import ListRow from './ListRow';
+import Tick from './Tick';
 
 const CheckRow = ({ checked, onChange, ...props }) => (
   <ListRow
     role="checkbox"
     aria-checked={checked}
     onPress={() => onChange(!checked)}
-    leading={
-      <Icon
-        name={checked ? 'checkmark-circle' : 'ellipse-outline'}
-        size={28}
-        tone={checked ? 'accent' : 'outline'}
-      />
-    }
+    leading={<Tick isChecked={checked} />}
     trailing={null}
     {...props}
   />

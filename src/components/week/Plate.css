@@ -18,10 +18,6 @@ button.plate {
   -webkit-tap-highlight-color: transparent;
 }
 
-button.plate:active {
-  opacity: 0.6;
-}
-
 .plate-text {
   min-width: 0;
   pointer-events: none;

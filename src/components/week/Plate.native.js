@@ -1,6 +1,6 @@
 // The week's drawing primitives: a positioned box and a text. See Plate.web.js for their twins.
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { FONTS } from '../../config/theme';
+import { FONTS, OPACITY } from '../../config/theme';
 
 /** A box placed by its `style`. With `onPress` it is a button; without, touches pass through. */
 export const Plate = ({ style, label, onPress, testID, children }) =>
@@ -56,7 +56,7 @@ export const PlateText = (props) => {
 const styles = StyleSheet.create({
   plate: { position: 'absolute' },
   passive: { pointerEvents: 'none' },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: OPACITY.pressed },
   text: { includeFontPadding: false },
   centered: { textAlign: 'center' },
 });

@@ -2,6 +2,7 @@
 // react-native-web's View and Text cost several times as much to create. Styles must therefore
 // keep to properties that React Native and CSS spell alike.
 import { FONTS } from '../../config/theme';
+import { dimWhilePressed } from '../common/dimWhilePressed';
 import './Plate.css';
 
 export const Plate = ({ style, label, onPress, testID, children }) =>
@@ -12,6 +13,7 @@ export const Plate = ({ style, label, onPress, testID, children }) =>
       aria-label={label}
       data-testid={testID}
       onClick={onPress}
+      onPointerDown={dimWhilePressed}
       style={style}
     >
       {children}

@@ -1,12 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { glyphOf, ICON_FONT } from '../common/iconFont';
 import { PlateText } from './Plate';
 
-const FONT = Ionicons.getFontFamily();
-
-/** An Ionicon as plain text, centred in a line of `height`. */
+/** An Ionicon, centred in a line of `height`. */
 const PlateIcon = ({ name, size, height, ...text }) => (
-  <PlateText centered font={FONT} size={size} lineHeight={height} isWhole {...text}>
-    {String.fromCodePoint(Ionicons.glyphMap[name])}
+  <PlateText centered font={ICON_FONT} size={size} lineHeight={height} isWhole {...text}>
+    {glyphOf(name)}
   </PlateText>
 );
 
