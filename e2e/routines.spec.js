@@ -156,6 +156,41 @@ test('under reduced motion nothing tilts, glides or bursts', async ({ page }) =>
   await expect(page.getByTestId('confetti')).toHaveCount(0);
 });
 
+test('a long board draws only what is near, and the Tab key still reaches every task', async ({
+  page,
+}) => {
+  const titles = numberedTitles(40);
+  await openBoard(
+    page,
+    ['cleo', 'dev'].flatMap((owner) => storedTasks(owner, titles)),
+  );
+  const named = (name) => page.getByRole('checkbox', { name });
+  await expect(named('Task 2, Dev')).toBeVisible();
+  await expect(named('Task 30, Dev')).toHaveCount(0);
+
+  await named('Task 1, Cleo').focus();
+  for (const owner of ['Cleo', 'Dev']) {
+    for (const [index, title] of titles.entries()) {
+      await expect(named(`${title}, ${owner}`)).toBeFocused();
+      await expect(named(`${titles[index + 1] ?? title}, ${owner}`)).toBeAttached();
+      await page.keyboard.press('Tab');
+    }
+    await page.keyboard.press('Tab');
+  }
+});
+
+test('a task is carried to the far end of a long board', async ({ page }) => {
+  await openBoard(page, storedTasks('cleo', numberedTitles(50)));
+  const { x } = await centreOf(task(page, 'Task 2'));
+  const finger = await lift(page, 'Task 2');
+  await finger.moveTo({ x, y: (await topOf(page.getByRole('tablist'))) - 5 });
+  await expect(button(page, 'Add task for Cleo')).toBeInViewport({ ratio: 1, timeout: 30_000 });
+  await finger.up();
+  await expect
+    .poll(async () => (await shownTasks(page)).slice(-3))
+    .toEqual([49, 50, 2].map((number) => `Task ${number}, Cleo`));
+});
+
 test.describe('on a phone', () => {
   test.use({ viewport: PHONE });
 

@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 import CrashGuard from '../components/app/CrashGuard';
+import { useIsTabShown } from '../hooks/useIsTabShown';
 import { TABS } from './screens';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
 const TabFrame = ({ route, children }) => {
-  const isShown = useNavigationState((state) => state.routes[state.index].key === route.key);
+  const isShown = useIsTabShown(route);
   return (
     <View style={[styles.fill, !isShown && styles.behind]}>
       <CrashGuard>{children}</CrashGuard>

@@ -18,7 +18,12 @@ import {
 } from './slices/calendarSlice';
 import { clockTicked } from './slices/clockSlice';
 import { selectSettings, settingsChanged } from './slices/settingsSlice';
-import { loadFinished, selectIsLoaded, selectReadProblems } from './slices/storageSlice';
+import {
+  isOutOfReach,
+  loadFinished,
+  selectIsLoaded,
+  selectReadProblems,
+} from './slices/storageSlice';
 import { selectShownWeek, selectThisWeek } from './slices/weekSlice';
 
 /** The neighbours are drawn ahead, and theirs are read ahead so that they are drawn only once. */
@@ -38,8 +43,7 @@ function wantedRanges(state) {
 const rememberCalendars = (calendars) => (dispatch, getState) => {
   const state = getState();
   // While stored links are out of reach, what is remembered of them would be dropped.
-  const problems = Object.values(selectReadProblems(state));
-  if (problems.includes('unavailable') || problems.includes('newer')) return;
+  if (Object.values(selectReadProblems(state)).some(isOutOfReach)) return;
   const known = selectSettings(state).knownCalendars;
   const knownCalendars = rememberIdentities(known, selectLinkedIds(state), calendars);
   if (!isSame(known, knownCalendars)) dispatch(settingsChanged({ knownCalendars }));

@@ -16,7 +16,7 @@ import { selectShownSection } from '../redux/slices/boardSlice';
 import {
   addChecklist,
   selectColumns,
-  selectOwners,
+  selectColumnOwners,
   tasksDeleted,
 } from '../redux/slices/routineTasks';
 import { toggled } from '../utils/collections';
@@ -37,7 +37,7 @@ const StarterChecklistScreen = () => {
   const dispatch = useDispatch();
   const attempt = useAttempt();
   const toast = useToast();
-  const owners = useSelector(selectOwners);
+  const owners = useSelector(selectColumnOwners);
   const shownSection = useSelector(selectShownSection);
   const [checklist, setChecklist] = useState(() =>
     STARTER_CHECKLISTS.find(({ section }) => section === shownSection),

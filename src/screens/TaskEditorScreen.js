@@ -14,7 +14,7 @@ import {
   addTask,
   changeTask,
   selectOwnerId,
-  selectOwners,
+  selectColumnOwners,
   selectTask,
   taskRestored,
   tasksDeleted,
@@ -36,7 +36,7 @@ const TaskEditorScreen = ({ route }) => {
   const attempt = useAttempt();
   const toast = useToast();
   const store = useStore();
-  const owners = useSelector(selectOwners);
+  const owners = useSelector(selectColumnOwners);
   const task = useSelector((state) => selectTask(state, taskId));
   const [initial] = useState(() => startingValues(store.getState(), route.params));
   const form = useForm(initial, ({ title }) => ({ title: taskTitleProblem(title) }));

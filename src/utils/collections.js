@@ -13,9 +13,11 @@ export function addToGroup(groups, key, item) {
 
 export const unique = (items) => [...new Set(items)];
 
+export const without = (items, item) => items.filter((other) => other !== item);
+
 /** The list without the item if it was there, and with it if it was not. */
 export const toggled = (items, item) =>
-  items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+  items.includes(item) ? without(items, item) : [...items, item];
 
 /** Compares plain data by content. */
 export function isSame(a, b) {

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useAttempt } from '../../hooks/useFeedback';
 import { selectAccess } from '../../redux/slices/accessSlice';
 import { finishOnboarding, suggestLinks } from '../../redux/slices/onboarding';
-import { toggled } from '../../utils/collections';
+import { toggled, without } from '../../utils/collections';
 import { tidy } from '../../utils/text';
 import CalendarChooser from '../calendars/CalendarChooser';
 import Button from '../common/Button';
@@ -27,7 +27,6 @@ const CalendarsStep = ({ answers }) => {
     name: tidy(answers.member.name),
     calendarIds: ownIds,
   };
-  const without = (ids, id) => ids.filter((other) => other !== id);
 
   if (isListing) return <Label tone="quiet">Looking for calendars…</Label>;
   return (

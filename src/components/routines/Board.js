@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { selectIsEditing, selectShownSection } from '../../redux/slices/boardSlice';
-import { selectColumns, selectOwners } from '../../redux/slices/routineTasks';
+import { selectColumns, selectColumnOwners } from '../../redux/slices/routineTasks';
 import Label from '../common/Label';
 import BoardHint from './BoardHint';
 import ColumnFooter from './ColumnFooter';
@@ -13,6 +13,7 @@ import DropMark from './DropMark';
 import MovableTask from './MovableTask';
 import { useBoardDrag } from './useBoardDrag';
 import { useBoardLayout } from './useBoardLayout';
+import { useIsNear } from './useIsNear';
 import { MotionContext } from './useSpot';
 import { useTaskActions } from './useTaskActions';
 
@@ -23,7 +24,7 @@ import { useTaskActions } from './useTaskActions';
 const Board = () => {
   const section = useSelector(selectShownSection);
   const isEditing = useSelector(selectIsEditing);
-  const owners = useSelector(selectOwners);
+  const owners = useSelector(selectColumnOwners);
   const columns = useSelector((state) => selectColumns(state, section));
   const hasChildren = owners.length > 1;
   const needsHint = !hasChildren || columns.every(({ tasks }) => tasks.length === 0);
@@ -45,23 +46,32 @@ const Board = () => {
     ),
   });
 
+  const isNear = useIsNear(motion.scrolled, metrics, order.flat().length);
+
+  function drawTask(owner, task, isFirst, isLast) {
+    const spot = layout.tasks[task.id];
+    const isOnTop = task.id === lifted.id;
+    // A keyboard or a screen reader enters a column at either end, wherever the board is scrolled.
+    if (!(isFirst || isLast || isOnTop || isNear(spot))) return [];
+    return (
+      <MovableTask
+        key={task.id}
+        {...spot}
+        isHeld={isOnTop && lifted.isHeld}
+        {...{ task, owner, owners, isOnTop, isFirst, isLast, isEditing, metrics, actions }}
+      />
+    );
+  }
+
   const parts = columns.flatMap(({ owner, tasks }, column) => [
     <ColumnFrame
       key={`frame ${owner.id}`}
       start={layout.columns[column]}
       {...{ column, owner, tasks, section, metrics }}
     />,
-    ...tasks.map((task, index) => (
-      <MovableTask
-        key={task.id}
-        {...layout.tasks[task.id]}
-        isOnTop={task.id === lifted.id}
-        isHeld={task.id === lifted.id && lifted.isHeld}
-        isFirst={index === 0}
-        isLast={index === tasks.length - 1}
-        {...{ task, owner, owners, isEditing, metrics, actions }}
-      />
-    )),
+    ...tasks.flatMap((task, index) =>
+      drawTask(owner, task, index === 0, index === tasks.length - 1),
+    ),
     <ColumnFooter
       key={`footer ${owner.id}`}
       start={layout.footers[column]}
@@ -75,6 +85,7 @@ const Board = () => {
       <Animated.ScrollView
         ref={scrollRef}
         testID="routine-board"
+        style={styles.view}
         contentContainerStyle={styles.content}
         onLayout={onViewLayout}
         onScroll={onScroll}
@@ -102,6 +113,7 @@ const Board = () => {
 };
 
 const styles = StyleSheet.create({
+  view: Platform.select({ web: { willChange: 'scroll-position' }, default: {} }),
   content: { flexGrow: 1 },
   board: { zIndex: 1 },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },

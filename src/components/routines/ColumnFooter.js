@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Button from '../common/Button';
-import { placed, positionAt, useSpot } from './useSpot';
+import Placed from './Placed';
 
 const ColumnFooter = ({ column, start, owner, metrics }) => {
   const { navigate } = useNavigation();
-  const spot = useSpot('footers', column, start);
-  const motion = useAnimatedStyle(() => positionAt(spot));
   return (
-    <Animated.View style={[placed, { width: metrics.cardWidth }, motion]}>
+    <Placed group="footers" name={column} start={start} style={{ width: metrics.cardWidth }}>
       <Button
         kind="plain"
         icon="add"
@@ -17,7 +14,7 @@ const ColumnFooter = ({ column, start, owner, metrics }) => {
         aria-label={`Add task for ${owner.name}`}
         onPress={() => navigate('TaskEditor', { ownerId: owner.id })}
       />
-    </Animated.View>
+    </Placed>
   );
 };
 

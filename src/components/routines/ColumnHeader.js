@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACE, TOUCH_SIZE } from '../../config/theme';
@@ -22,7 +22,9 @@ function useJustFinished(done, total) {
   return last.isFinish;
 }
 
-const Progress = memo(function Progress({ owner, done, total, metrics }) {
+const ColumnHeader = ({ owner, tasks, metrics }) => {
+  const done = useSelector((state) => selectDoneCount(state, tasks));
+  const total = tasks.length;
   const { isCompact, nameHeight, barHeight, cardWidth } = metrics;
   const color = inkOf(owner.color, useTheme());
   const isStill = useReducedMotion();
@@ -48,13 +50,6 @@ const Progress = memo(function Progress({ owner, done, total, metrics }) {
       {justFinished && !isStill && <Confetti spread={cardWidth * 0.42} />}
     </View>
   );
-});
-
-/** A tick is painted first, and the count follows it. */
-const ColumnHeader = ({ owner, tasks, metrics }) => {
-  const done = useSelector((state) => selectDoneCount(state, tasks));
-  const counts = useDeferredValue(useMemo(() => ({ done, total: tasks.length }), [done, tasks]));
-  return <Progress {...counts} owner={owner} metrics={metrics} />;
 };
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RADIUS, SPACE } from '../../config/theme';
 import { fitTitle } from '../../domain/routines/boardMetrics';
+import { useInstantToggle } from '../../hooks/useInstantToggle';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { selectIsDone } from '../../redux/slices/routineTicks';
 import { inkOf, tintOf } from '../../utils/color';
@@ -10,8 +11,8 @@ import Button from '../common/Button';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
+import Tick from '../common/Tick';
 import TaskPicture from './TaskPicture';
-import { contained } from './useSpot';
 
 const ROOMY = { picture: 52, check: 36, gap: SPACE.m };
 const COMPACT = { picture: 44, check: 28, gap: 6 };
@@ -25,7 +26,8 @@ const ARROWS = [
 const TaskCard = ({ task, owner, owners, isFirst, isLast, isEditing, metrics, actions }) => {
   const styles = useStyles();
   const theme = useTheme();
-  const isDone = useSelector((state) => selectIsDone(state, task.id)) && !isEditing;
+  const isTicked = useSelector((state) => selectIsDone(state, task.id)) && !isEditing;
+  const [isDone, toggle] = useInstantToggle(isTicked, () => actions.tick(task.id));
   const { cardWidth: width, cardHeight: height, arrowsWidth, scale } = metrics;
   const { picture, check, gap } = metrics.isCompact ? COMPACT : ROOMY;
   const titleWidth = width - picture - 3 * gap - (arrowsWidth || check + gap);
@@ -45,7 +47,7 @@ const TaskCard = ({ task, owner, owners, isFirst, isLast, isEditing, metrics, ac
 
   const surface = isDone ? { backgroundColor: tintOf(owner.color, theme) } : styles.open;
   return (
-    <View style={[styles.card, contained, surface, { width, height }]}>
+    <View style={[styles.card, surface, { width, height }]}>
       <Tap
         {...(isEditing
           ? { 'aria-label': `Edit ${task.title}, ${owner.name}` }
@@ -59,7 +61,7 @@ const TaskCard = ({ task, owner, owners, isFirst, isLast, isEditing, metrics, ac
         onAccessibilityAction={({ nativeEvent }) =>
           spokenActions.find(({ name }) => name === nativeEvent.actionName).run()
         }
-        onPress={() => actions.tap(task.id)}
+        onPress={isEditing ? () => actions.edit(task.id) : toggle}
         style={[styles.face, { gap, paddingHorizontal: gap }]}
       >
         <TaskPicture icon={task.icon} color={owner.color} size={picture}>
@@ -77,13 +79,7 @@ const TaskCard = ({ task, owner, owners, isFirst, isLast, isEditing, metrics, ac
         >
           {task.title}
         </Label>
-        {!isEditing && (
-          <Icon
-            name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
-            size={check}
-            color={isDone ? inkOf(owner.color, theme) : theme.colors.outline}
-          />
-        )}
+        {!isEditing && <Tick isChecked={isDone} size={check} color={inkOf(owner.color, theme)} />}
       </Tap>
       {isEditing &&
         ARROWS.map(({ name, step }) => (

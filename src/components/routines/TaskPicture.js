@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { RADIUS, TOUCH_SIZE } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -21,4 +22,4 @@ const styles = StyleSheet.create({
   well: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
 });
 
-export default TaskPicture;
+export default memo(TaskPicture);

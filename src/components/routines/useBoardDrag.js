@@ -65,6 +65,16 @@ export function useBoardDrag({ order, metrics, height, onTap, onDrop }) {
     [glides, inHand, landing, metrics, order, scrolled, shown],
   );
 
+  const onMove = useCallback(
+    (touch) => {
+      'worklet';
+      if (!hold.get()) return;
+      hold.set(movedTo(hold.get(), touch));
+      follow(hold.get());
+    },
+    [follow, hold],
+  );
+
   const gesture = useMemo(
     () =>
       holdGesture({
@@ -85,12 +95,7 @@ export function useBoardDrag({ order, metrics, height, onTap, onDrop }) {
           follow(held);
           scheduleOnRN(setLifted, { id: held.id, isHeld: true });
         },
-        onMove(touch) {
-          'worklet';
-          if (!hold.get()) return;
-          hold.set(movedTo(hold.get(), touch));
-          follow(hold.get());
-        },
+        onMove,
         onRelease(touch, isLetGo) {
           'worklet';
           const held = hold.get();
@@ -101,7 +106,7 @@ export function useBoardDrag({ order, metrics, height, onTap, onDrop }) {
           scheduleOnRN(letGo, held.id, isLetGo ? outcome : null);
         },
       }),
-    [follow, glides, hold, landing, letGo, metrics, order, scrolled, shown, touched],
+    [follow, glides, hold, landing, letGo, metrics, onMove, order, scrolled, shown, touched],
   );
 
   const edgeScrolling = useFrameCallback(({ timeSincePreviousFrame }) => {
@@ -136,7 +141,7 @@ export function useBoardDrag({ order, metrics, height, onTap, onDrop }) {
     });
   }, [glides, hold, metrics, order, shown, touched]);
 
-  useBrowserTouches({ boardRef, scrollRef, hold, isHeld: lifted.isHeld });
+  useBrowserTouches({ boardRef, hold, isHeld: lifted.isHeld, onMove });
 
   const motion = useMemo(
     () => ({ shown, inHand, landing, scrolled }),

@@ -2,10 +2,6 @@
 import { useEffect } from 'react';
 import { listen } from '../../utils/listen';
 
-/** How far beyond the window cards are still drawn. */
-const DRAWN_MARGIN = 500;
-const CLIP_STEP = 200;
-
 /** A held card neither scrolls the list nor is pressed. */
 function guardTouches(board, hold) {
   let wasHeld = false;
@@ -29,27 +25,32 @@ function guardTouches(board, hold) {
   return listen(board, listeners, { capture: true, passive: false });
 }
 
-/** A browser works through every card on each frame, unless those far out of sight are clipped. */
-function clipFarCards(board, view) {
-  function update() {
-    const top = Math.round(view.scrollTop / CLIP_STEP) * CLIP_STEP;
-    const below = `calc(100% - 100vh - ${top + DRAWN_MARGIN}px)`;
-    board.style.clipPath = `inset(${top - DRAWN_MARGIN}px 0 ${below})`;
-  }
-  update();
-  return listen(view, { scroll: update });
+/** The page's other listeners, the gesture's among them, would take half of each frame to hear a move. */
+function takeMoves(onMove) {
+  let isMouse = true;
+  const listeners = {
+    pointermove(event) {
+      isMouse = event.pointerType === 'mouse';
+      event.stopPropagation();
+      if (event.isPrimary) onMove({ absoluteX: event.clientX, absoluteY: event.clientY });
+    },
+    touchmove(event) {
+      event.stopPropagation();
+      if (event.cancelable) event.preventDefault();
+    },
+    // Without a wheel, only the drag itself can scroll the board.
+    scroll: (event) => isMouse || event.stopPropagation(),
+  };
+  return listen(window, listeners, { capture: true, passive: false });
 }
 
-export function useBrowserTouches({ boardRef, scrollRef, hold, isHeld }) {
+export function useBrowserTouches({ boardRef, hold, isHeld, onMove }) {
   useEffect(() => guardTouches(boardRef.current, hold), [boardRef, hold]);
 
-  useEffect(
-    () => clipFarCards(boardRef.current, scrollRef.current.getScrollableNode()),
-    [boardRef, scrollRef],
-  );
+  useEffect(() => (isHeld ? takeMoves(onMove) : undefined), [isHeld, onMove]);
 
   useEffect(() => {
-    // This event ends a Pressable's press, which would keep the card dimmed.
+    // This event ends the press, which would keep the card dimmed.
     if (isHeld) boardRef.current.dispatchEvent(new MouseEvent('dragstart', { bubbles: true }));
   }, [boardRef, isHeld]);
 }

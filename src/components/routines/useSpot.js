@@ -1,58 +1,37 @@
 import { createContext, useContext } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimatedReaction } from 'react-native-reanimated';
 
-const IS_WEB = Platform.OS === 'web';
+export const GLIDE_MS = 200;
 
-export const GLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
+/** The control points of the glide's easing curve. */
+export const GLIDE_CURVE = [0.33, 1, 0.68, 1];
+
+/** How a held card tilts, in degrees, and the share by which it grows. */
+export const LIFT = { tilt: -1.5, growth: 0.03 };
 
 /** The shared values of `useBoardDrag`. */
 export const MotionContext = createContext(null);
 
-export const { placed, contained } = StyleSheet.create({
-  placed: { position: 'absolute', left: 0, top: 0 },
-  // For views of a set size: a tick inside one does not make a browser lay out the whole board.
-  contained: IS_WEB ? { contain: 'size layout' } : {},
-});
-
 /**
- * The style that puts a `placed` view at a spot, with any further `effects` of a transform. A
- * browser pays for each transform on every frame, so there a view at rest has none.
+ * Calls the worklet `moveTo(next, last, glides)` whenever a part of the board must move. From
+ * `first` on it follows `[group][name]` of the layout on show, or the finger while `isHeld`. Only
+ * the held card listens to the finger, so a drag's frames stay cheap.
  */
-export function positionAt({ now, resting }, effects = []) {
-  'worklet';
-  const { x, y } = now.get();
-  if (!IS_WEB) return { transform: [{ translateX: x }, { translateY: y }, ...effects] };
-  const { x: left, y: top } = resting.get();
-  const shift = x === left && y === top ? [] : [{ translateX: x - left }, { translateY: y - top }];
-  return { left, top, transform: [...shift, ...effects] };
-}
-
-/**
- * Where something is `now`, and where it was last told to be `resting`. It begins at `start` and
- * follows `[group][key]` of the layout on show, or the finger while `isHeld`. Only the held card
- * listens to the finger, so a drag's frames stay cheap.
- */
-export function useSpot(group, key, start, isHeld = false) {
+export function useSpot({ group, name, first, isHeld }, moveTo) {
   const { shown, inHand, scrolled } = useContext(MotionContext);
   const source = isHeld ? inHand : shown;
-  const now = useSharedValue(start);
-  const resting = useSharedValue(start);
 
   useAnimatedReaction(
-    () => (isHeld ? source.get() : source.get()[group][key]),
+    () => (isHeld ? source.get() : source.get()[group][name]),
     (next, previous) => {
-      const last = previous ?? resting.get();
+      const last = previous ?? first;
       if (!next || (next.x === last.x && next.y === last.y && next.height === last.height)) return;
       const { glides, margin, viewHeight } = shown.get();
       const isInView =
         Math.max(next.y, last.y) + (next.height ?? margin) > scrolled.get() &&
         Math.min(next.y, last.y) < scrolled.get() + viewHeight;
-      if (!isHeld) resting.set(next);
-      now.set(glides && isInView && !isHeld ? withTiming(next, GLIDE) : next);
+      moveTo(next, last, glides && isInView && !isHeld);
     },
-    [group, key, isHeld],
+    [group, name, isHeld],
   );
-
-  return { now, resting };
 }

@@ -17,6 +17,7 @@ export function useTaskActions() {
   const actions = useMemo(() => {
     const placeOf = (id) => selectPlaceOf(store.getState(), id);
     const edit = (taskId) => navigate('TaskEditor', { taskId });
+    const tick = (id) => attempt(toggleTask(id));
 
     const move = (id, ownerId, index) =>
       attempt((dispatch) => {
@@ -29,8 +30,9 @@ export function useTaskActions() {
 
     return {
       edit,
+      tick,
       move,
-      tap: (id) => (selectIsEditing(store.getState()) ? edit(id) : attempt(toggleTask(id))),
+      tap: (id) => (selectIsEditing(store.getState()) ? edit(id) : tick(id)),
       handTo: (id, ownerId) => move(id, ownerId, Infinity),
       step(id, by) {
         const { owner, index } = placeOf(id);

@@ -5,6 +5,7 @@ import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { SPACE, TOUCH_SIZE } from '../../config/theme';
 import { toFavorite } from '../../domain/shopping/items';
 import { useAttempt } from '../../hooks/useFeedback';
+import { useInstantToggle } from '../../hooks/useInstantToggle';
 import { toggleFavorite } from '../../redux/slices/favorites';
 import { changeItem, selectIsStarred } from '../../redux/slices/shoppingItems';
 import { selectItem } from '../../redux/slices/shoppingSlice';
@@ -13,20 +14,19 @@ import CheckRow from '../common/CheckRow';
 import Row from '../common/Row';
 import Star from '../common/Star';
 import SwipeToDelete from './SwipeToDelete';
-import Tick from './Tick';
 import { useDeleteItem } from './useDeleteItem';
 
-const ItemCheck = ({ id, onChange }) => {
+const ItemCheck = ({ id, unlessSwiped, onChange }) => {
   const item = useSelector((state) => selectItem(state, id));
+  const [isChecked, toggle] = useInstantToggle(item?.completed, onChange);
   if (!item) return null;
   return (
     <CheckRow
       label={item.title}
       detail={item.note}
-      checked={item.completed}
+      checked={isChecked}
       disabled={item.isUnsaved}
-      leading={<Tick isChecked={item.completed} />}
-      onChange={onChange}
+      onChange={unlessSwiped(toggle)}
       style={styles.check}
     />
   );
@@ -54,7 +54,7 @@ const ItemRow = ({ id }) => {
   const isSwiped = useRef(false);
 
   const currentItem = () => selectItem(store.getState(), id);
-  const tap = (act) => isSwiped.current || act(currentItem());
+  const unlessSwiped = (act) => () => isSwiped.current || act();
 
   if (!looks) return null;
   return (
@@ -67,12 +67,15 @@ const ItemRow = ({ id }) => {
       <Row style={styles.row}>
         <ItemCheck
           id={id}
-          onChange={(completed) => tap((item) => attempt(changeItem(item, { completed })))}
+          unlessSwiped={unlessSwiped}
+          onChange={(completed) =>
+            attempt((dispatch) => dispatch(changeItem(currentItem(), { completed })))
+          }
         />
         <Star
           name={looks.title}
           isStarred={looks.isStarred}
-          onPress={() => tap((item) => attempt(toggleFavorite(toFavorite(item))))}
+          onPress={unlessSwiped(() => attempt(toggleFavorite(toFavorite(currentItem()))))}
         />
         <Button
           iconOnly
@@ -80,7 +83,7 @@ const ItemRow = ({ id }) => {
           icon="ellipsis-horizontal"
           label={`Edit ${looks.title}`}
           disabled={looks.isUnsaved}
-          onPress={() => tap((item) => navigate('ItemEditor', { item }))}
+          onPress={unlessSwiped(() => navigate('ItemEditor', { item: currentItem() }))}
         />
       </Row>
     </SwipeToDelete>

@@ -7,7 +7,7 @@ import {
   linkedCalendarIds,
   ownersByCalendar,
 } from '../../domain/calendarLinks';
-import { isSame, toggled, unique } from '../../utils/collections';
+import { isSame, toggled, unique, without } from '../../utils/collections';
 import { lineProblem, tidy } from '../../utils/text';
 import { records } from '../records';
 import { calendarsListed } from './calendarSlice';
@@ -72,15 +72,14 @@ export const showCalendar = (id) => (dispatch, getState) => {
 /** Removes every link to a calendar, so that it is no longer read. */
 export const hideCalendar = (id) => (dispatch, getState) => {
   const state = getState();
-  const without = (ids) => ids.filter((other) => other !== id);
   dispatch(
-    settingsChanged({ linkedCalendarIds: without(selectSettings(state).linkedCalendarIds) }),
+    settingsChanged({ linkedCalendarIds: without(selectSettings(state).linkedCalendarIds, id) }),
   );
   dispatch(
     records.members.saved(
       selectMembers(state).map((member) => ({
         id: member.id,
-        calendarIds: without(member.calendarIds),
+        calendarIds: without(member.calendarIds, id),
       })),
     ),
   );

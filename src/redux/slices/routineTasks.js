@@ -11,11 +11,11 @@ const { saved, removed, selectAll, selectOne } = records.routineTasks;
 
 export const selectTask = selectOne;
 
-export const selectOwners = createSelector(selectMembers, ownersAmong);
+export const selectColumnOwners = createSelector(selectMembers, ownersAmong);
 
 /** Takes a section. */
 export const selectColumns = createSelector(
-  [selectAll, selectOwners, selectMemberAliases, (state, section) => section],
+  [selectAll, selectColumnOwners, selectMemberAliases, (state, section) => section],
   columnsOf,
 );
 
@@ -25,7 +25,7 @@ function requireColumn(state, section, ownerId) {
   return column;
 }
 
-function requireTask(state, id) {
+export function requireTask(state, id) {
   const task = selectTask(state, id);
   if (!task) throw new Error('This task has been deleted in the meantime.');
   return task;

@@ -2,7 +2,7 @@ import { completionKey, expiredKeys } from '../../domain/routines/completions';
 import { sampleRoutines } from '../../domain/sample/routines';
 import { records } from '../records';
 import { selectToday } from './clockSlice';
-import { selectOwnerId, selectTask } from './routineTasks';
+import { requireTask, selectOwnerId } from './routineTasks';
 
 const { saved, removed, selectAll, selectByKey } = records.routineCompletions;
 
@@ -27,7 +27,7 @@ export const toggleTask = (taskId) => (dispatch, getState) => {
     dispatch(removed(completionKey(taskId, today)));
     return;
   }
-  dispatch(saved(completionOf(state, selectTask(state, taskId))));
+  dispatch(saved(completionOf(state, requireTask(state, taskId))));
   const isFirstToday = selectDoneCount(state, records.routineTasks.selectAll(state)) === 0;
   if (isFirstToday) dispatch(removed(expiredKeys(selectAll(getState()), today)));
 };

@@ -12,7 +12,7 @@ import { records } from '../records';
 import { selectCalendars } from './calendarLinks';
 import { selectToday } from './clockSlice';
 import { changeFamily, selectFamily } from './familySlice';
-import { selectReadProblems } from './storageSlice';
+import { isOutOfReach, selectReadProblems } from './storageSlice';
 
 /** Asks for the carriers to be read, and written without waiting for more edits. */
 export const syncRequested = createAction('sharing/syncRequested');
@@ -69,7 +69,7 @@ export function selectChannelCalendar(state) {
 export function checkAllLoaded(state) {
   for (const type of SHARED_TYPES) {
     const problem = selectReadProblems(state)[type];
-    if (['unavailable', 'newer'].includes(problem)) throw new Error(describeProblem(type, problem));
+    if (isOutOfReach(problem)) throw new Error(describeProblem(type, problem));
   }
 }
 

@@ -4,6 +4,9 @@ import { createAction, createSlice } from '@reduxjs/toolkit';
 export const loadRequested = createAction('storage/loadRequested');
 export const saveRequested = createAction('storage/saveRequested');
 
+/** Whether a read's problem means that whole records exist which the app cannot see now. */
+export const isOutOfReach = (problem) => problem === 'unavailable' || problem === 'newer';
+
 const storageSlice = createSlice({
   name: 'storage',
   initialState: { isLoaded: false, readProblems: {}, saveError: null },
