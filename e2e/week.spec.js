@@ -15,7 +15,7 @@ const title = (page) => page.getByRole('heading', { level: 1 });
 
 test('check 2: two overlapping events sit side by side, each with a badge', async ({ page }) => {
   await openWeek(page);
-  const { x, y } = await slotPoint(page, '2027-06-15', 'Cleo', 10.2);
+  const { x, y } = await slotPoint(page, 'Cleo', 10.2);
   await page.touchscreen.tap(x, y);
   await expect(page.getByLabel('Start time')).toHaveValue('10:00');
   await expect(page.getByRole('checkbox', { name: 'Cleo', exact: true })).toBeChecked();
@@ -76,7 +76,7 @@ test('a header widens its day, and a chip shows one member in seven equal column
 }) => {
   await openWeek(page, DENTIST, event('Gym', 17, '08:00', '09:00', { calendarId: 'ben-calendar' }));
   const widthOf = async (day) =>
-    Math.round((await page.getByTestId(`slots-2027-06-${day}`).boundingBox()).width);
+    Math.round((await page.getByRole('button', { name: `day ${day} June` }).boundingBox()).width);
   const wide = await widthOf(15);
   await button(page, 'Thursday 17 June').tap();
   await expect.poll(() => widthOf(17)).toBe(wide);

@@ -5,8 +5,11 @@ function blocks(page, title) {
 }
 
 /** The point in a member's column of the wide day at an hour of the day. */
-async function slotPoint(page, day, memberName, hour) {
-  const ground = await page.getByTestId(`slots-${day}`).boundingBox();
+async function slotPoint(page, memberName, hour) {
+  const ground = await page
+    .getByTestId('empty-slots')
+    .and(page.locator(':not([aria-hidden="true"] *)'))
+    .boundingBox();
   const column = await page
     .getByRole('button', { name: /, today$/ })
     .getByText(memberName)

@@ -1,7 +1,8 @@
 // An entry is what a calendar holds. An event is an entry as the family sees it: with its
 // members, without its marker, and standing for all its copies.
 import { cached, unique } from '../utils/collections';
-import { byStart } from '../utils/intervals';
+import { rangeOfDays } from '../utils/days';
+import { byStart, touches } from '../utils/intervals';
 import { findConflicting } from './conflicts';
 import { markedMemberIds, splitMarker } from './markers';
 
@@ -90,4 +91,10 @@ export function deriveEvents(entries, links) {
   }
   const conflicting = findConflicting(events);
   return events.map((event) => (conflicting.has(event) ? flagged(event) : event));
+}
+
+/** `{ day, start, end, events }` for `count` days from `day` on. */
+export function agendaOf(events, day, count) {
+  const range = rangeOfDays(day, count);
+  return { day, ...range, events: events.filter((event) => touches(event, range)) };
 }

@@ -51,8 +51,8 @@ export function useForm(initialValues, findProblems) {
     finishWith,
     /** Like `finishWith`, if no field has a problem. */
     saveWith(task) {
-      setWasSubmitted(true);
-      if (!Object.values(findProblems(values)).some(Boolean)) finishWith(task);
+      if (Object.values(findProblems(values)).some(Boolean)) setWasSubmitted(true);
+      else finishWith(task);
     },
   };
 }

@@ -1,23 +1,28 @@
 import { useRef, useState } from 'react';
 
+/** A quicker task is done before its form would have been drawn again. */
+const BUSY_AFTER_MS = 100;
+
 /** Runs one task at a time, so that a double tap saves once, and keeps the last task's error. */
 export function useSubmit() {
   const isRunning = useRef(false);
-  const [status, setStatus] = useState({ isBusy: false, error: null });
+  const [isBusy, setIsBusy] = useState(false);
+  const [error, setError] = useState(null);
 
   async function submit(task) {
     if (isRunning.current) return;
     isRunning.current = true;
-    setStatus({ isBusy: true, error: null });
-    let error = null;
+    if (error) setError(null);
+    const timer = setTimeout(() => setIsBusy(true), BUSY_AFTER_MS);
     try {
       await task();
     } catch (thrown) {
-      error = thrown;
+      setError(thrown);
     }
+    clearTimeout(timer);
     isRunning.current = false;
-    setStatus({ isBusy: false, error });
+    setIsBusy(false);
   }
 
-  return { ...status, submit };
+  return { isBusy, error, submit };
 }

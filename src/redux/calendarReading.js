@@ -2,10 +2,10 @@
 import { createSelector, isAnyOf } from '@reduxjs/toolkit';
 import { calendar } from '../api/calendar';
 import { rememberIdentities } from '../domain/calendarLinks';
-import { coalesced } from '../utils/async';
+import { coalesced, createQueue } from '../utils/async';
 import { isSame } from '../utils/collections';
 import { rangeOfDays, shiftDay } from '../utils/days';
-import { byStart, clustersOf, spanOf } from '../utils/intervals';
+import { joined } from '../utils/intervals';
 import { checkAccess, selectAccess } from './slices/accessSlice';
 import { listCalendars, selectLinkedIds, selectShownCalendars } from './slices/calendarLinks';
 import {
@@ -14,7 +14,9 @@ import {
   draftRangeChanged,
   entriesRead,
   entryWritten,
+  selectCalendarError,
   selectHasRead,
+  weekReached,
 } from './slices/calendarSlice';
 import { clockTicked } from './slices/clockSlice';
 import { selectSettings, settingsChanged } from './slices/settingsSlice';
@@ -31,13 +33,12 @@ const WEEKS_AROUND = 2;
 
 /** The weeks around the one on screen, and this and next week for Today and the summary, and a draft's. */
 function wantedRanges(state) {
-  const around = shiftDay(selectShownWeek(state), -7 * WEEKS_AROUND);
-  const ranges = [
-    rangeOfDays(around, 7 * (2 * WEEKS_AROUND + 1)),
-    rangeOfDays(selectThisWeek(state), 14),
-    state.calendar.draftRange,
-  ];
-  return clustersOf(ranges.filter(Boolean).sort(byStart)).map(spanOf);
+  const around = Array.from({ length: 2 * WEEKS_AROUND + 1 }, (_, index) =>
+    rangeOfDays(shiftDay(selectShownWeek(state), 7 * (index - WEEKS_AROUND)), 7),
+  );
+  return [...around, rangeOfDays(selectThisWeek(state), 14), state.calendar.draftRange].filter(
+    Boolean,
+  );
 }
 
 const rememberCalendars = (calendars) => (dispatch, getState) => {
@@ -49,12 +50,27 @@ const rememberCalendars = (calendars) => (dispatch, getState) => {
   if (!isSame(known, knownCalendars)) dispatch(settingsChanged({ knownCalendars }));
 };
 
-const readCalendar = () => async (dispatch, getState) => {
+/** Reads those of the wanted ranges that pass `isDue`, and keeps what is known of the others. */
+const readRanges = (isDue) => async (dispatch, getState) => {
+  const wanted = wantedRanges(getState());
+  const due = joined(wanted.filter(isDue));
+  if (due.length === 0) return;
+  const ids = selectShownCalendars(getState()).map((one) => one.id);
+  const entries = await calendar.listEntries(ids, due);
+  dispatch(entriesRead({ entries, due, ranges: joined(wanted) }));
+};
+
+const readCalendar = () => async (dispatch) => {
   if (!(await dispatch(checkAccess('event')))) return;
   dispatch(rememberCalendars(await dispatch(listCalendars())));
-  const ids = selectShownCalendars(getState()).map((one) => one.id);
-  const ranges = wantedRanges(getState());
-  dispatch(entriesRead({ entries: await calendar.listEntries(ids, ranges), ranges }));
+  await dispatch(readRanges(() => true));
+};
+
+/** Turning a week costs one week's reading. After a failure nothing held is trusted. */
+const readUnread = () => (dispatch, getState) => {
+  const state = getState();
+  const isSound = state.calendar.ranges.length > 0 && selectCalendarError(state) === null;
+  return dispatch(isSound ? readRanges((range) => !selectHasRead(state, range)) : readCalendar());
 };
 
 const selectWhatToRead = createSelector(
@@ -68,13 +84,18 @@ const isReadTrigger = isAnyOf(clockTicked, calendarReadRequested, loadFinished);
 const CONFIRM_AFTER_MS = 80;
 
 export function keepCalendarRead({ dispatch }, listen) {
+  const enqueue = createQueue();
+  const reader = (read) =>
+    coalesced(
+      () => dispatch(read()).catch((error) => dispatch(calendarReadFailed(error.message))),
+      enqueue,
+    );
+
   listen({
     predicate: (action, state, previous) =>
       selectIsLoaded(state) &&
       (isReadTrigger(action) || selectWhatToRead(state) !== selectWhatToRead(previous)),
-    effect: coalesced(() =>
-      dispatch(readCalendar()).catch((error) => dispatch(calendarReadFailed(error.message))),
-    ),
+    effect: reader(readCalendar),
   });
   listen({
     actionCreator: entryWritten,
@@ -83,10 +104,5 @@ export function keepCalendarRead({ dispatch }, listen) {
       dispatch(calendarReadRequested());
     },
   });
-  listen({
-    actionCreator: draftRangeChanged,
-    effect({ payload: range }, { getState }) {
-      if (range && !selectHasRead(getState(), range)) dispatch(calendarReadRequested());
-    },
-  });
+  listen({ matcher: isAnyOf(weekReached, draftRangeChanged), effect: reader(readUnread) });
 }

@@ -6,8 +6,9 @@ import { device, isIos } from '../../test/device';
 import { disk } from '../../test/disk';
 import { storedEvent } from '../../test/household';
 import { bannerLabels, blocks } from '../../test/week';
-import * as blockModule from '../components/week/EventBlock';
-import { MINUTE } from '../utils/days';
+import { calendar } from '../api/calendar';
+import * as eventText from '../domain/eventText';
+import { MINUTE, rangeOfDays } from '../utils/days';
 
 const DENTIST = storedEvent('Dentist', '2027-06-15T10:00', '2027-06-15T11:00');
 const CALL = storedEvent('Call', '2027-06-15T10:30', '2027-06-15T11:30');
@@ -98,15 +99,38 @@ test('a swipe turns the week, a short drag does not, and Today leads back', asyn
   expect(blocks('Dentist')).toHaveLength(1);
 });
 
+test('a turn reads only the week that comes into reach, and keeps the others', async () => {
+  const far = storedEvent('Far', '2027-07-05T10:00', '2027-07-05T11:00');
+  const across = storedEvent('Across', '2027-07-04T23:00', '2027-07-05T01:00');
+  await showWeek({ events: [DENTIST, far, across] });
+  const listEntries = jest.spyOn(calendar, 'listEntries');
+  await press('Next week');
+  await pass();
+  expect(listEntries.mock.calls.map(([, ranges]) => ranges)).toEqual([
+    [rangeOfDays('2027-07-05', 7)],
+  ]);
+  listEntries.mockRestore();
+
+  for (const [turn, titles] of [
+    ['Next', ['Across']],
+    ['Next', ['Across', 'Far']],
+    ['Previous', ['Across']],
+    ['Previous', []],
+    ['Previous', ['Dentist']],
+  ]) {
+    await press(`${turn} week`);
+    await pass();
+    expect(blocks().map(({ label }) => label.split(',')[0])).toEqual(titles);
+  }
+});
+
 describe('drawing', () => {
   const FRIDAY = storedEvent('Choir', '2027-06-18T19:00', '2027-06-18T20:00');
   let drawBlock;
-  const drawn = () => [
-    ...new Set(drawBlock.mock.calls.splice(0).map(([props]) => props.event.title)),
-  ];
+  const drawn = () => [...new Set(drawBlock.mock.calls.splice(0).map(([event]) => event.title))];
 
   beforeEach(() => {
-    drawBlock = jest.spyOn(blockModule, 'default');
+    drawBlock = jest.spyOn(eventText, 'describeEvent');
   });
   afterEach(() => drawBlock.mockRestore());
 
@@ -132,6 +156,24 @@ describe('drawing', () => {
     await pass(MINUTE);
     expect(drawn()).toEqual(['Concert']);
   });
+});
+
+test('a tap on empty ground starts an event on that day, at that half hour, for that member', async () => {
+  const bens = { calendarId: 'ben-calendar' };
+  await showWeek({ events: [storedEvent('Choir', '2027-06-18T19:00', '2027-06-18T20:00', bens)] });
+  const [block] = blocks('Choir');
+  let day = block.element.parent;
+  while (StyleSheet.flatten(day.props.style)?.bottom !== 0) day = day.parent;
+  const locationX = StyleSheet.flatten(day.props.style).left + block.left + 1;
+  const locationY = (block.top / 19) * 16.7;
+  const [ground] = screen.getAllByTestId('empty-slots', { includeHiddenElements: true });
+  fireEvent.press(ground, { nativeEvent: { locationX, locationY } });
+  await pass();
+  type('Title', 'Piano');
+  await press('Save');
+  expect(blocks('Piano').map(({ label }) => label)).toEqual([
+    'Piano, Fri 18 Jun, 16:30 – 17:30, Ben',
+  ]);
 });
 
 test('the now-line pulses, except under reduced motion', async () => {

@@ -9,10 +9,10 @@ export function createQueue() {
 
 /**
  * Wraps a task so that it never runs twice at once. Calls that come while it runs are all
- * answered by one more run, so replies cannot arrive out of order or pile up.
+ * answered by one more run, so replies cannot arrive out of order or pile up. Tasks that share
+ * an `enqueue` also wait for each other.
  */
-export function coalesced(task) {
-  const enqueue = createQueue();
+export function coalesced(task, enqueue = createQueue()) {
   let waiting = null;
   return () => {
     waiting ??= enqueue(() => {

@@ -54,7 +54,8 @@ export function keepUnchanged(previous, next, keyOf) {
 export function cached(compute) {
   const results = new WeakMap();
   return (key) => {
-    if (!results.has(key)) results.set(key, compute(key));
-    return results.get(key);
+    let result = results.get(key);
+    if (result === undefined) results.set(key, (result = compute(key)));
+    return result;
   };
 }

@@ -26,3 +26,14 @@ export const spanOf = (cluster) => ({
   start: cluster[0].start,
   end: cluster.reduce((latest, { end }) => Math.max(latest, end), -Infinity),
 });
+
+/** The same time in the fewest intervals: those that overlap or adjoin become one. */
+export function joined(intervals) {
+  const runs = [];
+  for (const { start, end } of [...intervals].sort(byStart)) {
+    const last = runs.at(-1);
+    if (last && start <= last.end) last.end = Math.max(last.end, end);
+    else runs.push({ start, end });
+  }
+  return runs;
+}

@@ -29,7 +29,6 @@ class CrashGuard extends Component {
     if (!error) return this.props.children;
     return (
       <Card style={styles.card}>
-        {' '}
         <EmptyState
           icon="construct-outline"
           title="This screen ran into a problem"

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { clashesOf } from '../../domain/conflicts';
 import { describeClashes } from '../../domain/eventText';
 import { draftRangeChanged } from '../../redux/slices/calendarSlice';
@@ -15,7 +15,6 @@ const DAYS_READ = 31;
 /** Names what a draft, `{ start, end, allDay, memberIds }` from `startDay` on, would clash with. */
 const ClashLine = ({ draft, startDay, ownKey }) => {
   const dispatch = useDispatch();
-  const events = useSelector(selectEvents);
   const members = useSelector(selectMembers);
   const hour12 = useSelector(selectHour12);
   const { end } = draft;
@@ -26,7 +25,10 @@ const ClashLine = ({ draft, startDay, ownKey }) => {
     return () => dispatch(draftRangeChanged(null));
   }, [startDay, end, dispatch]);
 
-  const clashes = clashesOf(draft, events).filter((event) => event.key !== ownKey);
+  const clashes = useSelector(
+    (state) => clashesOf(draft, selectEvents(state)).filter((event) => event.key !== ownKey),
+    shallowEqual,
+  );
   if (clashes.length === 0) return null;
   return <Notice message={describeClashes(clashes, draft.memberIds, members, hour12)} />;
 };

@@ -4,7 +4,7 @@ import PlateIcon from './PlateIcon';
 
 export const BADGE_SIZE = 18;
 
-const CAP = { top: 0, left: 0, right: 0, height: 4, backgroundColor: FIXED_COLORS.badge };
+const CAP = { position: 'static', height: 4, backgroundColor: FIXED_COLORS.badge };
 
 const DISC = {
   width: BADGE_SIZE,

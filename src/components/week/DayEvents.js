@@ -1,3 +1,4 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { FIXED_COLORS } from '../../config/theme';
 import { describeEvent, timesOnDay } from '../../domain/eventText';
 import { namesOf, peopleOf } from '../../domain/members';
@@ -7,11 +8,11 @@ import EventBlock, { THINNEST_TITLED } from './EventBlock';
 import { PlateText } from './Plate';
 
 /** How many slivers a cluster holds, as they cannot say what they are. */
-const Count = ({ cluster, lane, top, view }) => {
+const Count = ({ cluster, lane, view }) => {
   const hasConflict = cluster.pieces.some(({ event }) => event.conflict);
   const style = {
     left: lane.left + Math.min(0, (lane.width - BADGE_SIZE) / 2),
-    top: top - BADGE_SIZE / 2,
+    top: cluster.start * view.minuteHeight - BADGE_SIZE / 2,
     width: BADGE_SIZE,
     borderRadius: BADGE_SIZE / 2,
     backgroundColor: hasConflict ? FIXED_COLORS.badge : view.theme.colors.text,
@@ -31,44 +32,62 @@ const Count = ({ cluster, lane, top, view }) => {
   );
 };
 
+const gapOf = ({ blockWidth }) => Math.min(1, blockWidth / 4);
+
+const isUntitled = (cluster) =>
+  cluster.pieces.length > 1 && cluster.blockWidth - gapOf(cluster) < THINNEST_TITLED;
+
 /** Overlapping events side by side, each as wide as the lane divided by their number. */
-const Cluster = ({ cluster, lane, agenda, dayName, view }) => {
+function blocksOf({ cluster, lane }, { agenda, dayName, view }) {
   const { pieces, blockWidth, isTooThin } = cluster;
-  const { members, minuteHeight, actions } = view;
-  const gap = Math.min(1, blockWidth / 4);
+  const { members, minuteHeight, textScale, actions } = view;
+  const gap = gapOf(cluster);
   const owner = view.lanes.find(({ id }) => id === lane.id);
 
-  const blocks = pieces.map(({ event, start, end }, index) => {
+  return pieces.map(({ event, start, end }, index) => {
     const people = peopleOf(event.memberIds, members);
     const names = namesOf(people);
     const times = timesOnDay(event, agenda, view.hour12);
-    return (
-      <EventBlock
-        key={index}
-        event={event}
-        label={describeEvent(event, dayName, times, names)}
-        times={times}
-        names={lane.id === ALL_LANE ? names : undefined}
-        color={owner.color ?? people[0].color}
-        left={lane.left + index * blockWidth + gap}
-        top={start * minuteHeight}
-        width={blockWidth - gap}
-        height={(end - start) * minuteHeight - 1}
-        textScale={view.textScale}
-        onPress={() => (isTooThin ? actions.openCluster(cluster) : actions.openEvent(event))}
-      />
-    );
+    return {
+      event,
+      times,
+      textScale,
+      label: describeEvent(event, dayName, times, names),
+      names: lane.id === ALL_LANE ? names : undefined,
+      color: owner.color ?? people[0].color,
+      left: lane.left + index * blockWidth + gap,
+      top: start * minuteHeight,
+      width: blockWidth - gap,
+      height: (end - start) * minuteHeight - 1,
+      open: () => (isTooThin ? actions.openCluster(cluster) : actions.openEvent(event)),
+    };
   });
+}
 
-  const isUntitled = pieces.length > 1 && blockWidth - gap < THINNEST_TITLED;
+/** Keyed by position, the blocks of the week that a page held before are reused. */
+const DayEvents = ({ lanes, ...day }) => {
+  const clusters = lanes.flatMap((lane) => lane.clusters.map((cluster) => ({ lane, cluster })));
+  const blocks = clusters.flatMap((placed) => blocksOf(placed, day));
+
+  // One handler for good, so that an edit draws again only the blocks that it changed.
+  const drawn = useRef(blocks);
+  useLayoutEffect(() => {
+    drawn.current = blocks;
+  });
+  const openAt = useCallback((position) => drawn.current[position].open(), []);
+
   return (
     <>
-      {blocks}
-      {isUntitled && (
-        <Count cluster={cluster} lane={lane} top={cluster.start * minuteHeight} view={view} />
-      )}
+      {blocks.map(({ open, ...block }, position) => (
+        <EventBlock key={position} {...block} position={position} onPress={openAt} />
+      ))}
+      {clusters
+        .filter(({ cluster }) => isUntitled(cluster))
+        .map((placed, position) => (
+          <Count key={position} {...placed} view={day.view} />
+        ))}
     </>
   );
 };
 
-export default Cluster;
+export default DayEvents;

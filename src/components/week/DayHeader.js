@@ -1,10 +1,7 @@
 import { memo } from 'react';
-import { useSelector } from 'react-redux';
-import { selectToday } from '../../redux/slices/clockSlice';
 import { formatDay } from '../../utils/format';
 import { initialOf } from '../../utils/text';
 import { Plate, PlateText } from './Plate';
-import { usePlacedDay } from './usePlacedDay';
 
 const NARROWEST_NAMED = 44;
 const NARROWEST_INITIALLED = 9;
@@ -36,14 +33,13 @@ function laneLabel({ id, left, width }, { lanes, textScale }) {
 }
 
 /** A day's date and the names of its lanes. A tap makes it the wide day. */
-const DayHeader = ({ day, index, view }) => {
-  const { lanes } = usePlacedDay(day, index, view);
-  const isToday = useSelector((state) => selectToday(state) === day);
+const DayHeader = ({ placed: { agenda, column, lanes }, index, view }) => {
+  const { day, isToday } = agenda;
   const { colors } = view.theme;
-  const { size, lines } = datePatterns(view.columns[index].width / view.textScale);
+  const { size, lines } = datePatterns(column.width / view.textScale);
   const hasLaneLabels = lanes.length > 1;
   const style = {
-    ...view.columns[index],
+    ...column,
     height: view.headerHeight,
     justifyContent: 'center',
     paddingBottom: hasLaneLabels ? 18 * view.textScale : 0,

@@ -1,13 +1,11 @@
-import { memo, useDeferredValue } from 'react';
-import { useSelector } from 'react-redux';
+import { memo } from 'react';
 import { countOutside } from '../../domain/week/dayGeometry';
-import { selectShownWeek } from '../../redux/slices/weekSlice';
-import { daysFrom } from '../../utils/days';
 import { formatDay } from '../../utils/format';
 import { counted } from '../../utils/text';
 import { Plate, PlateText } from './Plate';
 import PlateIcon from './PlateIcon';
-import { usePlacedDay } from './usePlacedDay';
+import { usePaintedWeek } from './usePaintedWeek';
+import { usePlacedDays } from './usePlacedDays';
 
 const HEIGHT = 20;
 const WIDEST = 44;
@@ -17,10 +15,8 @@ const EDGES = {
   later: { icon: 'chevron-down', place: { bottom: 2 } },
 };
 
-const DayHints = ({ day, index, view, visible, onReveal }) => {
-  const { lanes } = usePlacedDay(day, index, view);
+const DayHints = ({ placed: { agenda, column, lanes }, view, visible, onReveal }) => {
   const { colors } = view.theme;
-  const column = view.columns[index];
   const width = Math.min(WIDEST, column.width - 2);
 
   return Object.entries(countOutside(lanes, visible))
@@ -28,7 +24,7 @@ const DayHints = ({ day, index, view, visible, onReveal }) => {
     .map(([edge, count]) => (
       <Plate
         key={edge}
-        label={`${counted(count, `${edge} event`)} on ${formatDay(day, 'EEEE')}`}
+        label={`${counted(count, `${edge} event`)} on ${formatDay(agenda.day, 'EEEE')}`}
         onPress={() => onReveal(edge)}
         style={{
           ...EDGES[edge].place,
@@ -52,8 +48,8 @@ const SteadyHints = memo(DayHints);
 
 /** Marks at the grid's edges for each day's events that are scrolled out of view. */
 const EdgeHints = (props) =>
-  daysFrom(useDeferredValue(useSelector(selectShownWeek)), 7).map((day, index) => (
-    <SteadyHints key={index} day={day} index={index} {...props} />
+  usePlacedDays(usePaintedWeek(), props.view).map((placed, index) => (
+    <SteadyHints key={index} placed={placed} {...props} />
   ));
 
 export default EdgeHints;

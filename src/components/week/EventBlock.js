@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FIXED_COLORS, FONTS, RADIUS } from '../../config/theme';
 import { fitText } from '../../domain/week/fitText';
 import ConflictBadge, { BADGE_SIZE } from './ConflictBadge';
@@ -83,16 +84,16 @@ function faceOf(props) {
 
 /** One piece of an event. `names` is given where no column says whose it is. */
 const EventBlock = (props) => {
-  const { event, label, color, left, top, width, height, onPress } = props;
+  const { event, label, color, left, top, width, height, position, onPress } = props;
   const { content, padding, badge } = faceOf(props);
   const borderRadius = content && RADIUS.small;
   const style = { left, top, width, height, backgroundColor: color, borderRadius, ...padding };
   return (
-    <Plate testID="event-block" label={label} onPress={onPress} style={style}>
+    <Plate testID="event-block" label={label} onPress={() => onPress(position)} style={style}>
       {content}
       {event.conflict && <ConflictBadge position={badge} />}
     </Plate>
   );
 };
 
-export default EventBlock;
+export default memo(EventBlock);

@@ -1,7 +1,7 @@
 import { createContext, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
-import { calendarReadRequested } from '../../redux/slices/calendarSlice';
+import { weekReached } from '../../redux/slices/calendarSlice';
 import { selectShownWeek } from '../../redux/slices/weekSlice';
 import { daysBetween, shiftDay } from '../../utils/days';
 
@@ -24,7 +24,7 @@ const Pages = ({ view, onShow, children }) => {
   useLayoutEffect(() => onShow(shown), [onShow, shown]);
 
   useEffect(() => {
-    if (centre !== undefined) dispatch(calendarReadRequested());
+    if (centre !== undefined) dispatch(weekReached());
   }, [centre, dispatch]);
 
   const numbers = Math.abs(centre - shown) <= 1 ? [centre - 1, centre, centre + 1] : [shown];

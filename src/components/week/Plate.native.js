@@ -15,7 +15,7 @@ export const Plate = ({ style, label, onPress, testID, children }) =>
       {children}
     </Pressable>
   ) : (
-    <View testID={testID} style={[styles.plate, styles.passive, style]}>
+    <View testID={testID} style={[styles.plate, styles.holder, style]}>
       {children}
     </View>
   );
@@ -55,6 +55,7 @@ export const PlateText = (props) => {
 
 const styles = StyleSheet.create({
   plate: { position: 'absolute' },
+  holder: { pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
   pressed: { opacity: OPACITY.pressed },
   text: { includeFontPadding: false },

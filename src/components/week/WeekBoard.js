@@ -1,21 +1,25 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RADIUS, SPACE } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { selectCalendarError, selectHasRead } from '../../redux/slices/calendarSlice';
+import { selectZoneOffset } from '../../redux/slices/clockSlice';
 import { selectWeekStartsOn } from '../../redux/slices/settingsSlice';
 import { selectShownWeek } from '../../redux/slices/weekSlice';
 import { rangeOfDays } from '../../utils/days';
 import Label from '../common/Label';
 import WeekPager from './WeekPager';
 
+const selectShownRange = createSelector([selectShownWeek, selectZoneOffset], (week) =>
+  rangeOfDays(week, 7),
+);
+
 /** A week that has not been read must not pass for a free one. */
 const UnreadNote = () => {
   const styles = useStyles();
-  const week = useSelector(selectShownWeek);
-  const range = rangeOfDays(week, 7);
-  const hasRead = useSelector((state) => selectHasRead(state, range));
+  const hasRead = useSelector((state) => selectHasRead(state, selectShownRange(state)));
   const hasFailed = useSelector(selectCalendarError) !== null;
   if (hasRead) return null;
   return (
@@ -54,6 +58,7 @@ const useStyles = themedStyles(({ colors, shadow }) =>
       borderRadius: RADIUS.card,
       backgroundColor: colors.card,
       boxShadow: shadow,
+      ...Platform.select({ web: { contain: 'strict' } }),
     },
     note: {
       padding: SPACE.m,

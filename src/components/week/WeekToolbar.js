@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { SPACE } from '../../config/theme';
@@ -22,6 +22,7 @@ import Button from '../common/Button';
 import Label from '../common/Label';
 import Row from '../common/Row';
 import MemberChips from './MemberChips';
+import { usePaintedWeek } from './usePaintedWeek';
 
 const ONE_ROW_WIDTH = 1120;
 
@@ -31,12 +32,8 @@ const Title = ({ isTablet }) => (
   </Label>
 );
 
-const ConflictCount = ({ isTablet }) => {
+const ConflictsButton = memo(function ConflictsButton({ count, isTablet }) {
   const { navigate } = useNavigation();
-  // The week is painted first, and its count follows.
-  const week = useDeferredValue(useSelector(selectShownWeek));
-  const count = useSelector((state) => selectWeekConflicts(state, week).length);
-  if (count === 0) return null;
   const words = counted(count, 'conflict');
   return (
     <Button
@@ -47,6 +44,12 @@ const ConflictCount = ({ isTablet }) => {
       onPress={() => navigate('Conflicts')}
     />
   );
+});
+
+const ConflictCount = ({ isTablet }) => {
+  const week = usePaintedWeek();
+  const count = useSelector((state) => selectWeekConflicts(state, week).length);
+  return count > 0 && <ConflictsButton count={count} isTablet={isTablet} />;
 };
 
 const BackToToday = () => {

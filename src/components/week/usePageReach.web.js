@@ -9,8 +9,10 @@ export function usePageReach(isShown) {
   const ref = useRef(null);
   useEffect(() => {
     const page = ref.current;
+    const tabIndex = isShown ? 0 : -1;
     const apply = () => {
-      for (const button of page.querySelectorAll('button')) button.tabIndex = isShown ? 0 : -1;
+      for (const button of page.querySelectorAll(`button:not([tabindex="${tabIndex}"])`))
+        button.tabIndex = tabIndex;
     };
     const cancel = afterPaint(apply);
     const observer = new MutationObserver(apply);

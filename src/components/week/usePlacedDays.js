@@ -2,22 +2,30 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { placeDay } from '../../domain/week/dayGeometry';
 import { layoutDay } from '../../domain/week/dayLayout';
-import { selectAgenda } from '../../redux/slices/eventSelectors';
-import { selectMealsOfDay } from '../../redux/slices/mealSelectors';
+import { selectDaysOfWeek } from '../../redux/slices/weekDays';
 
-const place = weakMapMemoize((agenda, meals, view, index) => {
+const place = weakMapMemoize((agenda, view, index) => {
+  const column = view.columns[index];
   const layout = layoutDay(
     agenda,
     view.lanes.map((lane) => lane.id),
   );
   return {
     agenda,
-    ...placeDay(layout, meals, view.columns[index].width, index === view.wideIndex),
+    column,
+    ...placeDay(layout, agenda.meals, column.width, index === view.wideIndex),
   };
 });
 
-/** A day's `agenda`, `lanes` and `meals`, worked out once for its header, its body and its hints. */
-export const usePlacedDay = (day, index, view) =>
-  useSelector((state) =>
-    place(selectAgenda(state, day), selectMealsOfDay(state, day), view, index),
+export const placeDays = (agendas, view) =>
+  agendas.map((agenda, index) => place(agenda, view, index));
+
+/**
+ * Each day's `agenda`, `column`, `lanes` and `meals`, worked out once for its header, its body and
+ * its hints. A day that has not changed keeps its identity.
+ */
+export const usePlacedDays = (week, view) =>
+  placeDays(
+    useSelector((state) => selectDaysOfWeek(state, week)),
+    view,
   );

@@ -2,7 +2,7 @@
 // Each carries a `version`, and versions compare as text: the plan's stamp, then the recipe's.
 import { LIMITS } from '../../config/limits';
 import { MEAL_SLOTS } from '../../config/meals';
-import { groupBy } from '../../utils/collections';
+import { cached, groupBy } from '../../utils/collections';
 import { lineProblem } from '../../utils/text';
 import { UNTITLED } from '../events';
 import { joinMarker, splitMarker } from '../markers';
@@ -50,9 +50,10 @@ export function toPlannedMeal(record, recipesById) {
 export const mealNotes = (text, { date, slot, version }, token) =>
   joinMarker(text, 'meal', `${date} ${slot} ${version} ${token}`);
 
+export const isMealEntry = cached((entry) => splitMarker(entry.notes).name === 'meal');
+
 function toMealEvent(entry) {
   const marker = splitMarker(entry.notes);
-  if (marker.name !== 'meal') return [];
   const [date, slot, planStamp, recipeStamp, token = ''] = marker.value.split(/\s+/);
   const title = entry.title.trim() || UNTITLED;
   return { id: mealIdOf(date, slot), title, token, entry, ...versioned(planStamp, recipeStamp) };
@@ -60,7 +61,7 @@ function toMealEvent(entry) {
 
 /** A Map from a meal's id to the events, among these entries, that are marked as that meal. */
 export const mealEventsById = (entries) =>
-  groupBy(entries.flatMap(toMealEvent), (event) => event.id);
+  groupBy(entries.filter(isMealEntry).map(toMealEvent), (event) => event.id);
 
 /** What is known last of a slot: `planned`, unless an event is newer. Either can be absent. */
 export const latestMeal = (planned, events = []) =>

@@ -1,6 +1,6 @@
 // Turns a day's lanes and meals into rectangles, in points from the day's left edge and midnight.
 import { MEAL_MINUTES, MEAL_SLOTS } from '../../config/meals';
-import { byStart, clustersOf, overlaps, spanOf } from '../../utils/intervals';
+import { joined, overlaps, spanOf } from '../../utils/intervals';
 
 /** Below this width a finger cannot pick one block of a cluster. */
 const THINNEST_TARGET = 16;
@@ -52,7 +52,7 @@ function widestGap(lanes, width, interval) {
   const taken = lanes
     .filter((lane) => lane.clusters.some((cluster) => overlaps(cluster, interval)))
     .map((lane) => ({ start: lane.left, end: lane.left + lane.width }));
-  const walls = clustersOf([...taken, { start: width, end: width }].sort(byStart)).map(spanOf);
+  const walls = joined([...taken, { start: width, end: width }]);
   return walls
     .map((wall, index) => {
       const left = walls[index - 1]?.end ?? 0;
@@ -82,14 +82,24 @@ export function placeDay(layout, meals, width, isWide) {
   return placed.meals.every((meal) => meal.width >= strip) ? placed : place(width - strip);
 }
 
-/** What a tap on the grid means: the lane, its half hour, and a cluster too thin to hit, if any. */
-export function slotAt(lanes, x, minutes) {
-  const lane = lanes.find(({ left, width }) => x < left + width) ?? lanes.at(-1);
+const indexAt = (columns, x) => columns.findLastIndex(({ left }) => left <= Math.max(0, x));
+
+/** What a tap on a week means: the day, lane and half hour, and a cluster too thin to hit, if any. */
+export function slotAt(days, x, minutes) {
+  const { agenda, column, lanes } =
+    days[
+      indexAt(
+        days.map((day) => day.column),
+        x,
+      )
+    ];
+  const lane = lanes[indexAt(lanes, x - column.left)];
   const start = Math.floor(minutes / SLOT_MINUTES) * SLOT_MINUTES;
   const thinCluster = lane.clusters.find(
     (cluster) => cluster.isTooThin && cluster.start <= minutes && minutes < cluster.end,
   );
-  return { lane, start, end: start + SLOT_MINUTES, thinCluster };
+  const left = column.left + lane.left;
+  return { day: agenda.day, lane, left, start, end: start + SLOT_MINUTES, thinCluster };
 }
 
 /** How many of a day's events lie wholly before, and wholly after, the visible minutes. */

@@ -92,7 +92,13 @@ test('a tap means its half hour, and events out of view are counted', () => {
     event('2027-06-15T05:00', '2027-06-15T06:00'),
     event('2027-06-15T21:00', '2027-06-15T23:00'),
   ]);
-  expect(slotAt(lanes, 50, 10 * 60 + 47)).toMatchObject({ lane: { id: 'a' }, start: 10 * 60 + 30 });
+  const days = [0, 100].map((left) => ({ agenda: { day: `at ${left}` }, column: { left }, lanes }));
+  expect(slotAt(days, 150, 10 * 60 + 47)).toMatchObject({
+    day: 'at 100',
+    lane: { id: 'a' },
+    left: 100,
+    start: 10 * 60 + 30,
+  });
   expect(countOutside(lanes, { start: 6 * 60, end: 22 * 60 })).toEqual({ earlier: 1, later: 0 });
 });
 

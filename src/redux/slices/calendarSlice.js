@@ -1,14 +1,17 @@
 import { createAction, createSlice, original } from '@reduxjs/toolkit';
 import { isSame, keepUnchanged } from '../../utils/collections';
-import { byStart } from '../../utils/intervals';
+import { byStart, touches } from '../../utils/intervals';
 import { accessFound } from './accessSlice';
 
 export const calendarReadRequested = createAction('calendar/readRequested');
+export const weekReached = createAction('calendar/weekReached');
 
 /** `calendars` is null until listed. `ranges` are the intervals that `entries` cover. */
 const UNREAD = { calendars: null, entries: [], ranges: [], error: null };
 
 const keyOf = (entry) => entry.key;
+
+const touchesAny = (entry, ranges) => ranges.some((range) => touches(entry, range));
 
 const calendarSlice = createSlice({
   name: 'calendar',
@@ -17,10 +20,16 @@ const calendarSlice = createSlice({
     calendarsListed(state, { payload }) {
       if (!isSame(original(state).calendars, payload)) state.calendars = payload;
     },
-    // Frozen at the top, thousands of entries are spared Immer's walk through each of them.
-    entriesRead(state, { payload: { entries, ranges } }) {
+    /** `entries` are all that touch the intervals `due`. What lies outside `ranges` is let go. */
+    entriesRead(state, { payload: { entries, due, ranges } }) {
       const before = original(state);
-      state.entries = Object.freeze(keepUnchanged(before.entries, entries, keyOf));
+      const kept = before.entries.filter(
+        (entry) => touchesAny(entry, ranges) && !touchesAny(entry, due),
+      );
+      // Frozen at the top, thousands of entries are spared Immer's walk through each of them.
+      state.entries = Object.freeze(
+        keepUnchanged(before.entries, [...kept, ...entries].sort(byStart), keyOf),
+      );
       if (!isSame(before.ranges, ranges)) state.ranges = ranges;
       state.error = null;
     },

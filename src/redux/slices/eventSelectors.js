@@ -1,16 +1,14 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { listConflicts } from '../../domain/conflicts';
-import { deriveEvents } from '../../domain/events';
+import { agendaOf, deriveEvents } from '../../domain/events';
 import { layoutBanners } from '../../domain/week/banners';
-import { rangeOfDays } from '../../utils/days';
-import { touches } from '../../utils/intervals';
 import { records } from '../records';
 import { BY_CONTENT, selectOwners, selectShownCalendars } from './calendarLinks';
 import { selectZoneOffset } from './clockSlice';
 import { selectMemberAliases } from './familySlice';
 
 /** More than the days and weeks that are drawn at one time. */
-const AGENDAS_KEPT = 40;
+const AGENDAS_KEPT = 10;
 
 /** Every entry of the shown calendars that has been read, meals and carriers included. */
 export const selectEntries = createSelector(
@@ -37,24 +35,19 @@ export const selectEvents = createSelector(selectEntries, selectLinks, deriveEve
 export const selectEvent = (state, key) => selectEvents(state).find((event) => event.key === key);
 
 const agendaSelector = lruMemoize(
-  (day, count) => {
-    const selectRange = createSelector(selectZoneOffset, () => rangeOfDays(day, count));
-    return createSelector(
-      [selectEvents, selectRange],
-      (events, range) => ({ day, ...range, events: events.filter((one) => touches(one, range)) }),
+  (day, count) =>
+    createSelector(
+      [selectEvents, selectZoneOffset],
+      (events) => agendaOf(events, day, count),
       BY_CONTENT,
-    );
-  },
+    ),
   { maxSize: AGENDAS_KEPT },
 );
 
-/**
- * `{ day, start, end, events }` for `count` days from `day` on. It keeps its identity until one
- * of those events changes, which is why an edit redraws only the days that it touches.
- */
+/** The agenda of `count` days from `day` on. It keeps its identity until one of its events changes. */
 export const selectAgenda = (state, day, count = 1) => agendaSelector(day, count)(state);
 
-const selectWeekAgenda = (state, week) => selectAgenda(state, week, 7);
+export const selectWeekAgenda = (state, week) => selectAgenda(state, week, 7);
 
 export const selectWeekConflicts = createSelector(selectWeekAgenda, (agenda) =>
   listConflicts(agenda.events),

@@ -1,17 +1,29 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { MEAL_SLOTS } from '../../config/meals';
-import { latestMeal, mealEventsById, mealIdOf, toPlannedMeal } from '../../domain/meals/plan';
+import {
+  isMealEntry,
+  latestMeal,
+  mealEventsById,
+  mealIdOf,
+  toPlannedMeal,
+} from '../../domain/meals/plan';
 import { records } from '../records';
 import { BY_CONTENT } from './calendarLinks';
 import { selectEntries } from './eventSelectors';
 
 /** More than the days that are drawn at one time. */
-const DAYS_KEPT = 60;
+const DAYS_KEPT = 16;
+
+const selectMealEntries = createSelector(
+  selectEntries,
+  (entries) => entries.filter(isMealEntry),
+  BY_CONTENT,
+);
 
 const MEAL_SOURCES = [
   records.mealPlan.selectByKey,
   records.recipes.selectByKey,
-  createSelector(selectEntries, mealEventsById),
+  createSelector(selectMealEntries, mealEventsById),
 ];
 
 function findMeal(id, plan, recipes, events) {
@@ -25,19 +37,21 @@ export const selectMeal = createSelector(
   findMeal,
 );
 
+/** A function from a day to its meals, as `{ slot, title }`. */
+export const selectMealFinder = createSelector(
+  MEAL_SOURCES,
+  (...sources) =>
+    (day) =>
+      MEAL_SLOTS.flatMap(({ id: slot }) => {
+        const meal = findMeal(mealIdOf(day, slot), ...sources);
+        return meal ? { slot, title: meal.title } : [];
+      }),
+);
+
 const daySelector = lruMemoize(
-  (day) =>
-    createSelector(
-      MEAL_SOURCES,
-      (...sources) =>
-        MEAL_SLOTS.flatMap(({ id: slot }) => {
-          const meal = findMeal(mealIdOf(day, slot), ...sources);
-          return meal ? { slot, title: meal.title } : [];
-        }),
-      BY_CONTENT,
-    ),
+  (day) => createSelector(selectMealFinder, (mealsOf) => mealsOf(day), BY_CONTENT),
   { maxSize: DAYS_KEPT },
 );
 
-/** A day's meals as `{ slot, title }`. The result keeps its identity until one of them changes. */
+/** A day's meals. The result keeps its identity until one of them changes. */
 export const selectMealsOfDay = (state, day) => daySelector(day)(state);
