@@ -23,7 +23,13 @@ const ListRow = ({ label, detail, leading, trailing = CHEVRON, style, ...props }
 );
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  row: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingVertical: SPACE.xs,
+  },
   text: { flex: 1 },
 });
 

@@ -53,6 +53,8 @@ const useStyles = themedStyles(({ colors, liftedShadow }) =>
       maxHeight: '100%',
       outlineWidth: 0,
       outlineStyle: 'solid',
+      borderWidth: 1,
+      borderColor: colors.line,
       borderRadius: RADIUS.sheet,
       backgroundColor: colors.sheet,
       boxShadow: liftedShadow,

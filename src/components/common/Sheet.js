@@ -40,7 +40,7 @@ const Sheet = ({
         <Label heading={1} size="large" numberOfLines={2} style={styles.title}>
           {title}
         </Label>
-        {action && <Button kind="primary" {...action} />}
+        {action && <Button kind="primary" style={styles.action} {...action} />}
       </Row>
       {error && <Notice message={error.message} action={errorAction} style={styles.error} />}
       {scrolls ? (
@@ -65,7 +65,8 @@ const useStyles = themedStyles(({ colors }) =>
       borderBottomWidth: 1,
       borderColor: colors.line,
     },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
+    action: { maxWidth: '42%' },
     error: { marginHorizontal: SPACE.l, marginTop: SPACE.m },
   }),
 );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { MEAL_SLOTS } from '../../config/meals';
 import { RADIUS, SPACE } from '../../config/theme';
@@ -12,7 +12,12 @@ import Label from '../common/Label';
 import Row from '../common/Row';
 import Tap from '../common/Tap';
 
-const Slot = ({ date, slot, title }) => {
+const DATE_WIDTH = 150;
+
+/** In a narrower window, at the usual text size, a day's slots would break their words. */
+const ONE_ROW_WIDTH = 280;
+
+const Slot = ({ date, slot, title, isStacked }) => {
   const styles = useStyles();
   const isTablet = useIsTablet();
   const { navigate } = useNavigation();
@@ -20,7 +25,12 @@ const Slot = ({ date, slot, title }) => {
     <Tap
       aria-label={`${slot.label}, ${formatDay(date)}: ${title ?? 'not planned'}`}
       onPress={() => navigate('MealEditor', { date, slot: slot.id })}
-      style={[styles.slot, isTablet && styles.wideSlot, title ? styles.filled : styles.empty]}
+      style={[
+        styles.slot,
+        !isStacked && styles.sharing,
+        isTablet && styles.wideSlot,
+        title ? styles.filled : styles.empty,
+      ]}
     >
       <Label size={isTablet ? 'small' : 'caption'} tone="quiet">
         {slot.label}
@@ -40,6 +50,8 @@ const Slot = ({ date, slot, title }) => {
 const MealDay = ({ date, isToday }) => {
   const styles = useStyles();
   const isTablet = useIsTablet();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width < ONE_ROW_WIDTH * fontScale + (isTablet ? DATE_WIDTH * fontScale : 0);
   const meals = useSelector((state) => selectMealsOfDay(state, date));
   return (
     <View style={[styles.day, isTablet && styles.wideDay]}>
@@ -47,17 +59,18 @@ const MealDay = ({ date, isToday }) => {
         heading={2}
         size={isTablet ? 'large' : 'body'}
         tone={isToday ? 'accent' : 'text'}
-        style={isTablet && styles.date}
+        style={isTablet && [styles.date, { width: DATE_WIDTH * fontScale }]}
       >
         {formatDay(date, 'EEEE d')}
         {isToday && `${isTablet ? '\n' : ' · '}Today`}
       </Label>
-      <Row style={[styles.slots, isTablet && styles.wideSlots]}>
+      <Row style={[styles.slots, isTablet && styles.wideSlots, isStacked && styles.stacked]}>
         {MEAL_SLOTS.map((slot) => (
           <Slot
             key={slot.id}
             date={date}
             slot={slot}
+            isStacked={isStacked}
             title={meals.find((meal) => meal.slot === slot.id)?.title}
           />
         ))}
@@ -70,11 +83,12 @@ const useStyles = themedStyles(({ colors, shadow }) =>
   StyleSheet.create({
     day: { gap: SPACE.xs },
     wideDay: { flexGrow: 1, flexDirection: 'row' },
-    date: { width: 150, alignSelf: 'center' },
+    date: { alignSelf: 'center' },
     slots: { alignItems: 'stretch' },
     wideSlots: { flex: 1, gap: SPACE.m },
+    stacked: { flexDirection: 'column' },
+    sharing: { flex: 1 },
     slot: {
-      flex: 1,
       padding: SPACE.s + 2,
       borderWidth: 1,
       borderRadius: RADIUS.card,

@@ -11,8 +11,8 @@ import Label from '../common/Label';
 import Row from '../common/Row';
 import SectionSwitch from './SectionSwitch';
 
-/** From this width on, the starter checklist's button has room for its label. */
-const WIDE = 1000;
+/** From these widths on, at the usual text size, the buttons have room for their labels. */
+const LABELLED_FROM = { checklist: 1000, edit: 260 };
 
 const BoardHeader = () => {
   const dispatch = useDispatch();
@@ -36,13 +36,14 @@ const BoardHeader = () => {
         <Row style={[styles.actions, isTablet && styles.wideActions]}>
           <Button
             icon="list"
-            iconOnly={width < WIDE * fontScale}
+            iconOnly={width < LABELLED_FROM.checklist * fontScale}
             label="Use starter checklist"
             onPress={() => navigate('StarterChecklist')}
           />
           <Button
             kind={isEditing ? 'primary' : 'secondary'}
             icon={isEditing ? 'checkmark' : 'pencil'}
+            iconOnly={width < LABELLED_FROM.edit * fontScale}
             label={isEditing ? 'Done' : 'Edit'}
             onPress={() => dispatch(editingSet(!isEditing))}
           />
@@ -60,7 +61,7 @@ const BoardHeader = () => {
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.s, paddingHorizontal: SPACE.m, paddingTop: SPACE.m, paddingBottom: SPACE.s },
-  date: { flex: 1, paddingLeft: SPACE.xs },
+  date: { flex: 1, minWidth: 0, paddingLeft: SPACE.xs },
   actions: { justifyContent: 'flex-end' },
   wideActions: { flex: 1, flexWrap: 'wrap' },
   hint: { textAlign: 'center' },

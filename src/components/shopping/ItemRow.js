@@ -96,7 +96,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: TOUCH_SIZE + SPACE.s,
     paddingLeft: SPACE.m,
-    paddingVertical: SPACE.xs,
   },
 });
 
