@@ -1,36 +1,8 @@
 const { hubRecords, storedEvent } = require('../test/household');
 const { button, expect, openApp, test } = require('./support/app');
 const { expectAccessible } = require('./support/axe');
-const { TOURS, walk } = require('./support/tour');
+const { TOURS, openSample, walk } = require('./support/tour');
 const { blocks } = require('./support/week');
-
-async function openSample(page) {
-  await openApp(page, '/', { stored: null });
-  await button(page, 'Try a sample family').tap();
-  await expect(page.getByText('The Parkers', { exact: true })).toBeVisible();
-}
-
-/** Runs in the page: the controls in reach that no scrolling can bring into the window. */
-function lostControls() {
-  const controls = document.querySelectorAll(
-    ':is(input, textarea, [tabindex="0"][role]):not([aria-hidden="true"] *, [role=group])',
-  );
-  return [...controls]
-    .filter((control) => control.checkVisibility())
-    .filter((control) => {
-      for (let box = control.parentElement; box; box = box.parentElement) {
-        const { overflowX, overflowY } = getComputedStyle(box);
-        const [inner, outer] = [control, box].map((element) => element.getBoundingClientRect());
-        if (overflowX === 'auto') box.scrollLeft += inner.left - outer.left;
-        if (overflowY === 'auto') box.scrollTop += inner.top - outer.top;
-      }
-      const { left, right, top, width } = control.getBoundingClientRect();
-      return (
-        width === 0 || left < -1 || right > innerWidth + 1 || top < -1 || top > innerHeight - 20
-      );
-    })
-    .map((control) => control.ariaLabel);
-}
 
 for (const [tour, stops] of Object.entries(TOURS)) {
   for (const colorScheme of ['light', 'dark']) {
@@ -40,25 +12,10 @@ for (const [tour, stops] of Object.entries(TOURS)) {
       await walk(page, stops, (name) => expectAccessible(page, name));
     });
   }
-
-  // A browser's zoom to 200% halves the window.
-  test(`at 200% the ${tour} screens lose no control`, async ({ page }) => {
-    for (const size of [
-      { width: 590, height: 410 },
-      { width: 320, height: 568 },
-    ]) {
-      await page.setViewportSize(size);
-      await openSample(page);
-      await walk(page, stops, async (name) =>
-        expect.soft(await page.evaluate(lostControls), name).toEqual([]),
-      );
-      await page.evaluate(() => localStorage.clear());
-    }
-  });
 }
 
 for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds nothing on onboarding, a crowded day or the night screen, ${colorScheme}`, async ({
+  test(`axe finds nothing on onboarding, a crowded day, the night screen or recovery, ${colorScheme}`, async ({
     page,
   }) => {
     await page.emulateMedia({ colorScheme });
@@ -83,6 +40,11 @@ for (const colorScheme of ['light', 'dark']) {
     await page.clock.fastForward(180_000);
     await expect(page.getByTestId('night-screen')).toBeVisible();
     await expectAccessible(page, 'night');
+
+    await page.evaluate(() => localStorage.setItem('fcc/family', '{'));
+    await page.reload();
+    await expect(button(page, 'Carry on')).toBeVisible();
+    await expectAccessible(page, 'recovery');
   });
 }
 

@@ -8,6 +8,7 @@ import { createAppStore } from '../src/redux/store';
 import { appStateListeners, device, isIos } from './device';
 import { disk } from './disk';
 import { CALENDARS, FAMILY } from './household';
+import { KITCHEN } from './kitchen';
 
 export const TABLET = { width: 1180, height: 820 };
 export const PHONE = { width: 390, height: 844 };
@@ -54,6 +55,14 @@ export async function openApp({ size = TABLET, ...options } = {}) {
 export async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await pass();
+}
+
+/** Opens a tab on the test kitchen, with its lists where the platform keeps them. */
+export async function openKitchen(tab, { reminders = [], ...changed } = {}) {
+  const { calendars, ...stored } = { ...KITCHEN, ...changed };
+  if (isIos) device.reminders = reminders;
+  await openApp(isIos ? { stored, calendars } : { stored: { ...stored, calendars, reminders } });
+  await press(tab, 'tab');
 }
 
 /** Opens the Week and gives its board a size, as a phone's layout would. */

@@ -1,6 +1,6 @@
 // A walk through every screen and dialog of the sample family. A stop is `[name, ...steps]`, and a
 // step opens a tab, presses the button with a name, or is a function of the page.
-const { openTab } = require('./app');
+const { button, expect, openApp, openTab } = require('./app');
 
 const tab = (name) => (page) => openTab(page, name);
 const fill = (label, text) => (page) => page.getByLabel(label, { exact: true }).last().fill(text);
@@ -39,6 +39,12 @@ const TOURS = {
   ],
 };
 
+async function openSample(page) {
+  await openApp(page, '/', { stored: null });
+  await button(page, 'Try a sample family').tap();
+  await expect(page.getByText('The Parkers', { exact: true })).toBeVisible();
+}
+
 async function take(page, step) {
   if (typeof step === 'function') return step(page);
   return page.getByRole('button', { name: step, exact: true }).first().tap();
@@ -52,4 +58,4 @@ async function walk(page, stops, visit) {
   }
 }
 
-module.exports = { TOURS, walk };
+module.exports = { TOURS, openSample, walk };

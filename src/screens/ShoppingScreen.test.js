@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, pass, press, setAppState, type } from '../../test/app';
+import { openKitchen, pass, press, setAppState, type } from '../../test/app';
 import { device, isIos } from '../../test/device';
 import { disk } from '../../test/disk';
 import { KITCHEN, list, recipe, reminder } from '../../test/kitchen';
@@ -10,20 +10,13 @@ const onIos = isIos ? test : test.skip;
 const held = () => (isIos ? device.reminders : disk.records('reminders'));
 const box = (name) => screen.getByRole('checkbox', { name });
 
-async function open(tab, { reminders = [], ...changed } = {}) {
-  const { calendars, ...stored } = { ...KITCHEN, ...changed };
-  if (isIos) device.reminders = reminders;
-  await openApp(isIos ? { stored, calendars } : { stored: { ...stored, calendars, reminders } });
-  await press(tab, 'tab');
-}
-
 async function add(title) {
   type('Add an item', title);
   await press('Add');
 }
 
 test('check 6: an added item that is checked off is completed in the store', async () => {
-  await open('Shopping');
+  await openKitchen('Shopping');
   expect(screen.getByText('List is empty')).toBeOnTheScreen();
   expect(screen.queryAllByText('This list stays on this device.')).toHaveLength(isIos ? 0 : 1);
   await add('x'.repeat(201));
@@ -34,7 +27,7 @@ test('check 6: an added item that is checked off is completed in the store', asy
 });
 
 test('check 12: with the helpers off, nothing is suggested and adding works', async () => {
-  await open('Shopping', { settings: [{ ...KITCHEN.settings[0], aiEnabled: false }] });
+  await openKitchen('Shopping', { settings: [{ ...KITCHEN.settings[0], aiEnabled: false }] });
   expect(screen.queryByText('Paste note')).toBeNull();
   await add('milk');
   expect(held()).toMatchObject([{ title: 'milk', notes: '[other]' }]);
@@ -42,7 +35,7 @@ test('check 12: with the helpers off, nothing is suggested and adding works', as
 
 test('a change of category and an undone delete keep the rest of the reminder', async () => {
   const fields = { notes: 'the big bag\nnot smoked', dueDate: '2027-06-18T10:00:00.000Z' };
-  await open('Shopping', { reminders: [reminder('Prawns', fields)] });
+  await openKitchen('Shopping', { reminders: [reminder('Prawns', fields)] });
   await press('Edit Prawns');
   await press('Frozen', 'radio');
   await press('Save');
@@ -54,7 +47,7 @@ test('a change of category and an undone delete keep the rest of the reminder', 
 });
 
 test('only Reminders needs a permission, and revoking it keeps the link', async () => {
-  await open('Shopping', { reminders: [reminder('Milk')] });
+  await openKitchen('Shopping', { reminders: [reminder('Milk')] });
   device.access.reminder = 'denied';
   await setAppState('active');
   expect(screen.queryAllByText('Reminders access is needed')).toHaveLength(isIos ? 1 : 0);
@@ -64,7 +57,7 @@ test('only Reminders needs a permission, and revoking it keeps the link', async 
 });
 
 onIos('taps show before a slow store answers, and roll back if it refuses', async () => {
-  await open('Shopping', { reminders: [reminder('Milk')] });
+  await openKitchen('Shopping', { reminders: [reminder('Milk')] });
   device.delay = () => 1000;
   device.refuses = (name) => name === 'reminder.update' || name === 'createReminder';
   await press('Milk', 'checkbox');
@@ -80,7 +73,7 @@ onIos('taps show before a slow store answers, and roll back if it refuses', asyn
 });
 
 onIos('linked lists alone are read each minute, and a failed read keeps the items', async () => {
-  await open('Shopping', { calendars: [...KITCHEN.calendars, list('gifts', 'Gifts')] });
+  await openKitchen('Shopping', { calendars: [...KITCHEN.calendars, list('gifts', 'Gifts')] });
   device.reminders = [reminder('Tea'), reminder('Bike', { calendarId: 'gifts' })];
   await pass(60_000);
   device.refuses = (name) => name === 'listReminders';
@@ -90,7 +83,7 @@ onIos('linked lists alone are read each minute, and a failed read keeps the item
 });
 
 onIos('a pasted note that fails part-way says how far it got, and can be finished', async () => {
-  await open('Shopping');
+  await openKitchen('Shopping');
   await press('Paste note');
   type('Note', 'apples\nmilk\nrice');
   await pass();
@@ -104,7 +97,7 @@ onIos('a pasted note that fails part-way says how far it got, and can be finishe
 
 describe('a recipe’s ingredients', () => {
   async function addIngredients(stored) {
-    await open('Meals', stored);
+    await openKitchen('Meals', stored);
     await press('Recipes');
     await press(/^Pancakes/);
     await press('Add ingredients to shopping');
