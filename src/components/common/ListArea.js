@@ -13,7 +13,7 @@ const ListArea = ({ header, ...props }) => {
       removeClippedSubviews={false}
       initialNumToRender={14}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={2}
       ListHeaderComponent={header && <>{header}</>}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={[styles.content, { paddingBottom: SPACE.l + bottom }]}

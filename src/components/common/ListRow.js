@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_SIZE } from '../../config/theme';
 import Icon from './Icon';
@@ -6,10 +7,8 @@ import Tap from './Tap';
 
 const CHEVRON = <Icon name="chevron-forward" tone="quiet" />;
 
-/** A tappable line with a label and a `detail`, between a `leading` and a `trailing` element. */
-const ListRow = ({ label, detail, leading, trailing = CHEVRON, style, ...props }) => (
-  <Tap aria-label={detail ? `${label}, ${detail}` : label} style={[styles.row, style]} {...props}>
-    {leading}
+const Words = memo(function Words({ label, detail }) {
+  return (
     <View style={styles.text}>
       <Label>{label}</Label>
       {Boolean(detail) && (
@@ -18,6 +17,14 @@ const ListRow = ({ label, detail, leading, trailing = CHEVRON, style, ...props }
         </Label>
       )}
     </View>
+  );
+});
+
+/** A tappable line with a label and a `detail`, between a `leading` and a `trailing` element. */
+const ListRow = ({ label, detail, leading, trailing = CHEVRON, style, ...props }) => (
+  <Tap aria-label={detail ? `${label}, ${detail}` : label} style={[styles.row, style]} {...props}>
+    {leading}
+    <Words label={label} detail={detail} />
     {trailing}
   </Tap>
 );
