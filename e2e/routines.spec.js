@@ -185,10 +185,27 @@ test('a task is carried to the far end of a long board', async ({ page }) => {
   const finger = await lift(page, 'Task 2');
   await finger.moveTo({ x, y: (await topOf(page.getByRole('tablist'))) - 5 });
   await expect(button(page, 'Add task for Cleo')).toBeInViewport({ ratio: 1, timeout: 30_000 });
+  await expect(page.getByTestId('drop-mark')).toBeInViewport();
   await finger.up();
   await expect
     .poll(async () => (await shownTasks(page)).slice(-3))
     .toEqual([49, 50, 2].map((number) => `Task ${number}, Cleo`));
+});
+
+test('a task let go while the board races by lands under the finger', async ({ page }) => {
+  await openBoard(page, storedTasks('cleo', numberedTitles(200)));
+  const { x } = await centreOf(task(page, 'Task 2'));
+  const edge = { x, y: (await topOf(page.getByRole('tablist'))) - 5 };
+  const finger = await lift(page, 'Task 2');
+  await finger.moveTo(edge);
+  await expect.poll(() => scrollOf(page), { timeout: 30_000 }).toBeGreaterThan(1500);
+  await finger.up();
+
+  await expectNoTicks(page);
+  const titles = await shownTasks(page);
+  const before = titles[titles.indexOf('Task 2, Cleo') - 1];
+  expect(before).not.toBe('Task 1, Cleo');
+  await expect(page.getByRole('checkbox', { name: before })).toBeInViewport();
 });
 
 test.describe('on a phone', () => {

@@ -58,6 +58,7 @@ const Board = () => {
         key={task.id}
         {...spot}
         isHeld={isOnTop && lifted.isHeld}
+        isRestless={lifted.isHeld}
         {...{ task, owner, owners, isOnTop, isFirst, isLast, isEditing, metrics, actions }}
       />
     );

@@ -18,7 +18,7 @@ const DropMark = ({ taskId, start, owners, metrics }) => {
   const look = useAnimatedStyle(() => ({ ...looks[landing.get().column] }));
   const size = { width: metrics.cardWidth, height: metrics.cardHeight };
   return (
-    <Placed group="tasks" name={taskId} start={start} zIndex={1}>
+    <Placed group="tasks" name={taskId} start={start} zIndex={1} isRestless>
       <Animated.View testID="drop-mark" style={[styles.mark, size, look]} />
     </Placed>
   );

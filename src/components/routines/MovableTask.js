@@ -6,7 +6,7 @@ import Placed from './Placed';
 import TaskCard from './TaskCard';
 
 /** Carries a task's card to its place, or under the finger. The one last lifted is `isOnTop`. */
-const MovableTask = ({ x, y, isHeld, isOnTop, ...card }) => {
+const MovableTask = ({ x, y, isHeld, isRestless, isOnTop, ...card }) => {
   const styles = useStyles();
   return (
     <Placed
@@ -14,6 +14,7 @@ const MovableTask = ({ x, y, isHeld, isOnTop, ...card }) => {
       name={card.task.id}
       start={{ x, y }}
       isHeld={isHeld}
+      isRestless={isRestless}
       isTilted={!useReducedMotion() && isHeld}
       zIndex={isOnTop ? 3 : 2}
       style={isHeld && styles.held}

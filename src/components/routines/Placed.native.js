@@ -1,25 +1,13 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { GLIDE_CURVE, GLIDE_MS, LIFT, useSpot } from './useSpot';
-
-const GLIDE = { duration: GLIDE_MS, easing: Easing.bezier(...GLIDE_CURVE) };
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { GLIDE, LIFT, useSpot } from './useSpot';
 
 /** A part of the board, which begins at `start` and is moved on the UI thread; see `useSpot`. */
-const Placed = ({ group, name, start, isHeld, isTilted, zIndex = 0, style, ...props }) => {
+const Placed = ({ group, name, start, isHeld, isTilted, zIndex = 0, style, children }) => {
   const [first] = useState(start);
-  const spot = useSharedValue(first);
+  const spot = useSpot({ group, name, first, isHeld });
   const lift = useSharedValue(0);
-
-  useSpot({ group, name, first, isHeld }, (next, last, glides) => {
-    'worklet';
-    spot.set(glides ? withTiming(next, GLIDE) : next);
-  });
 
   useEffect(() => {
     if (!isTilted) return undefined;
@@ -38,7 +26,9 @@ const Placed = ({ group, name, start, isHeld, isTilted, zIndex = 0, style, ...pr
     return height ? { height, transform } : { transform };
   });
 
-  return <Animated.View style={[styles.placed, { zIndex }, style, motion]} {...props} />;
+  return (
+    <Animated.View style={[styles.placed, { zIndex }, style, motion]}>{children}</Animated.View>
+  );
 };
 
 const styles = StyleSheet.create({ placed: { position: 'absolute', left: 0, top: 0 } });
