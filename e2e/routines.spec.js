@@ -31,6 +31,13 @@ async function lift(page, title) {
   return finger;
 }
 
+async function carryToBottomEdge(page, title) {
+  const { x } = await centreOf(task(page, title));
+  const finger = await lift(page, title);
+  await finger.moveTo({ x, y: (await topOf(page.getByRole('tablist'))) - 5 });
+  return finger;
+}
+
 test('check 7: a task dragged above the first stays there after a restart', async ({ page }) => {
   await openBoard(page);
   const [first, second] = [await centreOf(task(page, 'Wash')), await centreOf(task(page, 'Dress'))];
@@ -181,9 +188,7 @@ test('a long board draws only what is near, and the Tab key still reaches every 
 
 test('a task is carried to the far end of a long board', async ({ page }) => {
   await openBoard(page, storedTasks('cleo', numberedTitles(50)));
-  const { x } = await centreOf(task(page, 'Task 2'));
-  const finger = await lift(page, 'Task 2');
-  await finger.moveTo({ x, y: (await topOf(page.getByRole('tablist'))) - 5 });
+  const finger = await carryToBottomEdge(page, 'Task 2');
   await expect(button(page, 'Add task for Cleo')).toBeInViewport({ ratio: 1, timeout: 30_000 });
   await expect(page.getByTestId('drop-mark')).toBeInViewport();
   await finger.up();
@@ -194,10 +199,7 @@ test('a task is carried to the far end of a long board', async ({ page }) => {
 
 test('a task let go while the board races by lands under the finger', async ({ page }) => {
   await openBoard(page, storedTasks('cleo', numberedTitles(200)));
-  const { x } = await centreOf(task(page, 'Task 2'));
-  const edge = { x, y: (await topOf(page.getByRole('tablist'))) - 5 };
-  const finger = await lift(page, 'Task 2');
-  await finger.moveTo(edge);
+  const finger = await carryToBottomEdge(page, 'Task 2');
   await expect.poll(() => scrollOf(page), { timeout: 30_000 }).toBeGreaterThan(1500);
   await finger.up();
 

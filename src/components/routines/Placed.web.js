@@ -27,10 +27,10 @@ const Placed = ({
   const spot = useSpot({ group, name, first, isHeld });
 
   useLayoutEffect(() => {
-    const { style } = ref.current;
+    const element = ref.current;
     spot.addListener(LISTENER_ID, ({ x, y, height }) => {
-      style.transform = shift(x - first.x, y - first.y);
-      if (height) style.height = `${height}px`;
+      element.style.transform = shift(x - first.x, y - first.y);
+      if (height) element.style.height = `${height}px`;
     });
     return () => spot.removeListener(LISTENER_ID);
   }, [first, spot]);
