@@ -3,7 +3,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Dimensions } from 'react-native';
 import App from '../App';
-import { loadRequested } from '../src/redux/slices/storageSlice';
+import { loadRequested } from '../src/redux/records/storageSlice';
 import { createAppStore } from '../src/redux/store';
 import { appStateListeners, device, isIos } from './device';
 import { disk } from './disk';

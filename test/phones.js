@@ -17,15 +17,15 @@ function loadModules(flavour) {
       device,
       ...require('./disk'),
       ...require('./files'),
-      ...require('../src/redux/records'),
+      ...require('../src/redux/records/index'),
       ...require('../src/redux/store'),
-      ...require('../src/redux/slices/calendarLinks'),
-      ...require('../src/redux/slices/clockSlice'),
-      ...require('../src/redux/slices/eventSelectors'),
-      ...require('../src/redux/slices/familySlice'),
-      ...require('../src/redux/slices/invitations'),
-      ...require('../src/redux/slices/sharingSlice'),
-      ...require('../src/redux/slices/storageSlice'),
+      ...require('../src/redux/slices/calendar/calendarLinks'),
+      ...require('../src/redux/slices/clock/clockSlice'),
+      ...require('../src/redux/slices/calendar/eventSelectors'),
+      ...require('../src/redux/slices/family/family'),
+      ...require('../src/redux/slices/sharing/invitations'),
+      ...require('../src/redux/slices/sharing/sharingSlice'),
+      ...require('../src/redux/records/storageSlice'),
     };
   });
   return modules;

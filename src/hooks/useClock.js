@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { clockTicked } from '../redux/slices/clockSlice';
+import { clockTicked } from '../redux/slices/clock/clockSlice';
 import { MINUTE } from '../utils/days';
 
 /** Drives the one clock: on each minute, and at once on the return from the background. */

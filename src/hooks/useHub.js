@@ -4,9 +4,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { dimBacklight, restoreBacklight } from '../api/backlight';
 import { keepScreenOn } from '../api/wakeLock';
 import { WAKE_MS } from '../domain/hub';
-import { selectFamily } from '../redux/slices/familySlice';
-import { askDevice, selectIsBedtime, selectIsHub } from '../redux/slices/hubSlice';
-import { weekReset } from '../redux/slices/weekSlice';
+import { selectFamily } from '../redux/slices/family/family';
+import { askDevice, selectIsBedtime, selectIsHub } from '../redux/slices/hub/hubSlice';
+import { weekReset } from '../redux/slices/week/weekSlice';
 import { useIdle } from './useIdle';
 
 /** Whether the app is in front. Coming back counts as input. */

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectHour12 } from '../redux/slices/settingsSlice';
+import { selectHour12 } from '../redux/slices/settings/settings';
 import { formatDay, formatMinutes } from '../utils/format';
 
 /** How a MomentInput's value reads. */

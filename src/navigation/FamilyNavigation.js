@@ -10,7 +10,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useOpenedInvitations, useSyncOnLeaving } from '../hooks/useSharing';
 import { useReducedMotion, useTheme } from '../hooks/useTheme';
-import { selectStage } from '../redux/slices/onboarding';
+import { selectStage } from '../redux/slices/onboarding/onboarding';
 import JoinedScreen from '../screens/JoinedScreen';
 import OnboardingScreen from '../screens/OnboardingScreen';
 import RecoveryScreen from '../screens/RecoveryScreen';

@@ -1,20 +1,20 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { keepCalendarRead } from './calendarReading';
-import { keepFamilyInStep } from './carrierSync';
-import { dropOldMeals, keepMealCalendar } from './mealUpkeep';
-import { keepRecordsSaved } from './persistence';
-import { recordsReducer } from './records';
-import { keepListsRead } from './shoppingReading';
-import accessSlice from './slices/accessSlice';
-import boardSlice from './slices/boardSlice';
-import calendarSlice from './slices/calendarSlice';
-import clockSlice from './slices/clockSlice';
-import hubSlice from './slices/hubSlice';
-import mealsSlice from './slices/mealsSlice';
-import sharingSlice from './slices/sharingSlice';
-import shoppingSlice from './slices/shoppingSlice';
-import storageSlice from './slices/storageSlice';
-import weekSlice, { widenEachNewDay } from './slices/weekSlice';
+import { keepCalendarRead } from './slices/calendar/calendarReading';
+import { keepFamilyInStep } from './slices/sharing/carrierSync';
+import { dropOldMeals, keepMealCalendar } from './slices/meals/mealUpkeep';
+import { keepRecordsSaved } from './records/persistence';
+import { recordsReducer } from './records/index';
+import { keepListsRead } from './slices/shopping/shoppingReading';
+import accessSlice from './slices/access/accessSlice';
+import boardSlice from './slices/routines/routinesSlice';
+import calendarSlice from './slices/calendar/calendarSlice';
+import clockSlice from './slices/clock/clockSlice';
+import hubSlice from './slices/hub/hubSlice';
+import mealsSlice from './slices/meals/mealsSlice';
+import sharingSlice from './slices/sharing/sharingSlice';
+import shoppingSlice from './slices/shopping/shoppingSlice';
+import storageSlice from './records/storageSlice';
+import weekSlice, { widenEachNewDay } from './slices/week/weekSlice';
 
 const reducer = combineSlices(
   { records: recordsReducer },

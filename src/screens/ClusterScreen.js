@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import EmptyState from '../components/common/EmptyState';
 import Sheet from '../components/common/Sheet';
 import EventList from '../components/events/EventList';
-import { selectEvents } from '../redux/slices/eventSelectors';
+import { selectEvents } from '../redux/slices/calendar/eventSelectors';
 import { counted } from '../utils/text';
 
 /** Lists the events of a cluster whose blocks are too thin to tap. */

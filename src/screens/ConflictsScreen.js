@@ -3,9 +3,9 @@ import EmptyState from '../components/common/EmptyState';
 import Sheet from '../components/common/Sheet';
 import EventList from '../components/events/EventList';
 import { namesOf, peopleOf } from '../domain/members';
-import { selectWeekConflicts } from '../redux/slices/eventSelectors';
-import { selectMembers } from '../redux/slices/familySlice';
-import { selectShownWeek } from '../redux/slices/weekSlice';
+import { selectWeekConflicts } from '../redux/slices/calendar/eventSelectors';
+import { selectMembers } from '../redux/slices/family/family';
+import { selectShownWeek } from '../redux/slices/week/weekSlice';
 
 const ConflictsScreen = () => {
   const conflicts = useSelector((state) => selectWeekConflicts(state, selectShownWeek(state)));

@@ -3,7 +3,7 @@ import { useStore } from 'react-redux';
 import EmptyState from '../components/common/EmptyState';
 import Sheet from '../components/common/Sheet';
 import EventEditor from '../components/events/EventEditor';
-import { selectEvent } from '../redux/slices/eventSelectors';
+import { selectEvent } from '../redux/slices/calendar/eventSelectors';
 
 /** Takes an `eventKey`, or for a new event a `day` with optional `minutes` and `memberId`. */
 const EventEditorScreen = ({ route: { params } }) => {

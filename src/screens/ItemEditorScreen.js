@@ -6,7 +6,7 @@ import CategoryField from '../components/shopping/CategoryField';
 import { useDeleteItem } from '../components/shopping/useDeleteItem';
 import { itemTitleProblem } from '../domain/shopping/items';
 import { useForm } from '../hooks/useForm';
-import { changeItem } from '../redux/slices/shoppingItems';
+import { changeItem } from '../redux/slices/shopping/shoppingItems';
 
 const ItemEditorScreen = ({ route }) => {
   const { item } = route.params;

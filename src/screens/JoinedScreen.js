@@ -8,9 +8,9 @@ import StartCard from '../components/onboarding/StartCard';
 import SyncChoice from '../components/sharing/SyncChoice';
 import UndoReplaceButton from '../components/sharing/UndoReplaceButton';
 import { useAttempt } from '../hooks/useFeedback';
-import { isBuiltIn, selectAccess } from '../redux/slices/accessSlice';
-import { selectFamily } from '../redux/slices/familySlice';
-import { finishJoining, provideCalendar } from '../redux/slices/invitations';
+import { isBuiltIn, selectAccess } from '../redux/slices/access/accessSlice';
+import { selectFamily } from '../redux/slices/family/family';
+import { finishJoining, provideCalendar } from '../redux/slices/sharing/invitations';
 
 const stepsFor = (state) => [
   ...[

@@ -11,10 +11,10 @@ import { mealTextProblem, slotById } from '../domain/meals/plan';
 import { searchRecipes } from '../domain/meals/recipes';
 import { useToast } from '../hooks/useFeedback';
 import { useForm } from '../hooks/useForm';
-import { updateMealCalendar } from '../redux/slices/mealCalendar';
-import { selectMeal } from '../redux/slices/mealSelectors';
-import { clearMeal, planMeal } from '../redux/slices/mealsSlice';
-import { selectRecipe, selectRecipes } from '../redux/slices/recipes';
+import { updateMealCalendar } from '../redux/slices/meals/mealCalendar';
+import { selectMeal } from '../redux/slices/meals/mealSelectors';
+import { clearMeal, planMeal } from '../redux/slices/meals/mealsSlice';
+import { selectRecipe, selectRecipes } from '../redux/slices/meals/recipes';
 import { formatDay } from '../utils/format';
 
 const STAR = <Icon name="star" tone="accent" />;

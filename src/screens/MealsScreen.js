@@ -6,13 +6,13 @@ import Page from '../components/common/Page';
 import MealCalendarNotice from '../components/meals/MealCalendarNotice';
 import MealDay from '../components/meals/MealDay';
 import { SPACE } from '../config/theme';
-import { selectToday } from '../redux/slices/clockSlice';
+import { selectToday } from '../redux/slices/clock/clockSlice';
 import {
   returnedToToday,
   selectShownWeek,
   selectThisWeek,
   turnWeek,
-} from '../redux/slices/weekSlice';
+} from '../redux/slices/week/weekSlice';
 import { daysFrom } from '../utils/days';
 import { formatWeek } from '../utils/format';
 

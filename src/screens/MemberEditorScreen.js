@@ -8,13 +8,13 @@ import MemberFields from '../components/family/MemberFields';
 import { memberNameProblem, newMember } from '../domain/members';
 import { useAsk } from '../hooks/useFeedback';
 import { useForm } from '../hooks/useForm';
-import { selectCalendars } from '../redux/slices/calendarLinks';
+import { selectCalendars } from '../redux/slices/calendar/calendarLinks';
 import {
   deleteMember,
   saveMember,
   selectMembers,
   selectTasksOfMember,
-} from '../redux/slices/familySlice';
+} from '../redux/slices/family/family';
 import { toggled } from '../utils/collections';
 import { counted } from '../utils/text';
 

@@ -5,7 +5,7 @@ import MemberStep from '../components/onboarding/MemberStep';
 import StartCard from '../components/onboarding/StartCard';
 import WelcomeStep from '../components/onboarding/WelcomeStep';
 import { newMember } from '../domain/members';
-import { isBuiltIn } from '../redux/slices/accessSlice';
+import { isBuiltIn } from '../redux/slices/access/accessSlice';
 
 const STEPS = [
   { title: 'Welcome', Step: WelcomeStep },

@@ -9,8 +9,8 @@ import { describeAdded } from '../domain/shopping/items';
 import { previewNote } from '../domain/shopping/notePreview';
 import { useToast } from '../hooks/useFeedback';
 import { useForm } from '../hooks/useForm';
-import { addItems } from '../redux/slices/shoppingItems';
-import { selectItemsOfList, selectShownList } from '../redux/slices/shoppingSlice';
+import { addItems } from '../redux/slices/shopping/shoppingItems';
+import { selectItemsOfList, selectShownList } from '../redux/slices/shopping/shoppingSlice';
 import { counted } from '../utils/text';
 
 const PasteNoteScreen = () => {

@@ -10,7 +10,7 @@ import {
   toRecipeForm,
 } from '../domain/meals/recipes';
 import { useForm } from '../hooks/useForm';
-import { saveRecipe, selectRecipe } from '../redux/slices/recipes';
+import { saveRecipe, selectRecipe } from '../redux/slices/meals/recipes';
 import { changedFields } from '../utils/collections';
 
 const HAS_PROBLEMS = { message: 'Not saved. Check the fields marked in red.' };

@@ -7,7 +7,7 @@ import Sheet from '../components/common/Sheet';
 import AddIngredientsButton from '../components/recipes/AddIngredientsButton';
 import { describeRecipe } from '../domain/meals/recipes';
 import { useAsk } from '../hooks/useFeedback';
-import { deleteRecipe, selectRecipe } from '../redux/slices/recipes';
+import { deleteRecipe, selectRecipe } from '../redux/slices/meals/recipes';
 
 const RecipeScreen = ({ route, navigation }) => {
   const { recipeId } = route.params;

@@ -6,7 +6,7 @@ import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
 import RecipeRow from '../components/recipes/RecipeRow';
 import { searchRecipes } from '../domain/meals/recipes';
-import { selectRecipes } from '../redux/slices/recipes';
+import { selectRecipes } from '../redux/slices/meals/recipes';
 
 const NO_RECIPES = {
   title: 'No recipes yet',

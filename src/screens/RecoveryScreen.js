@@ -3,8 +3,8 @@ import Button from '../components/common/Button';
 import Label from '../components/common/Label';
 import FamilyNameForm from '../components/family/FamilyNameForm';
 import StartCard from '../components/onboarding/StartCard';
-import { rebuildFamily, selectCanRebuildFamily } from '../redux/slices/onboarding';
-import { loadRequested } from '../redux/slices/storageSlice';
+import { rebuildFamily, selectCanRebuildFamily } from '../redux/slices/onboarding/onboarding';
+import { loadRequested } from '../redux/records/storageSlice';
 
 const RecoveryScreen = () => {
   const dispatch = useDispatch();

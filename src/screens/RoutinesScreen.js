@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import Board from '../components/routines/Board';
 import BoardHeader from '../components/routines/BoardHeader';
 import { useIsTabShown } from '../hooks/useIsTabShown';
-import { boardReset } from '../redux/slices/boardSlice';
+import { boardReset } from '../redux/slices/routines/routinesSlice';
 
 const RoutinesScreen = ({ route }) => {
   const dispatch = useDispatch();

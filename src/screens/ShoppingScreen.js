@@ -8,7 +8,7 @@ import ItemList from '../components/shopping/ItemList';
 import ListControls from '../components/shopping/ListControls';
 import ListSetup from '../components/shopping/ListSetup';
 import { useIsTablet } from '../hooks/useTheme';
-import { listLeft, selectShownList } from '../redux/slices/shoppingSlice';
+import { listLeft, selectShownList } from '../redux/slices/shopping/shoppingSlice';
 
 const ShoppingScreen = () => {
   const dispatch = useDispatch();

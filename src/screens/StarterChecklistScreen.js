@@ -12,13 +12,13 @@ import { namesOf } from '../domain/members';
 import { missingTitles, SHARED, suggestIcon } from '../domain/routines/tasks';
 import { useAttempt, useToast } from '../hooks/useFeedback';
 import { useForm } from '../hooks/useForm';
-import { selectShownSection } from '../redux/slices/boardSlice';
+import { selectShownSection } from '../redux/slices/routines/routinesSlice';
 import {
   addChecklist,
   selectColumns,
   selectColumnOwners,
   tasksDeleted,
-} from '../redux/slices/routineTasks';
+} from '../redux/slices/routines/routineTasks';
 import { toggled } from '../utils/collections';
 import { counted } from '../utils/text';
 

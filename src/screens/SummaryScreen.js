@@ -7,11 +7,11 @@ import Label from '../components/common/Label';
 import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
 import { SPACE } from '../config/theme';
-import { selectHasRead } from '../redux/slices/calendarSlice';
-import { selectNow, selectToday } from '../redux/slices/clockSlice';
-import { selectAgenda } from '../redux/slices/eventSelectors';
-import { selectMembers } from '../redux/slices/familySlice';
-import { selectHour12 } from '../redux/slices/settingsSlice';
+import { selectHasRead } from '../redux/slices/calendar/calendarSlice';
+import { selectNow, selectToday } from '../redux/slices/clock/clockSlice';
+import { selectAgenda } from '../redux/slices/calendar/eventSelectors';
+import { selectMembers } from '../redux/slices/family/family';
+import { selectHour12 } from '../redux/slices/settings/settings';
 
 const SummaryScreen = () => {
   const agenda = useSelector((state) => selectAgenda(state, selectToday(state), 7));

@@ -9,7 +9,7 @@ import { SECTIONS } from '../config/routines';
 import { suggestIcon, taskTitleProblem } from '../domain/routines/tasks';
 import { useAttempt, useToast } from '../hooks/useFeedback';
 import { useForm } from '../hooks/useForm';
-import { selectShownSection } from '../redux/slices/boardSlice';
+import { selectShownSection } from '../redux/slices/routines/routinesSlice';
 import {
   addTask,
   changeTask,
@@ -18,7 +18,7 @@ import {
   selectTask,
   taskRestored,
   tasksDeleted,
-} from '../redux/slices/routineTasks';
+} from '../redux/slices/routines/routineTasks';
 
 const SECTION_OPTIONS = SECTIONS.map(({ id, label, icon }) => ({ value: id, label, icon }));
 

@@ -7,7 +7,7 @@ import WeekBoard from '../components/week/WeekBoard';
 import WeekToolbar from '../components/week/WeekToolbar';
 import { SPACE } from '../config/theme';
 import { useIsTablet } from '../hooks/useTheme';
-import { selectLacksAccess } from '../redux/slices/accessSlice';
+import { selectLacksAccess } from '../redux/slices/access/accessSlice';
 
 const WeekScreen = () => {
   const isTablet = useIsTablet();

@@ -3,7 +3,7 @@ import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-na
 import { useSelector } from 'react-redux';
 import { DARK, LIGHT, TABLET_WIDTH } from '../../config/theme';
 import { ReducedMotionContext, TabletContext, ThemeContext } from '../../hooks/useTheme';
-import { selectSettings } from '../../redux/slices/settingsSlice';
+import { selectSettings } from '../../redux/slices/settings/settings';
 
 /** Follows the theme, the window's width and the reduced-motion setting for the whole app. */
 const AppearanceProvider = ({ children }) => {

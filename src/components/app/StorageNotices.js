@@ -7,7 +7,7 @@ import {
   saveRequested,
   selectReadProblems,
   selectSaveError,
-} from '../../redux/slices/storageSlice';
+} from '../../redux/records/storageSlice';
 import Notice from '../common/Notice';
 
 /** Tells of a failed save, or else of the first thing that could not be read. */

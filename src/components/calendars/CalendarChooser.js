@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SPACE } from '../../config/theme';
-import { isBuiltIn } from '../../redux/slices/accessSlice';
-import { createCalendar, selectCalendars } from '../../redux/slices/calendarLinks';
+import { isBuiltIn } from '../../redux/slices/access/accessSlice';
+import { createCalendar, selectCalendars } from '../../redux/slices/calendar/calendarLinks';
 import CheckRow from '../common/CheckRow';
 import Chip from '../common/Chip';
 import Field from '../common/Field';

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectLinkTrouble } from '../../redux/slices/calendarLinks';
-import { calendarReadRequested, selectCalendarError } from '../../redux/slices/calendarSlice';
+import { selectLinkTrouble } from '../../redux/slices/calendar/calendarLinks';
+import {
+  calendarReadRequested,
+  selectCalendarError,
+} from '../../redux/slices/calendar/calendarSlice';
 import Notice from '../common/Notice';
 
 const LINK_TROUBLES = {

@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { selectLacksAccess } from '../../redux/slices/accessSlice';
+import { selectLacksAccess } from '../../redux/slices/access/accessSlice';
 import {
   confirmCalendar,
   hideCalendar,
@@ -8,8 +8,8 @@ import {
   selectMissingIds,
   showCalendar,
   toggleOwner,
-} from '../../redux/slices/calendarLinks';
-import { selectMembers } from '../../redux/slices/familySlice';
+} from '../../redux/slices/calendar/calendarLinks';
+import { selectMembers } from '../../redux/slices/family/family';
 import { counted } from '../../utils/text';
 import Notice from '../common/Notice';
 import PermissionCard from '../common/PermissionCard';

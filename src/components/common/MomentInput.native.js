@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useToast } from '../../hooks/useFeedback';
 import { useMomentText } from '../../hooks/useMomentText';
 import { useTheme } from '../../hooks/useTheme';
-import { selectHour12 } from '../../redux/slices/settingsSlice';
+import { selectHour12 } from '../../redux/slices/settings/settings';
 import { dayOf, instantOf, minutesOf } from '../../utils/days';
 import { useInputStyles } from './inputStyles';
 import Label from './Label';

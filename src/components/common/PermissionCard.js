@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAttempt } from '../../hooks/useFeedback';
-import { requestAccess, selectAccess } from '../../redux/slices/accessSlice';
+import { requestAccess, selectAccess } from '../../redux/slices/access/accessSlice';
 import Button from './Button';
 import Card from './Card';
 import EmptyState from './EmptyState';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectCalendars, selectTargetCalendars } from '../../redux/slices/calendarLinks';
+import { selectCalendars, selectTargetCalendars } from '../../redux/slices/calendar/calendarLinks';
 import { listed } from '../../utils/text';
 import ChoiceField from '../common/ChoiceField';
 import Field from '../common/Field';

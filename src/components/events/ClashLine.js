@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { clashesOf } from '../../domain/conflicts';
 import { describeClashes } from '../../domain/eventText';
-import { draftRangeChanged } from '../../redux/slices/calendarSlice';
-import { selectEvents } from '../../redux/slices/eventSelectors';
-import { selectMembers } from '../../redux/slices/familySlice';
-import { selectHour12 } from '../../redux/slices/settingsSlice';
+import { draftRangeChanged } from '../../redux/slices/calendar/calendarSlice';
+import { selectEvents } from '../../redux/slices/calendar/eventSelectors';
+import { selectMembers } from '../../redux/slices/family/family';
+import { selectHour12 } from '../../redux/slices/settings/settings';
 import { rangeOfDays } from '../../utils/days';
 import Notice from '../common/Notice';
 

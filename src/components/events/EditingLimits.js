@@ -1,5 +1,5 @@
 import { useAttempt } from '../../hooks/useFeedback';
-import { editInCalendarApp } from '../../redux/slices/eventEditing';
+import { editInCalendarApp } from '../../redux/slices/calendar/eventEditing';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Label from '../common/Label';

@@ -3,7 +3,7 @@ import { GoneError } from '../../api/collections';
 import { favoriteOf } from '../../domain/eventFavorites';
 import { formProblems, timesOf } from '../../domain/eventForm';
 import { useAttempt } from '../../hooks/useFeedback';
-import { selectAssistantOn } from '../../redux/slices/settingsSlice';
+import { selectAssistantOn } from '../../redux/slices/settings/settings';
 import Button from '../common/Button';
 import Row from '../common/Row';
 import Sheet from '../common/Sheet';

@@ -1,5 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { selectFavorite, selectFavorites, toggleFavorite } from '../../redux/slices/favorites';
+import {
+  selectFavorite,
+  selectFavorites,
+  toggleFavorite,
+} from '../../redux/slices/favorites/favorites';
 import Button from '../common/Button';
 import Field from '../common/Field';
 import Row from '../common/Row';

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { namesOf, peopleOf } from '../../domain/members';
-import { selectMembers } from '../../redux/slices/familySlice';
+import { selectMembers } from '../../redux/slices/family/family';
 import { toggled } from '../../utils/collections';
 import Chip from '../common/Chip';
 import Field from '../common/Field';

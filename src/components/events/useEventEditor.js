@@ -5,10 +5,15 @@ import { fieldsOfFavorite } from '../../domain/eventFavorites';
 import { formOf, formProblems, lockedMemberIds, newForm, timeFields } from '../../domain/eventForm';
 import { useAsk } from '../../hooks/useFeedback';
 import { useForm } from '../../hooks/useForm';
-import { selectOwners, selectTargetCalendars } from '../../redux/slices/calendarLinks';
-import { selectNow } from '../../redux/slices/clockSlice';
-import { createEvent, deleteEvent, rightsFor, updateEvent } from '../../redux/slices/eventEditing';
-import { selectMemberAliases } from '../../redux/slices/familySlice';
+import { selectOwners, selectTargetCalendars } from '../../redux/slices/calendar/calendarLinks';
+import { selectNow } from '../../redux/slices/clock/clockSlice';
+import {
+  createEvent,
+  deleteEvent,
+  rightsFor,
+  updateEvent,
+} from '../../redux/slices/calendar/eventEditing';
+import { selectMemberAliases } from '../../redux/slices/family/family';
 import { unique } from '../../utils/collections';
 
 /** The editor's state and commands, for an existing `event` or a new one in `slot`. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { familyNameProblem } from '../../domain/members';
-import { changeFamily, selectFamily } from '../../redux/slices/familySlice';
+import { changeFamily, selectFamily } from '../../redux/slices/family/family';
 import { tidy } from '../../utils/text';
 import TextField from '../common/TextField';
 

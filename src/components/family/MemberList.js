@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectCalendars } from '../../redux/slices/calendarLinks';
-import { selectMembers } from '../../redux/slices/familySlice';
+import { selectCalendars } from '../../redux/slices/calendar/calendarLinks';
+import { selectMembers } from '../../redux/slices/family/family';
 import Avatar from '../common/Avatar';
 import Button from '../common/Button';
 import Card from '../common/Card';

@@ -7,8 +7,8 @@ import { NIGHT_COLORS } from '../../config/theme';
 import { driftAt } from '../../domain/hub';
 import { useTakeFocus } from '../../hooks/useTakeFocus';
 import { useReducedMotion } from '../../hooks/useTheme';
-import { selectNow, selectToday } from '../../redux/slices/clockSlice';
-import { selectHour12 } from '../../redux/slices/settingsSlice';
+import { selectNow, selectToday } from '../../redux/slices/clock/clockSlice';
+import { selectHour12 } from '../../redux/slices/settings/settings';
 import { formatDay, formatTime } from '../../utils/format';
 import Label from '../common/Label';
 

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { selectLacksAccess } from '../../redux/slices/accessSlice';
-import { selectCalendars } from '../../redux/slices/calendarLinks';
-import { chooseMealCalendar, selectMealCalendarId } from '../../redux/slices/mealsSlice';
+import { selectLacksAccess } from '../../redux/slices/access/accessSlice';
+import { selectCalendars } from '../../redux/slices/calendar/calendarLinks';
+import { chooseMealCalendar, selectMealCalendarId } from '../../redux/slices/meals/mealsSlice';
 import ChoiceField from '../common/ChoiceField';
 import { collectionOptions } from '../common/collectionOptions';
 

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { updateMealCalendar } from '../../redux/slices/mealCalendar';
-import { selectMealCalendarError } from '../../redux/slices/mealsSlice';
+import { updateMealCalendar } from '../../redux/slices/meals/mealCalendar';
+import { selectMealCalendarError } from '../../redux/slices/meals/mealsSlice';
 import Notice from '../common/Notice';
 
 const MealCalendarNotice = () => {

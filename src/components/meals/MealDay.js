@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { MEAL_SLOTS } from '../../config/meals';
 import { RADIUS, SPACE } from '../../config/theme';
 import { themedStyles, useIsTablet } from '../../hooks/useTheme';
-import { selectMealsOfDay } from '../../redux/slices/mealSelectors';
+import { selectMealsOfDay } from '../../redux/slices/meals/mealSelectors';
 import { formatDay } from '../../utils/format';
 import Icon from '../common/Icon';
 import Label from '../common/Label';

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useSubmit } from '../../hooks/useSubmit';
-import { requestAccess, selectAccess } from '../../redux/slices/accessSlice';
+import { requestAccess, selectAccess } from '../../redux/slices/access/accessSlice';
 import Button from '../common/Button';
 import Label from '../common/Label';
 import Notice from '../common/Notice';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAttempt } from '../../hooks/useFeedback';
-import { selectAccess } from '../../redux/slices/accessSlice';
-import { finishOnboarding, suggestLinks } from '../../redux/slices/onboarding';
+import { selectAccess } from '../../redux/slices/access/accessSlice';
+import { finishOnboarding, suggestLinks } from '../../redux/slices/onboarding/onboarding';
 import { toggled, without } from '../../utils/collections';
 import { tidy } from '../../utils/text';
 import CalendarChooser from '../calendars/CalendarChooser';

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useSubmit } from '../../hooks/useSubmit';
-import { loadSampleFamily } from '../../redux/slices/sampleFamily';
+import { loadSampleFamily } from '../../redux/slices/sample/sampleFamily';
 import Button from '../common/Button';
 import Label from '../common/Label';
 import Notice from '../common/Notice';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SPACE } from '../../config/theme';
 import { describeRecipe } from '../../domain/meals/recipes';
-import { saveRecipe } from '../../redux/slices/recipes';
+import { saveRecipe } from '../../redux/slices/meals/recipes';
 import ListRow from '../common/ListRow';
 import Row from '../common/Row';
 import Star from '../common/Star';

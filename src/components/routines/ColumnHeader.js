@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { SPACE, TOUCH_SIZE } from '../../config/theme';
 import { isAllDone } from '../../domain/routines/completions';
 import { useReducedMotion, useTheme } from '../../hooks/useTheme';
-import { selectDoneCount } from '../../redux/slices/routineTicks';
+import { selectDoneCount } from '../../redux/slices/routines/routineTicks';
 import { inkOf } from '../../utils/color';
 import Avatar from '../common/Avatar';
 import Label from '../common/Label';

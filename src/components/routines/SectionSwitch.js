@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { SECTIONS } from '../../config/routines';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
-import { selectShownSection, showSection } from '../../redux/slices/boardSlice';
+import { selectShownSection, showSection } from '../../redux/slices/routines/routinesSlice';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Tap from '../common/Tap';

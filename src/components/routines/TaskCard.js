@@ -5,7 +5,7 @@ import { RADIUS, SPACE } from '../../config/theme';
 import { fitTitle } from '../../domain/routines/boardMetrics';
 import { useInstantToggle } from '../../hooks/useInstantToggle';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
-import { selectIsDone } from '../../redux/slices/routineTicks';
+import { selectIsDone } from '../../redux/slices/routines/routineTicks';
 import { inkOf, tintOf } from '../../utils/color';
 import Button from '../common/Button';
 import Icon from '../common/Icon';

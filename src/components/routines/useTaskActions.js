@@ -3,9 +3,9 @@ import { useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'react-redux';
 import { useAttempt } from '../../hooks/useFeedback';
-import { selectIsEditing } from '../../redux/slices/boardSlice';
-import { moveTask, selectPlaceOf } from '../../redux/slices/routineTasks';
-import { toggleTask } from '../../redux/slices/routineTicks';
+import { selectIsEditing } from '../../redux/slices/routines/routinesSlice';
+import { moveTask, selectPlaceOf } from '../../redux/slices/routines/routineTasks';
+import { toggleTask } from '../../redux/slices/routines/routineTicks';
 
 /** What can be done to a task by its id, and the `news` of the last move, for screen readers. */
 export function useTaskActions() {

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { assistant } from '../../api/assistant';
-import { selectSettings, settingsChanged } from '../../redux/slices/settingsSlice';
+import { selectSettings, settingsChanged } from '../../redux/slices/settings/settings';
 import Card from '../common/Card';
 import SwitchRow from '../common/SwitchRow';
 

@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { selectSettings, settingsChanged } from '../../redux/slices/settingsSlice';
+import { selectSettings, settingsChanged } from '../../redux/slices/settings/settings';
 import Card from '../common/Card';
 import ChoiceField from '../common/ChoiceField';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectShownCalendars } from '../../redux/slices/calendarLinks';
-import { selectFamily, selectMembers } from '../../redux/slices/familySlice';
+import { selectShownCalendars } from '../../redux/slices/calendar/calendarLinks';
+import { selectFamily, selectMembers } from '../../redux/slices/family/family';
 import { counted, listed } from '../../utils/text';
 import Card from '../common/Card';
 import Icon from '../common/Icon';

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { changeFamily, selectFamily } from '../../redux/slices/familySlice';
-import { selectHubRefusals } from '../../redux/slices/hubSlice';
-import { selectSettings, settingsChanged } from '../../redux/slices/settingsSlice';
+import { changeFamily, selectFamily } from '../../redux/slices/family/family';
+import { selectHubRefusals } from '../../redux/slices/hub/hubSlice';
+import { selectSettings, settingsChanged } from '../../redux/slices/settings/settings';
 import { fromClockText, toClockText } from '../../utils/days';
 import Card from '../common/Card';
 import ChoiceField from '../common/ChoiceField';

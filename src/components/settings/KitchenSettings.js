@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectLinkedLists } from '../../redux/slices/shoppingSlice';
+import { selectLinkedLists } from '../../redux/slices/shopping/shoppingSlice';
 import { listed } from '../../utils/text';
 import Card from '../common/Card';
 import Icon from '../common/Icon';

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useAsk, useAttempt } from '../../hooks/useFeedback';
-import { clearSampleFamily, selectIsSample } from '../../redux/slices/sampleFamily';
+import { clearSampleFamily, selectIsSample } from '../../redux/slices/sample/sampleFamily';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Label from '../common/Label';

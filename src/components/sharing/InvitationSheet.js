@@ -7,9 +7,9 @@ import { findNamesakes, isSameFamily, isSample, waysToJoin } from '../../domain/
 import { living } from '../../domain/sharing/sharedData';
 import { useToast } from '../../hooks/useFeedback';
 import { useSubmit } from '../../hooks/useSubmit';
-import { selectFamily } from '../../redux/slices/familySlice';
-import { acceptInvitation } from '../../redux/slices/invitations';
-import { selectHeld, selectSharing } from '../../redux/slices/sharingSlice';
+import { selectFamily } from '../../redux/slices/family/family';
+import { acceptInvitation } from '../../redux/slices/sharing/invitations';
+import { selectHeld, selectSharing } from '../../redux/slices/sharing/sharingSlice';
 import { toggled } from '../../utils/collections';
 import { capitalised, listed } from '../../utils/text';
 import Card from '../common/Card';

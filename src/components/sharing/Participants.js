@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { describeParticipant } from '../../domain/sharing/participants';
 import { useAsk, useAttempt } from '../../hooks/useFeedback';
-import { records } from '../../redux/records';
-import { selectHour12 } from '../../redux/slices/settingsSlice';
+import { records } from '../../redux/records/index';
+import { selectHour12 } from '../../redux/slices/settings/settings';
 import {
   identifyDevice,
   renameDevice,
   selectDeviceId,
   selectParticipants,
   selectSharing,
-} from '../../redux/slices/sharingSlice';
+} from '../../redux/slices/sharing/sharingSlice';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Label from '../common/Label';

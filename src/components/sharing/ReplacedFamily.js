@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useAsk } from '../../hooks/useFeedback';
-import { forgetReplacedFamily, selectReplacedFamily } from '../../redux/slices/invitations';
+import { forgetReplacedFamily, selectReplacedFamily } from '../../redux/slices/sharing/invitations';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Label from '../common/Label';

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { usePickInvitation } from '../../hooks/useSharing';
 import { useSubmit } from '../../hooks/useSubmit';
-import { invite } from '../../redux/slices/invitations';
+import { invite } from '../../redux/slices/sharing/invitations';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Label from '../common/Label';

@@ -1,9 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { canCarry } from '../../domain/sharing/carriers';
 import { useAsk } from '../../hooks/useFeedback';
-import { isBuiltIn, selectLacksAccess } from '../../redux/slices/accessSlice';
-import { selectCalendars } from '../../redux/slices/calendarLinks';
-import { selectSharing, startSync } from '../../redux/slices/sharingSlice';
+import { isBuiltIn, selectLacksAccess } from '../../redux/slices/access/accessSlice';
+import { selectCalendars } from '../../redux/slices/calendar/calendarLinks';
+import { selectSharing, startSync } from '../../redux/slices/sharing/sharingSlice';
 import { describeCalendar } from '../calendars/describeCalendar';
 import Label from '../common/Label';
 import ListRow from '../common/ListRow';

@@ -7,7 +7,7 @@ import {
   selectSyncProblem,
   stopSync,
   syncRequested,
-} from '../../redux/slices/sharingSlice';
+} from '../../redux/slices/sharing/sharingSlice';
 import Button from '../common/Button';
 import Label from '../common/Label';
 import Notice from '../common/Notice';

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useAsk, useAttempt } from '../../hooks/useFeedback';
-import { selectReplacedFamily, undoReplace } from '../../redux/slices/invitations';
+import { selectReplacedFamily, undoReplace } from '../../redux/slices/sharing/invitations';
 import Button from '../common/Button';
 
 const UndoReplaceButton = () => {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { itemTitleProblem } from '../../domain/shopping/items';
-import { addItem, selectSuggestedCategory } from '../../redux/slices/shoppingItems';
+import { addItem, selectSuggestedCategory } from '../../redux/slices/shopping/shoppingItems';
 import { tidy } from '../../utils/text';
 import Button from '../common/Button';
 import Field from '../common/Field';

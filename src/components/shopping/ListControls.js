@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { isBuiltIn } from '../../redux/slices/accessSlice';
-import { selectAssistantOn } from '../../redux/slices/settingsSlice';
-import { listChosen, selectLinkedLists } from '../../redux/slices/shoppingSlice';
+import { isBuiltIn } from '../../redux/slices/access/accessSlice';
+import { selectAssistantOn } from '../../redux/slices/settings/settings';
+import { listChosen, selectLinkedLists } from '../../redux/slices/shopping/shoppingSlice';
 import Button from '../common/Button';
 import ChoiceField from '../common/ChoiceField';
 import { collectionOptions } from '../common/collectionOptions';

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { selectLacksAccess } from '../../redux/slices/accessSlice';
-import { selectHasListed, selectShoppingError } from '../../redux/slices/shoppingSlice';
+import { selectLacksAccess } from '../../redux/slices/access/accessSlice';
+import { selectHasListed, selectShoppingError } from '../../redux/slices/shopping/shoppingSlice';
 import Card from '../common/Card';
 import EmptyState from '../common/EmptyState';
 import PermissionCard from '../common/PermissionCard';

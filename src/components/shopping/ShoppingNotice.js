@@ -1,5 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { selectShoppingError, shoppingReadRequested } from '../../redux/slices/shoppingSlice';
+import {
+  selectShoppingError,
+  shoppingReadRequested,
+} from '../../redux/slices/shopping/shoppingSlice';
 import Notice from '../common/Notice';
 
 const ShoppingNotice = () => {

@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { useAttempt, useToast } from '../../hooks/useFeedback';
-import { createItem, deleteItem } from '../../redux/slices/shoppingItems';
+import { createItem, deleteItem } from '../../redux/slices/shopping/shoppingItems';
 
 /** Deletes an item and offers to undo that. Rejects if the store refuses. */
 export function useDeleteItem() {

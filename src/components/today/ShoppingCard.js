@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useIsTablet } from '../../hooks/useTheme';
-import { selectLacksAccess } from '../../redux/slices/accessSlice';
+import { selectLacksAccess } from '../../redux/slices/access/accessSlice';
 import {
   selectHasListed,
   selectOpenItems,
   selectShoppingError,
   selectShownList,
-} from '../../redux/slices/shoppingSlice';
+} from '../../redux/slices/shopping/shoppingSlice';
 import Label from '../common/Label';
 import TodayCard from './TodayCard';
 

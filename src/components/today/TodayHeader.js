@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useIsTablet } from '../../hooks/useTheme';
-import { selectNow, selectToday } from '../../redux/slices/clockSlice';
-import { selectFamily } from '../../redux/slices/familySlice';
-import { selectHour12 } from '../../redux/slices/settingsSlice';
+import { selectNow, selectToday } from '../../redux/slices/clock/clockSlice';
+import { selectFamily } from '../../redux/slices/family/family';
+import { selectHour12 } from '../../redux/slices/settings/settings';
 import { formatDay, formatTime } from '../../utils/format';
 import Label from '../common/Label';
 import Row from '../common/Row';

@@ -5,7 +5,7 @@ import { FIXED_COLORS, RADIUS } from '../../config/theme';
 import { daysAndTimes, describeEvent } from '../../domain/eventText';
 import { namesOf, peopleOf } from '../../domain/members';
 import { countRows } from '../../domain/week/banners';
-import { selectBanners } from '../../redux/slices/eventSelectors';
+import { selectBanners } from '../../redux/slices/calendar/eventSelectors';
 import ConflictBadge, { BADGE_SIZE } from './ConflictBadge';
 import { Plate, PlateText } from './Plate';
 

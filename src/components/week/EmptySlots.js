@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
 import { RADIUS } from '../../config/theme';
 import { slotAt } from '../../domain/week/dayGeometry';
-import { selectDaysOfWeek } from '../../redux/slices/weekDays';
+import { selectDaysOfWeek } from '../../redux/slices/week/weekDays';
 import { Plate } from './Plate';
 import { placeDays } from './usePlacedDays';
 

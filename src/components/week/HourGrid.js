@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useReducedMotion } from '../../hooks/useTheme';
-import { selectWeekResets } from '../../redux/slices/weekSlice';
+import { selectWeekResets } from '../../redux/slices/week/weekSlice';
 import { DAY_MINUTES } from '../../utils/days';
 import EdgeHints from './EdgeHints';
 import HourLines from './HourLines';

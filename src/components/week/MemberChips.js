@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SPACE } from '../../config/theme';
-import { selectMembers } from '../../redux/slices/familySlice';
-import { memberChosen, selectChosenMember } from '../../redux/slices/weekSlice';
+import { selectMembers } from '../../redux/slices/family/family';
+import { memberChosen, selectChosenMember } from '../../redux/slices/week/weekSlice';
 import Chip from '../common/Chip';
 
 /** A tap on a member shows them alone; another shows everybody again. */

@@ -3,7 +3,7 @@ import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { RADIUS } from '../../config/theme';
 import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
-import { selectNow } from '../../redux/slices/clockSlice';
+import { selectNow } from '../../redux/slices/clock/clockSlice';
 import { minutesOf } from '../../utils/days';
 
 /** A CSS animation, so that it costs the JavaScript thread nothing. */

@@ -1,8 +1,8 @@
 import { createContext, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
-import { weekReached } from '../../redux/slices/calendarSlice';
-import { selectShownWeek } from '../../redux/slices/weekSlice';
+import { weekReached } from '../../redux/slices/calendar/calendarSlice';
+import { selectShownWeek } from '../../redux/slices/week/weekSlice';
 import { daysBetween, shiftDay } from '../../utils/days';
 
 const SLOTS = 3;

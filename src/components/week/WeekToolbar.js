@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { SPACE } from '../../config/theme';
 import { useIsTablet } from '../../hooks/useTheme';
-import { selectToday } from '../../redux/slices/clockSlice';
-import { selectWeekConflicts } from '../../redux/slices/eventSelectors';
-import { selectAssistantOn } from '../../redux/slices/settingsSlice';
+import { selectToday } from '../../redux/slices/clock/clockSlice';
+import { selectWeekConflicts } from '../../redux/slices/calendar/eventSelectors';
+import { selectAssistantOn } from '../../redux/slices/settings/settings';
 import {
   returnedToToday,
   selectChosenMember,
@@ -14,7 +14,7 @@ import {
   selectShownWeek,
   selectWideIndex,
   turnWeek,
-} from '../../redux/slices/weekSlice';
+} from '../../redux/slices/week/weekSlice';
 import { shiftDay } from '../../utils/days';
 import { formatWeek } from '../../utils/format';
 import { counted } from '../../utils/text';

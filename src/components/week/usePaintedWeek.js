@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
-import { selectShownWeek } from '../../redux/slices/weekSlice';
+import { selectShownWeek } from '../../redux/slices/week/weekSlice';
 
 /** The week on screen, for what may follow a turn once that is painted. */
 export function usePaintedWeek() {

@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { placeDay } from '../../domain/week/dayGeometry';
 import { layoutDay } from '../../domain/week/dayLayout';
-import { selectDaysOfWeek } from '../../redux/slices/weekDays';
+import { selectDaysOfWeek } from '../../redux/slices/week/weekDays';
 
 const place = weakMapMemoize((agenda, view, index) => {
   const column = view.columns[index];

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { EVERYONE } from '../../domain/members';
 import { ALL_LANE } from '../../domain/week/dayLayout';
-import { dayWidened, turnWeek } from '../../redux/slices/weekSlice';
+import { dayWidened, turnWeek } from '../../redux/slices/week/weekSlice';
 
 function createActions(dispatch, navigate) {
   // A browser ends a mouse drag with a click on whatever the pointer held, which is no tap.

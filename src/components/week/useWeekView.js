@@ -5,9 +5,9 @@ import { EVERYONE } from '../../domain/members';
 import { dayColumns } from '../../domain/week/dayGeometry';
 import { ALL_LANE } from '../../domain/week/dayLayout';
 import { useIsTablet, useTheme } from '../../hooks/useTheme';
-import { selectMembers } from '../../redux/slices/familySlice';
-import { selectHour12 } from '../../redux/slices/settingsSlice';
-import { selectChosenMember, selectWideIndex } from '../../redux/slices/weekSlice';
+import { selectMembers } from '../../redux/slices/family/family';
+import { selectHour12 } from '../../redux/slices/settings/settings';
+import { selectChosenMember, selectWideIndex } from '../../redux/slices/week/weekSlice';
 import { inkOf } from '../../utils/color';
 import { useWeekActions } from './useWeekActions';
 

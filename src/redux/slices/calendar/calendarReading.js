@@ -1,0 +1,108 @@
+// The stores announce no changes, so the calendar is read again whenever it may have changed.
+import { createSelector, isAnyOf } from '@reduxjs/toolkit';
+import { calendar } from '../../../api/calendar';
+import { rememberIdentities } from '../../../domain/calendarLinks';
+import { coalesced, createQueue } from '../../../utils/async';
+import { isSame } from '../../../utils/collections';
+import { rangeOfDays, shiftDay } from '../../../utils/days';
+import { joined } from '../../../utils/intervals';
+import { checkAccess, selectAccess } from '../access/accessSlice';
+import { listCalendars, selectLinkedIds, selectShownCalendars } from './calendarLinks';
+import {
+  calendarReadFailed,
+  calendarReadRequested,
+  draftRangeChanged,
+  entriesRead,
+  entryWritten,
+  selectCalendarError,
+  selectHasRead,
+  weekReached,
+} from './calendarSlice';
+import { clockTicked } from '../clock/clockSlice';
+import { selectSettings, settingsChanged } from '../settings/settings';
+import {
+  isOutOfReach,
+  loadFinished,
+  selectIsLoaded,
+  selectReadProblems,
+} from '../../records/storageSlice';
+import { selectShownWeek, selectThisWeek } from '../week/weekSlice';
+
+/** The neighbours are drawn ahead, and theirs are read ahead so that they are drawn only once. */
+const WEEKS_AROUND = 2;
+
+/** The weeks around the one on screen, and this and next week for Today and the summary, and a draft's. */
+function wantedRanges(state) {
+  const around = Array.from({ length: 2 * WEEKS_AROUND + 1 }, (_, index) =>
+    rangeOfDays(shiftDay(selectShownWeek(state), 7 * (index - WEEKS_AROUND)), 7),
+  );
+  return [...around, rangeOfDays(selectThisWeek(state), 14), state.calendar.draftRange].filter(
+    Boolean,
+  );
+}
+
+const rememberCalendars = (calendars) => (dispatch, getState) => {
+  const state = getState();
+  // While stored links are out of reach, what is remembered of them would be dropped.
+  if (Object.values(selectReadProblems(state)).some(isOutOfReach)) return;
+  const known = selectSettings(state).knownCalendars;
+  const knownCalendars = rememberIdentities(known, selectLinkedIds(state), calendars);
+  if (!isSame(known, knownCalendars)) dispatch(settingsChanged({ knownCalendars }));
+};
+
+/** Reads those of the wanted ranges that pass `isDue`, and keeps what is known of the others. */
+const readRanges = (isDue) => async (dispatch, getState) => {
+  const wanted = wantedRanges(getState());
+  const due = joined(wanted.filter(isDue));
+  if (due.length === 0) return;
+  const ids = selectShownCalendars(getState()).map((one) => one.id);
+  const entries = await calendar.listEntries(ids, due);
+  dispatch(entriesRead({ entries, due, ranges: joined(wanted) }));
+};
+
+const readCalendar = () => async (dispatch) => {
+  if (!(await dispatch(checkAccess('event')))) return;
+  dispatch(rememberCalendars(await dispatch(listCalendars())));
+  await dispatch(readRanges(() => true));
+};
+
+/** Turning a week costs one week's reading. After a failure nothing held is trusted. */
+const readUnread = () => (dispatch, getState) => {
+  const state = getState();
+  const isSound = state.calendar.ranges.length > 0 && selectCalendarError(state) === null;
+  return dispatch(isSound ? readRanges((range) => !selectHasRead(state, range)) : readCalendar());
+};
+
+const selectWhatToRead = createSelector(
+  [selectLinkedIds, selectShownCalendars, (state) => selectAccess(state, 'event')],
+  (...parts) => parts,
+);
+
+const isReadTrigger = isAnyOf(clockTicked, calendarReadRequested, loadFinished);
+
+/** A write is shown from its own reply. The read that confirms it waits until that is painted. */
+const CONFIRM_AFTER_MS = 80;
+
+export function keepCalendarRead({ dispatch }, listen) {
+  const enqueue = createQueue();
+  const reader = (read) =>
+    coalesced(
+      () => dispatch(read()).catch((error) => dispatch(calendarReadFailed(error.message))),
+      enqueue,
+    );
+
+  listen({
+    predicate: (action, state, previous) =>
+      selectIsLoaded(state) &&
+      (isReadTrigger(action) || selectWhatToRead(state) !== selectWhatToRead(previous)),
+    effect: reader(readCalendar),
+  });
+  listen({
+    actionCreator: entryWritten,
+    async effect(action, { delay }) {
+      await delay(CONFIRM_AFTER_MS);
+      dispatch(calendarReadRequested());
+    },
+  });
+  listen({ matcher: isAnyOf(weekReached, draftRangeChanged), effect: reader(readUnread) });
+}

@@ -1,0 +1,59 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { listConflicts } from '../../../domain/conflicts';
+import { agendaOf, deriveEvents } from '../../../domain/events';
+import { layoutBanners } from '../../../domain/week/banners';
+import { records } from '../../records/index';
+import { BY_CONTENT, selectOwners, selectShownCalendars } from './calendarLinks';
+import { selectZoneOffset } from '../clock/clockSlice';
+import { selectMemberAliases } from '../family/family';
+
+/** More than the days and weeks that are drawn at one time. */
+const AGENDAS_KEPT = 10;
+
+/** Every entry of the shown calendars that has been read, meals and carriers included. */
+export const selectEntries = createSelector(
+  [(state) => state.calendar.entries, selectShownCalendars],
+  (entries, calendars) => {
+    const shownIds = new Set(calendars.map((one) => one.id));
+    return entries.filter((entry) => shownIds.has(entry.calendarId));
+  },
+);
+
+const selectLinks = createSelector(
+  [selectOwners, selectMemberAliases, records.eventTags.selectByKey, selectShownCalendars],
+  (owners, aliases, tags, calendars) => ({
+    owners,
+    aliases,
+    tags,
+    writableIds: new Set(calendars.filter((one) => one.isWritable).map((one) => one.id)),
+  }),
+);
+
+/** The family's events by start. */
+export const selectEvents = createSelector(selectEntries, selectLinks, deriveEvents);
+
+export const selectEvent = (state, key) => selectEvents(state).find((event) => event.key === key);
+
+const agendaSelector = lruMemoize(
+  (day, count) =>
+    createSelector(
+      [selectEvents, selectZoneOffset],
+      (events) => agendaOf(events, day, count),
+      BY_CONTENT,
+    ),
+  { maxSize: AGENDAS_KEPT },
+);
+
+/** The agenda of `count` days from `day` on. It keeps its identity until one of its events changes. */
+export const selectAgenda = (state, day, count = 1) => agendaSelector(day, count)(state);
+
+export const selectWeekAgenda = (state, week) => selectAgenda(state, week, 7);
+
+export const selectWeekConflicts = createSelector(selectWeekAgenda, (agenda) =>
+  listConflicts(agenda.events),
+);
+
+export const selectBanners = createSelector(
+  [selectWeekAgenda, (state, week, memberId) => memberId],
+  layoutBanners,
+);

@@ -1,0 +1,54 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { sectionAt } from '../../../domain/routines/tasks';
+import { MINUTE } from '../../../utils/days';
+import { records } from '../../records/index';
+import { clockTicked, selectNow } from '../clock/clockSlice';
+
+const UNTOUCHED_AFTER = 10 * MINUTE;
+
+/** With a null section, the routine board follows the time of day. */
+const initialState = { section: null, isEditing: false, touchedAt: 0 };
+
+const touch = (payload) => ({ payload, meta: { now: Date.now() } });
+
+const boardSlice = createSlice({
+  name: 'board',
+  initialState,
+  reducers: {
+    boardSet: {
+      prepare: touch,
+      reducer: (state, { payload, meta }) => ({ ...state, ...payload, touchedAt: meta.now }),
+    },
+    boardReset: () => initialState,
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(clockTicked, (state, { payload: { now } }) =>
+        Math.abs(now - state.touchedAt) < UNTOUCHED_AFTER ? state : initialState,
+      )
+      .addMatcher(
+        isAnyOf(
+          ...[records.routineTasks, records.routineCompletions].flatMap((type) => [
+            type.saved,
+            type.removed,
+          ]),
+        ),
+        (state, { meta }) => ({ ...state, touchedAt: meta.now }),
+      ),
+  selectors: { selectIsEditing: (state) => state.isEditing },
+});
+
+const { boardSet } = boardSlice.actions;
+export const { boardReset } = boardSlice.actions;
+export const { selectIsEditing } = boardSlice.selectors;
+
+export const selectCurrentSection = (state) => sectionAt(selectNow(state));
+
+export const selectShownSection = (state) => state.board.section ?? selectCurrentSection(state);
+
+export const editingSet = (isEditing) => boardSet({ isEditing });
+
+export const showSection = (section) => (dispatch, getState) =>
+  dispatch(boardSet({ section: section === selectCurrentSection(getState()) ? null : section }));
+
+export default boardSlice;

@@ -1,0 +1,109 @@
+import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
+import { describeProblem } from '../../../api/storage';
+import { DEVICE_KIND, readDeviceId } from '../../../api/thisDevice';
+import { LIMITS } from '../../../config/limits';
+import { identityOf } from '../../../domain/calendarLinks';
+import { readRecord } from '../../../domain/recordTypes';
+import { outgoing } from '../../../domain/sharing/carriers';
+import { byArrival } from '../../../domain/sharing/participants';
+import { bySharedType, SHARED_TYPES, sharedPart } from '../../../domain/sharing/sharedData';
+import { lineProblem, tidy } from '../../../utils/text';
+import { records } from '../../records/index';
+import { selectCalendars } from '../calendar/calendarLinks';
+import { selectToday } from '../clock/clockSlice';
+import { changeFamily, selectFamily } from '../family/family';
+import { isOutOfReach, selectReadProblems } from '../../records/storageSlice';
+
+/** Asks for the carriers to be read, and written without waiting for more edits. */
+export const syncRequested = createAction('sharing/syncRequested');
+
+const sharingSlice = createSlice({
+  name: 'sharing',
+  initialState: { deviceId: null, syncProblem: null },
+  reducers: {
+    deviceIdentified(state, { payload }) {
+      state.deviceId = payload;
+    },
+    syncFinished(state, { payload: problem }) {
+      state.syncProblem = problem;
+    },
+  },
+  selectors: {
+    selectDeviceId: (state) => state.deviceId,
+    selectSyncProblem: (state) => state.syncProblem,
+  },
+});
+
+export const { syncFinished } = sharingSlice.actions;
+export const { selectDeviceId, selectSyncProblem } = sharingSlice.selectors;
+
+const DEFAULTS = readRecord('sharing', {});
+
+/** What this device stores about sharing. `channel` is the calendar that carries the family. */
+export const selectSharing = (state) => records.sharing.selectOne(state, 'sharing') ?? DEFAULTS;
+export const sharingChanged = records.sharing.saved;
+
+/** The records of the shared types as this device holds them, by type. */
+export const selectHeld = createSelector(
+  SHARED_TYPES.map((type) => records[type].selectWithDeleted),
+  (...lists) => bySharedType((type) => lists[SHARED_TYPES.indexOf(type)]),
+);
+
+export const selectSharedData = createSelector(selectHeld, sharedPart);
+
+export const selectOutgoing = createSelector(selectSharedData, selectToday, outgoing);
+
+export const selectParticipants = createSelector(records.participants.selectAll, (participants) =>
+  [...participants].sort(byArrival),
+);
+
+/** The carrying calendar, unless it is gone or its id now names another. */
+export function selectChannelCalendar(state) {
+  const { channel } = selectSharing(state);
+  return selectCalendars(state).find(
+    (one) => one.id === channel?.calendarId && identityOf(one) === channel.identity,
+  );
+}
+
+/** Throws while stored records are out of reach: they would be left out, or lose to older ones. */
+export function checkAllLoaded(state) {
+  for (const type of SHARED_TYPES) {
+    const problem = selectReadProblems(state)[type];
+    if (isOutOfReach(problem)) throw new Error(describeProblem(type, problem));
+  }
+}
+
+/** Returns this device's id. */
+export const identifyDevice = () => (dispatch, getState) => {
+  if (!selectDeviceId(getState())) dispatch(sharingSlice.actions.deviceIdentified(readDeviceId()));
+  return selectDeviceId(getState());
+};
+
+/** Puts this device among the participants, unless it is there. Returns its record. */
+export const takePart = () => (dispatch, getState) => {
+  const id = dispatch(identifyDevice());
+  if (!records.participants.selectOne(getState(), id)) {
+    const since = new Date().toISOString();
+    dispatch(records.participants.saved({ id, name: DEVICE_KIND, status: 'joined', since }));
+  }
+  // This stamps the family only the first time, before any other device can have renamed it.
+  dispatch(changeFamily({ shareStatus: 'shared' }));
+  return records.participants.selectOne(getState(), id);
+};
+
+export const renameDevice = (name) => (dispatch) => {
+  const problem = lineProblem('The name', name, LIMITS.familyName);
+  if (problem) throw new Error(problem);
+  dispatch(records.participants.saved({ id: dispatch(takePart()).id, name: tidy(name) }));
+};
+
+export const startSync = (calendar) => (dispatch, getState) => {
+  const familyId = selectFamily(getState()).id;
+  const channel = { familyId, calendarId: calendar.id, identity: identityOf(calendar) };
+  dispatch(sharingChanged({ channel, isStopping: false }));
+};
+
+/** The channel is kept until this device's carriers are removed from it. */
+export const stopSync = () => sharingChanged({ isStopping: true });
+
+export default sharingSlice;

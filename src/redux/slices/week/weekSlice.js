@@ -1,0 +1,74 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { daysBetween, shiftDay, weekStartOf } from '../../../utils/days';
+import { clockTicked, selectToday } from '../clock/clockSlice';
+import { selectMembers } from '../family/family';
+import { selectWeekStartsOn } from '../settings/settings';
+
+/** With null, the Week follows today, widens today's weekday and shows all members. */
+const initialState = { pagedTo: null, wideIndex: null, memberId: null, resets: 0 };
+
+const weekSlice = createSlice({
+  name: 'week',
+  initialState,
+  reducers: {
+    weekPaged(state, { payload }) {
+      state.pagedTo = payload;
+    },
+    dayWidened(state, { payload }) {
+      state.wideIndex = payload;
+    },
+    memberChosen(state, { payload }) {
+      state.memberId = payload;
+    },
+    returnedToToday(state) {
+      state.pagedTo = null;
+      state.wideIndex = null;
+    },
+    weekReset: (state) => ({ ...initialState, resets: state.resets + 1 }),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(clockTicked, (state, { payload: { today } }) => {
+      const daysIn = state.pagedTo ? daysBetween(state.pagedTo, today) : -1;
+      if (daysIn >= 0 && daysIn < 7) state.pagedTo = null;
+    }),
+});
+
+export const { dayWidened, memberChosen, returnedToToday, weekReset } = weekSlice.actions;
+
+export const selectThisWeek = createSelector(selectToday, selectWeekStartsOn, weekStartOf);
+
+/** The first day of the week on screen. Its middle decides, in case the week's start changed. */
+export const selectShownWeek = createSelector(
+  [(state) => state.week.pagedTo, selectThisWeek, selectWeekStartsOn],
+  (pagedTo, thisWeek, startsOn) =>
+    pagedTo ? weekStartOf(shiftDay(pagedTo, 3), startsOn) : thisWeek,
+);
+
+const selectTodayIndex = createSelector(selectThisWeek, selectToday, daysBetween);
+
+export const selectWideIndex = (state) => state.week.wideIndex ?? selectTodayIndex(state);
+
+export const selectIsAwayFromToday = (state) =>
+  state.week.pagedTo !== null || selectWideIndex(state) !== selectTodayIndex(state);
+
+/** Changes whenever the Week should scroll back to the daytime. */
+export const selectWeekResets = (state) => state.week.resets;
+
+export const selectChosenMember = (state) =>
+  selectMembers(state).find((member) => member.id === state.week.memberId);
+
+export const turnWeek = (count) => (dispatch, getState) => {
+  const week = shiftDay(selectShownWeek(getState()), count * 7);
+  dispatch(weekSlice.actions.weekPaged(week === selectThisWeek(getState()) ? null : week));
+};
+
+/** On a new day, that day becomes the wide one. */
+export function widenEachNewDay({ dispatch }, listen) {
+  listen({
+    predicate: (action, state, previous) =>
+      selectToday(state) !== selectToday(previous) && state.week.pagedTo === null,
+    effect: () => dispatch(dayWidened(null)),
+  });
+}
+
+export default weekSlice;
