@@ -1,6 +1,6 @@
 import * as Brightness from 'expo-brightness';
 import { Platform } from 'react-native';
-import { DIMMED_SHARE } from '../domain/hub';
+import { DIMMED_SHARE } from '../domain/hub/hub';
 import { createQueue } from '../utils/async';
 
 // In order, so that a restore that is asked for while dimming is under way comes after it.

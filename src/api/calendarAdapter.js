@@ -1,7 +1,7 @@
 // Turns a store's event objects into plain entries, and the app's changes into the fewest fields.
 // An entry is `{ key, id, calendarId, title, notes, start, end, allDay, repeats }`.
-import { ALL_DAY_ENCODINGS } from '../domain/allDay';
-import { entryKey } from '../domain/events';
+import { ALL_DAY_ENCODINGS } from '../domain/calendar/allDay';
+import { entryKey } from '../domain/calendar/events';
 import { DAY_MINUTES, MINUTE } from '../utils/days';
 import { byStart, touches } from '../utils/intervals';
 import { createCollectionsAdapter, GoneError, writable } from './collections';

@@ -2,7 +2,7 @@
 // what the key holds at that moment, so it never undoes another tab or drops what it cannot read.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LIMITS } from '../config/limits';
-import { FORMAT_VERSION, readRecord, RECORD_TYPES } from '../domain/recordTypes';
+import { FORMAT_VERSION, readRecord, RECORD_TYPES } from '../domain/records/recordTypes';
 import { createQueue } from '../utils/async';
 import { byteLength } from '../utils/text';
 

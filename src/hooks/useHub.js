@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { dimBacklight, restoreBacklight } from '../api/backlight';
 import { keepScreenOn } from '../api/wakeLock';
-import { WAKE_MS } from '../domain/hub';
+import { WAKE_MS } from '../domain/hub/hub';
 import { selectFamily } from '../redux/slices/family/family';
 import { askDevice, selectIsBedtime, selectIsHub } from '../redux/slices/hub/hubSlice';
 import { weekReset } from '../redux/slices/week/weekSlice';

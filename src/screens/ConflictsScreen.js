@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import EmptyState from '../components/common/EmptyState';
 import Sheet from '../components/common/Sheet';
 import EventList from '../components/events/EventList';
-import { namesOf, peopleOf } from '../domain/members';
+import { namesOf, peopleOf } from '../domain/family/members';
 import { selectWeekConflicts } from '../redux/slices/calendar/eventSelectors';
 import { selectMembers } from '../redux/slices/family/family';
 import { selectShownWeek } from '../redux/slices/week/weekSlice';

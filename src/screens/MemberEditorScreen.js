@@ -5,7 +5,7 @@ import CheckRow from '../components/common/CheckRow';
 import Field from '../components/common/Field';
 import Sheet from '../components/common/Sheet';
 import MemberFields from '../components/family/MemberFields';
-import { memberNameProblem, newMember } from '../domain/members';
+import { memberNameProblem, newMember } from '../domain/family/members';
 import { useAsk } from '../hooks/useFeedback';
 import { useForm } from '../hooks/useForm';
 import { selectCalendars } from '../redux/slices/calendar/calendarLinks';

@@ -4,7 +4,7 @@ import CalendarsStep from '../components/onboarding/CalendarsStep';
 import MemberStep from '../components/onboarding/MemberStep';
 import StartCard from '../components/onboarding/StartCard';
 import WelcomeStep from '../components/onboarding/WelcomeStep';
-import { newMember } from '../domain/members';
+import { newMember } from '../domain/family/members';
 import { isBuiltIn } from '../redux/slices/access/accessSlice';
 
 const STEPS = [

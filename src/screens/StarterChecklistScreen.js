@@ -8,7 +8,7 @@ import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
 import TaskPicture from '../components/routines/TaskPicture';
 import { SECTIONS, STARTER_CHECKLISTS } from '../config/routines';
-import { namesOf } from '../domain/members';
+import { namesOf } from '../domain/family/members';
 import { missingTitles, SHARED, suggestIcon } from '../domain/routines/tasks';
 import { useAttempt, useToast } from '../hooks/useFeedback';
 import { useForm } from '../hooks/useForm';

@@ -7,7 +7,7 @@ import { disk } from '../../test/disk';
 import { storedEvent } from '../../test/household';
 import { bannerLabels, blocks } from '../../test/week';
 import { calendar } from '../api/calendar';
-import * as eventText from '../domain/eventText';
+import * as eventText from '../domain/calendar/eventText';
 import { MINUTE, rangeOfDays } from '../utils/days';
 
 const DENTIST = storedEvent('Dentist', '2027-06-15T10:00', '2027-06-15T11:00');

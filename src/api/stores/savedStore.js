@@ -1,4 +1,4 @@
-import { BUILT_IN_TYPES } from '../../domain/recordTypes';
+import { BUILT_IN_TYPES } from '../../domain/records/recordTypes';
 import { describeProblem, readRecords, writeRecords } from '../storage';
 import { createBuiltInStore } from './builtInStore';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { clashesOf } from '../../domain/conflicts';
-import { describeClashes } from '../../domain/eventText';
+import { clashesOf } from '../../domain/calendar/conflicts';
+import { describeClashes } from '../../domain/calendar/eventText';
 import { draftRangeChanged } from '../../redux/slices/calendar/calendarSlice';
 import { selectEvents } from '../../redux/slices/calendar/eventSelectors';
 import { selectMembers } from '../../redux/slices/family/family';

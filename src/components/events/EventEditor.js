@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { GoneError } from '../../api/collections';
-import { favoriteOf } from '../../domain/eventFavorites';
-import { formProblems, timesOf } from '../../domain/eventForm';
+import { favoriteOf } from '../../domain/calendar/eventFavorites';
+import { formProblems, timesOf } from '../../domain/calendar/eventForm';
 import { useAttempt } from '../../hooks/useFeedback';
 import { selectAssistantOn } from '../../redux/slices/settings/settings';
 import Button from '../common/Button';

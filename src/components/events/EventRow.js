@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { daysAndTimes, describeEvent } from '../../domain/eventText';
-import { namesOf, peopleOf } from '../../domain/members';
+import { daysAndTimes, describeEvent } from '../../domain/calendar/eventText';
+import { namesOf, peopleOf } from '../../domain/family/members';
 import { selectMembers } from '../../redux/slices/family/family';
 import { selectHour12 } from '../../redux/slices/settings/settings';
 import Avatar from '../common/Avatar';

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { namesOf, peopleOf } from '../../domain/members';
+import { namesOf, peopleOf } from '../../domain/family/members';
 import { selectMembers } from '../../redux/slices/family/family';
 import { toggled } from '../../utils/collections';
 import Chip from '../common/Chip';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../config/theme';
-import { withAllDay, withStart } from '../../domain/eventForm';
+import { withAllDay, withStart } from '../../domain/calendar/eventForm';
 import Field from '../common/Field';
 import MomentInput from '../common/MomentInput';
 import Row from '../common/Row';

@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { suggestCalendar } from '../../domain/calendarLinks';
-import { fieldsOfFavorite } from '../../domain/eventFavorites';
-import { formOf, formProblems, lockedMemberIds, newForm, timeFields } from '../../domain/eventForm';
+import { suggestCalendar } from '../../domain/calendar/calendarLinks';
+import { fieldsOfFavorite } from '../../domain/calendar/eventFavorites';
+import {
+  formOf,
+  formProblems,
+  lockedMemberIds,
+  newForm,
+  timeFields,
+} from '../../domain/calendar/eventForm';
 import { useAsk } from '../../hooks/useFeedback';
 import { useForm } from '../../hooks/useForm';
 import { selectOwners, selectTargetCalendars } from '../../redux/slices/calendar/calendarLinks';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { familyNameProblem } from '../../domain/members';
+import { familyNameProblem } from '../../domain/family/members';
 import { changeFamily, selectFamily } from '../../redux/slices/family/family';
 import { tidy } from '../../utils/text';
 import TextField from '../common/TextField';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { familyNameProblem } from '../../domain/members';
+import { familyNameProblem } from '../../domain/family/members';
 import Button from '../common/Button';
 import TextField from '../common/TextField';
 

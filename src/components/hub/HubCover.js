@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { DIMMED_SHARE } from '../../domain/hub';
+import { DIMMED_SHARE } from '../../domain/hub/hub';
 import NightClock from './NightClock';
 
 /** A browser sends its click a moment after the finger lifts. */

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { NIGHT_COLORS } from '../../config/theme';
-import { driftAt } from '../../domain/hub';
+import { driftAt } from '../../domain/hub/hub';
 import { useTakeFocus } from '../../hooks/useTakeFocus';
 import { useReducedMotion } from '../../hooks/useTheme';
 import { selectNow, selectToday } from '../../redux/slices/clock/clockSlice';

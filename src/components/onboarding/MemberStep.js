@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { memberNameProblem } from '../../domain/members';
+import { memberNameProblem } from '../../domain/family/members';
 import Button from '../common/Button';
 import Label from '../common/Label';
 import MemberFields from '../family/MemberFields';

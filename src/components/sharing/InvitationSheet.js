@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { bySortIndex, namesOf } from '../../domain/members';
+import { bySortIndex, namesOf } from '../../domain/family/members';
 import { describeContents } from '../../domain/sharing/invitation';
 import { findNamesakes, isSameFamily, isSample, waysToJoin } from '../../domain/sharing/joining';
 import { living } from '../../domain/sharing/sharedData';

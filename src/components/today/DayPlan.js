@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACE } from '../../config/theme';
-import { belongsTo, EVERYONE } from '../../domain/members';
+import { belongsTo, EVERYONE } from '../../domain/family/members';
 import { selectLacksAccess } from '../../redux/slices/access/accessSlice';
 import { selectCalendarError, selectHasRead } from '../../redux/slices/calendar/calendarSlice';
 import { selectToday } from '../../redux/slices/clock/clockSlice';

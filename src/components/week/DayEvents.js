@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { FIXED_COLORS } from '../../config/theme';
-import { describeEvent, timesOnDay } from '../../domain/eventText';
-import { namesOf, peopleOf } from '../../domain/members';
+import { describeEvent, timesOnDay } from '../../domain/calendar/eventText';
+import { namesOf, peopleOf } from '../../domain/family/members';
 import { ALL_LANE } from '../../domain/week/dayLayout';
 import { BADGE_SIZE } from './ConflictBadge';
 import EventBlock, { THINNEST_TITLED } from './EventBlock';

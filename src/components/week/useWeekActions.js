@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { EVERYONE } from '../../domain/members';
+import { EVERYONE } from '../../domain/family/members';
 import { ALL_LANE } from '../../domain/week/dayLayout';
 import { dayWidened, turnWeek } from '../../redux/slices/week/weekSlice';
 

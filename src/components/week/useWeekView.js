@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
-import { EVERYONE } from '../../domain/members';
+import { EVERYONE } from '../../domain/family/members';
 import { dayColumns } from '../../domain/week/dayGeometry';
 import { ALL_LANE } from '../../domain/week/dayLayout';
 import { useIsTablet, useTheme } from '../../hooks/useTheme';

@@ -2,8 +2,8 @@ import { dayOf, daysBetween, instantOf, shiftDay } from '../../utils/days';
 import { formatDay, formatTime } from '../../utils/format';
 import { byStart, touches } from '../../utils/intervals';
 import { counted, listed } from '../../utils/text';
-import { listConflicts } from '../conflicts';
-import { belongsTo } from '../members';
+import { listConflicts } from '../calendar/conflicts';
+import { belongsTo } from '../family/members';
 
 const DAYS_AHEAD = 7;
 const MOST_NAMED = 3;

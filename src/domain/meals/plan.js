@@ -4,8 +4,8 @@ import { LIMITS } from '../../config/limits';
 import { MEAL_SLOTS } from '../../config/meals';
 import { cached, groupBy } from '../../utils/collections';
 import { lineProblem } from '../../utils/text';
-import { UNTITLED } from '../events';
-import { joinMarker, splitMarker } from '../markers';
+import { UNTITLED } from '../calendar/events';
+import { joinMarker, splitMarker } from '../calendar/markers';
 
 /** Almost two years of three meals a day, in about a quarter of what one key can hold. */
 export const MEALS_KEPT = 2000;

@@ -1,5 +1,5 @@
 import { unique } from '../../utils/collections';
-import { RECORD_TYPES } from '../recordTypes';
+import { RECORD_TYPES } from '../records/recordTypes';
 
 const KEPT_DATES = 60;
 

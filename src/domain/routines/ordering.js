@@ -1,4 +1,4 @@
-import { SORT_GAP } from '../members';
+import { SORT_GAP } from '../family/members';
 
 function sortIndexBetween(above, below) {
   if (!below) return (above?.sortIndex ?? 0) + SORT_GAP;

@@ -4,7 +4,7 @@ import { EVERYONE_COLOR } from '../../config/theme';
 import { groupBy } from '../../utils/collections';
 import { minutesOf } from '../../utils/days';
 import { comparable, lineProblem } from '../../utils/text';
-import { bySortIndex } from '../members';
+import { bySortIndex } from '../family/members';
 
 /** Stands where a child would for the tasks that anyone may do. */
 export const SHARED = { id: 'shared', name: 'Shared', color: EVERYONE_COLOR, icon: 'people' };

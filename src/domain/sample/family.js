@@ -1,8 +1,8 @@
 // The invented family behind "Try a sample family".
 import { MEMBER_COLORS } from '../../config/theme';
 import { daysBetween, fromClockText, instantOf, rangeOfDays, shiftDay } from '../../utils/days';
-import { notesWithMembers } from '../markers';
-import { SORT_GAP } from '../members';
+import { notesWithMembers } from '../calendar/markers';
+import { SORT_GAP } from '../family/members';
 
 export const SAMPLE_FAMILY = { id: 'sample-family', name: 'The Parkers' };
 

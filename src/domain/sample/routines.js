@@ -1,4 +1,4 @@
-import { SORT_GAP } from '../members';
+import { SORT_GAP } from '../family/members';
 import { SHARED, suggestIcon } from '../routines/tasks';
 import { SAMPLE_FAMILY, SAMPLE_MEMBERS } from './family';
 

@@ -5,8 +5,8 @@
 //   {<set checksum>.<part>.<parts>.<sent at>.<base64url>.<checksum of all that>}
 //
 // The marker comes first, so that a carrier that was cut short is still recognised.
-import { splitMarker } from '../markers';
-import { FORMAT_VERSION } from '../recordTypes';
+import { splitMarker } from '../calendar/markers';
+import { FORMAT_VERSION } from '../records/recordTypes';
 
 /** With its header a part stays under 6,000 characters; Google cuts notes at about 8,192. */
 const PART_LENGTH = 5700;

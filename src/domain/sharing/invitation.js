@@ -1,7 +1,7 @@
 // The invitation file: a family's shared data as JSON, under a format name and a version.
 import { LIMITS } from '../../config/limits';
 import { byteLength, counted } from '../../utils/text';
-import { FAMILY_TYPES, FORMAT_VERSION, isObject } from '../recordTypes';
+import { FAMILY_TYPES, FORMAT_VERSION, isObject } from '../records/recordTypes';
 import { mergeData } from './merge';
 import { bySharedType, living, readSharedRecord } from './sharedData';
 

@@ -1,7 +1,7 @@
 // What accepting an invitation does to the records that a device holds.
-import { findByName } from '../members';
+import { findByName } from '../family/members';
 import { SAMPLE_FAMILY } from '../sample/family';
-import { tombstoneOf } from '../stamps';
+import { tombstoneOf } from '../records/stamps';
 import { mergeData } from './merge';
 import { bySharedType, living, SHARED_TYPES, sharedPart, withLocalFields } from './sharedData';
 

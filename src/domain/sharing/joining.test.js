@@ -1,6 +1,6 @@
 import { FAMILY } from '../../../test/household';
 import { invitationText } from '../../../test/invitations';
-import { readRecord } from '../recordTypes';
+import { readRecord } from '../records/recordTypes';
 import { SAMPLE_FAMILY, SAMPLE_MEMBERS } from '../sample/family';
 import { readInvitation } from './invitation';
 import { findNamesakes, joinFamily, waysToJoin } from './joining';

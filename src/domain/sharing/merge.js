@@ -1,7 +1,7 @@
 // The one merge, for invitations and carriers alike. Each record's versions have a total order
 // and the highest wins, so the result does not depend on how often or in what order data meets.
 import { isSame } from '../../utils/collections';
-import { isObject } from '../recordTypes';
+import { isObject } from '../records/recordTypes';
 import { bySharedType, SHARED_TYPES } from './sharedData';
 
 const withSortedKeys = (key, value) =>

@@ -3,8 +3,8 @@
 import { LIMITS } from '../../config/limits';
 import { unique } from '../../utils/collections';
 import { byteLength, lineProblem } from '../../utils/text';
-import { memberAliases } from '../members';
-import { FAMILY_TYPES, FORMAT_VERSION, readRecord } from '../recordTypes';
+import { memberAliases } from '../family/members';
+import { FAMILY_TYPES, FORMAT_VERSION, readRecord } from '../records/recordTypes';
 
 export const SHARED_TYPES = Object.keys(FAMILY_TYPES).filter((type) => FAMILY_TYPES[type].isShared);
 

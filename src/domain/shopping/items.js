@@ -3,7 +3,7 @@ import { CATEGORIES } from '../../config/categories';
 import { LIMITS } from '../../config/limits';
 import { groupBy } from '../../utils/collections';
 import { comparable, counted, lineProblem, tidy } from '../../utils/text';
-import { UNTITLED } from '../events';
+import { UNTITLED } from '../calendar/events';
 
 export const NO_CATEGORY = 'other';
 export const CHECKED_OFF = 'checked off';

@@ -1,5 +1,5 @@
 import { dayOf, daysBetween, lastDayOf } from '../../utils/days';
-import { belongsTo } from '../members';
+import { belongsTo } from '../family/members';
 import { isBanner } from './dayLayout';
 
 /**

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { MEAL_SLOTS } from '../../config/meals';
 import { MINUTE, rangeOfDays } from '../../utils/days';
 import { overlaps, touches } from '../../utils/intervals';
-import { findConflicting } from '../conflicts';
+import { findConflicting } from '../calendar/conflicts';
 import { layoutBanners } from './banners';
 import { countOutside, placeDay, slotAt } from './dayGeometry';
 import { ALL_LANE, isBanner, layoutDay } from './dayLayout';

@@ -1,7 +1,7 @@
 // Where a day's events go, in wall-clock minutes and lanes. Sizes in points come later.
 import { DAY_MINUTES, MINUTE, minutesOf } from '../../utils/days';
 import { byStart, clustersOf } from '../../utils/intervals';
-import { EVERYONE } from '../members';
+import { EVERYONE } from '../family/members';
 
 /** The one lane of a phone's day, which holds everybody's events. */
 export const ALL_LANE = 'all';

@@ -1,5 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
-import { FAMILY_TYPES } from '../../domain/recordTypes';
+import { FAMILY_TYPES } from '../../domain/records/recordTypes';
 import { createRecordSlice } from './recordSlice';
 
 const byType = (make) =>

@@ -4,7 +4,7 @@ import { openStore, pass, reopenStore } from '../../../test/app';
 import { device, isIos } from '../../../test/device';
 import { disk } from '../../../test/disk';
 import { KITCHEN } from '../../../test/kitchen';
-import { newForm } from '../../domain/eventForm';
+import { newForm } from '../../domain/calendar/eventForm';
 import { shiftDay } from '../../utils/days';
 import { records } from './index';
 import { clockTicked } from '../slices/clock/clockSlice';

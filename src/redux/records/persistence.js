@@ -1,7 +1,7 @@
 // Loads the stored records, and saves every change to them at once and in order.
 import { isAnyOf } from '@reduxjs/toolkit';
 import { readRecords, writeRecords } from '../../api/storage';
-import { FAMILY_TYPES, readRecord, RECORD_TYPES } from '../../domain/recordTypes';
+import { FAMILY_TYPES, readRecord, RECORD_TYPES } from '../../domain/records/recordTypes';
 import { coalesced } from '../../utils/async';
 import { changedFields } from '../../utils/collections';
 import { recordsLoaded } from './recordSlice';

@@ -1,6 +1,6 @@
 import { createAction, createSelector, createSlice, original } from '@reduxjs/toolkit';
-import { RECORD_TYPES } from '../../domain/recordTypes';
-import { editRecord, tombstoneOf } from '../../domain/stamps';
+import { RECORD_TYPES } from '../../domain/records/recordTypes';
+import { editRecord, tombstoneOf } from '../../domain/records/stamps';
 import { isSame } from '../../utils/collections';
 
 /** Records as read from storage, by type. They replace what is in memory and are not saved. */

@@ -6,7 +6,7 @@ import {
   identityOf,
   linkedCalendarIds,
   ownersByCalendar,
-} from '../../../domain/calendarLinks';
+} from '../../../domain/calendar/calendarLinks';
 import { isSame, toggled, unique, without } from '../../../utils/collections';
 import { lineProblem, tidy } from '../../../utils/text';
 import { records } from '../../records/index';

@@ -1,7 +1,7 @@
 // The stores announce no changes, so the calendar is read again whenever it may have changed.
 import { createSelector, isAnyOf } from '@reduxjs/toolkit';
 import { calendar } from '../../../api/calendar';
-import { rememberIdentities } from '../../../domain/calendarLinks';
+import { rememberIdentities } from '../../../domain/calendar/calendarLinks';
 import { coalesced, createQueue } from '../../../utils/async';
 import { isSame } from '../../../utils/collections';
 import { rangeOfDays, shiftDay } from '../../../utils/days';

@@ -1,6 +1,11 @@
 import { calendar } from '../../../api/calendar';
-import { editingRights, entryChanges, newEntryOf, withUnknownIds } from '../../../domain/eventForm';
-import { markedMemberIds, splitMarker } from '../../../domain/markers';
+import {
+  editingRights,
+  entryChanges,
+  newEntryOf,
+  withUnknownIds,
+} from '../../../domain/calendar/eventForm';
+import { markedMemberIds, splitMarker } from '../../../domain/calendar/markers';
 import { records } from '../../records/index';
 import { calendarReadRequested, entryWritten } from './calendarSlice';
 import { selectMemberAliases } from '../family/family';

@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { listConflicts } from '../../../domain/conflicts';
-import { agendaOf, deriveEvents } from '../../../domain/events';
+import { listConflicts } from '../../../domain/calendar/conflicts';
+import { agendaOf, deriveEvents } from '../../../domain/calendar/events';
 import { layoutBanners } from '../../../domain/week/banners';
 import { records } from '../../records/index';
 import { BY_CONTENT, selectOwners, selectShownCalendars } from './calendarLinks';

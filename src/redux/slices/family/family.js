@@ -1,5 +1,5 @@
 import { createSelector, nanoid } from '@reduxjs/toolkit';
-import { bySortIndex, memberAliases, nextSortIndex } from '../../../domain/members';
+import { bySortIndex, memberAliases, nextSortIndex } from '../../../domain/family/members';
 import { tidy } from '../../../utils/text';
 import { records } from '../../records/index';
 

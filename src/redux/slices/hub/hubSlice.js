@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { isWakingTime } from '../../../domain/hub';
+import { isWakingTime } from '../../../domain/hub/hub';
 import { selectNow } from '../clock/clockSlice';
 import { selectFamily } from '../family/family';
 import { selectSettings } from '../settings/settings';

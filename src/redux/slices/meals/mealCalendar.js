@@ -1,8 +1,8 @@
 // The one way in which meals reach a calendar: it is compared with the plan, and put right.
 import { nanoid, weakMapMemoize } from '@reduxjs/toolkit';
 import { calendar } from '../../../api/calendar';
-import { identityOf } from '../../../domain/calendarLinks';
-import { splitMarker } from '../../../domain/markers';
+import { identityOf } from '../../../domain/calendar/calendarLinks';
+import { splitMarker } from '../../../domain/calendar/markers';
 import { isDue, mealEventDetails, rangesAround, reconcile } from '../../../domain/meals/mealEvents';
 import { mealEventsById, toPlannedMeal } from '../../../domain/meals/plan';
 import { coalesced } from '../../../utils/async';

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { identityOf } from '../../../domain/calendarLinks';
+import { identityOf } from '../../../domain/calendar/calendarLinks';
 import { dateOfMeal, mealIdOf } from '../../../domain/meals/plan';
-import { nextStamp } from '../../../domain/stamps';
+import { nextStamp } from '../../../domain/records/stamps';
 import { tidy } from '../../../utils/text';
 import { records } from '../../records/index';
 import { selectShownCalendars } from '../calendar/calendarLinks';

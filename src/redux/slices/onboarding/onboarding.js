@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { findByName } from '../../../domain/members';
+import { findByName } from '../../../domain/family/members';
 import { tidy } from '../../../utils/text';
 import { records } from '../../records/index';
 import { isBuiltIn } from '../access/accessSlice';

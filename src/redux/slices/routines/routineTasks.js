@@ -1,5 +1,5 @@
 import { createSelector, nanoid } from '@reduxjs/toolkit';
-import { nextSortIndex, SORT_GAP } from '../../../domain/members';
+import { nextSortIndex, SORT_GAP } from '../../../domain/family/members';
 import { editsForMove } from '../../../domain/routines/ordering';
 import { columnsOf, missingTitles, ownersAmong, suggestIcon } from '../../../domain/routines/tasks';
 import { tidy } from '../../../utils/text';

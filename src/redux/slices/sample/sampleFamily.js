@@ -1,6 +1,6 @@
 import { calendar } from '../../../api/calendar';
 import { eraseBuiltInStore } from '../../../api/stores/savedStore';
-import { FAMILY_TYPES } from '../../../domain/recordTypes';
+import { FAMILY_TYPES } from '../../../domain/records/recordTypes';
 import { SAMPLE_FAMILY, SAMPLE_MEMBERS, sampleEvents } from '../../../domain/sample/family';
 import { records } from '../../records/index';
 import { recordsReplaced } from '../../records/recordSlice';

@@ -1,6 +1,6 @@
 import { assistant } from '../../../api/assistant';
 import { deviceUsesHour12 } from '../../../api/locale';
-import { readRecord } from '../../../domain/recordTypes';
+import { readRecord } from '../../../domain/records/recordTypes';
 import { records } from '../../records/index';
 
 const DEFAULTS = readRecord('settings', {});

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { calendar } from '../../../../test/household';
 import { recipe, recipes, invitationText } from '../../../../test/invitations';
 import { createPhone, deliver, formFamily, goOnline, wait } from '../../../../test/phones';
-import { readRecord } from '../../../domain/recordTypes';
+import { readRecord } from '../../../domain/records/recordTypes';
 import { readInvitation } from '../../../domain/sharing/invitation';
 import { describeParticipant } from '../../../domain/sharing/participants';
 import { bySharedType, sharedPart } from '../../../domain/sharing/sharedData';

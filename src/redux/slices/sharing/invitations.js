@@ -1,5 +1,5 @@
 import { shareFile } from '../../../api/files';
-import { readRecord } from '../../../domain/recordTypes';
+import { readRecord } from '../../../domain/records/recordTypes';
 import {
   checkInvitationSize,
   INVITATION_FILE,

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { agendaOf } from '../../../domain/events';
+import { agendaOf } from '../../../domain/calendar/events';
 import { keepUnchanged } from '../../../utils/collections';
 import { daysFrom } from '../../../utils/days';
 import { selectToday } from '../clock/clockSlice';

@@ -1,5 +1,5 @@
-import { addToGroup } from '../utils/collections';
-import { byStart, clustersOf, overlaps } from '../utils/intervals';
+import { addToGroup } from '../../utils/collections';
+import { byStart, clustersOf, overlaps } from '../../utils/intervals';
 
 /**
  * Who is double-booked with what: `{ memberId, events }` for each run of a member's timed events

@@ -1,7 +1,7 @@
 // The stored format: every record type, its fields and their defaults.
-import { LIMITS } from '../config/limits';
-import { MEAL_SLOTS } from '../config/meals';
-import { EVERYONE_COLOR } from '../config/theme';
+import { LIMITS } from '../../config/limits';
+import { MEAL_SLOTS } from '../../config/meals';
+import { EVERYONE_COLOR } from '../../config/theme';
 
 export const FORMAT_VERSION = 1;
 

@@ -1,6 +1,6 @@
-import { LIMITS } from '../config/limits';
-import { EVERYONE_COLOR, MEMBER_COLORS } from '../config/theme';
-import { comparable, lineProblem, listed } from '../utils/text';
+import { LIMITS } from '../../config/limits';
+import { EVERYONE_COLOR, MEMBER_COLORS } from '../../config/theme';
+import { comparable, lineProblem, listed } from '../../utils/text';
 
 /** Stands where a member would for events that belong to nobody in particular. */
 export const EVERYONE = { id: 'everyone', name: 'Everyone', color: EVERYONE_COLOR };

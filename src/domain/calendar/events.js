@@ -1,8 +1,8 @@
 // An entry is what a calendar holds. An event is an entry as the family sees it: with its
 // members, without its marker, and standing for all its copies.
-import { cached, unique } from '../utils/collections';
-import { rangeOfDays } from '../utils/days';
-import { byStart, touches } from '../utils/intervals';
+import { cached, unique } from '../../utils/collections';
+import { rangeOfDays } from '../../utils/days';
+import { byStart, touches } from '../../utils/intervals';
 import { findConflicting } from './conflicts';
 import { markedMemberIds, splitMarker } from './markers';
 

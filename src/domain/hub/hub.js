@@ -1,4 +1,4 @@
-import { fromClockText, MINUTE, minutesOf } from '../utils/days';
+import { fromClockText, MINUTE, minutesOf } from '../../utils/days';
 
 /** The share of its earlier brightness that a dimmed screen keeps. */
 export const DIMMED_SHARE = 0.3;

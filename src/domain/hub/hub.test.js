@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MINUTE } from '../utils/days';
+import { MINUTE } from '../../utils/days';
 import { driftAt, isWakingTime } from './hub';
 
 test.each([

@@ -1,5 +1,5 @@
 import { deriveEvents, entryKey } from './events';
-import { memberAliases } from './members';
+import { memberAliases } from '../family/members';
 
 const MEMBERS = [
   { id: 'a' },

@@ -1,4 +1,4 @@
-import { changedFields } from '../utils/collections';
+import { changedFields } from '../../utils/collections';
 import { readRecord, RECORD_TYPES } from './recordTypes';
 
 /** Always later than the previous stamp, so that a wrong clock cannot make a record uneditable. */

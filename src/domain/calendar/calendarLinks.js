@@ -1,4 +1,4 @@
-import { addToGroup, unique } from '../utils/collections';
+import { addToGroup, unique } from '../../utils/collections';
 
 /** Every calendar that the user asked for: ticked, linked to a member, or receiving meals. */
 export const linkedCalendarIds = (settings, members, family) =>

@@ -1,7 +1,7 @@
-import { dayOf, lastDayOf } from '../utils/days';
-import { formatDay, formatTime } from '../utils/format';
-import { counted, listed } from '../utils/text';
-import { namesOf, peopleOf } from './members';
+import { dayOf, lastDayOf } from '../../utils/days';
+import { formatDay, formatTime } from '../../utils/format';
+import { counted, listed } from '../../utils/text';
+import { namesOf, peopleOf } from '../family/members';
 
 const CLASHES_NAMED = 3;
 

@@ -1,6 +1,6 @@
 // Inside the app an all-day event runs from local midnight to the local midnight after its last
 // day. Stores encode it in one of two other ways.
-import { dayOf, instantOf, lastDayOf, shiftDay } from '../utils/days';
+import { dayOf, instantOf, lastDayOf, shiftDay } from '../../utils/days';
 
 const utcDayOf = (instant) => new Date(instant).toISOString().slice(0, 10);
 

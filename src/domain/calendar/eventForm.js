@@ -1,7 +1,7 @@
 // The Event Editor's values. Days and clock times are apart, so that switching all-day off brings
 // the times back. `memberIds` are those named on the event, without the calendar's owners.
-import { LIMITS } from '../config/limits';
-import { unique } from '../utils/collections';
+import { LIMITS } from '../../config/limits';
+import { unique } from '../../utils/collections';
 import {
   DAY_MINUTES,
   dayOf,
@@ -10,8 +10,8 @@ import {
   lastDayOf,
   minutesOf,
   shiftDay,
-} from '../utils/days';
-import { lengthProblem, lineProblem, tidy } from '../utils/text';
+} from '../../utils/days';
+import { lengthProblem, lineProblem, tidy } from '../../utils/text';
 import { namedMemberIds } from './events';
 import { notesWithMembers, splitMarker } from './markers';
 
