@@ -8,7 +8,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useOpenedInvitations, useSyncOnLeaving } from '../hooks/useSharing';
+import { useOpenedInvitations, useSyncOnLeaving } from '../components/sharing/useSharing';
 import { useReducedMotion, useTheme } from '../hooks/useTheme';
 import { selectStage } from '../redux/slices/onboarding/onboarding';
 import JoinedScreen from '../screens/JoinedScreen';

@@ -1,4 +1,4 @@
-import LinkedCalendars from '../components/calendars/LinkedCalendars';
+import LinkedCalendars from '../components/calendar/LinkedCalendars';
 import Sheet from '../components/common/Sheet';
 
 const CalendarsScreen = () => (

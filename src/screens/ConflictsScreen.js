@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import EmptyState from '../components/common/EmptyState';
 import Sheet from '../components/common/Sheet';
-import EventList from '../components/events/EventList';
+import EventList from '../components/calendar/EventList';
 import { namesOf, peopleOf } from '../domain/family/members';
 import { selectWeekConflicts } from '../redux/slices/calendar/eventSelectors';
 import { selectMembers } from '../redux/slices/family/family';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'react-redux';
 import EmptyState from '../components/common/EmptyState';
 import Sheet from '../components/common/Sheet';
-import EventEditor from '../components/events/EventEditor';
+import EventEditor from '../components/calendar/editor/EventEditor';
 import { selectEvent } from '../redux/slices/calendar/eventSelectors';
 
 /** Takes an `eventKey`, or for a new event a `day` with optional `minutes` and `memberId`. */

@@ -3,7 +3,7 @@ import Notice from '../components/common/Notice';
 import Label from '../components/common/Label';
 import Sheet from '../components/common/Sheet';
 import InvitationSheet from '../components/sharing/InvitationSheet';
-import { usePickInvitation } from '../hooks/useSharing';
+import { usePickInvitation } from '../components/sharing/useSharing';
 
 const InviteAcceptScreen = ({ route }) => {
   const { invitation, problem } = route.params;

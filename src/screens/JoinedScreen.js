@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import LinkedCalendars from '../components/calendars/LinkedCalendars';
+import LinkedCalendars from '../components/calendar/LinkedCalendars';
 import Button from '../components/common/Button';
 import Label from '../components/common/Label';
 import AccessStep from '../components/onboarding/AccessStep';

@@ -6,7 +6,7 @@ import Icon from '../components/common/Icon';
 import ListArea from '../components/common/ListArea';
 import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
-import AddIngredientsButton from '../components/recipes/AddIngredientsButton';
+import AddIngredientsButton from '../components/meals/AddIngredientsButton';
 import { mealTextProblem, slotById } from '../domain/meals/plan';
 import { searchRecipes } from '../domain/meals/recipes';
 import { useToast } from '../hooks/useFeedback';

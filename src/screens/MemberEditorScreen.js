@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { describeCalendar } from '../components/calendars/describeCalendar';
+import { describeCalendar } from '../components/calendar/describeCalendar';
 import Button from '../components/common/Button';
 import CheckRow from '../components/common/CheckRow';
 import Field from '../components/common/Field';

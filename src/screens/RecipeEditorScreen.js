@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import Sheet from '../components/common/Sheet';
 import SwitchRow from '../components/common/SwitchRow';
 import TextField from '../components/common/TextField';
-import IngredientFields from '../components/recipes/IngredientFields';
+import IngredientFields from '../components/meals/IngredientFields';
 import {
   findRecipeProblems,
   fromRecipeForm,

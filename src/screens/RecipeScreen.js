@@ -4,7 +4,7 @@ import Card from '../components/common/Card';
 import EmptyState from '../components/common/EmptyState';
 import Label from '../components/common/Label';
 import Sheet from '../components/common/Sheet';
-import AddIngredientsButton from '../components/recipes/AddIngredientsButton';
+import AddIngredientsButton from '../components/meals/AddIngredientsButton';
 import { describeRecipe } from '../domain/meals/recipes';
 import { useAsk } from '../hooks/useFeedback';
 import { deleteRecipe, selectRecipe } from '../redux/slices/meals/recipes';

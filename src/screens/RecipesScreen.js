@@ -4,7 +4,7 @@ import EmptyState from '../components/common/EmptyState';
 import ListArea from '../components/common/ListArea';
 import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
-import RecipeRow from '../components/recipes/RecipeRow';
+import RecipeRow from '../components/meals/RecipeRow';
 import { searchRecipes } from '../domain/meals/recipes';
 import { selectRecipes } from '../redux/slices/meals/recipes';
 

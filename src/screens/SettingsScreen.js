@@ -4,7 +4,7 @@ import DisplaySettings from '../components/settings/DisplaySettings';
 import FamilySettings from '../components/settings/FamilySettings';
 import HubSettings from '../components/settings/HubSettings';
 import KitchenSettings from '../components/settings/KitchenSettings';
-import SampleSettings from '../components/settings/SampleSettings';
+import SampleSettings from '../components/sample/SampleSettings';
 
 const SettingsScreen = () => (
   <Page narrow title="Settings">

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { assistant } from '../api/assistant';
-import CalendarNotices from '../components/calendars/CalendarNotices';
+import CalendarNotices from '../components/calendar/CalendarNotices';
 import Avatar from '../components/common/Avatar';
 import Label from '../components/common/Label';
 import Row from '../components/common/Row';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import CalendarNotices from '../components/calendars/CalendarNotices';
+import CalendarNotices from '../components/calendar/CalendarNotices';
 import ScrollArea from '../components/common/ScrollArea';
 import DayPlan from '../components/today/DayPlan';
 import MealsCard from '../components/today/MealsCard';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import CalendarNotices from '../components/calendars/CalendarNotices';
+import CalendarNotices from '../components/calendar/CalendarNotices';
 import Page from '../components/common/Page';
 import PermissionCard from '../components/common/PermissionCard';
 import WeekBoard from '../components/week/WeekBoard';

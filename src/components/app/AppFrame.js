@@ -8,12 +8,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { FONTS } from '../../config/theme';
 import { useClock } from '../../hooks/useClock';
 import { useQuickTaps } from '../../hooks/useQuickTaps';
-import { useStoredData } from '../../hooks/useStoredData';
+import { useStoredData } from '../records/useStoredData';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import WallHub from '../hub/WallHub';
 import CrashGuard from './CrashGuard';
 import FeedbackProvider from './FeedbackProvider';
-import StorageNotices from './StorageNotices';
+import StorageNotices from '../records/StorageNotices';
 
 const FONT_FILES = {
   [FONTS.regular]: Nunito_500Medium,

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useToast } from '../../hooks/useFeedback';
-import { useMomentText } from '../../hooks/useMomentText';
+import { useMomentText } from './useMomentText';
 import { useTheme } from '../../hooks/useTheme';
 import { selectHour12 } from '../../redux/slices/settings/settings';
 import { dayOf, instantOf, minutesOf } from '../../utils/days';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FONTS, RADIUS, SPACE, TEXT_SIZES } from '../../config/theme';
-import { useMomentText } from '../../hooks/useMomentText';
+import { useMomentText } from './useMomentText';
 import { useTheme } from '../../hooks/useTheme';
 import { fromClockText, toClockText } from '../../utils/days';
 import { useInputStyles } from './inputStyles';

@@ -1,5 +1,5 @@
 import { Platform, StyleSheet } from 'react-native';
-import { useHub } from '../../hooks/useHub';
+import { useHub } from './useHub';
 import { InputContext } from '../../hooks/useIdle';
 import Inert from '../common/Inert';
 import HubCover from './HubCover';

@@ -5,7 +5,7 @@ import { selectAccess } from '../../redux/slices/access/accessSlice';
 import { finishOnboarding, suggestLinks } from '../../redux/slices/onboarding/onboarding';
 import { toggled, without } from '../../utils/collections';
 import { tidy } from '../../utils/text';
-import CalendarChooser from '../calendars/CalendarChooser';
+import CalendarChooser from '../calendar/CalendarChooser';
 import Button from '../common/Button';
 import Label from '../common/Label';
 

@@ -1,4 +1,4 @@
-import { usePickInvitation } from '../../hooks/useSharing';
+import { usePickInvitation } from './useSharing';
 import Button from '../common/Button';
 
 const JoinFamilyButton = () => (

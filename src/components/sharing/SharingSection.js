@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { usePickInvitation } from '../../hooks/useSharing';
+import { usePickInvitation } from './useSharing';
 import { useSubmit } from '../../hooks/useSubmit';
 import { invite } from '../../redux/slices/sharing/invitations';
 import Button from '../common/Button';

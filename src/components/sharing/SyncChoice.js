@@ -4,7 +4,7 @@ import { useAsk } from '../../hooks/useFeedback';
 import { isBuiltIn, selectLacksAccess } from '../../redux/slices/access/accessSlice';
 import { selectCalendars } from '../../redux/slices/calendar/calendarLinks';
 import { selectSharing, startSync } from '../../redux/slices/sharing/sharingSlice';
-import { describeCalendar } from '../calendars/describeCalendar';
+import { describeCalendar } from '../calendar/describeCalendar';
 import Label from '../common/Label';
 import ListRow from '../common/ListRow';
 import PermissionCard from '../common/PermissionCard';

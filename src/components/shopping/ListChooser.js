@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { isBuiltIn } from '../../redux/slices/access/accessSlice';
 import { createList, toggleListLink } from '../../redux/slices/shopping/shoppingLists';
 import { selectLinkedListIds, selectLists } from '../../redux/slices/shopping/shoppingSlice';
-import { describeCalendar } from '../calendars/describeCalendar';
+import { describeCalendar } from '../calendar/describeCalendar';
 import CheckRow from '../common/CheckRow';
 import Label from '../common/Label';
 import NameAdder from '../common/NameAdder';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme';
 import { useIsTablet } from '../../hooks/useTheme';
 import Label from '../common/Label';
-import ConflictMark from '../events/ConflictMark';
+import ConflictMark from '../calendar/ConflictMark';
 
 const EventChip = ({ event, when, color }) => {
   const isTablet = useIsTablet();

@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { dimBacklight, restoreBacklight } from '../api/backlight';
-import { keepScreenOn } from '../api/wakeLock';
-import { WAKE_MS } from '../domain/hub/hub';
-import { selectFamily } from '../redux/slices/family/family';
-import { askDevice, selectIsBedtime, selectIsHub } from '../redux/slices/hub/hubSlice';
-import { weekReset } from '../redux/slices/week/weekSlice';
-import { useIdle } from './useIdle';
+import { dimBacklight, restoreBacklight } from '../../api/backlight';
+import { keepScreenOn } from '../../api/wakeLock';
+import { WAKE_MS } from '../../domain/hub/hub';
+import { selectFamily } from '../../redux/slices/family/family';
+import { askDevice, selectIsBedtime, selectIsHub } from '../../redux/slices/hub/hubSlice';
+import { weekReset } from '../../redux/slices/week/weekSlice';
+import { useIdle } from '../../hooks/useIdle';
 
 /** Whether the app is in front. Coming back counts as input. */
 function useIsInFront(onReturn) {

@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
-import { namesOf, peopleOf } from '../../domain/family/members';
-import { selectMembers } from '../../redux/slices/family/family';
-import { toggled } from '../../utils/collections';
-import Chip from '../common/Chip';
-import Field from '../common/Field';
-import Row from '../common/Row';
+import { namesOf, peopleOf } from '../../../domain/family/members';
+import { selectMembers } from '../../../redux/slices/family/family';
+import { toggled } from '../../../utils/collections';
+import Chip from '../../common/Chip';
+import Field from '../../common/Field';
+import Row from '../../common/Row';
 
 /** Who an event is for. `lockedIds` are members whom its calendar makes part of it. */
 const MembersField = ({ memberIds, lockedIds, onChange }) => {

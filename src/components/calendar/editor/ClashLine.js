@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { clashesOf } from '../../domain/calendar/conflicts';
-import { describeClashes } from '../../domain/calendar/eventText';
-import { draftRangeChanged } from '../../redux/slices/calendar/calendarSlice';
-import { selectEvents } from '../../redux/slices/calendar/eventSelectors';
-import { selectMembers } from '../../redux/slices/family/family';
-import { selectHour12 } from '../../redux/slices/settings/settings';
-import { rangeOfDays } from '../../utils/days';
-import Notice from '../common/Notice';
+import { clashesOf } from '../../../domain/calendar/conflicts';
+import { describeClashes } from '../../../domain/calendar/eventText';
+import { draftRangeChanged } from '../../../redux/slices/calendar/calendarSlice';
+import { selectEvents } from '../../../redux/slices/calendar/eventSelectors';
+import { selectMembers } from '../../../redux/slices/family/family';
+import { selectHour12 } from '../../../redux/slices/settings/settings';
+import { rangeOfDays } from '../../../utils/days';
+import Notice from '../../common/Notice';
 
 /** Clashes of a longer draft are looked for in its first month. */
 const DAYS_READ = 31;

@@ -1,8 +1,8 @@
-import { useAttempt } from '../../hooks/useFeedback';
-import { editInCalendarApp } from '../../redux/slices/calendar/eventEditing';
-import Button from '../common/Button';
-import Card from '../common/Card';
-import Label from '../common/Label';
+import { useAttempt } from '../../../hooks/useFeedback';
+import { editInCalendarApp } from '../../../redux/slices/calendar/eventEditing';
+import Button from '../../common/Button';
+import Card from '../../common/Card';
+import Label from '../../common/Label';
 
 function explain(event, rights) {
   if (!event.isWritable) {

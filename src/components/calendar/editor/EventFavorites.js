@@ -3,10 +3,10 @@ import {
   selectFavorite,
   selectFavorites,
   toggleFavorite,
-} from '../../redux/slices/favorites/favorites';
-import Button from '../common/Button';
-import Field from '../common/Field';
-import Row from '../common/Row';
+} from '../../../redux/slices/favorites/favorites';
+import Button from '../../common/Button';
+import Field from '../../common/Field';
+import Row from '../../common/Row';
 
 /** The starred events; a tap passes one on. */
 export const FavoritePicker = ({ onPick }) => {

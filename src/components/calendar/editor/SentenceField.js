@@ -1,9 +1,9 @@
 import { useStore } from 'react-redux';
-import { assistant } from '../../api/assistant';
-import { NOT_UNDERSTOOD } from '../../config/messages';
-import { selectMembers } from '../../redux/slices/family/family';
-import { selectWeekStartsOn } from '../../redux/slices/settings/settings';
-import NameAdder from '../common/NameAdder';
+import { assistant } from '../../../api/assistant';
+import { NOT_UNDERSTOOD } from '../../../config/messages';
+import { selectMembers } from '../../../redux/slices/family/family';
+import { selectWeekStartsOn } from '../../../redux/slices/settings/settings';
+import NameAdder from '../../common/NameAdder';
 
 /** Turns a sentence into a draft for the form. It saves nothing. */
 const SentenceField = ({ onDraft }) => {

@@ -1,26 +1,26 @@
 import { useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { suggestCalendar } from '../../domain/calendar/calendarLinks';
-import { fieldsOfFavorite } from '../../domain/calendar/eventFavorites';
+import { suggestCalendar } from '../../../domain/calendar/calendarLinks';
+import { fieldsOfFavorite } from '../../../domain/calendar/eventFavorites';
 import {
   formOf,
   formProblems,
   lockedMemberIds,
   newForm,
   timeFields,
-} from '../../domain/calendar/eventForm';
-import { useAsk } from '../../hooks/useFeedback';
-import { useForm } from '../../hooks/useForm';
-import { selectOwners, selectTargetCalendars } from '../../redux/slices/calendar/calendarLinks';
-import { selectNow } from '../../redux/slices/clock/clockSlice';
+} from '../../../domain/calendar/eventForm';
+import { useAsk } from '../../../hooks/useFeedback';
+import { useForm } from '../../../hooks/useForm';
+import { selectOwners, selectTargetCalendars } from '../../../redux/slices/calendar/calendarLinks';
+import { selectNow } from '../../../redux/slices/clock/clockSlice';
 import {
   createEvent,
   deleteEvent,
   rightsFor,
   updateEvent,
-} from '../../redux/slices/calendar/eventEditing';
-import { selectMemberAliases } from '../../redux/slices/family/family';
-import { unique } from '../../utils/collections';
+} from '../../../redux/slices/calendar/eventEditing';
+import { selectMemberAliases } from '../../../redux/slices/family/family';
+import { unique } from '../../../utils/collections';
 
 /** The editor's state and commands, for an existing `event` or a new one in `slot`. */
 export function useEventEditor(event, slot) {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { pickFile, watchOpenedFiles } from '../api/files';
-import { readInvitationFile } from '../redux/slices/sharing/invitations';
-import { syncRequested } from '../redux/slices/sharing/sharingSlice';
+import { pickFile, watchOpenedFiles } from '../../api/files';
+import { readInvitationFile } from '../../redux/slices/sharing/invitations';
+import { syncRequested } from '../../redux/slices/sharing/sharingSlice';
 
 /** Shows what is in a file, or why it cannot be accepted. `getFile` gives null for no file. */
 async function showInvitation(navigation, getFile) {

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../config/theme';
-import { withAllDay, withStart } from '../../domain/calendar/eventForm';
-import Field from '../common/Field';
-import MomentInput from '../common/MomentInput';
-import Row from '../common/Row';
-import SwitchRow from '../common/SwitchRow';
+import { SPACE } from '../../../config/theme';
+import { withAllDay, withStart } from '../../../domain/calendar/eventForm';
+import Field from '../../common/Field';
+import MomentInput from '../../common/MomentInput';
+import Row from '../../common/Row';
+import SwitchRow from '../../common/SwitchRow';
 
 /** One end of an event. Without `minutes` it has no time. */
 const Moment = ({ name, day, minutes, problem, onDay, onMinutes, ...state }) => {

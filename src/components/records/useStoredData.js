@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { watchOtherTabs } from '../api/otherTabs';
-import { loadRequested, selectIsLoaded } from '../redux/records/storageSlice';
+import { watchOtherTabs } from '../../api/otherTabs';
+import { loadRequested, selectIsLoaded } from '../../redux/records/storageSlice';
 
 /** Loads the stored data, and again what another tab changes. Returns whether it is loaded. */
 export function useStoredData() {

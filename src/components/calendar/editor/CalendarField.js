@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectCalendars, selectTargetCalendars } from '../../redux/slices/calendar/calendarLinks';
-import { listed } from '../../utils/text';
-import ChoiceField from '../common/ChoiceField';
-import Field from '../common/Field';
-import Label from '../common/Label';
-import Notice from '../common/Notice';
+import {
+  selectCalendars,
+  selectTargetCalendars,
+} from '../../../redux/slices/calendar/calendarLinks';
+import { listed } from '../../../utils/text';
+import ChoiceField from '../../common/ChoiceField';
+import Field from '../../common/Field';
+import Label from '../../common/Label';
+import Notice from '../../common/Notice';
 
 /** The calendar that takes the event. `copyIds` are other calendars that hold the same event. */
 const CalendarField = ({ calendarId, copyIds, isLocked, onChange }) => {

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { selectHour12 } from '../redux/slices/settings/settings';
-import { formatDay, formatMinutes } from '../utils/format';
+import { selectHour12 } from '../../redux/slices/settings/settings';
+import { formatDay, formatMinutes } from '../../utils/format';
 
 /** How a MomentInput's value reads. */
 export function useMomentText(mode, value) {
