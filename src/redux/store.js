@@ -6,7 +6,7 @@ import { keepRecordsSaved } from './records/persistence';
 import { recordsReducer } from './records/index';
 import { keepListsRead } from './slices/shopping/shoppingReading';
 import accessSlice from './slices/access/accessSlice';
-import boardSlice from './slices/routines/routinesSlice';
+import routinesSlice from './slices/routines/routinesSlice';
 import calendarSlice from './slices/calendar/calendarSlice';
 import clockSlice from './slices/clock/clockSlice';
 import hubSlice from './slices/hub/hubSlice';
@@ -19,7 +19,7 @@ import weekSlice, { widenEachNewDay } from './slices/week/weekSlice';
 const reducer = combineSlices(
   { records: recordsReducer },
   accessSlice,
-  boardSlice,
+  routinesSlice,
   calendarSlice,
   clockSlice,
   hubSlice,

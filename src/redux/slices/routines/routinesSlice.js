@@ -11,8 +11,8 @@ const initialState = { section: null, isEditing: false, touchedAt: 0 };
 
 const touch = (payload) => ({ payload, meta: { now: Date.now() } });
 
-const boardSlice = createSlice({
-  name: 'board',
+const routinesSlice = createSlice({
+  name: 'routines',
   initialState,
   reducers: {
     boardSet: {
@@ -38,17 +38,17 @@ const boardSlice = createSlice({
   selectors: { selectIsEditing: (state) => state.isEditing },
 });
 
-const { boardSet } = boardSlice.actions;
-export const { boardReset } = boardSlice.actions;
-export const { selectIsEditing } = boardSlice.selectors;
+const { boardSet } = routinesSlice.actions;
+export const { boardReset } = routinesSlice.actions;
+export const { selectIsEditing } = routinesSlice.selectors;
 
 export const selectCurrentSection = (state) => sectionAt(selectNow(state));
 
-export const selectShownSection = (state) => state.board.section ?? selectCurrentSection(state);
+export const selectShownSection = (state) => state.routines.section ?? selectCurrentSection(state);
 
 export const editingSet = (isEditing) => boardSet({ isEditing });
 
 export const showSection = (section) => (dispatch, getState) =>
   dispatch(boardSet({ section: section === selectCurrentSection(getState()) ? null : section }));
 
-export default boardSlice;
+export default routinesSlice;
