@@ -13,6 +13,7 @@ const number = Number.isFinite;
 const matching = (pattern) => (value) => text(value) && pattern.test(value);
 const oneOf = (values) => (value) => values.includes(value);
 const orNull = (check) => (value) => value === null || check(value);
+const optional = (check) => (value) => value === undefined || check(value);
 const listOf = (check) => (value) => Array.isArray(value) && value.every(check);
 const mapOf = (check) => (value) => isObject(value) && Object.values(value).every(check);
 const within = (range) => (value) => number(value) && value >= range.min && value <= range.max;
@@ -71,6 +72,7 @@ export const FAMILY_TYPES = {
       theme: [oneOf(['light', 'dark', 'system']), 'system'],
       weekStartsOn: [oneOf([0, 1]), 1],
       hour12: [orNull(flag), null],
+      weekAsList: [flag, false],
       hubMode: [flag, false],
       aiEnabled: [flag, true],
       linkedCalendarIds: [listOf(text), []],
@@ -102,6 +104,8 @@ export const FAMILY_TYPES = {
     section: [oneOf(['morning', 'evening']), 'morning'],
     ownerId: [text, 'shared'],
     icon: [text, '⭐'],
+    // From 1 (Monday) to 7. Left out, it means every day.
+    weekdays: [optional(listOf(oneOf([1, 2, 3, 4, 5, 6, 7])))],
     sortIndex: [number, 0],
   }),
   routineCompletions: local(
@@ -189,7 +193,7 @@ export function readRecord(type, stored) {
   for (const [name, [check, fallback]] of isShared && stored.deleted
     ? Object.entries(TOMBSTONE)
     : fields) {
-    if (record[name] === undefined) record[name] = fallback;
+    if (record[name] === undefined && fallback !== undefined) record[name] = fallback;
     if (!check(record[name])) return null;
   }
   return record;
