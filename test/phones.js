@@ -17,7 +17,7 @@ function loadModules(flavour) {
       device,
       ...require('./disk'),
       ...require('./files'),
-      ...require('../src/redux/records/index'),
+      ...require('../src/redux/records'),
       ...require('../src/redux/store'),
       ...require('../src/redux/slices/calendar/calendarLinks'),
       ...require('../src/redux/slices/clock/clockSlice'),

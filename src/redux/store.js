@@ -3,7 +3,7 @@ import { keepCalendarRead } from './slices/calendar/calendarReading';
 import { keepFamilyInStep } from './slices/sharing/carrierSync';
 import { dropOldMeals, keepMealCalendar } from './slices/meals/mealUpkeep';
 import { keepRecordsSaved } from './records/persistence';
-import { recordsReducer } from './records/index';
+import { recordsReducer } from './records';
 import { keepListsRead } from './slices/shopping/shoppingReading';
 import accessSlice from './slices/access/accessSlice';
 import routinesSlice from './slices/routines/routinesSlice';

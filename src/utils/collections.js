@@ -49,13 +49,3 @@ export function keepUnchanged(previous, next, keyOf) {
     kept.length === previous.length && kept.every((item, index) => item === previous[index]);
   return isUnchanged ? previous : kept;
 }
-
-/** Remembers a function's result for each object that it is given, while that object lives. */
-export function cached(compute) {
-  const results = new WeakMap();
-  return (key) => {
-    let result = results.get(key);
-    if (result === undefined) results.set(key, (result = compute(key)));
-    return result;
-  };
-}

@@ -1,12 +1,11 @@
 // A calendar and reminders store of the app's own, in the shapes of expo-calendar's object API.
-import { nanoid } from '@reduxjs/toolkit';
-import { cached } from '../../utils/collections';
+import { nanoid, weakMapMemoize } from '@reduxjs/toolkit';
 import { touches } from '../../utils/intervals';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true, expires: 'never' };
 
 const toInterval = (start, end) => ({ start: +new Date(start), end: +new Date(end) });
-const intervalOf = cached((event) => toInterval(event.startDate, event.endDate));
+const intervalOf = weakMapMemoize((event) => toInterval(event.startDate, event.endDate));
 
 /** `tables.read(type)` gives a type's records; `tables.write(type, changes)` is `writeRecords`. */
 export function createBuiltInStore(tables) {

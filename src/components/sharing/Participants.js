@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { describeParticipant } from '../../domain/sharing/participants';
 import { useAsk, useAttempt } from '../../hooks/useFeedback';
-import { records } from '../../redux/records/index';
+import { records } from '../../redux/records';
 import { selectHour12 } from '../../redux/slices/settings/settings';
 import {
   identifyDevice,

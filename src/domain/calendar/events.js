@@ -1,6 +1,7 @@
 // An entry is what a calendar holds. An event is an entry as the family sees it: with its
 // members, without its marker, and standing for all its copies.
-import { cached, unique } from '../../utils/collections';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { unique } from '../../utils/collections';
 import { rangeOfDays } from '../../utils/days';
 import { byStart, touches } from '../../utils/intervals';
 import { findConflicting } from './conflicts';
@@ -74,8 +75,8 @@ function indexOfOriginal(events, event) {
 }
 
 // An unchanged entry gives the very same event again, so one edit does not remake thousands.
-const readerFor = cached((links) => cached((entry) => toEvent(entry, links)));
-const flagged = cached((event) => ({ ...event, conflict: true }));
+const readerFor = weakMapMemoize((links) => weakMapMemoize((entry) => toEvent(entry, links)));
+const flagged = weakMapMemoize((event) => ({ ...event, conflict: true }));
 
 /**
  * The family's events, from entries sorted by start. Meals and carriers are left out.

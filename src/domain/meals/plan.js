@@ -1,8 +1,9 @@
 // A slot's meal is told by this device's plan and by the events that any device wrote for it.
 // Each carries a `version`, and versions compare as text: the plan's stamp, then the recipe's.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { LIMITS } from '../../config/limits';
 import { MEAL_SLOTS } from '../../config/meals';
-import { cached, groupBy } from '../../utils/collections';
+import { groupBy } from '../../utils/collections';
 import { lineProblem } from '../../utils/text';
 import { UNTITLED } from '../calendar/events';
 import { joinMarker, splitMarker } from '../calendar/markers';
@@ -50,7 +51,7 @@ export function toPlannedMeal(record, recipesById) {
 export const mealNotes = (text, { date, slot, version }, token) =>
   joinMarker(text, 'meal', `${date} ${slot} ${version} ${token}`);
 
-export const isMealEntry = cached((entry) => splitMarker(entry.notes).name === 'meal');
+export const isMealEntry = weakMapMemoize((entry) => splitMarker(entry.notes).name === 'meal');
 
 function toMealEvent(entry) {
   const marker = splitMarker(entry.notes);

@@ -6,7 +6,7 @@ import { disk } from '../../../test/disk';
 import { KITCHEN } from '../../../test/kitchen';
 import { newForm } from '../../domain/calendar/eventForm';
 import { shiftDay } from '../../utils/days';
-import { records } from './index';
+import { records } from '.';
 import { clockTicked } from '../slices/clock/clockSlice';
 import { createEvent } from '../slices/calendar/eventEditing';
 import { selectEvents } from '../slices/calendar/eventSelectors';

@@ -4,7 +4,7 @@ import { disk } from '../../../test/disk';
 import { FAMILY } from '../../../test/household';
 import { MINUTE } from '../../utils/days';
 import { clockTicked } from '../slices/clock/clockSlice';
-import { records } from './index';
+import { records } from '.';
 import { deleteMember, saveMember, selectMembers } from '../slices/family/family';
 import { settingsChanged } from '../slices/settings/settings';
 import { selectReadProblems, selectSaveError } from './storageSlice';

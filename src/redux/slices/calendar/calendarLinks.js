@@ -7,17 +7,15 @@ import {
   linkedCalendarIds,
   ownersByCalendar,
 } from '../../../domain/calendar/calendarLinks';
-import { isSame, toggled, unique, without } from '../../../utils/collections';
+import { toggled, unique, without } from '../../../utils/collections';
 import { lineProblem, tidy } from '../../../utils/text';
-import { records } from '../../records/index';
+import { BY_CONTENT } from '../../memoize';
+import { records } from '../../records';
 import { calendarsListed } from './calendarSlice';
 import { changeFamily, selectFamily, selectMembers } from '../family/family';
 import { selectSettings, settingsChanged } from '../settings/settings';
 
 const NONE = [];
-
-/** Keeps a result's identity while its content is the same, so that events are not derived anew. */
-export const BY_CONTENT = { memoizeOptions: { resultEqualityCheck: isSame } };
 
 export const selectCalendars = (state) => state.calendar.calendars ?? NONE;
 

@@ -6,7 +6,7 @@ import {
   withUnknownIds,
 } from '../../../domain/calendar/eventForm';
 import { markedMemberIds, splitMarker } from '../../../domain/calendar/markers';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { calendarReadRequested, entryWritten } from './calendarSlice';
 import { selectMemberAliases } from '../family/family';
 

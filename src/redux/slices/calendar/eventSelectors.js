@@ -1,14 +1,12 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { listConflicts } from '../../../domain/calendar/conflicts';
 import { agendaOf, deriveEvents } from '../../../domain/calendar/events';
 import { layoutBanners } from '../../../domain/week/banners';
-import { records } from '../../records/index';
-import { BY_CONTENT, selectOwners, selectShownCalendars } from './calendarLinks';
+import { BY_CONTENT, perDate } from '../../memoize';
+import { records } from '../../records';
+import { selectOwners, selectShownCalendars } from './calendarLinks';
 import { selectZoneOffset } from '../clock/clockSlice';
 import { selectMemberAliases } from '../family/family';
-
-/** More than the days and weeks that are drawn at one time. */
-const AGENDAS_KEPT = 10;
 
 /** Every entry of the shown calendars that has been read, meals and carriers included. */
 export const selectEntries = createSelector(
@@ -34,18 +32,14 @@ export const selectEvents = createSelector(selectEntries, selectLinks, deriveEve
 
 export const selectEvent = (state, key) => selectEvents(state).find((event) => event.key === key);
 
-const agendaSelector = lruMemoize(
-  (day, count) =>
-    createSelector(
-      [selectEvents, selectZoneOffset],
-      (events) => agendaOf(events, day, count),
-      BY_CONTENT,
-    ),
-  { maxSize: AGENDAS_KEPT },
-);
-
 /** The agenda of `count` days from `day` on. It keeps its identity until one of its events changes. */
-export const selectAgenda = (state, day, count = 1) => agendaSelector(day, count)(state);
+export const selectAgenda = perDate((day, count = 1) =>
+  createSelector(
+    [selectEvents, selectZoneOffset],
+    (events) => agendaOf(events, day, count),
+    BY_CONTENT,
+  ),
+);
 
 export const selectWeekAgenda = (state, week) => selectAgenda(state, week, 7);
 

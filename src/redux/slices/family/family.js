@@ -1,7 +1,7 @@
 import { createSelector, nanoid } from '@reduxjs/toolkit';
 import { bySortIndex, memberAliases, nextSortIndex } from '../../../domain/family/members';
 import { tidy } from '../../../utils/text';
-import { records } from '../../records/index';
+import { records } from '../../records';
 
 export const selectFamily = (state) => records.family.selectAll(state).at(-1);
 

@@ -1,7 +1,7 @@
 import { createSelector, nanoid } from '@reduxjs/toolkit';
 import { groupBy } from '../../../utils/collections';
 import { comparable, tidy } from '../../../utils/text';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { selectFamily } from '../family/family';
 
 const selectOfKind = (state, kind, label) =>

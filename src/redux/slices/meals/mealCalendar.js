@@ -6,7 +6,7 @@ import { splitMarker } from '../../../domain/calendar/markers';
 import { isDue, mealEventDetails, rangesAround, reconcile } from '../../../domain/meals/mealEvents';
 import { mealEventsById, toPlannedMeal } from '../../../domain/meals/plan';
 import { coalesced } from '../../../utils/async';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { checkAccess } from '../access/accessSlice';
 import { listCalendars, selectCalendars } from '../calendar/calendarLinks';
 import { calendarReadRequested } from '../calendar/calendarSlice';

@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { MEAL_SLOTS } from '../../../config/meals';
 import {
   isMealEntry,
@@ -7,12 +7,9 @@ import {
   mealIdOf,
   toPlannedMeal,
 } from '../../../domain/meals/plan';
-import { records } from '../../records/index';
-import { BY_CONTENT } from '../calendar/calendarLinks';
+import { BY_CONTENT, perDate } from '../../memoize';
+import { records } from '../../records';
 import { selectEntries } from '../calendar/eventSelectors';
-
-/** More than the days that are drawn at one time. */
-const DAYS_KEPT = 16;
 
 const selectMealEntries = createSelector(
   selectEntries,
@@ -48,10 +45,7 @@ export const selectMealFinder = createSelector(
       }),
 );
 
-const daySelector = lruMemoize(
-  (day) => createSelector(selectMealFinder, (mealsOf) => mealsOf(day), BY_CONTENT),
-  { maxSize: DAYS_KEPT },
-);
-
 /** A day's meals. The result keeps its identity until one of them changes. */
-export const selectMealsOfDay = (state, day) => daySelector(day)(state);
+export const selectMealsOfDay = perDate((day) =>
+  createSelector(selectMealFinder, (mealsOf) => mealsOf(day), BY_CONTENT),
+);

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { withoutOldMeals } from '../../../domain/meals/plan';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { recordsLoaded, recordsReplaced } from '../../records/recordSlice';
 import { selectCalendars } from '../calendar/calendarLinks';
 import { clockTicked, selectToday } from '../clock/clockSlice';

@@ -5,7 +5,7 @@ import { CALENDARS, FAMILY, storedEvent } from '../../../../test/household';
 import { KITCHEN } from '../../../../test/kitchen';
 import { MEALS_KEPT } from '../../../domain/meals/plan';
 import { daysFrom } from '../../../utils/days';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { recordsReplaced } from '../../records/recordSlice';
 import { clockTicked } from '../clock/clockSlice';
 import { selectEvents } from '../calendar/eventSelectors';

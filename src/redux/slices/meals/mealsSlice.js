@@ -3,7 +3,7 @@ import { identityOf } from '../../../domain/calendar/calendarLinks';
 import { dateOfMeal, mealIdOf } from '../../../domain/meals/plan';
 import { nextStamp } from '../../../domain/records/stamps';
 import { tidy } from '../../../utils/text';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { selectShownCalendars } from '../calendar/calendarLinks';
 import { selectToday } from '../clock/clockSlice';
 import { changeFamily, selectFamily } from '../family/family';

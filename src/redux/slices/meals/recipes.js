@@ -1,6 +1,6 @@
 import { createSelector, nanoid } from '@reduxjs/toolkit';
 import { sortRecipes } from '../../../domain/meals/recipes';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { selectFamily } from '../family/family';
 
 export const selectRecipes = createSelector(records.recipes.selectAll, sortRecipes);

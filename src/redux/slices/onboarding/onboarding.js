@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { findByName } from '../../../domain/family/members';
 import { tidy } from '../../../utils/text';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { isBuiltIn } from '../access/accessSlice';
 import { createCalendar, listCalendars } from '../calendar/calendarLinks';
 import { saveMember, selectFamily, selectMembers } from '../family/family';

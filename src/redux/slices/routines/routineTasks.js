@@ -3,7 +3,7 @@ import { nextSortIndex, SORT_GAP } from '../../../domain/family/members';
 import { editsForMove } from '../../../domain/routines/ordering';
 import { columnsOf, missingTitles, ownersAmong, suggestIcon } from '../../../domain/routines/tasks';
 import { tidy } from '../../../utils/text';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { showSection } from './routinesSlice';
 import { selectFamily, selectMemberAliases, selectMembers } from '../family/family';
 

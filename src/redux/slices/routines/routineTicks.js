@@ -1,6 +1,6 @@
 import { completionKey, expiredKeys } from '../../../domain/routines/completions';
 import { sampleRoutines } from '../../../domain/sample/routines';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { selectToday } from '../clock/clockSlice';
 import { requireTask, selectOwnerId } from './routineTasks';
 

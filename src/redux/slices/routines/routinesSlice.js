@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { sectionAt } from '../../../domain/routines/tasks';
 import { MINUTE } from '../../../utils/days';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { clockTicked, selectNow } from '../clock/clockSlice';
 
 const UNTOUCHED_AFTER = 10 * MINUTE;

@@ -2,7 +2,7 @@ import { calendar } from '../../../api/calendar';
 import { eraseBuiltInStore } from '../../../api/stores/savedStore';
 import { FAMILY_TYPES } from '../../../domain/records/recordTypes';
 import { SAMPLE_FAMILY, SAMPLE_MEMBERS, sampleEvents } from '../../../domain/sample/family';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { recordsReplaced } from '../../records/recordSlice';
 import { createCalendar } from '../calendar/calendarLinks';
 import { selectToday } from '../clock/clockSlice';

@@ -4,7 +4,7 @@ import {
   SAMPLE_RECIPES,
   sampleMeals,
 } from '../../../domain/sample/kitchen';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { addItems } from '../shopping/shoppingItems';
 import { createList } from '../shopping/shoppingLists';
 import { listChosen } from '../shopping/shoppingSlice';

@@ -1,7 +1,7 @@
 import { assistant } from '../../../api/assistant';
 import { deviceUsesHour12 } from '../../../api/locale';
 import { readRecord } from '../../../domain/records/recordTypes';
-import { records } from '../../records/index';
+import { records } from '../../records';
 
 const DEFAULTS = readRecord('settings', {});
 

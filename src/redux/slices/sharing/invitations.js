@@ -8,7 +8,7 @@ import {
 } from '../../../domain/sharing/invitation';
 import { dropsSample, isSameFamily, joinFamily } from '../../../domain/sharing/joining';
 import { bySharedType, checkStorable } from '../../../domain/sharing/sharedData';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { recordsReplaced } from '../../records/recordSlice';
 import { isBuiltIn } from '../access/accessSlice';
 import { createCalendar, selectLinkedIds, showCalendar } from '../calendar/calendarLinks';

@@ -8,7 +8,7 @@ import { outgoing } from '../../../domain/sharing/carriers';
 import { byArrival } from '../../../domain/sharing/participants';
 import { bySharedType, SHARED_TYPES, sharedPart } from '../../../domain/sharing/sharedData';
 import { lineProblem, tidy } from '../../../utils/text';
-import { records } from '../../records/index';
+import { records } from '../../records';
 import { selectCalendars } from '../calendar/calendarLinks';
 import { selectToday } from '../clock/clockSlice';
 import { changeFamily, selectFamily } from '../family/family';

@@ -1,8 +1,8 @@
 import { createAction, createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { inListOrder, linesOf } from '../../../domain/shopping/items';
 import { isSame, keepUnchanged } from '../../../utils/collections';
+import { BY_CONTENT } from '../../memoize';
 import { accessFound } from '../access/accessSlice';
-import { BY_CONTENT } from '../calendar/calendarLinks';
 import { selectSettings } from '../settings/settings';
 
 export const shoppingReadRequested = createAction('shopping/readRequested');
