@@ -6,6 +6,10 @@ const [untransformed, ...otherPatterns] = transformIgnorePatterns;
 const common = {
   testEnvironment: '<rootDir>/test/environment.js',
   modulePathIgnorePatterns: ['<rootDir>/bench/', '<rootDir>/dist/'],
+  transformIgnorePatterns: [
+    untransformed.replace('(?!(', '(?!(immer|react-redux|'),
+    ...otherPatterns,
+  ],
 };
 
 const phone = (platform) => ({
@@ -22,10 +26,6 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setupRules.js', '<rootDir>/test/setupPhone.js'],
   testMatch: ['<rootDir>/src/**/*.test.js'],
   testPathIgnorePatterns: [PURE_FOLDERS],
-  transformIgnorePatterns: [
-    untransformed.replace('(?!(', '(?!(immer|react-redux|'),
-    ...otherPatterns,
-  ],
 });
 
 module.exports = {
