@@ -29,9 +29,9 @@ export function daysAndTimes(event, hour12) {
   return `${moment(event.start)} – ${moment(event.end)}`;
 }
 
-/** How an event is read out: its title, the details given, and whether it conflicts. */
+/** How an event is read out: its title, the details given, and whether it repeats or conflicts. */
 export const describeEvent = (event, ...details) =>
-  `${event.title}, ${details.join(', ')}${event.conflict ? ', conflict' : ''}`;
+  `${event.title}, ${details.join(', ')}${event.repeats ? ', repeats' : ''}${event.conflict ? ', conflict' : ''}`;
 
 /** "Clashes with Dentist (Maya, Mon 14 Jun, 10:00 – 11:00)." for a draft with these members. */
 export function describeClashes(clashes, memberIds, members, hour12) {

@@ -3,11 +3,16 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { unique } from '../../utils/collections';
 import { rangeOfDays } from '../../utils/days';
-import { byStart, touches } from '../../utils/intervals';
+import { touches } from '../../utils/intervals';
+import { tidy } from '../../utils/text';
 import { findConflicting } from './conflicts';
+import { uniteCopies } from './copies';
+import { isHtml, textOfHtml } from './htmlNotes';
 import { markedMemberIds, splitMarker } from './markers';
 
 export const UNTITLED = 'Untitled';
+
+const PRIVATE_TEXTS = { title: 'Private', notes: '', location: '' };
 
 /** The occurrences of a repeating event share an id, so the start is part of the key. */
 export const entryKey = ({ calendarId, id, start }) => `${calendarId}|${id}|${start}`;
@@ -21,61 +26,48 @@ export function namedMemberIds(entry, marker, tags, isWritable) {
   return isWritable ? (marked ?? tagged) : (tagged ?? marked);
 }
 
-/** Null for a meal or a carrier. */
-function toEvent(entry, { owners, aliases, tags, writableIds }) {
+/** iOS puts a place's name and its address on lines of their own. */
+const asOneLine = (location) => location.split('\n').map(tidy).filter(Boolean).join(', ');
+
+/** The reading that `uniteCopies` takes, or null for a meal or a carrier. */
+function readEntry(entry, { owners, aliases, tags, writableIds }) {
   const marker = splitMarker(entry.notes);
   if (marker.name !== null && marker.name !== 'family') return null;
   const isWritable = writableIds.has(entry.calendarId);
   const namedIds = (namedMemberIds(entry, marker, tags, isWritable) ?? [])
     .map((id) => aliases.get(id))
     .filter(Boolean);
-  return {
+  const texts = {
+    title: entry.title.trim() || UNTITLED,
+    notes: isHtml(entry.notes) ? textOfHtml(marker.text) : marker.text,
+    location: entry.location ? asOneLine(entry.location) : '',
+  };
+  const shown = entry.isPrivate ? PRIVATE_TEXTS : texts;
+  const event = {
     key: entry.key,
     id: entry.id,
     calendarId: entry.calendarId,
-    title: entry.title.trim() || UNTITLED,
-    notes: marker.text,
+    title: shown.title,
+    notes: shown.notes,
+    location: shown.location,
     start: entry.start,
     end: entry.end,
     allDay: entry.allDay,
     repeats: entry.repeats,
+    rule: entry.rule,
+    isDetached: entry.isDetached,
+    isPrivate: entry.isPrivate,
     isWritable,
     namedIds,
     memberIds: unique([...(owners.get(entry.calendarId) ?? []), ...namedIds]),
-    copyCalendarIds: null,
+    copies: null,
     conflict: false,
   };
-}
-
-/** Lookalikes in different calendars are copies; two in the same calendar are two events. */
-const isCopyOf = (event, other) =>
-  event.title === other.title &&
-  event.allDay === other.allDay &&
-  event.notes.trim() === other.notes.trim() &&
-  event.calendarId !== other.calendarId &&
-  !other.copyCalendarIds?.includes(event.calendarId);
-
-/** One event for both, which edits a copy that can be changed if there is one. */
-function unite(first, copy) {
-  const edited = copy.isWritable && !first.isWritable ? copy : first;
-  const calendarIds = [first.calendarId, ...(first.copyCalendarIds ?? []), copy.calendarId];
-  return {
-    ...edited,
-    memberIds: unique([...first.memberIds, ...copy.memberIds]),
-    copyCalendarIds: calendarIds.filter((id) => id !== edited.calendarId),
-  };
-}
-
-/** Among events sorted by start, the index of the one that `event` is a copy of, or -1. */
-function indexOfOriginal(events, event) {
-  for (let at = events.length - 1; at >= 0 && byStart(events[at], event) === 0; at--) {
-    if (isCopyOf(event, events[at])) return at;
-  }
-  return -1;
+  return { event, title: tidy(texts.title).toLowerCase(), notes: texts.notes.trim() };
 }
 
 // An unchanged entry gives the very same event again, so one edit does not remake thousands.
-const readerFor = weakMapMemoize((links) => weakMapMemoize((entry) => toEvent(entry, links)));
+const readerFor = weakMapMemoize((links) => weakMapMemoize((entry) => readEntry(entry, links)));
 const flagged = weakMapMemoize((event) => ({ ...event, conflict: true }));
 
 /**
@@ -83,13 +75,9 @@ const flagged = weakMapMemoize((event) => ({ ...event, conflict: true }));
  * `links` has `owners` by calendar, member `aliases`, local `tags` and the `writableIds`.
  */
 export function deriveEvents(entries, links) {
-  const events = [];
-  for (const event of entries.map(readerFor(links))) {
-    if (!event) continue;
-    const at = indexOfOriginal(events, event);
-    if (at < 0) events.push(event);
-    else events[at] = unite(events[at], event);
-  }
+  const read = readerFor(links);
+  // The memoizer must not see the index and the list that `map` passes along.
+  const events = uniteCopies(entries.map((entry) => read(entry)).filter(Boolean));
   const conflicting = findConflicting(events);
   return events.map((event) => (conflicting.has(event) ? flagged(event) : event));
 }

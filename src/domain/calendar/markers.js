@@ -1,28 +1,40 @@
-// The app recognises its own entries in a calendar by one line in their notes:
-// "[family: id1, id2]" names an event's members, "[meal: …]" is a meal and "[sync: …]" carries
-// family data. Calendar services may wrap notes in HTML, so a line can also end at a tag.
+// The app recognises its own entries in a calendar by one line in their notes. Calendar services
+// may wrap notes in HTML, so a line can also begin or end at a tag.
 
-const MARKER_LINE =
-  /(?:^|\n|<br\s?\/?>|(?<=>))(?: |\u00a0|&nbsp;){0,8}\[(family|meal|sync):([^[\]\n]*)\](?=(?: |\u00a0|&nbsp;)*(?:$|[\r\n<]))/gi;
+/** What follows the colon in each marker. Bracketed text in any other form is the user's. */
+const FORMS = {
+  // An event's members: [family: id1, id2]
+  family: /^ ([^\s,]+(, [^\s,]+)*)?$/,
+  // A planned meal: [meal: date slot stamp …]
+  meal: /^ \d{4}-\d\d-\d\d (breakfast|lunch|dinner)( \d{4}-\d\d-\d\dT.*)?$/,
+  // A carrier of family data: [sync: version familyId deviceId …]
+  sync: /^ \d+ \S+ [\w-]{10}( .*)?$/,
+};
+
+const BRACKETED_LINE =
+  /(?:^|\n|<br\s?\/?>|(?<=>))(?: |\u00a0|&nbsp;){0,8}\[(family|meal|sync):([^[\]\n]*)\](?=(?: |\u00a0|&nbsp;)*(?:$|[\r\n<]))/g;
 
 const withoutMarkup = (text) => text.replace(/<[^<>]*>/g, '').replace(/&nbsp;|\u00a0/g, ' ');
 
 /** Splits notes into the user's `text` and the last marker's `name` and `value`, if any. */
 export function splitMarker(notes) {
-  const match = notes.includes('[') ? [...notes.matchAll(MARKER_LINE)].at(-1) : undefined;
-  if (!match) return { text: notes, name: null, value: '' };
-  return {
-    text: notes.slice(0, match.index) + notes.slice(match.index + match[0].length),
-    name: match[1].toLowerCase(),
-    value: withoutMarkup(match[2]).trim(),
-  };
+  const lines = notes.includes('[') ? [...notes.matchAll(BRACKETED_LINE)] : [];
+  for (const match of lines.reverse()) {
+    const [line, name, content] = match;
+    const value = withoutMarkup(content);
+    if (FORMS[name].test(value)) {
+      const text = notes.slice(0, match.index) + notes.slice(match.index + line.length);
+      return { text, name, value: value.trim() };
+    }
+  }
+  return { text: notes, name: null, value: '' };
 }
 
 export const joinMarker = (text, name, value) => `${text}${text && '\n'}[${name}: ${value}]`;
 
 /** The ids in a family marker, or null if the notes have none. */
 export const markedMemberIds = ({ name, value }) =>
-  name === 'family' ? value.split(/[\s,]+/).filter(Boolean) : null;
+  name === 'family' ? value.split(', ').filter(Boolean) : null;
 
 /**
  * The notes to store for a text and its members; null means that nobody was ever named. Text that

@@ -70,7 +70,9 @@ const EventEditor = ({ event, slot }) => {
       />
       <CalendarField
         calendarId={editor.calendarId}
-        copyIds={event?.copyCalendarIds}
+        copyIds={event?.copies
+          ?.map((copy) => copy.calendarId)
+          .filter((id) => id !== event.calendarId)}
         isLocked={!rights.calendar}
         onChange={(calendarId) => change({ calendarId })}
       />
