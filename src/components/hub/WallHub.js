@@ -1,8 +1,10 @@
+import { useMemo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { useHub } from './useHub';
 import { InputContext } from '../../hooks/useIdle';
 import Inert from '../common/Inert';
 import HubCover from './HubCover';
+import { useHub } from './useHub';
+import { HubStateContext } from './useHubState';
 
 const INPUT_EVENTS = Platform.select({
   web: ['onPointerDown', 'onTouchMove', 'onWheel', 'onKeyDownCapture'],
@@ -11,14 +13,15 @@ const INPUT_EVENTS = Platform.select({
 
 /** Watches for input anywhere in its children, and covers them while the hub rests. */
 const WallHub = ({ children }) => {
-  const { noteInput, ...hub } = useHub();
+  const { noteInput, isIdle, isNight, ...dimming } = useHub();
+  const hubState = useMemo(() => ({ isIdle, isNight }), [isIdle, isNight]);
   const listeners = Object.fromEntries(INPUT_EVENTS.map((name) => [name, noteInput]));
   return (
     <InputContext value={noteInput}>
-      <Inert when={hub.isNight} style={styles.fill} {...listeners}>
-        {children}
+      <Inert when={isNight} style={styles.fill} {...listeners}>
+        <HubStateContext value={hubState}>{children}</HubStateContext>
       </Inert>
-      <HubCover {...hub} onWake={noteInput} />
+      <HubCover {...dimming} isNight={isNight} onWake={noteInput} />
     </InputContext>
   );
 };

@@ -63,6 +63,7 @@ export function useHub() {
   }, [isIdle, dispatch]);
 
   return {
+    isIdle,
     isDim,
     needsOverlay: useBacklight(isDim),
     isNight: isBedtime && isUnattended,
