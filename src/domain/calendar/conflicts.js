@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { addToGroup } from '../../utils/collections';
 import { byStart, clustersOf, overlaps } from '../../utils/intervals';
 
@@ -27,6 +28,25 @@ export function findConflicting(events) {
     for (const event of conflict.events) conflicting.add(event);
   }
   return conflicting;
+}
+
+// An event that is flagged as before stays the very same, so its day is not drawn again.
+const flagged = weakMapMemoize((event, ...doubleBookedIds) => ({
+  ...event,
+  conflict: true,
+  doubleBookedIds,
+}));
+
+/** The events, with `conflict` and `doubleBookedIds` on each that overlaps another of a member's. */
+export function flagConflicts(events) {
+  const idsByEvent = new Map();
+  for (const conflict of listConflicts(events)) {
+    for (const event of conflict.events) addToGroup(idsByEvent, event, conflict.memberId);
+  }
+  return events.map((event) => {
+    const ids = idsByEvent.get(event);
+    return ids ? flagged(event, ...ids) : event;
+  });
 }
 
 /** The events that a draft would conflict with. */

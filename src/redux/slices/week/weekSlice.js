@@ -57,9 +57,27 @@ export const selectWeekResets = (state) => state.week.resets;
 export const selectChosenMember = (state) =>
   selectMembers(state).find((member) => member.id === state.week.memberId);
 
-export const turnWeek = (count) => (dispatch, getState) => {
-  const week = shiftDay(selectShownWeek(getState()), count * 7);
+/** The day that a new event goes to: the widened one, or else today's weekday in the week on screen. */
+export const selectWideDay = (state) => shiftDay(selectShownWeek(state), selectWideIndex(state));
+
+const showWeek = (week) => (dispatch, getState) =>
   dispatch(weekSlice.actions.weekPaged(week === selectThisWeek(getState()) ? null : week));
+
+export const turnWeek = (count) => (dispatch, getState) =>
+  dispatch(showWeek(shiftDay(selectShownWeek(getState()), count * 7)));
+
+/** Goes to a day's week and widens that day. */
+export const goToDay = (day) => (dispatch, getState) => {
+  if (day === selectToday(getState())) return dispatch(returnedToToday());
+  const week = weekStartOf(day, selectWeekStartsOn(getState()));
+  dispatch(showWeek(week));
+  return dispatch(dayWidened(daysBetween(week, day)));
+};
+
+/** Goes to a day with every member shown, so that none of its events is hidden. */
+export const showDay = (day) => (dispatch) => {
+  dispatch(memberChosen(null));
+  dispatch(goToDay(day));
 };
 
 /** On a new day, that day becomes the wide one. */
