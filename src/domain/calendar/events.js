@@ -5,7 +5,7 @@ import { unique } from '../../utils/collections';
 import { rangeOfDays } from '../../utils/days';
 import { touches } from '../../utils/intervals';
 import { tidy } from '../../utils/text';
-import { findConflicting } from './conflicts';
+import { flagConflicts } from './conflicts';
 import { uniteCopies } from './copies';
 import { isHtml, textOfHtml } from './htmlNotes';
 import { markedMemberIds, splitMarker } from './markers';
@@ -68,7 +68,6 @@ function readEntry(entry, { owners, aliases, tags, writableIds }) {
 
 // An unchanged entry gives the very same event again, so one edit does not remake thousands.
 const readerFor = weakMapMemoize((links) => weakMapMemoize((entry) => readEntry(entry, links)));
-const flagged = weakMapMemoize((event) => ({ ...event, conflict: true }));
 
 /**
  * The family's events, from entries sorted by start. Meals and carriers are left out.
@@ -77,9 +76,7 @@ const flagged = weakMapMemoize((event) => ({ ...event, conflict: true }));
 export function deriveEvents(entries, links) {
   const read = readerFor(links);
   // The memoizer must not see the index and the list that `map` passes along.
-  const events = uniteCopies(entries.map((entry) => read(entry)).filter(Boolean));
-  const conflicting = findConflicting(events);
-  return events.map((event) => (conflicting.has(event) ? flagged(event) : event));
+  return flagConflicts(uniteCopies(entries.map((entry) => read(entry)).filter(Boolean)));
 }
 
 /** `{ day, start, end, events }` for `count` days from `day` on. */
