@@ -7,6 +7,7 @@ import Label from '../components/common/Label';
 import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
 import { SPACE } from '../config/theme';
+import { EVERYONE } from '../domain/family/members';
 import { selectHasRead } from '../redux/slices/calendar/calendarSlice';
 import { selectNow, selectToday } from '../redux/slices/clock/clockSlice';
 import { selectAgenda } from '../redux/slices/calendar/eventSelectors';
@@ -25,12 +26,12 @@ const SummaryScreen = () => {
       <CalendarNotices />
       {!hasRead && <Label tone="quiet">The calendar has not been read yet.</Label>}
       {summaries.map(({ memberId, sentence }) => {
-        const member = members.find(({ id }) => id === memberId);
+        const person = members.find(({ id }) => id === memberId) ?? EVERYONE;
         return (
           <Row key={memberId} style={styles.row}>
-            <Avatar person={member} />
+            <Avatar person={person} />
             <View style={styles.text}>
-              <Label heading={2}>{member.name}</Label>
+              <Label heading={2}>{person.name}</Label>
               <Label>{sentence}</Label>
             </View>
           </Row>

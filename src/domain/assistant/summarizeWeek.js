@@ -1,9 +1,9 @@
 import { dayOf, daysBetween, instantOf, shiftDay } from '../../utils/days';
 import { formatDay, formatTime } from '../../utils/format';
-import { byStart, touches } from '../../utils/intervals';
+import { byStart, overlaps, touches } from '../../utils/intervals';
 import { counted, listed } from '../../utils/text';
 import { listConflicts } from '../calendar/conflicts';
-import { belongsTo } from '../family/members';
+import { belongsTo, EVERYONE } from '../family/members';
 
 const DAYS_AHEAD = 7;
 const MOST_NAMED = 3;
@@ -20,12 +20,16 @@ function eventPhrase({ title, start, allDay }, { now, hour12 }) {
 }
 
 function conflictPhrase(conflicts, { now }) {
-  // The first two events of a run always overlap each other, from the second one's start.
-  const [first, second, ...others] = conflicts[0].events;
-  const day = dayPhrase(second.start, now);
-  const more = conflicts.length - 1 + others.length;
+  const [first, ...later] = conflicts[0].events;
+  const others = later.filter((event) => overlaps(first, event));
+  const day = dayPhrase(later[0].start, now);
+  const titles =
+    others.length > MOST_NAMED
+      ? counted(others.length, 'other')
+      : listed(others.map(({ title }) => title));
+  const more = conflicts.length - 1;
   const rest = more > 0 ? `, plus ${counted(more, 'more conflict')}` : '';
-  return `${first.title} conflicts with ${second.title} ${day}${rest}`;
+  return `${first.title} conflicts with ${titles} ${day}${rest}`;
 }
 
 function sentenceFor(events, conflicts, context) {
@@ -37,12 +41,16 @@ function sentenceFor(events, conflicts, context) {
     : `${count}: ${listed(events.map((event) => eventPhrase(event, context)))}.`;
 }
 
-/** One sentence for each member about what is left of today and the six days after it. */
+/**
+ * One sentence for each member about what is left of today and the six days after it, and one for
+ * Everyone if some events are nobody's in particular.
+ */
 export function summarizeWeek(events, { now, members, hour12 }) {
   const week = { start: Number(now), end: instantOf(shiftDay(dayOf(now), DAYS_AHEAD)) };
   const coming = events.filter((event) => touches(event, week)).sort(byStart);
   const conflicts = listConflicts(coming);
-  return members.map(({ id }) => ({
+  const hasShared = coming.some((event) => belongsTo(event, EVERYONE.id));
+  return (hasShared ? [...members, EVERYONE] : members).map(({ id }) => ({
     memberId: id,
     sentence: sentenceFor(
       coming.filter((event) => belongsTo(event, id)),

@@ -39,6 +39,14 @@ test.each([
     '4 events; Judo conflicts with Swim tomorrow, plus 1 more conflict.',
     [10, 11].flatMap((date) => [hourLong('Judo', date, 9), hourLong('Swim', date, 9)]),
   ],
+  [
+    '3 events; X conflicts with Y and Z tomorrow.',
+    ['X', 'Y', 'Z'].map((title) => hourLong(title, 10, 10)),
+  ],
+  [
+    '5 events; V conflicts with 4 others tomorrow.',
+    ['V', 'W', 'X', 'Y', 'Z'].map((title) => hourLong(title, 10, 10)),
+  ],
 ])('says "%s"', (sentence, events) => {
   expect(summarize(events)).toEqual([
     { memberId: 'zoe', sentence },
@@ -53,6 +61,14 @@ test('a shared event counts for each member, and conflicts only for the one who 
     '2 events; Trip conflicts with Swim on Friday.',
     '1 event: Trip on Friday at 3:00 pm.',
   ]);
+});
+
+test('an event that is nobody’s in particular is named under Everyone', () => {
+  const party = event('Party', june(10, 15), june(10, 16), { memberIds: [] });
+  expect(summarize([party]).at(-1)).toEqual({
+    memberId: 'everyone',
+    sentence: '1 event: Party tomorrow at 15:00.',
+  });
 });
 
 test('the seventh day ends at midnight in a week when the clocks go back', () => {
