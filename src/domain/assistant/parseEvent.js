@@ -1,26 +1,43 @@
 import { LIMITS } from '../../config/limits';
 import { dayOf } from '../../utils/days';
 import { keepTitleWords } from './event/keepTitleWords';
+import { hasLeftovers } from './event/leftovers';
 import { readMembers } from './event/readMembers';
 import { readWhen } from './event/readWhen';
+import { resolveWhen } from './event/resolveWhen';
 import { sentenceOf } from './event/sentence';
 import { titleOf } from './event/titleOf';
 
 // Room for the longest title, and as much again for its day, time and names.
 const LONGEST_SENTENCE = LIMITS.title * 2;
 
-/**
- * Reads a sentence such as "Zoe's dentist tues 3.30" as `{ title, start, end, allDay, memberIds }`,
- * or gives null where that would take a guess. An all-day event ends at the midnight after its
- * last day. `dayFirst` reads 3/4 as 3 April, and defaults to the device's date order.
- */
-export function parseEvent(text, { now, members = [], dayFirst, weekStartsOn = 1 }) {
-  if (text.trim().length > LONGEST_SENTENCE) return null;
+function draftOf(text, context) {
   const sentence = sentenceOf(text);
   keepTitleWords(sentence);
-  const when = readWhen(sentence, { now, today: dayOf(now), members, dayFirst, weekStartsOn });
-  if (!when) return null;
-  const memberIds = readMembers(sentence, members);
+  const said = readWhen(sentence, context);
+  if (hasLeftovers(sentence, said, context.members)) return null;
+  const memberIds = readMembers(sentence, context.members);
   const title = titleOf(sentence);
-  return title ? { title, ...when, memberIds } : null;
+  const when = title && resolveWhen(said, { ...context, title });
+  if (!when) return null;
+  // "Thursday afternoon" gives no hour, so the title keeps the word.
+  const note = when.allDay && said.dayPart ? ` (${said.dayPart})` : '';
+  return { title: title + note, ...when, memberIds };
+}
+
+/**
+ * Reads a sentence such as "Zoe's dentist tues 3.30" as `{ title, start, end, allDay, memberIds,
+ * rule }`, or gives null where that would take a guess. An all-day event ends at the midnight after
+ * its last day. `rule` is null or `{ frequency, interval, weekdays, until }`, and then `start` is
+ * the first occurrence.
+ *
+ * `day` serves a sentence that names none. `dayFirst` reads 3/4 as 3 April, and defaults to the
+ * device's date order.
+ */
+export function parseEvent(text, { now, day, members = [], dayFirst, weekStartsOn = 1 }) {
+  if (text.trim().length > LONGEST_SENTENCE) return null;
+  const today = dayOf(now);
+  const context = { now, today, day: day ?? today, members, dayFirst, weekStartsOn };
+  // "Thursday 4pm until March" makes no sense as one event, but does as a weekly one.
+  return draftOf(text, context) ?? draftOf(text, { ...context, isRepeatImplied: true });
 }

@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format';
 import fc from 'fast-check';
+import { describeDraft, table } from '../../../test/labelled/drafts';
 import { parseEvent } from './parseEvent';
 
 const members = ['Zoë', 'Max', 'May', 'Mum', 'Dad', 'Will'].map((name) => ({ id: name, name }));
@@ -7,23 +7,6 @@ const members = ['Zoë', 'Max', 'May', 'Mum', 'Dad', 'Will'].map((name) => ({ id
 /** Reads the text on Wednesday 9 June 2027 at 10:00. */
 const parse = (text, options) =>
   parseEvent(text, { now: new Date(2027, 5, 9, 10), members, dayFirst: true, ...options });
-
-function described(draft) {
-  if (!draft) return null;
-  const { title, start, end, allDay, memberIds } = draft;
-  const day = (date) => format(date, date.getFullYear() === 2027 ? 'd MMM' : 'd MMM yyyy');
-  const endDay = day(end) === day(start) ? '' : `${day(end)} `;
-  const when = allDay
-    ? `${day(start)} before ${day(end)}`
-    : `${day(start)} ${format(start, 'H:mm')}-${endDay}${format(end, 'H:mm')}`;
-  return [title, when, ...memberIds].join(' | ');
-}
-
-const table = (rows) =>
-  rows
-    .trim()
-    .split('\n')
-    .map((row) => row.trim().split(' => '));
 
 const DAYS = table(`
   swim practice Thursday 4pm => swim practice | 10 Jun 16:00-17:00
@@ -57,6 +40,9 @@ const DAYS = table(`
   camp this weekend => camp | 12 Jun before 14 Jun
   camp Friday for 3 days => camp | 11 Jun before 14 Jun
   camp Fri 6pm to Sun 4pm => camp | 11 Jun 18:00-13 Jun 16:00
+  fair twenty-fourth of May => fair | 24 May 2028 before 25 May 2028
+  fair July thirtieth => fair | 30 Jul before 31 Jul
+  fair on the thirteenth at 2 => fair | 13 Jun 14:00-15:00
   builders until Friday => builders | 9 Jun before 12 Jun
 `);
 
@@ -85,6 +71,19 @@ const TIMES = table(`
   dinner Friday at 8 => dinner | 11 Jun 20:00-21:00
   party Sat 10pm-1am => party | 12 Jun 22:00-13 Jun 1:00
   taxi Friday night at 1am => taxi | 12 Jun 1:00-2:00
+  shift Friday 8-8 => shift | 11 Jun 8:00-20:00
+  work Friday 7-3 => work | 11 Jun 7:00-15:00
+  night shift Friday 8-8 => night shift | 11 Jun 20:00-12 Jun 8:00
+  Friday 4 swimming => swimming | 11 Jun 16:00-17:00
+  feed 1 at night => feed | 10 Jun 1:00-2:00
+  school concert Friday 9:30 => school concert | 11 Jun 9:30-10:30
+  pick up Jo from sleepover Saturday at 10 => pick up Jo from sleepover | 12 Jun 10:00-11:00
+  dinner money Friday at 9 => dinner money | 11 Jun 9:00-10:00
+  book dinner Friday at 9 => book dinner | 11 Jun 9:00-10:00
+  family dinner with Jo Friday at 8 => family dinner with Jo | 11 Jun 20:00-21:00
+  school run Friday 3:15 => school run | 11 Jun 15:15-16:15
+  school run Friday 7:45 => school run | 11 Jun 7:45-8:45
+  dentist Thursday afternoon => dentist (afternoon) | 10 Jun before 11 Jun
   taxi Friday midnight => taxi | 12 Jun 0:00-1:00
 `);
 
@@ -118,10 +117,35 @@ const NAMES = table(`
   plumber will be here Friday => plumber will be here | 11 Jun before 12 Jun
 `);
 
-const READABLE = [...DAYS, ...TIMES, ...TITLES, ...NAMES];
+const REPEATS = table(`
+  swim every Thursday 4pm => swim | 10 Jun 16:00-17:00 | weekly Thu
+  Max judo Mondays 5 => judo | 14 Jun 17:00-18:00 | weekly Mon | Max
+  yoga every Wednesday 9am => yoga | 16 Jun 9:00-10:00 | weekly Wed
+  choir Tuesday evenings at 8 => choir | 15 Jun 20:00-21:00 | weekly Tue
+  school run weekdays 8:15 => school run | 10 Jun 8:15-9:15 | weekly Mon Tue Wed Thu Fri
+  club every Mon, Wed-Fri 3-4 => club | 9 Jun 15:00-16:00 | weekly Mon Wed Thu Fri
+  work every Sat-Mon => work | 12 Jun before 13 Jun | weekly Mon Sat Sun
+  piano weekly on Tue & Thu at 4 => piano | 10 Jun 16:00-17:00 | weekly Tue Thu
+  bins every other Friday => bins | 11 Jun before 12 Jun | weekly/2 Fri
+  cleaner fortnightly from 22 June 9am => cleaner | 22 Jun 9:00-10:00 | weekly/2 Tue
+  swim every Thursday 4-5 until 20 July => swim | 10 Jun 16:00-17:00 | weekly Thu until 20 Jul
+  swim Thursday 4pm until 20 July => swim | 10 Jun 16:00-17:00 | weekly Thu until 20 Jul
+  Swim Thursday 4pm until March => Swim | 10 Jun 16:00-17:00 | weekly Thu until 31 Mar 2028
+  swim Thursday 4pm for 6 weeks => swim | 10 Jun 16:00-17:00 | weekly Thu until 21 Jul
+  swim Thursdays 4pm from September => swim | 2 Sep 16:00-17:00 | weekly Thu
+  swim Thursdays in July 4pm => swim | 1 Jul 16:00-17:00 | weekly Thu until 31 Jul
+  swim Thursdays 4pm 6 Sep to 17 Dec => swim | 9 Sep 16:00-17:00 | weekly Thu until 17 Dec
+  tablets every night at 8 for 5 days => tablets | 9 Jun 20:00-21:00 | daily until 13 Jun
+  camp 2-6 August 9-3 daily => camp | 2 Aug 9:00-15:00 | daily until 6 Aug
+  camp every day next week => camp | 14 Jun before 15 Jun | daily until 20 Jun
+  rent 1st of every month => rent | 1 Jul before 2 Jul | monthly
+  Gran's birthday every Aug 30 => Gran's birthday | 30 Aug before 31 Aug | yearly
+`);
+
+const READABLE = [...DAYS, ...TIMES, ...TITLES, ...NAMES, ...REPEATS];
 
 test.each(READABLE)('reads "%s"', (text, expected) => {
-  expect(described(parse(text))).toBe(expected);
+  expect(describeDraft(parse(text))).toBe(expected);
 });
 
 test.each([
@@ -145,16 +169,87 @@ test.each([
   'dentist next month 3pm',
   'dentist Firday 3pm',
   'camp 16-14 June',
-  'judo every Monday 5pm',
-  'judo Mondays 5pm',
+  'football Saturdy 10am',
+  'camp Friday to Sundy',
+  'vet tomorow week or so',
+  'gala 14 Agust 3pm',
+  'gala on the 14th of Jully',
+  'dentist a week after tomorrow 3pm',
+  'pack the day before 20 June',
+  'dentist Friday after half term',
+  'dentist Friday in July 3pm',
+  'dentist Friday 3 or 4pm',
+  'dentist Friday at 3 20',
+  'dentist moved from Tuesday to Thursday',
+  'call Friday 3pm EST',
+  'Friday 4 cakes',
+  'Dad away Friday until Christmas',
+  'cinema Friday at 8',
+  'flight Friday 6:30',
   'fair last Friday of June',
 ])('does not guess at "%s"', (text) => {
   expect(parse(text)).toBeNull();
 });
 
+test.each([
+  'swim every 3 weeks Thursday 4pm',
+  'swim every second Thursday 4pm',
+  'swim biweekly Thursday 4pm',
+  'swim evry Thursday 4pm',
+  'swim twice a week from Thursday',
+  'tablets twice daily from Thursday',
+  'water plants every other day',
+  'club first Monday of every month 7pm',
+  'pay day last day of every month 9am',
+  'swim Mondays 4pm and Thursdays 5pm',
+  'swim every Thursday 4pm except 24 June',
+  'swim every day except Sunday',
+  'swim Thursdays 4pm in term time',
+  'swim Thursday 4pm until half term',
+  'swim Thursday until 20 July',
+  'swim every Thursday 4pm until 31 June',
+  'swim every Monday 4pm until 11 June',
+  'swim every Thursday 4pm x6',
+  'taxi every Friday midnight',
+])('refuses the repeat in "%s"', (text) => {
+  expect(parse(text)).toBeNull();
+});
+
+test('a rule has the fields that the editor takes, and a single event has none', () => {
+  expect(parse('swim every other Sun and Mon until 20 July').rule).toEqual({
+    frequency: 'weekly',
+    interval: 2,
+    weekdays: [1, 7],
+    until: '2027-07-20',
+  });
+  expect(parse('walk daily').rule).toEqual({ frequency: 'daily', interval: 1, until: null });
+  expect(parse('swim Thursday').rule).toBeNull();
+});
+
+test('a sentence with a repeat in it is never a single event', () => {
+  const repeats = fc.constantFrom(
+    ...`every week, every 3 weeks, weekly, fortnightly, each month, every other day, on Mondays,
+      twice a week, every year, weekdays, quarterly, every term, daily`.split(/,\s+/),
+  );
+  fc.assert(
+    fc.property(fc.constantFrom(...READABLE), repeats, fc.boolean(), ([text], repeat, isFirst) => {
+      expect(parse(isFirst ? `${repeat} ${text}` : `${text} ${repeat}`)?.rule).not.toBeNull();
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test.each([
+  ['dentist 9am', 'dentist | 18 Jun 9:00-10:00'],
+  ['piano weekly 4pm', 'piano | 18 Jun 16:00-17:00 | weekly Fri'],
+  ['dentist tomorrow 3pm', 'dentist | 10 Jun 15:00-16:00'],
+])('the form’s day serves only a sentence that names none: "%s"', (text, expected) => {
+  expect(describeDraft(parse(text, { day: '2027-06-18' }))).toBe(expected);
+});
+
 test('3/4 follows the date order, and 25/12 needs none', () => {
-  expect(described(parse('gala 3/4', { dayFirst: false }))).toMatch('| 4 Mar 2028');
-  expect(described(parse('gala 25/12', { dayFirst: false }))).toMatch('| 25 Dec');
+  expect(describeDraft(parse('gala 3/4', { dayFirst: false }))).toMatch('| 4 Mar 2028');
+  expect(describeDraft(parse('gala 25/12', { dayFirst: false }))).toMatch('| 25 Dec');
 });
 
 test.each([
@@ -167,12 +262,12 @@ test.each([
     .mockImplementation((_, options) => new DateTimeFormat(locale, options));
   const draft = parse('gala 3/4', { dayFirst: undefined });
   spy.mockRestore();
-  expect(described(draft)).toMatch(expected);
+  expect(describeDraft(draft)).toMatch(expected);
 });
 
 test('"next Sunday" depends on the first day of the week', () => {
-  expect(described(parse('gala next Sunday'))).toMatch('| 20 Jun');
-  expect(described(parse('gala next Sunday', { weekStartsOn: 0 }))).toMatch('| 13 Jun');
+  expect(describeDraft(parse('gala next Sunday'))).toMatch('| 20 Jun');
+  expect(describeDraft(parse('gala next Sunday', { weekStartsOn: 0 }))).toMatch('| 13 Jun');
 });
 
 test('days and times follow the wall clock when the clocks change', () => {
@@ -189,7 +284,7 @@ test('letter case and spacing change nothing but the title’s case', () => {
   fc.assert(
     fc.property(fc.constantFrom(...READABLE), gaps, ([text, expected], gap) => {
       const variant = gap + text.toUpperCase().replace(/ /g, gap) + gap;
-      expect(described(parse(variant)).toUpperCase()).toBe(expected.toUpperCase());
+      expect(describeDraft(parse(variant)).toUpperCase()).toBe(expected.toUpperCase());
     }),
   );
 });

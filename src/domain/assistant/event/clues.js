@@ -4,10 +4,11 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDay } from 'date-fns/getDay';
 import { isExists } from 'date-fns/isExists';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { dayOf, shiftDay } from '../../../utils/days';
 
-export const RANK = { week: 0, weekday: 1, dayOfMonth: 2, date: 3 };
+export const RANK = { period: 0, weekday: 1, dayOfMonth: 2, date: 3 };
 
 // 29 February can be eight years away.
 const YEARS_AHEAD = 9;
@@ -48,10 +49,30 @@ export const dayOfMonthClue = (date) =>
 export const weekdayClue = (weekday) =>
   clueOf(RANK.weekday, (from) => shiftDay(from, (weekday - getDay(parseISO(from)) + 7) % 7));
 
-/** A week that a weekday can narrow down. Alone, it means `day`. */
-export const weekClue = (weekStart, day) => ({
-  rank: RANK.week,
-  notBefore: weekStart,
+/** A stretch of days that a weekday can narrow down. Alone, it means `day`. */
+const periodClue = (notBefore, lastDay, day) => ({
+  rank: RANK.period,
+  notBefore,
+  lastDay,
   next: () => day,
-  fits: (other) => other >= weekStart && other < shiftDay(weekStart, 7),
+  fits: (other) => other >= notBefore && other <= lastDay,
 });
+
+export const weekClue = (weekStart, day) => periodClue(weekStart, shiftDay(weekStart, 6), day);
+
+/** The next such month, which may be the present one. */
+export function monthClue(month, today) {
+  const first = dateClue(month, 1).next(dateInMonthOf(today, 1));
+  return periodClue(first, dayOf(lastDayOfMonth(parseISO(first))));
+}
+
+export const laterOf = (day, other) => (other > day ? other : day);
+
+export const strongestOf = (clues) =>
+  clues.reduce((best, clue) => (clue.rank > best.rank ? clue : best));
+
+/** The one day, from that day on, on which all the clues agree, if there is one. */
+export function agreedDay(clues, from) {
+  const day = strongestOf(clues).next(clues.map((clue) => clue.notBefore).reduce(laterOf, from));
+  return day && clues.every((clue) => clue.fits(day)) ? day : undefined;
+}

@@ -1,22 +1,24 @@
-import { dateClue, dateInMonthOf, dayClue, dayOfMonthClue, shiftMonth } from './clues';
+import { dateClue, dateInMonthOf, dayClue, dayOfMonthClue, monthClue, shiftMonth } from './clues';
 import { END, fold, MARK, take } from './sentence';
 import {
-  anyOf,
+  DATE_NUMBER,
+  dateNumberOf,
   MONTH,
   monthOf,
   NOT_AN_HOUR,
   NUMBER_START,
   ORDINAL,
+  ORDINAL_WORD,
   RANGE_SIGN,
+  RANKED_THING,
+  UNTIL,
   WEEKDAY,
 } from './words';
 
-const DATE = `${NUMBER_START}(\\d{1,2})${ORDINAL}?`;
+const DATE = `${NUMBER_START}(${DATE_NUMBER})`;
 const YEAR = `(?:(?:, ?|[ -])(20\\d\\d)${END})?`;
 const JOIN = `(?:${RANGE_SIGN}| and | ?& ?)`;
 const NOT_HOURS = `${END}${NOT_AN_HOUR}(?!(?:-| to )\\d{1,2}(?!\\d)(?!${NOT_AN_HOUR}))`;
-const RANKED_THING = anyOf(`birthday bday anniversary floor grade form annual round avenue street
-  hole time lesson session dose brownies scouts cubs team aid`);
 
 const deviceIsDayFirst = () => {
   const sample = new Intl.DateTimeFormat(undefined, {
@@ -48,7 +50,7 @@ function readNumericDates(sentence, dayFirst) {
 }
 
 function readMonthNames(sentence, members) {
-  const clueOf = (month, date, year) => dateClue(monthOf(month), Number(date), yearOf(year));
+  const clueOf = (month, date, year) => dateClue(monthOf(month), dateNumberOf(date), yearOf(year));
   const isName = (word) => members.some(({ name }) => fold(name) === word);
   const dateThenMonth = take(
     sentence,
@@ -59,7 +61,7 @@ function readMonthNames(sentence, members) {
   const monthThenDate = take(
     sentence,
     MARK.day,
-    `(${MONTH})\\.? ?(?:the )?(\\d{1,2})${ORDINAL}?${NOT_HOURS}` +
+    `(${MONTH})\\.? ?(?:the )?(${DATE_NUMBER})${NOT_HOURS}` +
       `(?=( ${RANKED_THING}${END})|)` +
       `(?:${RANGE_SIGN}(\\d{1,2})${ORDINAL}?${NOT_HOURS}(?!-\\d))?${YEAR}`,
     (month, date, rankedThing, lastDate, year) =>
@@ -84,12 +86,13 @@ function readDaysOfMonth(sentence, today) {
   );
   const patterns = [
     // The 14 of "14-16 June" and of "Mon 14 to Wed 16 June".
-    `(?<!\\bat )${DATE}(?=${JOIN}(?:the )?(?:${WEEKDAY} )?${MARK.day})`,
+    `(?<!\\bat )(?!\\d+ (?:un)?til)${DATE}(?=${JOIN}(?:the )?(?:${WEEKDAY} )?${MARK.day})`,
     `(?<=\\b(?:the|on|${WEEKDAY},?) )${ordinal}(?! ${RANKED_THING}${END})`,
-    `(?<!'s )${ordinal}(?=$|[,.]|${JOIN}| (?:at|from|between|around|for|with|in|all|@|\\d|${WEEKDAY}${END}))`,
+    `(?<!'s )${ordinal}(?=$|[,.]|${JOIN}| (?:at|from|between|around|for|with|in|all|@|\\d|${MARK.day}|${WEEKDAY}${END}))`,
+    `(?<=\\b(?:on|${WEEKDAY}) the )(${ORDINAL_WORD})(?=$|[,.]| (?:at |from |\\d|${MARK.day}))`,
     `(?<=\\b${WEEKDAY} )(1[3-9]|2\\d|3[01])${NOT_HOURS}(?=$|,| at | \\d)`,
   ];
-  const read = (date) => dayOfMonthClue(Number(date));
+  const read = (date) => dayOfMonthClue(dateNumberOf(date));
   return [
     ...inNamedMonth,
     ...patterns.flatMap((pattern) => take(sentence, MARK.day, pattern, read)),
@@ -102,3 +105,12 @@ export const readDates = (sentence, { today, dayFirst, members }) => [
   ...readMonthNames(sentence, members),
   ...readDaysOfMonth(sentence, today),
 ];
+
+/** Clues from the months that bound a repeat: "from September", "until the end of March". */
+export const readMonths = (sentence, { today }) =>
+  take(
+    sentence,
+    MARK.day,
+    `(?:(?<=\\b${UNTIL} )(?:the )?end of |in |(?<=\\b(?:from|starting|${UNTIL}) ))(${MONTH})(?!'| \\d{4})`,
+    (month) => monthClue(monthOf(month), today),
+  );

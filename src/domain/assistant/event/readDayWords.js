@@ -1,18 +1,16 @@
 import { shiftDay, weekStartOf } from '../../../utils/days';
 import { dayClue, shiftMonth, weekClue, weekdayClue } from './clues';
 import { contains, END, MARK, take } from './sentence';
-import { anyOf, COUNT, numberOf, UNTIL, WEEKDAY, weekdayOf } from './words';
+import { anyOf, COUNT, DAY_PART, numberOf, TONIGHT, UNTIL, WEEKDAY, weekdayOf } from './words';
 
 const SATURDAY = 6;
 const TOMORROW = anyOf('tomm?orr?ow tmrw? tmw tomo tomoz tomm 2moro 2morrow');
-export const TONIGHT = anyOf('tonight tonite 2nite');
-export const DAY_PART = anyOf('morning morn afternoon arvo evening eve night lunchtime');
 export const PART_OF_TODAY = `(?:${TONIGHT}|this ${DAY_PART})`;
 const TODAY = `(?:today|${PART_OF_TODAY})`;
 const WEEKS = `(?:(${COUNT}) (?:weeks?|wks?)|(?:a )?(fortnight))`;
 
 // "Sunday lunch" names its day, and is no title without it.
-const SUNDAY_THING = `sunday ${anyOf('school lunch roast dinner league service')}`;
+export const SUNDAY_THING = `sunday ${anyOf('school lunch roast dinner league service')}`;
 // These short forms are also ordinary words, so what follows them decides.
 const AFTER_A_DAY = `(?:at|from|the|and|this|next|all|for|with|am|pm|noon|midday|half|quarter|${UNTIL}|${DAY_PART})`;
 const DOUBTFUL = `(?:sun|sat|wed) (?!${AFTER_A_DAY}${END})[a-z]`;
@@ -37,7 +35,7 @@ function rulesFor({ today, weekStartsOn }) {
   return [
     [`(?:the )?day after ${TOMORROW}`, () => inDays(2)],
     [
-      `(?<!for )(?:in )?${WEEKS} (?:on |from )?(today|now|${TOMORROW}|(?<=(?:on|from) )${WEEKDAY})`,
+      `(?<!(?:for|twice|times|\\dx) )(?:in )?${WEEKS} (?:on |from )?(today|now|${TOMORROW}|(?<=(?:on|from) )${WEEKDAY})`,
       (count, fortnight, word) => weeksAfter(word, weeksOf(count, fortnight)),
     ],
     [`(${WEEKDAY}|${TOMORROW}) week`, (word) => weeksAfter(word, 1)],
@@ -62,7 +60,7 @@ function rulesFor({ today, weekStartsOn }) {
       }),
     ],
     [
-      `last (${WEEKDAY})`,
+      `last (${WEEKDAY})(?! of | in )`,
       (word) => dayClue(weekdayClue(weekdayOf(word)).next(shiftDay(today, -7))),
     ],
     [`(?:later )?${TODAY}(?!')`, () => inDays(0)],

@@ -41,9 +41,19 @@ export const readDuration = (sentence) =>
     `(?: long)?(?! (?:early|before|late|after)${END})`,
   );
 
-/** The calendar days that "for a week" or "for 2 nights" touches. */
-export const readDayCount = (sentence) =>
-  take(sentence, MARK.other, `for (${COUNT}) (day|night|week|fortnight)s?`, (word, unit) => {
-    const count = numberOf(word);
-    return { days: { day: count, night: count + 1, week: count * 7, fortnight: count * 14 }[unit] };
-  })[0]?.days;
+const LENGTHS = {
+  day: (count) => ({ days: count }),
+  night: (count) => ({ days: count + 1 }),
+  week: (count) => ({ weeks: count }),
+  fortnight: (count) => ({ weeks: count * 2 }),
+  month: (count) => ({ months: count }),
+};
+
+/** The calendar days that "for a week" or "for 2 nights" touches, as a date-fns duration. */
+export const readLength = (sentence) =>
+  take(
+    sentence,
+    MARK.other,
+    `for (?:the next )?(${COUNT}) (${Object.keys(LENGTHS).join('|')})s?`,
+    (count, unit) => ({ duration: LENGTHS[unit](numberOf(count)) }),
+  )[0]?.duration;

@@ -1,7 +1,7 @@
 import { CLOCK, isPlainNumber, readingsOf } from './clock';
-import { DAY_PART, PART_OF_TODAY } from './readDayWords';
+import { PART_OF_TODAY } from './readDayWords';
 import { contains, END, MARK, take, TAKEN } from './sentence';
-import { anyOf, HOURS, MINUTES, NUMBER_START, RANGE_SIGN, UNTIL } from './words';
+import { anyOf, DAY_PART, HOURS, MINUTES, NUMBER_START, RANGE_SIGN, TONIGHT, UNTIL } from './words';
 
 const UNIT = anyOf(`${HOURS} ${MINUTES} days? nights? weeks? months? years? yrs? k km miles? kg
   pounds? quid dollars? euros? each people kids children guests players`);
@@ -9,7 +9,8 @@ const TIME = `${NUMBER_START}(${CLOCK})(?![.:/]\\d|%|(?<![a-z.])[ -]${UNIT}${END
 const LEAD = `(?:\\b${anyOf('at around about approx by from starts? starting')} |@ ?)`;
 const END_LEAD = `${anyOf("until untill '?till? ends? ending finish(?:es|ing)?")}(?: at)?`;
 const AFTER_DAY = `${MARK.day}[ ,${MARK.other}]{1,16}`;
-const CLAUSE_END = `(?=$|[,.!;)]| (?:${TAKEN}|(?:on|at|in|with|for)${END}))`;
+const CLAUSE_END = `(?=$|[,.!;)]| (?:${TAKEN}|(?:on|at|in|with|for|from|starting|untill?|till?)${END}))`;
+const PLURAL = `(?:[a-z]+ )?[a-z]+(?<!ic|[isu])s${END}`;
 
 const clockOf = (text) => ({ readings: readingsOf(text) });
 const rangeOf = (start, end) => ({ ...clockOf(start), endReadings: readingsOf(end) });
@@ -21,8 +22,7 @@ const isPossible = (text) => readingsOf(text).length > 0 && !isLookalike(text);
 
 function readRanges(sentence) {
   const range = `(?<!\\d-)(?!(?:ten|five|2[05]) to (?<!from \\w+ to ))${TIME}${RANGE_SIGN}${TIME}`;
-  const ifPossible = (start, end) =>
-    start !== end && isPossible(start) && isPossible(end) && rangeOf(start, end);
+  const ifPossible = (start, end) => isPossible(start) && isPossible(end) && rangeOf(start, end);
   return [
     [`between ${TIME} (?:and|&) ${TIME}`, rangeOf],
     [range, (start, end) => (isClear(start) || isClear(end)) && rangeOf(start, end)],
@@ -39,6 +39,8 @@ function readPlainHour(sentence) {
   const rules = [
     [`(?<=${LEAD})${TIME}`, ifPossible],
     [`(?<=${AFTER_DAY})${TIME}${CLAUSE_END}`, ifPossible],
+    // "Friday 4 swimming", but not "Friday 4 cakes".
+    [`(?<=${AFTER_DAY})${TIME}(?= (?!${PLURAL})[a-z])`, ifPossible],
     // "8 in the morning", "8 tomorrow morning", "8 till late".
     [`(?<!for )${TIME}(?=(?: (?:on )?${MARK.day}+)? ${MARK.other})`, ifPossible],
     [
@@ -63,12 +65,14 @@ function readSingleTimes(sentence) {
 
 /** Takes "morning" from "Friday morning" but not from "coffee morning", and gives that word. */
 export function readDayPart(sentence) {
-  const patterns = [
-    `(?<=${MARK.day} )(${DAY_PART}|[ap]m)`,
+  const [taken] = [
+    `(?<=${MARK.day} )(${DAY_PART}|[ap]m)s?`,
     `(?:in the|at) (${DAY_PART})(?=$|[,.!]| ${TAKEN}| (?:at|on|from|for|with) | \\d)`,
-  ];
-  return patterns.flatMap((pattern) => take(sentence, MARK.other, pattern, (word) => ({ word })))[0]
-    ?.word;
+    `${UNTIL} (late)`,
+  ].flatMap((pattern) => take(sentence, MARK.other, pattern, (word) => ({ word })));
+  // These went with the day, or with the repeat.
+  const inDay = new RegExp(`\\b(?:${TONIGHT}\\b|(?<=this )${DAY_PART}\\b|night(?=ly))`);
+  return taken?.word ?? inDay.exec(sentence.folded)?.[0];
 }
 
 /**
@@ -76,7 +80,7 @@ export function readDayPart(sentence) {
  * `endReadings`, and "until 6" has only those.
  */
 export function readTimes(sentence) {
-  take(sentence, MARK.other, `${UNTIL} late|(?<=[\\dm] )(?:onwards?|sharp)`);
+  take(sentence, MARK.other, '(?<=[\\dm] )(?:onwards?|sharp)');
   const ranges = readRanges(sentence);
   const ends = take(
     sentence,

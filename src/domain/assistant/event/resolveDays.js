@@ -1,70 +1,56 @@
-import { daysBetween, shiftDay } from '../../../utils/days';
-import { RANK } from './clues';
-import { cover, MARK } from './sentence';
-import { UNTIL } from './words';
+import { add } from 'date-fns/add';
+import { dayOf, daysBetween, midnightOf, shiftDay } from '../../../utils/days';
+import { agreedDay, laterOf, RANK, strongestOf } from './clues';
 
-const DAY_JOIN = new RegExp(
-  `(${MARK.day}(?:[ ,${MARK.time}${MARK.other}]|\\bat\\b)*)(-|${UNTIL}|and|&)` +
-    `(?=(?:[ ${MARK.time}]|\\b(?:the|on)\\b)*${MARK.day})`,
-);
-const OPEN_START = new RegExp(`\\b(?:until|till?) (?:the )?${MARK.day}`);
-
-// How long before a dated last day a span can start: "14-16 June", "Friday to 16 June".
+// How long before a dated last day a span can start: "14-16 June", "Mon to Fri 16 July".
 const LONGEST_LEAD = { [RANK.weekday]: 6, [RANK.dayOfMonth]: 27 };
+// "16 June to 14 June" is a slip, not a year away.
+const LONGEST_SPAN = 330;
 
-const laterOf = (day, other) => (other > day ? other : day);
+const isWeekday = (clue) => clue.rank === RANK.weekday;
 
-const strongestOf = (clues) => clues.reduce((best, clue) => (clue.rank > best.rank ? clue : best));
+/** The last day of something that starts on `first` and has a length such as `{ days: 3 }`. */
+export const lastDayAfter = (first, lasts) => shiftDay(dayOf(add(midnightOf(first), lasts)), -1);
 
-/** The one day on which all the clues agree, if there is one. */
-function agreedDay(clues, from) {
-  const day = strongestOf(clues).next(clues.map((clue) => clue.notBefore).reduce(laterOf, from));
-  return day && clues.every((clue) => clue.fits(day)) ? day : undefined;
-}
-
-function spanOf(firstClues, lastClues, today) {
-  const lead = LONGEST_LEAD[strongestOf(firstClues).rank];
+function spanOf({ clues, lastClues, isList }, today) {
+  const lead = LONGEST_LEAD[strongestOf(clues).rank];
   const isLedByLast = lead && strongestOf(lastClues).rank === RANK.date;
   const datedLast = isLedByLast && agreedDay(lastClues, today);
   // In "Monday to Friday next week" the week belongs to both ends.
-  const weeks = lead ? lastClues.filter((clue) => clue.rank === RANK.week) : [];
+  const weeks = lead ? lastClues.filter((clue) => clue.rank === RANK.period) : [];
   const from = datedLast ? laterOf(today, shiftDay(datedLast, -lead)) : today;
-  const first = agreedDay([...firstClues, ...weeks], from);
+  const first = agreedDay([...clues, ...weeks], from);
   const last = first && (datedLast || agreedDay(lastClues, shiftDay(first, 1)));
-  // "16 June to 14 June" is a slip, not a year away.
-  const isBackwards = last && (last <= first || daysBetween(first, last) > 330);
-  return last && !isBackwards ? { first, last } : null;
-}
+  if (!last || last <= first) return null;
 
-function singleDayOf(sentence, clues, today, hasPassedToday) {
-  const mustBeAhead = hasPassedToday && clues.every((c) => c.rank === RANK.weekday && !c.canBeOver);
-  const first = agreedDay(clues, mustBeAhead ? shiftDay(today, 1) : today);
-  if (!first) return null;
-  if (OPEN_START.test(sentence.rest)) return first < today ? null : { first: today, last: first };
-  const lastClue = clues.find((clue) => clue.last)?.last;
-  const last = lastClue ? lastClue.next(first) : first;
-  return last ? { first, last } : null;
-}
-
-/**
- * The `first` and `last` day that the clues describe, or null if they are impossible or disagree.
- * `hasPassedToday` says that the event's time of day is already behind us.
- */
-export function resolveDays(sentence, clues, { today, hasPassedToday }) {
-  const join = DAY_JOIN.exec(sentence.rest);
-  const single = singleDayOf(sentence, clues, today, hasPassedToday);
-  // A dash also separates two names for one day: "Friday - 18 June".
-  if (!join || (join[2] === '-' && single)) return single;
-
-  const [, before, sign] = join;
-  const at = join.index + before.length;
-  const firstClues = clues.filter((clue) => clue.at < at);
-  const lastClues = clues.filter((clue) => clue.at > at);
-  if (firstClues.length === 0 || lastClues.length === 0) return single;
-  cover(sentence, at, at + sign.length, MARK.other);
-
-  const span = spanOf(firstClues, lastClues, today);
-  if (!span || (sign !== 'and' && sign !== '&')) return span;
+  // "Thursday until 20 July" does not say which Thursday, unless it is the coming one.
+  const isLooseWeekday = datedLast && clues.every(isWeekday) && !lastClues.some(isWeekday);
+  if (isLooseWeekday && daysBetween(today, first) > 6) return null;
   // "Saturday and Sunday" is one event; "Monday and Thursday" is two.
-  return daysBetween(span.first, span.last) === 1 ? { ...span, isList: true } : null;
+  return daysBetween(first, last) <= (isList ? 1 : LONGEST_SPAN) ? { first, last } : null;
+}
+
+const inOrder = (first, last) => (first && last >= first ? { first, last } : null);
+
+function namedDays(clues, lasts, { today, soonest }) {
+  const mustBeAhead = clues.every((clue) => isWeekday(clue) && !clue.canBeOver);
+  const first = agreedDay(clues, mustBeAhead ? soonest : today);
+  if (!first) return null;
+  if (lasts) return inOrder(first, lastDayAfter(first, lasts));
+  const range = clues.find((clue) => clue.last);
+  return inOrder(first, range ? range.last.next(first) : first);
+}
+
+/** The `first` and `last` day of one event, or null if its clues are impossible or disagree. */
+export function resolveDays(said, context) {
+  const { clues, lastClues, lasts, isDashed } = said;
+  const { today, unnamedDay } = context;
+  if (lastClues.length === 0) {
+    if (clues.length > 0) return namedDays(clues, lasts, context);
+    return lasts ? null : { first: unnamedDay, last: unnamedDay };
+  }
+  if (lasts) return null;
+  if (clues.length === 0) return inOrder(unnamedDay, agreedDay(lastClues, unnamedDay));
+  // A dash also separates two names for one day: "Friday - 18 June".
+  return (isDashed && namedDays([...clues, ...lastClues], lasts, context)) || spanOf(said, today);
 }

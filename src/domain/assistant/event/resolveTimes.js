@@ -1,26 +1,22 @@
 import { DAY_MINUTES } from '../../../utils/days';
 import { NOON } from './clock';
-import { TONIGHT } from './readDayWords';
 import { contains } from './sentence';
-import { anyOf } from './words';
+import { certainFrom, isDoubtful } from './titleHours';
+import { anyOf, TONIGHT } from './words';
 
 const MORNING = anyOf('morning morn am');
-const NIGHT = `(?:night|${TONIGHT})`;
+const NIGHT = `(?:night|late|${TONIGHT})`;
 const LATER = `(?:afternoon|arvo|evening|eve|pm|${NIGHT})`;
-const EARLY_THING = anyOf('breakfast wake alarm sunrise school_run before_school');
-const LATE_THING = anyOf(`dinner supper drinks pub bed bedtime cinema movies? film concert gig
-  theat(?:re|er) babysit(?:ter|ting)? sleepover quiz fireworks curry book_club disco till?_late`);
 
 // With no other hint, 8 to 11 are in the morning and 12 to 7 after noon.
 const USUAL_START = 8 * 60;
 const LAST_SMALL_HOUR = 5 * 60;
 
-/** The minute from which the next twelve hours are the likely ones. */
-function likelyFrom(words) {
-  if (contains(words, NIGHT)) return NOON + 60;
-  if (contains(words, LATER)) return NOON;
-  if (contains(words, MORNING) || contains(words, EARLY_THING)) return 60;
-  return contains(words, LATE_THING) ? NOON : undefined;
+/** The minute from which a part of the day's twelve possible hours run. */
+function saidFrom(dayPart) {
+  if (contains(dayPart, NIGHT)) return 16 * 60;
+  if (contains(dayPart, LATER)) return NOON;
+  return contains(dayPart, MORNING) ? 60 : undefined;
 }
 
 const firstFrom = (readings, from) =>
@@ -31,7 +27,14 @@ function contradicts(dayPart, start) {
   return contains(dayPart, LATER) && start < NOON;
 }
 
-function startOf({ readings, endReadings }, words, dayPart, earliest) {
+function usualStartOf({ readings, endReadings }, earliest) {
+  const start = firstFrom(readings, Math.max(USUAL_START, Math.min(earliest, readings[1])));
+  // "7-3" is a day, not a night.
+  return endReadings && firstFrom(endReadings, start + 1) > DAY_MINUTES ? readings[0] : start;
+}
+
+function startOf(time, { title, dayPart, earliest }) {
+  const { readings, endReadings } = time;
   if (readings.length === 1) {
     // "Friday night at 1am" is on Saturday.
     const isAfterMidnight = contains(dayPart, NIGHT) && readings[0] <= LAST_SMALL_HOUR;
@@ -42,8 +45,10 @@ function startOf({ readings, endReadings }, words, dayPart, earliest) {
     const lengthFrom = (start) => firstFrom(endReadings, start + 1) - start;
     return lengthFrom(readings[0]) < lengthFrom(readings[1]) ? readings[0] : readings[1];
   }
-  const hinted = likelyFrom(dayPart) ?? likelyFrom(words);
-  return firstFrom(readings, hinted ?? Math.max(USUAL_START, Math.min(earliest, readings[1])));
+  const from = saidFrom(dayPart) ?? certainFrom(title);
+  if (from) return firstFrom(readings, from);
+  const start = usualStartOf(time, earliest);
+  return isDoubtful(title, start) ? undefined : start;
 }
 
 /** A time on the last of several days, which its start says nothing about. */
@@ -52,14 +57,14 @@ export const resolveLastTime = ({ readings }) =>
 
 /**
  * Settles am or pm, and gives `start` and perhaps `end` in minutes from the first midnight; null
- * for an impossible time. `earliest` is the present minute for an event that is said to be today.
+ * for an impossible or doubtful time. `earliest` is the present minute for an event that is said to
+ * be today.
  */
-export function resolveTimes(time, { words, dayPart = '', earliest = 0 }) {
+export function resolveTimes(time, { title, dayPart = '', earliest }) {
   const { readings, endReadings } = time;
   if (!readings?.length || endReadings?.length === 0) return null;
-  const saidPart = contains(words, TONIGHT) ? 'night' : dayPart;
-  const start = startOf(time, words, saidPart, earliest);
-  if (contradicts(saidPart, start)) return null;
+  const start = startOf(time, { title, dayPart, earliest });
+  if (start === undefined || contradicts(dayPart, start)) return null;
   if (!endReadings) return { start };
 
   const startOfDay = start - (start % DAY_MINUTES);

@@ -27,7 +27,29 @@ export const WEEKDAY = anyOf(`sun(?:day)? mon(?:day)? tue(?:s|s?day)? wed(?:s|ne
 export const weekdayOf = (word) =>
   'sun mon tue wed thu fri sat'.split(' ').indexOf(word.slice(0, 3));
 
+export const TONIGHT = anyOf('tonight tonite 2nite');
+export const DAY_PART = anyOf('morning morn afternoon arvo evening eve night lunchtime');
+
+const ORDINAL_WORDS = `first second third fourth fifth sixth seventh eighth ninth tenth eleventh
+  twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth`.split(/\s+/);
+
 export const ORDINAL = '(?:st|nd|rd|th)';
+export const ORDINAL_WORD = `(?:twentieth|thirtieth|(?:(?:twenty|thirty)[- ]?)?(?:${ORDINAL_WORDS.join('|')}))`;
+
+/** A day of the month: "24", "24th" or "twenty-fourth". */
+export const DATE_NUMBER = `(?:\\d{1,2}${ORDINAL}?|${ORDINAL_WORD})`;
+
+export function dateNumberOf(text) {
+  const [, tens, units] = /^(?:(twent|thirt)(?:y[- ]?|ieth))?(.*)/.exec(text);
+  return (
+    parseInt(text, 10) || ({ twent: 20, thirt: 30 }[tens] ?? 0) + ORDINAL_WORDS.indexOf(units) + 1
+  );
+}
+
+/** Before these an ordinal is no date: "7th birthday". */
+export const RANKED_THING = anyOf(`birthday bday anniversary floor grade form annual round avenue
+  street hole time lesson session dose brownies scouts cubs team aid`);
+
 export const UNTIL = anyOf("to until untill '?till? through thru");
 export const RANGE_SIGN = `(?: ?- ?| ${UNTIL} )`;
 export const MERIDIEM = '(?:[ap]\\.m\\.?|[ap]m)';
