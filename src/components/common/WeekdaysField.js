@@ -11,11 +11,12 @@ import Row from './Row';
 import Tap from './Tap';
 
 /** Picks any days of the week. `weekdays` is a sorted list, in which Monday is 1. */
-const WeekdaysField = ({ label, weekdays, onChange, ...field }) => {
+const WeekdaysField = ({ label, weekdays, onChange, children, ...field }) => {
   const styles = useStyles();
   const weekStartsOn = useSelector(selectWeekStartsOn);
   return (
     <Field label={label} {...field}>
+      {children}
       <Row wrap role="group" aria-label={label} style={styles.days}>
         {weekdaysInOrder(weekStartsOn).map((weekday) => {
           const isChosen = weekdays.includes(weekday);
