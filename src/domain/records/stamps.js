@@ -1,5 +1,6 @@
 import { changedFields } from '../../utils/collections';
 import { readRecord, RECORD_TYPES } from './recordTypes';
+import { ALL, partOf, timesOf, withTimes } from './stampsByPart';
 
 /** Always later than the previous stamp, so that a wrong clock cannot make a record uneditable. */
 export const nextStamp = (previous, now) =>
@@ -12,17 +13,26 @@ export const tombstoneOf = (record, now) => ({
 });
 
 /**
- * The record after a user's edit. It is `previous` itself if the edit changes nothing, and it is
- * stamped only if other devices need to hear of the change.
+ * The record after a user's edit, which is `previous` itself if the edit changes nothing. The parts
+ * that other devices need to hear of are stamped. An edit with a later `updatedAt` than the
+ * record's stamps it whole, and no earlier than that: it replaces a version that is held elsewhere.
  */
-export function editRecord(type, previous, edit, now) {
+export function editRecord(type, previous, { updatedAt, stamps, ...edit }, now) {
+  if (edit.deleted) return { ...edit, ...tombstoneOf(previous, now) };
   const { isShared, localFields, label } = RECORD_TYPES[type];
   const base = previous?.deleted ? undefined : previous;
   const record = readRecord(type, { ...base, ...edit });
   if (!record) throw new Error(`This change to the ${label} is not valid and was not saved.`);
 
   const changed = Object.keys(changedFields(base ?? {}, record));
+  if (!isShared) return changed.length > 0 ? record : previous;
+
+  const time = Date.parse(nextStamp(previous, Math.max(now, Date.parse(updatedAt) || 0)));
+  const isWhole = !base || Date.parse(updatedAt) > Date.parse(base.updatedAt);
+  if (isWhole) return withTimes(record, new Map([[ALL, time]]));
   if (changed.length === 0) return previous;
-  const needsStamp = isShared && changed.some((name) => !localFields.includes(name));
-  return needsStamp ? { ...record, updatedAt: nextStamp(previous, now) } : record;
+
+  const written = changed.filter((name) => !localFields.includes(name));
+  const times = [...timesOf(base), ...written.map((name) => [partOf(type, name), time])];
+  return withTimes(record, new Map(times));
 }

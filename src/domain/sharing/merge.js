@@ -1,7 +1,9 @@
-// The one merge, for invitations and carriers alike. Each record's versions have a total order
-// and the highest wins, so the result does not depend on how often or in what order data meets.
-import { isSame } from '../../utils/collections';
+// The one merge, for invitations and carriers alike. The versions of each part of a record have a
+// total order and the highest wins, so the result does not depend on how often or in what order
+// data meets. For that, a deleted record keeps its content here; a device drops it when it saves.
+import { groupBy, isSame, unique } from '../../utils/collections';
 import { isObject } from '../records/recordTypes';
+import { fromParts, partsOf, readPart, withoutDeletedContent } from '../records/stampsByPart';
 import { bySharedType, SHARED_TYPES } from './sharedData';
 
 const withSortedKeys = (key, value) =>
@@ -9,33 +11,40 @@ const withSortedKeys = (key, value) =>
     ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
     : value;
 
-const contentOf = (record) => JSON.stringify(record, withSortedKeys);
+/** Plain data as a text that does not depend on the order of its fields. */
+export const contentOf = (value) => JSON.stringify(value, withSortedKeys);
 
-/** The later stamp wins. On a tie a deletion does, and then the content that sorts last. */
-function outranks(record, rival) {
-  if (!rival) return true;
-  const lead =
-    Date.parse(record.updatedAt) - Date.parse(rival.updatedAt) ||
-    Boolean(record.deleted) - Boolean(rival.deleted);
-  if (lead !== 0) return lead > 0;
-  return !isSame(record, rival) && contentOf(record) > contentOf(rival);
+/** The later version of a part, and on a tie the one whose content sorts last. */
+function winnerOf(a, b) {
+  if (a.time !== b.time) return a.time > b.time ? a : b;
+  return isSame(a.fields, b.fields) || contentOf(a.fields) > contentOf(b.fields) ? a : b;
 }
 
-function winnersById(records) {
-  const winners = new Map();
-  for (const record of records) {
-    if (outranks(record, winners.get(record.id))) winners.set(record.id, record);
-  }
-  return winners;
+function mergeVersions(type, versions) {
+  const [first] = versions;
+  if (versions.every((version) => isSame(version, first))) return first;
+  const parts = unique(versions.flatMap((version) => partsOf(type, version))).map((part) =>
+    versions.map((version) => readPart(type, version, part)).reduce(winnerOf),
+  );
+  return fromParts(first.id, parts);
 }
 
 /** Merges any number of sets of shared data. A set may leave types out. */
 export const mergeData = (...sets) =>
-  bySharedType((type) => [...winnersById(sets.flatMap((set) => set[type] ?? [])).values()]);
+  bySharedType((type) => {
+    const records = sets.flatMap((set) => set[type] ?? []);
+    const versionsById = groupBy(records, ({ id }) => id);
+    return [...versionsById.values()].map((versions) => mergeVersions(type, versions));
+  });
 
-/** Whether merging `data` into `known` would change it. */
+/** Whether a device that holds `known` would hold something else after merging `data`. */
 export const addsTo = (data, known) =>
   SHARED_TYPES.some((type) => {
-    const winners = winnersById(known[type]);
-    return data[type].some((record) => outranks(record, winners.get(record.id)));
+    const byId = new Map(known[type].map((record) => [record.id, record]));
+    const kept = (...versions) =>
+      contentOf(withoutDeletedContent(type, mergeVersions(type, versions)));
+    return data[type].some((record) => {
+      const held = byId.get(record.id);
+      return !held || kept(held, record) !== kept(held);
+    });
   });

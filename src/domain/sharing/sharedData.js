@@ -5,6 +5,7 @@ import { unique } from '../../utils/collections';
 import { byteLength, lineProblem } from '../../utils/text';
 import { memberAliases } from '../family/members';
 import { FAMILY_TYPES, FORMAT_VERSION, readRecord } from '../records/recordTypes';
+import { withoutDeletedContent } from '../records/stampsByPart';
 
 export const SHARED_TYPES = Object.keys(FAMILY_TYPES).filter((type) => FAMILY_TYPES[type].isShared);
 
@@ -33,14 +34,14 @@ function withOwnCalendars(members, heldMembers) {
   });
 }
 
-/** Shared data as a device keeps it: with the local fields of the records that it holds. */
+/** Shared data as a device keeps it: with its own local fields, and nothing that was deleted. */
 export function withLocalFields(data, held) {
   const restored = bySharedType((type) => {
     const { localFields } = FAMILY_TYPES[type];
-    if (localFields.length === 0) return data[type];
     const byId = new Map(held[type].map((record) => [record.id, record]));
     return data[type].map((record) => {
-      if (record.deleted) return record;
+      if (record.deleted) return withoutDeletedContent(type, record);
+      if (localFields.length === 0) return record;
       // The family's id changes on joining another, and its meal calendar stays.
       const own = type === 'family' ? held.family.at(-1) : byId.get(record.id);
       const local = Object.fromEntries(localFields.map((name) => [name, own?.[name]]));
@@ -69,7 +70,9 @@ const STAMP = /^\d{4}-\d\d-\d\d(T[\d:.]+(Z|[+-]\d\d:\d\d))?$/;
 export function readSharedRecord(type, received) {
   if (!received) return null;
   const record = readRecord(type, withoutLocalFields(type, received));
-  if (!record || !STAMP.test(record.updatedAt)) return null;
+  if (!record) return null;
+  const stamps = [record.updatedAt, ...Object.values(record.stamps ?? {})];
+  if (!stamps.every((stamp) => STAMP.test(stamp))) return null;
   const isSound = record.deleted ? type !== 'family' : (IS_SOUND[type]?.(record) ?? true);
   return isSound ? withoutLocalFields(type, record) : null;
 }

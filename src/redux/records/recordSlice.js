@@ -1,7 +1,7 @@
 import { createAction, createSelector, createSlice, original } from '@reduxjs/toolkit';
-import { RECORD_TYPES } from '../../domain/records/recordTypes';
+import { readRecord, RECORD_TYPES } from '../../domain/records/recordTypes';
 import { editRecord, tombstoneOf } from '../../domain/records/stamps';
-import { isSame } from '../../utils/collections';
+import { changedFields, isSame } from '../../utils/collections';
 
 /** Records as read from storage, by type. They replace what is in memory and are not saved. */
 export const recordsLoaded = createAction('records/loaded');
@@ -73,4 +73,19 @@ export function createRecordSlice(type) {
   };
 
   return { reducer, ...actions, selectByKey, selectWithDeleted, selectAll, selectOne };
+}
+
+/** What `writeRecords` must change to get from one state of a type's slice to another. */
+export function changesBetween(type, before, after) {
+  const changes = new Map();
+  if (before === after) return changes;
+  for (const key in before) if (!after[key]) changes.set(key, null);
+  for (const key in after) {
+    const record = after[key];
+    if (record === before[key]) continue;
+    // Settings that could not be read stand at their defaults, which must not replace them.
+    const base = before[key] ?? readRecord(type, {}) ?? {};
+    changes.set(key, { record, fields: changedFields(base, record) });
+  }
+  return changes;
 }
