@@ -40,3 +40,12 @@ test('the family’s data is included in device backups', () => {
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   expect(manifest.application[0].$['android:allowBackup']).toBe('true');
 });
+
+test('iOS has a scene manifest, without which a build with Xcode 27 crashes at launch', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+});
+
+test('Android does not mirror the app in a right-to-left locale', () => {
+  expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
+});
