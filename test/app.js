@@ -75,11 +75,16 @@ export async function openWeek() {
   await pass();
 }
 
-/** Picks a date or a time, given as local "yyyy-MM-ddTHH:mm", in the platform's own picker. */
-export async function pick(label, moment) {
+/** The props of the platform's own picker for a field. On Android this opens it. */
+export function pickerOf(label) {
   const input = screen.getByLabelText(label);
   if (!isIos) fireEvent.press(input);
-  const picker = isIos ? input.props : DateTimePickerAndroid.open.mock.lastCall[0];
+  return isIos ? input.props : DateTimePickerAndroid.open.mock.lastCall[0];
+}
+
+/** Picks a date or a time, given as local "yyyy-MM-ddTHH:mm". */
+export async function pick(label, moment) {
+  const picker = pickerOf(label);
   await act(async () => picker.onValueChange({}, new Date(moment)));
   await pass();
 }

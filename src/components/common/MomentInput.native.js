@@ -10,13 +10,13 @@ import { useInputStyles } from './inputStyles';
 import Label from './Label';
 import Tap from './Tap';
 
-/** No clock changes on this day, so it has every time. */
-const PLAIN_DAY = '2001-01-15';
+/** No clocks change on 15 January, so it has every time. An earlier year's offset may differ. */
+const plainDay = () => `${new Date().getFullYear() + 1}-01-15`;
 const NOON = 12 * 60;
 
 const MODES = {
   date: { write: (day) => instantOf(day, NOON), read: dayOf },
-  time: { write: (minutes) => instantOf(PLAIN_DAY, minutes), read: minutesOf },
+  time: { write: (minutes) => instantOf(plainDay(), minutes), read: minutesOf },
 };
 
 /** The system's picker for a day ("date" mode) or for minutes past midnight ("time" mode). */

@@ -1,8 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { dayOf } from '../../../utils/days';
+import { refreshTimeZone } from '../../../utils/timeZone';
 
 function readClock() {
+  refreshTimeZone();
   const now = startOfMinute(Date.now());
   return { now: now.getTime(), today: dayOf(now), zoneOffset: now.getTimezoneOffset() };
 }
