@@ -1,5 +1,9 @@
+const ZERO_WIDTH_SPACE = /[\u200b\u2060]/g;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
 /** One line with single spaces, and accents in their composed form. */
-export const tidy = (text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+export const tidy = (text) =>
+  text.normalize('NFC').replace(ZERO_WIDTH_SPACE, '').replace(/\s+/g, ' ').trim();
 
 /** A form in which texts that differ only in case, spacing or accents are equal. */
 export const comparable = (text) =>
@@ -29,6 +33,6 @@ export function lengthProblem(label, text, limit) {
 
 /** The message for a one-line text that is empty or too long, if it is. */
 export const lineProblem = (label, text, limit) =>
-  text.trim() === '' ? `${label} cannot be empty.` : lengthProblem(label, tidy(text), limit);
+  VISIBLE.test(text) ? lengthProblem(label, tidy(text), limit) : `${label} cannot be empty.`;
 
 export const byteLength = (text) => new TextEncoder().encode(text).length;
