@@ -3,11 +3,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 const { getTransformOptions } = config.transformer;
 
-// In a browser a module runs when it is first used, which takes a third off the start-up.
-config.transformer.getTransformOptions = async (entryPoints, options, ...rest) => {
-  const defaults = await getTransformOptions(entryPoints, options, ...rest);
-  const inlineRequires = options.platform === 'web';
-  return { ...defaults, transform: { ...defaults.transform, inlineRequires } };
+// A module runs when it is first used, so start-up runs only what the first screen needs.
+config.transformer.getTransformOptions = async (...args) => {
+  const defaults = await getTransformOptions(...args);
+  return { ...defaults, transform: { ...defaults.transform, inlineRequires: true } };
 };
 
 module.exports = config;
