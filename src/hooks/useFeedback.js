@@ -3,6 +3,9 @@ import { useDispatch } from 'react-redux';
 
 export const FeedbackContext = createContext(null);
 
+/** The toast that is up, as `{ message, action, close }`. */
+export const ToastContext = createContext(null);
+
 /** `toast(message, action)` shows a passing message; `action` is `{ label, onPress }`. */
 export const useToast = () => useContext(FeedbackContext).toast;
 

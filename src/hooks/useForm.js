@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { changedFields } from '../utils/collections';
 import { useAsk } from './useFeedback';
-import { useSheetExit } from './useSheetExit';
 import { useSubmit } from './useSubmit';
 
 const DISCARD = {
@@ -18,7 +17,6 @@ const DISCARD = {
 export function useForm(initialValues, findProblems) {
   const navigation = useNavigation();
   const ask = useAsk();
-  const exit = useSheetExit();
   const { submit, isBusy, error } = useSubmit();
   const [initial] = useState(initialValues);
   const [values, setValues] = useState(initial);
@@ -36,7 +34,7 @@ export function useForm(initialValues, findProblems) {
       if (isFinished.current) return;
       await task();
       isFinished.current = true;
-      await exit();
+      if (navigation.isFocused()) navigation.goBack();
     });
 
   return {

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useOpenedInvitations, useSyncOnLeaving } from '../components/sharing/useSharing';
 import { useReducedMotion, useTheme } from '../hooks/useTheme';
@@ -21,20 +21,19 @@ import StackFrame from './StackFrame';
 
 const Stack = createStackNavigator();
 
+const frameScreen = (props) => <StackFrame {...props} />;
+const frameWithToast = (props) => <StackFrame showsToast {...props} />;
+
 const FIRST_SCREENS = {
-  onboarding: { name: 'Onboarding', component: OnboardingScreen },
-  recovery: { name: 'Recovery', component: RecoveryScreen },
-  joining: { name: 'Joined', component: JoinedScreen },
+  onboarding: { name: 'Onboarding', component: OnboardingScreen, layout: frameWithToast },
+  recovery: { name: 'Recovery', component: RecoveryScreen, layout: frameWithToast },
+  joining: { name: 'Joined', component: JoinedScreen, layout: frameWithToast },
   ready: { name: 'Tabs', component: FamilyTabs },
 };
 
-const frameScreen = (props) => <StackFrame {...props} />;
-
-const FADE = { animation: 'fade' };
-const NO_TIME = { animation: 'timing', config: { duration: 0 } };
-
-// With "none", the stack switches a style on the screen beneath that makes a browser restyle it all.
-const INSTANT = { ...FADE, transitionSpec: { open: NO_TIME, close: NO_TIME } };
+const BRIEFLY = { animation: 'timing', config: { duration: 120 } };
+const FADE = { animation: 'fade', transitionSpec: { open: BRIEFLY, close: BRIEFLY } };
+const INSTANT = { animation: 'none' };
 
 const DOCUMENT_TITLE = { formatter: () => 'Family Command Center' };
 
@@ -42,7 +41,7 @@ const DOCUMENT_TITLE = { formatter: () => 'Family Command Center' };
 const FamilyNavigation = () => {
   const { colors, isDark } = useTheme();
   const stage = useSelector(selectStage);
-  const transition = useReducedMotion() || Platform.OS === 'web' ? INSTANT : FADE;
+  const transition = useReducedMotion() ? INSTANT : FADE;
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useOpenedInvitations(isReady ? navigation : null);

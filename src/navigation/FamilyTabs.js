@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
 import CrashGuard from '../components/app/CrashGuard';
+import Toast from '../components/common/Toast';
 import { useIsTabShown } from '../hooks/useIsTabShown';
 import { TABS } from './screens';
 import TabBar from './TabBar';
@@ -17,7 +18,12 @@ const TabFrame = ({ route, children }) => {
 };
 
 const frameTab = (props) => <TabFrame {...props} />;
-const drawTabBar = (props) => <TabBar {...props} />;
+const drawTabBar = (props) => (
+  <>
+    <Toast />
+    <TabBar {...props} />
+  </>
+);
 
 const FamilyTabs = () => (
   <Tabs.Navigator

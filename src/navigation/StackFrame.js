@@ -1,31 +1,21 @@
-import { useCallback, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CrashGuard from '../components/app/CrashGuard';
-import { HideSheetContext } from '../hooks/useSheetExit';
+import Toast from '../components/common/Toast';
 
-const Hideable = ({ children }) => {
-  const [isHidden, setIsHidden] = useState(false);
-  const hide = useCallback(() => setIsHidden(true), []);
+/** Surrounds each screen of the root stack. Sheets and tabs have their own place for a toast. */
+const StackFrame = ({ navigation, showsToast, children }) => {
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View collapsable={false} style={[styles.frame, isHidden && styles.hidden]}>
-      <HideSheetContext value={hide}>{children}</HideSheetContext>
+    <View style={styles.frame}>
+      <CrashGuard onClose={navigation.canGoBack() ? navigation.goBack : undefined}>
+        {children}
+      </CrashGuard>
+      {showsToast && <Toast inset={bottom} />}
     </View>
   );
 };
 
-/** Surrounds each screen of the root stack. */
-const StackFrame = ({ navigation, children }) => (
-  <Hideable>
-    <CrashGuard onClose={navigation.canGoBack() ? navigation.goBack : undefined}>
-      {children}
-    </CrashGuard>
-  </Hideable>
-);
-
-const styles = StyleSheet.create({
-  // As a layer of its own, a sheet leaves without a browser painting the screen beneath again.
-  frame: { flex: 1, ...Platform.select({ web: { willChange: 'opacity' } }) },
-  hidden: { opacity: 0 },
-});
+const styles = StyleSheet.create({ frame: { flex: 1 } });
 
 export default StackFrame;

@@ -7,12 +7,12 @@ import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FONTS } from '../../config/theme';
 import { useClock } from '../../hooks/useClock';
-import { useQuickTaps } from '../../hooks/useQuickTaps';
 import { useStoredData } from '../records/useStoredData';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import WallHub from '../hub/WallHub';
 import CrashGuard from './CrashGuard';
 import FeedbackProvider from './FeedbackProvider';
+import TapGuard from './TapGuard';
 import StorageNotices from '../records/StorageNotices';
 
 const FONT_FILES = {
@@ -28,7 +28,6 @@ const AppFrame = ({ children }) => {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const hasData = useStoredData();
   useClock();
-  useQuickTaps();
 
   // Without its fonts the app still works, in the system's.
   const isReady = hasData && (hasFonts || fontError !== null);
@@ -43,14 +42,16 @@ const AppFrame = ({ children }) => {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {isReady && (
         <CrashGuard>
-          <WallHub>
-            <FeedbackProvider>
-              <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
-                <StorageNotices />
-                {children}
-              </SafeAreaView>
-            </FeedbackProvider>
-          </WallHub>
+          <TapGuard>
+            <WallHub>
+              <FeedbackProvider>
+                <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
+                  <StorageNotices />
+                  {children}
+                </SafeAreaView>
+              </FeedbackProvider>
+            </WallHub>
+          </TapGuard>
         </CrashGuard>
       )}
     </KeyboardAvoidingView>

@@ -1,18 +1,24 @@
-import { useCallback, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { FeedbackContext } from '../../hooks/useFeedback';
+import { useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { TOAST_MS } from '../../config/limits';
+import { FeedbackContext, ToastContext } from '../../hooks/useFeedback';
 import Dialog from '../common/Dialog';
-import Toast from '../common/Toast';
 
-/** Shows the app's toasts and dialogs over its children. */
+/** Holds the current toast for the screen in front to show, and shows dialogs over everything. */
 const FeedbackProvider = ({ children }) => {
   const [toast, setToast] = useState(null);
   const [question, setQuestion] = useState(null);
-  const hideToast = useCallback(() => setToast(null), []);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(toast.close, TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
 
   const feedback = useMemo(
     () => ({
-      toast: (message, action) => setToast({ message, action }),
+      toast: (message, action) => setToast({ message, action, close: () => setToast(null) }),
       ask: (details) =>
         new Promise((resolve) => {
           Keyboard.dismiss();
@@ -29,8 +35,7 @@ const FeedbackProvider = ({ children }) => {
   return (
     <FeedbackContext value={feedback}>
       <View collapsable={false} aria-hidden={question ? true : undefined} style={styles.fill}>
-        {children}
-        <Toast toast={toast} onDone={hideToast} />
+        <ToastContext value={toast}>{children}</ToastContext>
       </View>
       {question && <Dialog {...question} />}
     </FeedbackContext>

@@ -1,8 +1,10 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../../config/theme';
 import { useDismissKey } from '../../hooks/useDismissKey';
 import { useTakeFocus } from '../../hooks/useTakeFocus';
 import { themedStyles } from '../../hooks/useTheme';
+import Tap from './Tap';
 
 /** A panel over a scrim, or over everything if it `fills`. A tap outside or Escape dismisses it. */
 const Overlay = ({
@@ -16,10 +18,22 @@ const Overlay = ({
 }) => {
   const styles = useStyles();
   const ref = useTakeFocus();
+  const { bottom } = useSafeAreaInsets();
   useDismissKey(isActive, onDismiss);
   return (
-    <View style={[StyleSheet.absoluteFill, !fills && styles.scrim]}>
-      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        !fills && [styles.scrim, { paddingBottom: SPACE.l + bottom }],
+      ]}
+    >
+      <Tap
+        role="none"
+        aria-hidden
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={onDismiss}
+      />
       <View
         ref={ref}
         role={role}

@@ -9,6 +9,8 @@ import Notice from './Notice';
 import Overlay from './Overlay';
 import Row from './Row';
 import ScrollArea from './ScrollArea';
+import Toast from './Toast';
+import { FaultyFieldsContext, useProblemScroll } from './useProblemScroll';
 
 /**
  * The frame of a modal screen. `action` holds the main button's props; it and the `error` stay in
@@ -27,6 +29,14 @@ const Sheet = ({
   const { goBack } = useNavigation();
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
+  const inset = isTablet ? 0 : bottom;
+  const { scrollRef, faultyFields, noteAttempt } = useProblemScroll();
+
+  function act() {
+    action.onPress();
+    noteAttempt();
+  }
+
   return (
     <Overlay
       label={title}
@@ -40,16 +50,17 @@ const Sheet = ({
         <Label heading={1} size="large" numberOfLines={2} style={styles.title}>
           {title}
         </Label>
-        {action && <Button kind="primary" style={styles.action} {...action} />}
+        {action && <Button kind="primary" style={styles.action} {...action} onPress={act} />}
       </Row>
       {error && <Notice message={error.message} action={errorAction} style={styles.error} />}
       {scrolls ? (
-        <ScrollArea contentStyle={!isTablet && { paddingBottom: SPACE.l + bottom }}>
-          {children}
+        <ScrollArea ref={scrollRef} contentStyle={{ paddingBottom: SPACE.l + inset }}>
+          <FaultyFieldsContext value={faultyFields}>{children}</FaultyFieldsContext>
         </ScrollArea>
       ) : (
         children
       )}
+      <Toast inset={inset} />
     </Overlay>
   );
 };

@@ -1,66 +1,65 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../config/theme';
+import { ToastContext } from '../../hooks/useFeedback';
 import { themedStyles } from '../../hooks/useTheme';
 import Button from './Button';
+import Icon from './Icon';
 import Label from './Label';
 import Row from './Row';
+import Tap from './Tap';
 
-const SHOWN_MS = 8000;
-const ABOVE_TAB_BAR = 72;
-
-/** The place of `useToast`'s messages. It is always there, so that screen readers notice them. */
-const Toast = ({ toast, onDone }) => {
+/**
+ * The place of `useToast`'s messages, at the foot of each screen. A message takes room of its own,
+ * so it covers no control. The place is always there, so that screen readers notice a message.
+ */
+const Toast = ({ inset = 0 }) => {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(onDone, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast, onDone]);
+  const toast = useContext(ToastContext);
+  const isShown = useIsFocused() && toast !== null;
 
   function act() {
-    onDone();
+    toast.close();
     toast.action.onPress();
   }
 
   return (
-    <View role="status" style={[styles.place, { bottom: bottom + ABOVE_TAB_BAR }]}>
-      {toast && (
-        <Row style={styles.toast}>
-          <Label tone="background" style={styles.message}>
-            {toast.message}
-          </Label>
-          {toast.action && <Button label={toast.action.label} onPress={act} />}
-        </Row>
-      )}
+    <View style={styles.place}>
+      <Row style={isShown && [styles.toast, { marginBottom: SPACE.s + inset }]}>
+        <View role="status" style={styles.message}>
+          {isShown && <Label tone="background">{toast.message}</Label>}
+        </View>
+        {isShown && toast.action && <Button label={toast.action.label} onPress={act} />}
+        {isShown && (
+          <Tap aria-label="Dismiss" onPress={toast.close} style={styles.close}>
+            <Icon name="close" tone="background" />
+          </Tap>
+        )}
+      </Row>
     </View>
   );
 };
 
-const useStyles = themedStyles(({ colors, liftedShadow }) =>
+const useStyles = themedStyles(({ colors }) =>
   StyleSheet.create({
-    place: {
-      position: 'absolute',
-      left: SPACE.l,
-      right: SPACE.l,
-      alignItems: 'center',
-      pointerEvents: 'box-none',
-    },
+    place: { alignItems: 'center', paddingHorizontal: SPACE.m },
     toast: {
-      minHeight: TOUCH_SIZE + SPACE.s,
       maxWidth: '100%',
-      gap: SPACE.l,
-      paddingHorizontal: SPACE.l,
-      paddingVertical: SPACE.s,
+      gap: SPACE.xs,
+      marginTop: SPACE.s,
+      padding: SPACE.xs,
+      paddingLeft: SPACE.l,
       borderRadius: RADIUS.card,
       backgroundColor: colors.text,
-      boxShadow: liftedShadow,
     },
-    message: { flexShrink: 1 },
+    message: { flexShrink: 1, marginRight: SPACE.s },
+    close: {
+      width: TOUCH_SIZE,
+      height: TOUCH_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
   }),
 );
 
