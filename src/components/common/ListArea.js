@@ -12,8 +12,8 @@ const ListArea = ({ header, ...props }) => {
       // Clipping would take the focus from a field in the header.
       removeClippedSubviews={false}
       initialNumToRender={14}
-      maxToRenderPerBatch={4}
-      windowSize={2}
+      // Two screens either side. The default of ten would mount hundreds of swipeable rows.
+      windowSize={5}
       ListHeaderComponent={header && <>{header}</>}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={[styles.content, { paddingBottom: SPACE.l + bottom }]}

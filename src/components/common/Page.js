@@ -5,8 +5,8 @@ import Row from './Row';
 import ScrollArea from './ScrollArea';
 
 /** A scrolling screen with a title and its `actions`. A `narrow` one keeps to a reading width. */
-const Page = ({ title, actions, narrow, children }) => (
-  <ScrollArea contentStyle={narrow && styles.narrow}>
+const Page = ({ title, actions, narrow, children, ...scrolling }) => (
+  <ScrollArea contentStyle={narrow && styles.narrow} {...scrolling}>
     <Row wrap spread>
       <Label heading={1} size="title" style={styles.title}>
         {title}

@@ -76,6 +76,8 @@ export const FAMILY_TYPES = {
       hubMode: [flag, false],
       aiEnabled: [flag, true],
       linkedCalendarIds: [listOf(text), []],
+      // Not read, though they may still be a member's or take the meals.
+      untickedCalendarIds: [listOf(text), []],
       linkedListIds: [listOf(text), []],
       knownCalendars: [isObject, {}],
       mealCalendarChosenAt: [orNull(instant), null],
@@ -113,6 +115,8 @@ export const FAMILY_TYPES = {
     { taskId: [text], date: [day], memberId: [text, 'shared'] },
     (completion) => `${completion.date}:${completion.taskId}`,
   ),
+  // Hidden already, and deleted from their lists once their Undo has lapsed.
+  deletedItems: local('deleted items', { id: [text], listId: [text] }),
   recipes: shared('recipes', {
     name: [text],
     servings: [within(LIMITS.servings), 4],
