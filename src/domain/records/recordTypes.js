@@ -25,7 +25,7 @@ const channel = (value) =>
   isObject(value) && [value.familyId, value.calendarId, value.identity].every(text);
 
 const NEVER = new Date(0).toISOString();
-const STAMPED = { id: [text], updatedAt: [instant, NEVER] };
+const STAMPED = { id: [text], updatedAt: [instant, NEVER], stamps: [optional(mapOf(instant))] };
 const TOMBSTONE = { ...STAMPED, deleted: [flag] };
 
 /**
@@ -61,6 +61,9 @@ export const FAMILY_TYPES = {
       isJoining: [flag, false],
       channel: [orNull(channel), null],
       isStopping: [flag, false],
+      // Takes over once this device's carriers have left `channel`.
+      nextChannel: [orNull(channel), null],
+      lastMessageNumber: [number, 0],
       carrierDay: [orNull(day), null],
       heardAt: [mapOf(instant), {}],
     },
