@@ -37,6 +37,13 @@ export function useForm(initialValues, findProblems) {
       if (navigation.isFocused()) navigation.goBack();
     });
 
+  /** Whether no field has a problem. If one has, the problems show from now on. */
+  function check() {
+    const isSound = !Object.values(findProblems(values)).some(Boolean);
+    if (!isSound) setWasSubmitted(true);
+    return isSound;
+  }
+
   return {
     initial,
     values,
@@ -46,11 +53,9 @@ export function useForm(initialValues, findProblems) {
     isBusy,
     error,
     change: (fields) => setValues((current) => ({ ...current, ...fields })),
+    check,
     finishWith,
     /** Like `finishWith`, if no field has a problem. */
-    saveWith(task) {
-      if (Object.values(findProblems(values)).some(Boolean)) setWasSubmitted(true);
-      else finishWith(task);
-    },
+    saveWith: (task) => check() && finishWith(task),
   };
 }
