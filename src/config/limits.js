@@ -13,6 +13,3 @@ export const LIMITS = {
   storedBytes: 1_500_000,
   invitationBytes: 5_000_000,
 };
-
-/** How long a toast, and so its Undo, stays. */
-export const TOAST_MS = 8000;

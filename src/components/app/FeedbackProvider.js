@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
-import { TOAST_MS } from '../../config/limits';
+import { TOAST_MS } from '../../config/messages';
 import { FeedbackContext, ToastContext } from '../../hooks/useFeedback';
 import Dialog from '../common/Dialog';
 
