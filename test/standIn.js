@@ -1,71 +1,79 @@
 // expo-calendar in memory: the built-in store, made to misbehave as iOS or Android does.
-import { endOfDay } from 'date-fns/endOfDay';
-import { startOfDay } from 'date-fns/startOfDay';
-import { startOfSecond } from 'date-fns/startOfSecond';
+import { nthRuleDay } from '../src/domain/calendar/recurrence';
+import { scheduleOf } from '../src/domain/calendar/series';
 import { createBuiltInStore } from '../src/api/stores/builtInStore';
+import { deviceZone } from '../src/utils/zones';
+import { androidFlavour } from './standInAndroid';
+import { iosFlavour } from './standInIos';
 
+const FLAVOURS = { ios: iosFlavour, android: androidFlavour };
 const STORE_DATE = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
-const ANDROID_CALENDAR_LISTS = [
-  'allowedReminders',
-  'allowedAvailabilities',
-  'allowedAttendeeTypes',
-];
 
 /** Like a native object, this has its fields as getters on the prototype: spreading copies none. */
 function asNative(fields) {
   const prototype = {};
-  for (const [name, value] of Object.entries(fields)) {
-    Object.defineProperty(prototype, name, { get: () => value });
+  for (const name of Object.keys(fields)) {
+    const get = () => (fields.lacksDate && name === 'startDate' ? null : fields[name]);
+    Object.defineProperty(prototype, name, { get });
   }
   return Object.create(prototype);
 }
 
-/** The dates that each platform really stores when it is given these for an all-day event. */
-const ROUND_ALL_DAY = {
-  ios: ({ startDate, endDate }) => ({
-    startDate: startOfDay(startDate).toISOString(),
-    endDate: startOfSecond(endOfDay(endDate)).toISOString(),
-  }),
-  android: ({ startDate, endDate, timeZone }) => {
-    if (timeZone !== 'UTC') throw new Error('An all-day event must be in UTC');
-    const [start, end] = [startDate, endDate].map((date) => `${date.slice(0, 10)}T00:00:00.000Z`);
-    return { startDate: start, endDate: end };
-  },
-};
+function checkDates(fields) {
+  for (const date of [fields?.startDate, fields?.endDate, fields?.recurrenceRule?.endDate]) {
+    if (date !== undefined && !STORE_DATE.test(date)) throw new Error(`Bad date: ${date}`);
+  }
+}
+
+/** The built-in store ends a series by a date only. */
+function withCountAsDate(event) {
+  const { occurrence, endDate } = event.recurrenceRule ?? {};
+  if (!occurrence || endDate) return event;
+  const { rule, firstDay, startOn } = scheduleOf(event);
+  const lastStart = new Date(startOn(nthRuleDay(rule, firstDay, occurrence)));
+  return {
+    ...event,
+    recurrenceRule: { ...event.recurrenceRule, endDate: lastStart.toISOString() },
+  };
+}
 
 /**
- * `flavour` is "ios" or "android". Tests fill and inspect `calendars`, `events` and `reminders`
- * directly; events with the same `seriesId` are occurrences that share that id.
+ * `platform` is "ios" or "android". Tests fill and inspect `calendars`, `events` and `reminders`,
+ * which are records of the built-in store. An event can also have a `reply` ("accepted" or
+ * "declined"), which makes it an invitation, or `lacksDate`; on Android a rule can be `isMalformed`.
  */
-export function createStandIn(flavour) {
-  const isIos = flavour === 'ios';
+export function createStandIn(platform) {
   const standIn = {
     reset: () =>
       Object.assign(standIn, {
         calendars: [],
         events: [],
         reminders: [],
+        /** The iOS accounts, the default first: `{ id, type, name, takesCalendars }`. */
+        sources: [],
+        locale: 'en',
+        /** "granted", "undetermined", "refused" (the user can be asked again) or "denied". */
         access: { event: 'granted', reminder: 'granted' },
-        /** What the user answers to a permission prompt. */
+        /** What the user answers to a permission prompt: "granted" or "denied". */
         answers: { event: 'granted', reminder: 'granted' },
         /** `(name, ...args) => boolean`: which calls fail. */
         refuses: () => false,
         /** `(name, ...args) => ms`: how long a call's reply takes to arrive. */
         delay: () => 0,
-        /** Every call, as `[name, ...args]`. */
+        /** Every call, as `[name, ...args]`. That of `listEvents` ends with its calendar's id. */
         calls: [],
       }),
   };
   standIn.reset();
 
   const store = createBuiltInStore({
-    read: async (type) => standIn[type],
+    read: async (type) => (type === 'events' ? standIn.events.map(withCountAsDate) : standIn[type]),
     async write(type, changes) {
       for (const [id, change] of changes) {
         const old = standIn[type].find((record) => record.id === id);
         const others = standIn[type].filter((record) => record !== old);
         standIn[type] = change
-          ? [...others, { ...(old ?? change.record), ...change.fields }]
+          ? [...others, old ? { ...old, ...change.fields } : change.record]
           : others;
       }
     },
@@ -77,43 +85,15 @@ export function createStandIn(flavour) {
       standIn.calls.push([name, ...args]);
       if (kind && standIn.access[kind] !== 'granted') throw new Error('Missing permissions');
       if (standIn.refuses(name, ...args)) throw new Error(`The store refused ${name}.`);
+      if (kind === 'event') checkDates(args[0]);
       const reply = await run(...args);
       const delay = standIn.delay(name, ...args);
       if (delay > 0) await new Promise((resolve) => setTimeout(resolve, delay));
       return reply;
     };
 
-  function accepted(fields, before = {}) {
-    for (const date of [fields.startDate, fields.endDate]) {
-      if (date !== undefined && !STORE_DATE.test(date)) throw new Error(`Bad date: ${date}`);
-    }
-    const after = { ...before, ...fields };
-    // iOS takes the dates while the event is still all-day, and the flag after them.
-    const isRounded = after.allDay || (isIos && before.allDay && 'startDate' in fields);
-    return isRounded ? { ...fields, ...ROUND_ALL_DAY[flavour](after) } : fields;
-  }
-
-  function toEvent(event) {
-    const isAffected = (other) =>
-      other.id === event.id || (!isIos && event.seriesId && other.seriesId === event.seriesId);
-    return asNative({
-      title: null,
-      notes: null,
-      ...event,
-      id: event.seriesId ?? event.id,
-      recurrenceRule: event.seriesId ? { frequency: 'weekly' } : null,
-      update: call('event.update', 'event', ({ calendarId, ...fields }) => {
-        const move = isIos && calendarId ? { calendarId } : {};
-        standIn.events = standIn.events.map((other) =>
-          isAffected(other) ? { ...other, ...accepted(fields, other), ...move } : other,
-        );
-      }),
-      delete: call('event.delete', 'event', () => {
-        standIn.events = standIn.events.filter((other) => !isAffected(other));
-      }),
-      editInCalendar: call('event.editInCalendar', 'event', () => ({ action: 'done' })),
-    });
-  }
+  const recordOf = ({ id }) => standIn.events.find((record) => record.id === id);
+  const flavour = FLAVOURS[platform]({ standIn, store, call, asNative, recordOf });
 
   const toReminder = (reminder) =>
     asNative({
@@ -123,15 +103,16 @@ export function createStandIn(flavour) {
       delete: call('reminder.delete', 'reminder', reminder.delete),
     });
 
-  const toCalendar = (calendar) =>
-    asNative({
+  function toCalendar(calendar) {
+    const list = call('listEvents', 'event', (...range) => flavour.listEvents(calendar, ...range));
+    return asNative({
+      ...flavour.calendarFields,
       ...calendar,
-      listEvents: call('listEvents', 'event', async (start, end) =>
-        (await calendar.listEvents(start, end)).map(toEvent),
-      ),
-      createEvent: call('createEvent', 'event', (details) =>
-        calendar.createEvent(accepted(details)).then(toEvent),
-      ),
+      listEvents: (start, end) => list(start, end, calendar.id),
+      createEvent: call('createEvent', 'event', (details) => {
+        const zone = details.recurrenceRule && { timeZone: deviceZone() };
+        return flavour.createEvent(calendar, { ...zone, ...details });
+      }),
       listReminders: call('listReminders', 'reminder', async () =>
         (await calendar.listReminders()).map(toReminder),
       ),
@@ -139,23 +120,30 @@ export function createStandIn(flavour) {
         calendar.createReminder(details).then(toReminder),
       ),
     });
+  }
 
   function checkKind(kind) {
-    if (!isIos && kind === 'reminder') throw new Error('Reminders are not available on Android');
-    return kind;
+    if (platform === 'ios' || kind === 'event') return kind;
+    throw new Error('Reminders are not available on Android');
   }
 
   function permission(kind) {
-    const status = standIn.access[checkKind(kind)];
-    return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
+    const access = standIn.access[checkKind(kind)];
+    const status = access === 'refused' ? 'denied' : access;
+    return { status, granted: access === 'granted', canAskAgain: access !== 'denied' };
   }
 
   function prompt(kind) {
-    if (standIn.access[kind] === 'undetermined') standIn.access[kind] = standIn.answers[kind];
+    const { granted, canAskAgain } = permission(kind);
+    if (!granted && canAskAgain) {
+      const isAllowed = standIn.answers[kind] === 'granted';
+      standIn.access[kind] = isAllowed ? 'granted' : flavour.afterRefusal(standIn.access[kind]);
+    }
     return permission(kind);
   }
 
   standIn.api = {
+    ...flavour.api,
     getCalendarPermissions: call('getCalendarPermissions', null, () => permission('event')),
     requestCalendarPermissions: call('requestCalendarPermissions', null, () => prompt('event')),
     getRemindersPermissions: call('getRemindersPermissions', null, () => permission('reminder')),
@@ -165,17 +153,8 @@ export function createStandIn(flavour) {
     getCalendars: async (kind) =>
       (await call('getCalendars', checkKind(kind), store.getCalendars)(kind)).map(toCalendar),
     async createCalendar(details) {
-      if (!isIos && !ANDROID_CALENDAR_LISTS.every((name) => details[name]?.length > 0)) {
-        throw new Error('A null list would break getCalendars');
-      }
-      const create = call('createCalendar', checkKind(details.entityType), store.createCalendar);
+      const create = call('createCalendar', checkKind(details.entityType), flavour.createCalendar);
       return toCalendar(await create(details));
-    },
-    getDefaultCalendarSync() {
-      const writable = standIn.calendars.filter((calendar) => calendar.allowsModifications);
-      const found = isIos && (writable.find((calendar) => calendar.isPrimary) ?? writable[0]);
-      if (!found) throw new Error('No default calendar');
-      return toCalendar(found);
     },
   };
   return standIn;

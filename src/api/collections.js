@@ -6,15 +6,19 @@ const PERMISSION_CALLS = {
   reminder: { check: 'getRemindersPermissions', request: 'requestRemindersPermissions' },
 };
 
+const NOUNS = { event: 'calendar', reminder: 'list' };
+
 /** The entry or its calendar was deleted or moved in another app. */
 export class GoneError extends Error {}
 
-function toAccess({ granted, status }) {
+function toAccess({ granted, status, canAskAgain }) {
   if (granted) return 'granted';
-  return status === 'undetermined' ? 'undetermined' : 'denied';
+  if (status === 'undetermined') return 'undetermined';
+  return canAskAgain ? 'refused' : 'denied';
 }
 
-export function createCollectionsAdapter({ api, traits }, kind) {
+export function createCollectionsAdapter(store, kind) {
+  const { api, traits } = store;
   // Android's date formatter is shared between calls, so they must not run at once.
   const enqueue = createQueue();
   const calls = PERMISSION_CALLS[kind];
@@ -29,31 +33,42 @@ export function createCollectionsAdapter({ api, traits }, kind) {
     isHidden: calendar.isVisible === false || calendar.isSynced === false,
   });
 
+  /** Runs a task on the store's own objects for these ids. They go stale, so none is kept. */
+  const withCollections = (ids, task) =>
+    enqueue(async () =>
+      task((await api.getCalendars(kind)).filter((calendar) => ids.includes(calendar.id))),
+    );
+
+  const manage = (id, task) =>
+    withCollections([id], (found) => {
+      const collection = writable(found, NOUNS[kind]);
+      if (traits.managesCollections) return task(collection);
+      throw new Error(`Rename or delete “${collection.title}” in the app that it belongs to.`);
+    });
+
   return {
     traits,
 
-    /** "granted", "denied" or "undetermined". */
+    /** "granted", "undetermined", "refused" (the user can be asked again) or "denied" (not). */
     checkAccess: async () => toAccess(await api[calls.check]()),
     requestAccess: async () => toAccess(await api[calls.request]()),
 
     listCollections: () =>
       enqueue(async () => {
         const calendars = await api.getCalendars(kind);
-        const defaultId = kind === 'event' ? traits.defaultCalendarId(calendars) : null;
+        const defaultId = kind === 'event' ? store.defaultCalendarId(calendars) : null;
         return calendars.map((calendar) => toPlain(calendar, defaultId));
       }),
 
     createCollection: (title) =>
-      enqueue(async () => {
-        const details = { title, entityType: kind, ...traits.newCalendarDetails(title) };
-        return toPlain(await api.createCalendar(details), null);
-      }),
+      enqueue(async () => toPlain(await store.createCollection({ title, entityType: kind }), null)),
 
-    /** Runs a task on the store's own objects for these ids. They go stale, so none is kept. */
-    withCollections: (ids, task) =>
-      enqueue(async () =>
-        task((await api.getCalendars(kind)).filter((calendar) => ids.includes(calendar.id))),
-      ),
+    renameCollection: (id, title) => manage(id, (collection) => collection.update({ title })),
+
+    /** Deletes a calendar or a list with all that is in it. */
+    deleteCollection: (id) => manage(id, (collection) => collection.delete()),
+
+    withCollections,
   };
 }
 

@@ -1,20 +1,52 @@
 // A calendar and reminders store of the app's own, in the shapes of expo-calendar's object API.
-import { nanoid, weakMapMemoize } from '@reduxjs/toolkit';
-import { touches } from '../../utils/intervals';
+import { nanoid } from '@reduxjs/toolkit';
+import { eventsIn } from '../../domain/calendar/series';
+import { changeFrom, changeOne, endAt } from '../../domain/calendar/seriesEdits';
+import { changedFields } from '../../utils/collections';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true, expires: 'never' };
-
-const toInterval = (start, end) => ({ start: +new Date(start), end: +new Date(end) });
-const intervalOf = weakMapMemoize((event) => toInterval(event.startDate, event.endDate));
+const CONTENT_TYPES = { event: 'events', reminder: 'reminders' };
 
 /** `tables.read(type)` gives a type's records; `tables.write(type, changes)` is `writeRecords`. */
 export function createBuiltInStore(tables) {
+  const remove = (type, records) =>
+    tables.write(type, new Map(records.map(({ id }) => [id, null])));
+
+  /** Puts `records` in the place of `old` in one write, so that it cannot be left half done. */
+  function replace(type, old, records) {
+    const toChange = (record) => [record.id, { record, fields: changedFields(old, record) }];
+    return tables.write(type, new Map([[old.id, null], ...records.map(toChange)]));
+  }
+
   const withMethods = (type) => (record) => ({
     ...record,
-    update: (fields) =>
-      tables.write(type, new Map([[record.id, { record: { ...record, ...fields }, fields }]])),
-    delete: () => tables.write(type, new Map([[record.id, null]])),
+    update: (fields) => replace(type, record, [{ ...record, ...fields }]),
+    delete: () => remove(type, [record]),
   });
+
+  function toOccurrence(series, event) {
+    const save = (records) => replace('events', series, records);
+    const day = event.seriesDay;
+    const thisOne = {
+      ...event,
+      update: (fields) => save(changeOne(series, day, fields)),
+      delete: () => save(changeOne(series, day, null)),
+      getOccurrenceSync: ({ futureEvents }) => (futureEvents ? andFollowing() : thisOne),
+    };
+    const andFollowing = () => ({
+      ...event,
+      async update(fields) {
+        const records = changeFrom(series, day, fields, nanoid());
+        await save(records);
+        this.id = records.at(-1).id;
+      },
+      delete: () => save(endAt(series, day)),
+    });
+    return thisOne;
+  }
+
+  const toEvent = ({ record, event }) =>
+    record.recurrenceRule ? toOccurrence(record, event) : withMethods('events')(record);
 
   async function create(type, details) {
     const record = { ...details, id: nanoid() };
@@ -22,20 +54,20 @@ export function createBuiltInStore(tables) {
     return record;
   }
 
-  async function list(type, calendarId, isWanted = () => true) {
-    const records = await tables.read(type);
-    return records
-      .filter((record) => record.calendarId === calendarId && isWanted(record))
-      .map(withMethods(type));
-  }
+  const list = async (type, calendar) =>
+    (await tables.read(type)).filter((record) => record.calendarId === calendar.id);
 
   const toCalendar = (calendar) => ({
-    ...calendar,
-    listEvents(start, end) {
-      const range = toInterval(start, end);
-      return list('events', calendar.id, (event) => touches(intervalOf(event), range));
+    ...withMethods('calendars')(calendar),
+    async delete() {
+      // The contents go first, since nothing could reach them once the calendar is gone.
+      const type = CONTENT_TYPES[calendar.entityType];
+      await remove(type, await list(type, calendar));
+      await remove('calendars', [calendar]);
     },
-    listReminders: () => list('reminders', calendar.id),
+    listEvents: async (start, end) =>
+      eventsIn(await list('events', calendar), { start: +start, end: +end }).map(toEvent),
+    listReminders: async () => (await list('reminders', calendar)).map(withMethods('reminders')),
     createEvent: (details) =>
       create('events', { ...details, calendarId: calendar.id }).then(withMethods('events')),
     createReminder: (details) =>
@@ -55,5 +87,7 @@ export function createBuiltInStore(tables) {
         .map(toCalendar),
     createCalendar: (details) =>
       create('calendars', { allowsModifications: true, ...details }).then(toCalendar),
+    /** Not in expo-calendar. One at a time, each delete would write the whole table again. */
+    deleteReminders: (reminders) => remove('reminders', reminders),
   };
 }

@@ -1,7 +1,8 @@
 import { isRunningInExpoGo } from 'expo';
 import * as Calendar from 'expo-calendar';
 import { Platform } from 'react-native';
-import { androidStore, iosStore } from './deviceStores';
+import { androidStore } from './androidStore';
+import { iosStore } from './iosStore';
 import { SAVED_STORE } from './savedStore';
 
 function chooseStores() {
@@ -12,5 +13,5 @@ function chooseStores() {
     : { event: androidStore(Calendar), reminder: SAVED_STORE };
 }
 
-/** The store for each kind of entry: its `api` and its `traits`. */
+/** The store for each kind of entry. plainStore.js says what a store is. */
 export const STORES = chooseStores();

@@ -1,6 +1,8 @@
+import { toBuiltInFields } from '../../domain/calendar/storedEvents';
 import { BUILT_IN_TYPES } from '../../domain/records/recordTypes';
 import { describeProblem, readRecords, writeRecords } from '../storage';
 import { createBuiltInStore } from './builtInStore';
+import { plainStore } from './plainStore';
 
 /** A later release's value is an error. A damaged one is reported at start-up and copied aside. */
 async function read(type) {
@@ -9,18 +11,24 @@ async function read(type) {
   return records;
 }
 
+const TRAITS = {
+  isBuiltIn: true,
+  managesCollections: true,
+  allDayEncoding: 'utc',
+  movesEvents: true,
+  movesSeries: true,
+  editsOneOccurrence: true,
+  rewritesRules: true,
+  repeatsAllDay: true,
+  seriesPerWeekday: false,
+};
+
+const api = createBuiltInStore({ read, write: writeRecords });
+
 /** The built-in store, saved on this device. */
 export const SAVED_STORE = {
-  api: createBuiltInStore({ read, write: writeRecords }),
-  traits: {
-    isBuiltIn: true,
-    allDayEncoding: 'utc',
-    editsOneOccurrence: true,
-    movesEvents: true,
-    needsTimeZones: false,
-    defaultCalendarId: () => null,
-    newCalendarDetails: () => ({}),
-  },
+  ...plainStore(api, TRAITS, toBuiltInFields),
+  deleteReminders: api.deleteReminders,
 };
 
 export async function eraseBuiltInStore() {

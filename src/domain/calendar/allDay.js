@@ -1,8 +1,7 @@
 // Inside the app an all-day event runs from local midnight to the local midnight after its last
 // day. Stores encode it in one of two other ways.
 import { dayOf, instantOf, lastDayOf, shiftDay } from '../../utils/days';
-
-const utcDayOf = (instant) => new Date(instant).toISOString().slice(0, 10);
+import { utcDayOf } from '../../utils/zones';
 
 const wholeDays = (firstDay, lastDay) => ({
   start: instantOf(firstDay),
@@ -14,10 +13,14 @@ export const ALL_DAY_ENCODINGS = {
   local: {
     read: (stored) => wholeDays(dayOf(stored.start), lastDayOf(stored)),
     write: ({ start, end }) => ({ start, end: end - 1000 }),
+    dayOf,
+    endOfDay: (day) => instantOf(shiftDay(day, 1)) - 1000,
   },
   /** UTC midnight to the UTC midnight after the last day. */
   utc: {
     read: ({ start, end }) => wholeDays(utcDayOf(start), utcDayOf(Math.max(start, end - 1))),
     write: ({ start, end }) => ({ start: Date.parse(dayOf(start)), end: Date.parse(dayOf(end)) }),
+    dayOf: utcDayOf,
+    endOfDay: (day) => Date.parse(shiftDay(day, 1)) - 1000,
   },
 };

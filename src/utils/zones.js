@@ -1,0 +1,50 @@
+// A wall time is what a zone's clocks show, as the epoch milliseconds of that reading in UTC.
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { DAY_MINUTES, MINUTE } from './days';
+
+const DAY = DAY_MINUTES * MINUTE;
+const PARTS = ['year', 'month', 'day', 'hour', 'minute'];
+
+export const deviceZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** Whether this is a zone's name. Intl is slow, and says no by throwing. */
+export const isZone = weakMapMemoize((timeZone) => {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en-GB', { timeZone }));
+  } catch {
+    return false;
+  }
+});
+
+export const utcDayOf = (instant) => new Date(instant).toISOString().slice(0, 10);
+
+/** A function from an instant to the milliseconds by which the zone is then ahead of UTC. */
+function offsetsIn(timeZone) {
+  // Date is many times faster than Intl, but knows only the device's zone.
+  if (!timeZone || timeZone === deviceZone()) {
+    return (instant) => -new Date(instant).getTimezoneOffset() * MINUTE;
+  }
+  const format = new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    hourCycle: 'h23',
+    ...Object.fromEntries(PARTS.map((name) => [name, 'numeric'])),
+  });
+  return (instant) => {
+    const [day, month, year, hour, minute] = format.format(instant).match(/\d+/g).map(Number);
+    return Date.UTC(year, month - 1, day, hour, minute) - Math.floor(instant / MINUTE) * MINUTE;
+  };
+}
+
+/** Converts between instants and wall times in a zone; without one, in the device's. */
+export function wallClock(timeZone) {
+  const offsetAt = offsetsIn(timeZone);
+  return {
+    toWall: (instant) => instant + offsetAt(instant),
+    /** A time that a clock change skips or repeats is read by the clock before the change. */
+    toInstant(wall) {
+      const [before, after] = [offsetAt(wall - DAY), offsetAt(wall + DAY)];
+      const holds = (offset) => offsetAt(wall - offset) === offset;
+      return wall - (before === after || holds(before) || !holds(after) ? before : after);
+    },
+  };
+}
