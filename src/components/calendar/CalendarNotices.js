@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectLinkTrouble } from '../../redux/slices/calendar/calendarLinks';
+import { selectLinkTrouble, selectShownCalendars } from '../../redux/slices/calendar/calendarLinks';
 import {
   calendarReadRequested,
+  repliesDoubted,
   selectCalendarError,
+  selectReplyError,
 } from '../../redux/slices/calendar/calendarSlice';
 import Notice from '../common/Notice';
 
@@ -13,30 +15,29 @@ const LINK_TROUBLES = {
   missing: 'A linked calendar is no longer on this device.',
 };
 
-/** Says why the events on screen may be incomplete. */
+const selectHiddenCalendar = (state) => selectShownCalendars(state).find((one) => one.isHidden);
+
+/** Says why the events on screen may be wrong or incomplete, the gravest reason first. */
 const CalendarNotices = ({ style }) => {
   const dispatch = useDispatch();
   const { navigate } = useNavigation();
   const error = useSelector(selectCalendarError);
   const trouble = useSelector(selectLinkTrouble);
+  const hidden = useSelector(selectHiddenCalendar);
+  const replyError = useSelector(selectReplyError);
 
-  if (error) {
-    return (
-      <Notice
-        message={`The calendar could not be read, so this may be out of date. ${error}`}
-        action={{ label: 'Try again', onPress: () => dispatch(calendarReadRequested()) }}
-        style={style}
-      />
-    );
+  const notice = (message, action) => <Notice message={message} action={action} style={style} />;
+  const retry = (request) => ({ label: 'Try again', onPress: () => dispatch(request()) });
+  const choose = { label: 'Choose calendars', onPress: () => navigate('Calendars') };
+
+  if (error) return notice(error, retry(calendarReadRequested));
+  if (trouble) return notice(LINK_TROUBLES[trouble], choose);
+  if (hidden) {
+    const advice = 'Turn it on, with sync, in the calendar app.';
+    return notice(`“${hidden.title}” is turned off, so its events cannot show. ${advice}`, choose);
   }
-  if (!trouble) return null;
-  return (
-    <Notice
-      message={LINK_TROUBLES[trouble]}
-      action={{ label: 'Choose calendars', onPress: () => navigate('Calendars') }}
-      style={style}
-    />
-  );
+  if (!replyError) return null;
+  return notice(`An invitation shown here may be declined. ${replyError}`, retry(repliesDoubted));
 };
 
 export default CalendarNotices;

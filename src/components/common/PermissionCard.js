@@ -21,14 +21,17 @@ const TEXTS = {
   },
 };
 
-/** Explains a missing permission. `kind` is "event" or "reminder". */
-const PermissionCard = ({ kind }) => {
+/**
+ * Explains a missing permission. `kind` is "event" or "reminder". While the system would still
+ * prompt, the card offers to ask, unless the screen has its own button for that.
+ */
+const PermissionCard = ({ kind, offersToAsk = true }) => {
   const attempt = useAttempt();
   const access = useSelector((state) => selectAccess(state, kind));
   return (
     <Card>
       <EmptyState {...TEXTS[kind]}>
-        {access === 'undetermined' && (
+        {offersToAsk && access !== 'denied' && (
           <Button
             kind="primary"
             label="Allow access"

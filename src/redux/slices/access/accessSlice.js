@@ -4,7 +4,7 @@ import { reminders } from '../../../api/reminders';
 
 const ADAPTERS = { event: calendar, reminder: reminders };
 
-/** Per kind of store: "unknown" until checked, then "granted", "denied" or "undetermined". */
+/** Per kind of store: "unknown" until checked, then what the adapter's `checkAccess` gives. */
 const accessSlice = createSlice({
   name: 'access',
   initialState: { event: 'unknown', reminder: 'unknown' },
@@ -15,12 +15,13 @@ const accessSlice = createSlice({
   },
   selectors: {
     selectAccess: (state, kind) => state[kind],
-    selectLacksAccess: (state, kind) => state[kind] === 'denied' || state[kind] === 'undetermined',
+    selectLacksAccess: (state, kind) => !['unknown', 'granted'].includes(state[kind]),
+    selectWasRefused: (state, kind) => ['refused', 'denied'].includes(state[kind]),
   },
 });
 
 export const { accessFound } = accessSlice.actions;
-export const { selectAccess, selectLacksAccess } = accessSlice.selectors;
+export const { selectAccess, selectLacksAccess, selectWasRefused } = accessSlice.selectors;
 
 /** Whether a kind of entry is kept by the app itself, on this device only. */
 export const isBuiltIn = (kind) => ADAPTERS[kind].traits.isBuiltIn;

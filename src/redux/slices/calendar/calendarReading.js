@@ -3,7 +3,7 @@ import { createSelector, isAnyOf } from '@reduxjs/toolkit';
 import { calendar } from '../../../api/calendar';
 import { rememberIdentities } from '../../../domain/calendar/calendarLinks';
 import { coalesced, createQueue } from '../../../utils/async';
-import { isSame } from '../../../utils/collections';
+import { isSame, unique } from '../../../utils/collections';
 import { rangeOfDays, shiftDay } from '../../../utils/days';
 import { joined } from '../../../utils/intervals';
 import { checkAccess, selectAccess } from '../access/accessSlice';
@@ -14,10 +14,12 @@ import {
   draftRangeChanged,
   entriesRead,
   entryWritten,
+  repliesDoubted,
   selectCalendarError,
   selectHasRead,
   weekReached,
 } from './calendarSlice';
+import { askForReplies } from './replies';
 import { clockTicked } from '../clock/clockSlice';
 import { selectSettings, settingsChanged } from '../settings/settings';
 import {
@@ -50,20 +52,39 @@ const rememberCalendars = (calendars) => (dispatch, getState) => {
   if (!isSame(known, knownCalendars)) dispatch(settingsChanged({ knownCalendars }));
 };
 
-/** Reads those of the wanted ranges that pass `isDue`, and keeps what is known of the others. */
+const couldNotRead = (what, error) =>
+  `${what} could not be read, so this may be out of date. ${error.message}`;
+
+function describeFailures(failures, calendars) {
+  if (failures.length === 0) return null;
+  const names = failures.map(({ calendarId, isWhole }) => {
+    const { title } = calendars.find(({ id }) => id === calendarId);
+    return isWhole ? `“${title}”` : `an event in “${title}”`;
+  });
+  return couldNotRead(unique(names).join(' and ').replace(/^an/, 'An'), failures[0].error);
+}
+
+/**
+ * Reads those of the wanted ranges that pass `isDue`, and keeps what is known of the others. Like
+ * the reads below, it resolves with the invitations that it met.
+ */
 const readRanges = (isDue) => async (dispatch, getState) => {
   const wanted = wantedRanges(getState());
   const due = joined(wanted.filter(isDue));
-  if (due.length === 0) return;
-  const ids = selectShownCalendars(getState()).map((one) => one.id);
-  const entries = await calendar.listEntries(ids, due);
-  dispatch(entriesRead({ entries, due, ranges: joined(wanted) }));
+  if (due.length === 0) return [];
+  const shown = selectShownCalendars(getState());
+  const ids = shown.map(({ id }) => id);
+  const { entries, invitations, failures } = await calendar.readEntries(ids, due);
+  const failedIds = failures.filter(({ isWhole }) => isWhole).map(({ calendarId }) => calendarId);
+  const error = describeFailures(failures, shown);
+  dispatch(entriesRead({ entries, due, ranges: joined(wanted), failedIds, error }));
+  return invitations;
 };
 
 const readCalendar = () => async (dispatch) => {
-  if (!(await dispatch(checkAccess('event')))) return;
+  if (!(await dispatch(checkAccess('event')))) return [];
   dispatch(rememberCalendars(await dispatch(listCalendars())));
-  await dispatch(readRanges(() => true));
+  return dispatch(readRanges(() => true));
 };
 
 /** Turning a week costs one week's reading. After a failure nothing held is trusted. */
@@ -78,18 +99,23 @@ const selectWhatToRead = createSelector(
   (...parts) => parts,
 );
 
-const isReadTrigger = isAnyOf(clockTicked, calendarReadRequested, loadFinished);
+const isReadTrigger = isAnyOf(clockTicked, calendarReadRequested, repliesDoubted, loadFinished);
 
 /** A write is shown from its own reply. The read that confirms it waits until that is painted. */
 const CONFIRM_AFTER_MS = 80;
 
 export function keepCalendarRead({ dispatch }, listen) {
-  const enqueue = createQueue();
+  // Questions about invitations are slow, so they have their own queue and no read waits for them.
+  const [enqueueRead, enqueueQuestions] = [createQueue(), createQueue()];
   const reader = (read) =>
-    coalesced(
-      () => dispatch(read()).catch((error) => dispatch(calendarReadFailed(error.message))),
-      enqueue,
-    );
+    coalesced(async () => {
+      try {
+        const invitations = await dispatch(read());
+        enqueueQuestions(() => dispatch(askForReplies(invitations)));
+      } catch (error) {
+        dispatch(calendarReadFailed(couldNotRead('The calendar', error)));
+      }
+    }, enqueueRead);
 
   listen({
     predicate: (action, state, previous) =>
