@@ -1,10 +1,14 @@
-import { KEY_PREFIX } from './storage';
+import { RECORD_TYPES } from '../domain/records/recordTypes';
+import { storageKey } from './storage/values';
+import { PENDING_KEY } from './storage/wholeChanges';
 
-/** Calls back with the record type that another tab saved. Returns the way to stop. */
+/** Calls back with the record types that another tab saved. Returns the way to stop. */
 export function watchOtherTabs(onSaved) {
-  const listener = ({ key }) => {
-    if (key?.startsWith(KEY_PREFIX)) onSaved(key.slice(KEY_PREFIX.length));
-  };
+  function listener({ key }) {
+    const isAffected = (type) => key === storageKey(type) || key === PENDING_KEY;
+    const types = Object.keys(RECORD_TYPES).filter(isAffected);
+    if (types.length > 0) onSaved(types);
+  }
   window.addEventListener('storage', listener);
   return () => window.removeEventListener('storage', listener);
 }

@@ -1,14 +1,23 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { askToKeepStorage } from '../../api/keepStorage';
 import { watchOtherTabs } from '../../api/otherTabs';
 import { loadRequested, selectIsLoaded } from '../../redux/records/storageSlice';
+import { selectFamily } from '../../redux/slices/family/family';
 
 /** Loads the stored data, and again what another tab changes. Returns whether it is loaded. */
 export function useStoredData() {
   const dispatch = useDispatch();
   useEffect(() => {
     dispatch(loadRequested());
-    return watchOtherTabs((type) => dispatch(loadRequested([type])));
+    return watchOtherTabs((types) => dispatch(loadRequested(types)));
   }, [dispatch]);
+
+  // Some browsers put the question to the user, so it waits until there is something to keep.
+  const hasFamily = useSelector((state) => Boolean(selectFamily(state)));
+  useEffect(() => {
+    if (hasFamily) askToKeepStorage();
+  }, [hasFamily]);
+
   return useSelector(selectIsLoaded);
 }

@@ -1,45 +1,47 @@
 // Loads the stored records, and saves every change to them at once and in order.
-import { isAnyOf } from '@reduxjs/toolkit';
-import { readRecords, writeRecords } from '../../api/storage';
-import { FAMILY_TYPES, readRecord, RECORD_TYPES } from '../../domain/records/recordTypes';
-import { coalesced } from '../../utils/async';
-import { changedFields } from '../../utils/collections';
-import { recordsLoaded } from './recordSlice';
-import { clockTicked } from '../slices/clock/clockSlice';
+import { isAnyOf, weakMapMemoize } from '@reduxjs/toolkit';
 import {
+  hasPendingChange,
+  readRecords,
+  recover,
+  repeatLostWrites,
+  writeRecords,
+  writeWhole,
+} from '../../api/storage';
+import { FAMILY_TYPES, RECORD_TYPES } from '../../domain/records/recordTypes';
+import { coalesced, createQueue } from '../../utils/async';
+import { clockTicked } from '../slices/clock/clockSlice';
+import { readEverything } from './everything';
+import { changesBetween, recordsLoaded } from './recordSlice';
+import {
+  changeStarted,
   loadFinished,
   loadRequested,
   saveFinished,
   saveRequested,
+  selectIsLoaded,
+  selectIsSettled,
   selectReadProblems,
 } from './storageSlice';
 
 const TYPES = Object.keys(FAMILY_TYPES);
-
-/** What `writeRecords` must change to get from one state of a type to another. */
-function changesBetween(type, before, after) {
-  const changes = new Map();
-  if (before === after) return changes;
-  for (const key in before) if (!after[key]) changes.set(key, null);
-  for (const key in after) {
-    const record = after[key];
-    if (record === before[key]) continue;
-    // Settings that could not be read stand at their defaults, which must not replace them.
-    const base = before[key] ?? readRecord(type, {}) ?? {};
-    changes.set(key, { record, fields: changedFields(base, record) });
-  }
-  return changes;
-}
+const ALL_TYPES = Object.keys(RECORD_TYPES);
 
 const read = (type) =>
-  readRecords(type).catch(() => ({ records: undefined, problem: 'unavailable' }));
+  repeatLostWrites(type)
+    .then(() => readRecords(type))
+    .catch(() => ({ records: undefined, problem: 'unavailable' }));
 
-export function keepRecordsSaved({ dispatch, getState }, listen) {
+/** One for each store. Its three tasks wait for each other. */
+const keeperOf = weakMapMemoize((dispatch, getState) => {
   /** The records as they last were in storage; what differs from them is unsaved. */
   const stored = { ...getState().records };
   const staleTypes = new Set();
+  const enqueue = createQueue();
   const unsaved = (type) => changesBetween(type, stored[type], getState().records[type]);
+  const markStale = (types) => types.forEach((type) => staleTypes.add(type));
 
+  /** Resolves with the first failure, if there is one. */
   async function save() {
     let failure = null;
     for (const type of TYPES) {
@@ -49,15 +51,22 @@ export function keepRecordsSaved({ dispatch, getState }, listen) {
         if (changes.size > 0) await writeRecords(type, changes);
         stored[type] = saving;
       } catch (error) {
-        failure ??= error.message;
+        failure ??= error;
       }
     }
     dispatch(saveFinished(failure));
+    return failure;
+  }
+
+  function take(recordsByType) {
+    dispatch(recordsLoaded(recordsByType));
+    for (const type of TYPES) if (recordsByType[type]) stored[type] = getState().records[type];
   }
 
   async function load() {
     const types = [...staleTypes];
     const results = await Promise.all(types.map(read));
+    const isPending = await hasPendingChange().catch(() => true);
     const loaded = {};
     const problems = {};
     for (const [index, type] of types.entries()) {
@@ -67,15 +76,59 @@ export function keepRecordsSaved({ dispatch, getState }, listen) {
       loaded[type] = results[index].records;
       problems[type] = results[index].problem;
     }
-    dispatch(recordsLoaded(loaded));
-    for (const type of TYPES) if (loaded[type]) stored[type] = getState().records[type];
-    dispatch(loadFinished(problems));
+    take(loaded);
+    dispatch(loadFinished({ problems, isPending }));
   }
 
-  const synchronise = coalesced(async () => {
-    await save();
-    if (staleTypes.size > 0) await load();
-  });
+  // A rollback that fails is tried again each minute. Until then reads give the earlier records,
+  // and saves are refused with the reason.
+  async function settle() {
+    await Promise.allSettled([recover()]);
+    if (selectIsSettled(getState())) return;
+    markStale(ALL_TYPES);
+    await load();
+  }
+
+  async function changeWhole(prepare) {
+    dispatch(changeStarted());
+    try {
+      const { records, undo } = await prepare(await readEverything(getState()));
+      const failure = await save();
+      if (failure) throw failure;
+      // This drops whatever was edited in the meantime, since it was an edit of the old records.
+      take(await writeWhole(records, undo));
+    } catch (cause) {
+      throw new Error(`${cause.message} Nothing was changed.`, { cause });
+    } finally {
+      await settle();
+    }
+  }
+
+  return {
+    markStale,
+    settle: coalesced(settle, enqueue),
+    changeWhole: (prepare) => enqueue(() => changeWhole(prepare)),
+    synchronise: coalesced(async () => {
+      const failure = await save();
+      if (staleTypes.size > 0) await load();
+      return failure === null;
+    }, enqueue),
+  };
+});
+
+const getKeeper = () => (dispatch, getState) => keeperOf(dispatch, getState);
+
+/** Resolves with true once every change so far is stored, or with false if one could not be. */
+export const whenSaved = () => (dispatch) => dispatch(getKeeper()).synchronise();
+
+/**
+ * Replaces several record types, all or none, and only then shows them. `prepare` gets everything
+ * that is stored, by type, and gives `{ records, undo }` as `writeWhole` takes them.
+ */
+export const changeWhole = (prepare) => (dispatch) => dispatch(getKeeper()).changeWhole(prepare);
+
+export function keepRecordsSaved({ dispatch, getState }, listen) {
+  const { markStale, settle, synchronise } = dispatch(getKeeper());
 
   listen({
     predicate: (action, state, previous) =>
@@ -84,18 +137,20 @@ export function keepRecordsSaved({ dispatch, getState }, listen) {
   });
   listen({
     actionCreator: loadRequested,
-    effect({ payload: types = Object.keys(RECORD_TYPES) }) {
-      for (const type of types) if (type in RECORD_TYPES) staleTypes.add(type);
-      return synchronise();
+    async effect({ payload: types = ALL_TYPES }) {
+      const isStartUp = !selectIsLoaded(getState());
+      markStale(types);
+      await synchronise();
+      if (isStartUp) await settle();
     },
   });
   listen({
     matcher: isAnyOf(saveRequested, clockTicked),
-    effect() {
-      for (const [type, problem] of Object.entries(selectReadProblems(getState()))) {
-        if (problem === 'unavailable') staleTypes.add(type);
-      }
-      return synchronise();
+    async effect() {
+      const problems = selectReadProblems(getState());
+      markStale(ALL_TYPES.filter((type) => problems[type] === 'unavailable'));
+      if (selectIsLoaded(getState()) && !selectIsSettled(getState())) await settle();
+      await synchronise();
     },
   });
 }

@@ -1,0 +1,2 @@
+/** A phone keeps an app's data without being asked. */
+export const askToKeepStorage = () => {};

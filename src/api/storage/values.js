@@ -1,0 +1,72 @@
+// One AsyncStorage key holds each record type. Opened, its value is `{ text, rows, problem }`.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { LIMITS } from '../../config/limits';
+import { FORMAT_VERSION, readRecord, RECORD_TYPES } from '../../domain/records/recordTypes';
+import { createQueue } from '../../utils/async';
+import { byteLength } from '../../utils/text';
+import { explained, StorageFullError } from './problems';
+
+export const KEY_PREFIX = 'fcc/';
+
+export const storageKey = (type) => KEY_PREFIX + type;
+
+/** Everything that touches storage takes its turn here. */
+export const enqueue = createQueue();
+
+/** The last value of each type, since most reads find it unchanged. */
+const lastSeen = new Map();
+
+/** What is `stored`, with its readable `record` and that record's `key`, both null if it is bad. */
+export function toRow(type, stored) {
+  const record = readRecord(type, stored);
+  return { stored, record, key: record && RECORD_TYPES[type].keyOf(record) };
+}
+
+export const recordsIn = ({ rows }) => rows.map((row) => row.record).filter(Boolean);
+
+function parse(type, text) {
+  if (text === null) return { rows: [] };
+  let value;
+  try {
+    value = JSON.parse(text);
+  } catch {
+    return { rows: [], problem: 'damaged' };
+  }
+  if (value?.v > FORMAT_VERSION) return { rows: [], problem: 'newer' };
+  if (value?.v !== FORMAT_VERSION || !Array.isArray(value.records)) {
+    return { rows: [], problem: 'damaged' };
+  }
+  return { rows: value.records.map((stored) => toRow(type, stored)), writers: value.writers };
+}
+
+export async function openValue(type, key = storageKey(type)) {
+  const text = await AsyncStorage.getItem(key);
+  if (lastSeen.get(type)?.text !== text) lastSeen.set(type, { text, ...parse(type, text) });
+  return lastSeen.get(type);
+}
+
+export const writeText = (key, text) =>
+  AsyncStorage.setItem(key, text).catch((error) => Promise.reject(explained(error)));
+
+/** The value with these rows that is to follow `before`. Throws if it may not be written. */
+export function nextValue(type, before, rows, writers = before.writers) {
+  const { label } = RECORD_TYPES[type];
+  if (before.problem === 'newer') {
+    throw new Error(`A newer version of the app saved the ${label}. Update the app.`);
+  }
+  const records = rows.map((row) => row.stored);
+  const text = JSON.stringify({ v: FORMAT_VERSION, records, writers });
+  const isGrowing = text.length > (before.text?.length ?? 0);
+  if (isGrowing && byteLength(text) > LIMITS.storedBytes) {
+    const megabytes = LIMITS.storedBytes / 1e6;
+    throw new StorageFullError(`The ${label} would pass the limit of ${megabytes} MB.`);
+  }
+  return { text, rows, writers };
+}
+
+export async function writeValue(type, before, value) {
+  const key = storageKey(type);
+  if (before.problem === 'damaged') await writeText(`${key}.damaged-${Date.now()}`, before.text);
+  await writeText(key, value.text);
+  lastSeen.set(type, value);
+}
