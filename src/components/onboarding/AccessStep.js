@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useSubmit } from '../../hooks/useSubmit';
-import { requestAccess, selectAccess } from '../../redux/slices/access/accessSlice';
+import { requestAccess, selectWasRefused } from '../../redux/slices/access/accessSlice';
 import Button from '../common/Button';
 import Label from '../common/Label';
 import Notice from '../common/Notice';
@@ -20,7 +20,7 @@ const TEXTS = {
 /** Asks for the permission of one `kind` of store. A refusal is explained and does not block. */
 const AccessStep = ({ kind, onDone }) => {
   const dispatch = useDispatch();
-  const isDenied = useSelector((state) => selectAccess(state, kind) === 'denied');
+  const isDenied = useSelector((state) => selectWasRefused(state, kind));
   const { submit, error } = useSubmit();
 
   const request = () =>
@@ -30,7 +30,11 @@ const AccessStep = ({ kind, onDone }) => {
 
   return (
     <>
-      {isDenied ? <PermissionCard kind={kind} /> : <Label tone="quiet">{TEXTS[kind].reason}</Label>}
+      {isDenied ? (
+        <PermissionCard kind={kind} offersToAsk={false} />
+      ) : (
+        <Label tone="quiet">{TEXTS[kind].reason}</Label>
+      )}
       {error && <Notice message={error.message} />}
       <Button kind="primary" label={TEXTS[kind].button} onPress={request} />
       {(isDenied || error) && <Button label="Continue without it" onPress={() => onDone()} />}
