@@ -8,7 +8,11 @@ import MemberFields from '../components/family/MemberFields';
 import { memberNameProblem, newMember } from '../domain/family/members';
 import { useAsk } from '../hooks/useFeedback';
 import { useForm } from '../hooks/useForm';
-import { selectCalendars } from '../redux/slices/calendar/calendarLinks';
+import {
+  resumeCalendars,
+  selectCalendars,
+  selectLinkedIds,
+} from '../redux/slices/calendar/calendarLinks';
 import {
   deleteMember,
   saveMember,
@@ -24,6 +28,7 @@ const MemberEditorScreen = ({ route }) => {
   const ask = useAsk();
   const members = useSelector(selectMembers);
   const calendars = useSelector(selectCalendars);
+  const linkedIds = useSelector(selectLinkedIds);
   const taskCount = useSelector((state) =>
     memberId ? selectTasksOfMember(state, memberId).length : 0,
   );
@@ -36,8 +41,17 @@ const MemberEditorScreen = ({ route }) => {
   }));
   const { values } = form;
 
+  const wasTheirs = (id) => form.initial.calendarIds.includes(id);
+  const describe = (calendar) =>
+    wasTheirs(calendar.id) && !linkedIds.includes(calendar.id)
+      ? 'Not shown: it is unticked in Calendars'
+      : describeCalendar(calendar);
+
   const save = () =>
-    form.saveWith(() => dispatch(saveMember(member ? { id: memberId, ...form.changes } : values)));
+    form.saveWith(() => {
+      dispatch(saveMember(member ? { id: memberId, ...form.changes } : values));
+      dispatch(resumeCalendars(values.calendarIds.filter((id) => !wasTheirs(id))));
+    });
 
   async function remove() {
     const tasks =
@@ -71,7 +85,7 @@ const MemberEditorScreen = ({ route }) => {
             <CheckRow
               key={calendar.id}
               label={calendar.title}
-              detail={describeCalendar(calendar)}
+              detail={describe(calendar)}
               checked={values.calendarIds.includes(calendar.id)}
               onChange={() =>
                 form.change({ calendarIds: toggled(values.calendarIds, calendar.id) })

@@ -3,13 +3,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { SPACE } from '../../config/theme';
 import { isBuiltIn } from '../../redux/slices/access/accessSlice';
 import { createCalendar, selectCalendars } from '../../redux/slices/calendar/calendarLinks';
-import CheckRow from '../common/CheckRow';
 import Chip from '../common/Chip';
 import Field from '../common/Field';
 import Label from '../common/Label';
-import NameAdder from '../common/NameAdder';
 import Row from '../common/Row';
-import { describeCalendar } from './describeCalendar';
+import CollectionAdder from './CollectionAdder';
+import CollectionRow from './CollectionRow';
 
 const Owners = ({ calendar, members, onToggle }) => {
   const owns = (member) => member.calendarIds.includes(calendar.id);
@@ -38,7 +37,7 @@ const Owners = ({ calendar, members, onToggle }) => {
 };
 
 /** Which of the device's calendars are shown, and whose each is. */
-const CalendarChooser = ({ shownIds, members, onShow, onHide, onToggleOwner }) => {
+const CalendarChooser = ({ shownIds, members, onShow, onHide, onToggleOwner, onEdit }) => {
   const dispatch = useDispatch();
   const calendars = useSelector(selectCalendars);
   const hasWritable = calendars.some((calendar) => calendar.isWritable);
@@ -51,11 +50,11 @@ const CalendarChooser = ({ shownIds, members, onShow, onHide, onToggleOwner }) =
       </Label>
       {calendars.map((calendar) => (
         <View key={calendar.id}>
-          <CheckRow
-            label={calendar.title}
-            detail={describeCalendar(calendar)}
+          <CollectionRow
+            collection={calendar}
             checked={shownIds.includes(calendar.id)}
             onChange={(isShown) => (isShown ? onShow : onHide)(calendar.id)}
+            onEdit={onEdit}
           />
           {shownIds.includes(calendar.id) && (
             <Owners calendar={calendar} members={members} onToggle={onToggleOwner} />
@@ -63,10 +62,10 @@ const CalendarChooser = ({ shownIds, members, onShow, onHide, onToggleOwner }) =
         </View>
       ))}
       {!hasWritable && <Label>No calendar here can take new events. Create one to add them.</Label>}
-      <NameAdder
+      <CollectionAdder
         label="New calendar"
-        buttonLabel="Create"
-        onAdd={async (title) => onShow(await dispatch(createCalendar(title)))}
+        others={calendars}
+        onCreate={async (title) => onShow(await dispatch(createCalendar(title)))}
       />
     </>
   );

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectLacksAccess } from '../../redux/slices/access/accessSlice';
+import { isBuiltIn, selectLacksAccess } from '../../redux/slices/access/accessSlice';
 import {
   confirmCalendar,
+  forgetCalendar,
   hideCalendar,
   selectDoubtfulCalendars,
   selectLinkedIds,
@@ -18,12 +20,14 @@ import CalendarChooser from './CalendarChooser';
 /** The family's calendar links, saved as they are changed. */
 const LinkedCalendars = () => {
   const dispatch = useDispatch();
+  const { navigate } = useNavigation();
   const lacksAccess = useSelector((state) => selectLacksAccess(state, 'event'));
   const linkedIds = useSelector(selectLinkedIds);
   const doubtful = useSelector(selectDoubtfulCalendars);
   const missingIds = useSelector(selectMissingIds);
   const members = useSelector(selectMembers);
-  const hide = (id) => dispatch(hideCalendar(id));
+  const forget = (id) => dispatch(forgetCalendar(id));
+  const edit = (calendar) => navigate('CalendarEditor', { calendar });
 
   if (lacksAccess) return <PermissionCard kind="event" />;
   return (
@@ -38,15 +42,16 @@ const LinkedCalendars = () => {
       {missingIds.length > 0 && (
         <Notice
           message={`${counted(missingIds.length, 'linked calendar')} cannot be found. If it is listed below, tick it again.`}
-          action={{ label: 'Forget the old link', onPress: () => missingIds.forEach(hide) }}
+          action={{ label: 'Forget the old link', onPress: () => missingIds.forEach(forget) }}
         />
       )}
       <CalendarChooser
         shownIds={linkedIds}
         members={members}
         onShow={(id) => dispatch(showCalendar(id))}
-        onHide={hide}
+        onHide={(id) => dispatch(hideCalendar(id))}
         onToggleOwner={(id, member) => dispatch(toggleOwner(id, member))}
+        onEdit={isBuiltIn('event') ? edit : undefined}
       />
     </>
   );

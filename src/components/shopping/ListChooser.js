@@ -1,17 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { isBuiltIn } from '../../redux/slices/access/accessSlice';
 import { createList, toggleListLink } from '../../redux/slices/shopping/shoppingLists';
 import { selectLinkedListIds, selectLists } from '../../redux/slices/shopping/shoppingSlice';
-import { describeCalendar } from '../calendar/describeCalendar';
-import CheckRow from '../common/CheckRow';
+import CollectionAdder from '../calendar/CollectionAdder';
+import CollectionRow from '../calendar/CollectionRow';
 import Label from '../common/Label';
-import NameAdder from '../common/NameAdder';
 
 /** Which of the device's lists are shopping lists, and the way to make one. */
 const ListChooser = () => {
   const dispatch = useDispatch();
+  const { navigate } = useNavigation();
   const lists = useSelector(selectLists);
   const linkedIds = useSelector(selectLinkedListIds);
+  const edit = (list) => navigate('ListEditor', { list });
   return (
     <>
       <Label tone="quiet">
@@ -20,19 +22,19 @@ const ListChooser = () => {
           : 'Only ticked lists are read. To shop together, share a list in Reminders.'}
       </Label>
       {lists.map((list) => (
-        <CheckRow
+        <CollectionRow
           key={list.id}
-          label={list.title}
-          detail={describeCalendar(list)}
+          collection={list}
           checked={linkedIds.includes(list.id)}
           onChange={() => dispatch(toggleListLink(list.id))}
+          onEdit={isBuiltIn('reminder') ? edit : undefined}
         />
       ))}
-      <NameAdder
+      <CollectionAdder
         label="New list"
-        buttonLabel="Create"
+        others={lists}
         initialText={lists.length === 0 ? 'Groceries' : ''}
-        onAdd={(title) => dispatch(createList(title))}
+        onCreate={(title) => dispatch(createList(title))}
       />
     </>
   );

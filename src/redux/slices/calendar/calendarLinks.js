@@ -1,14 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { calendar } from '../../../api/calendar';
-import { LIMITS } from '../../../config/limits';
 import {
   hasChangedIdentity,
   identityOf,
   linkedCalendarIds,
   ownersByCalendar,
 } from '../../../domain/calendar/calendarLinks';
+import { freeName } from '../../../domain/calendar/collectionNames';
 import { toggled, unique, without } from '../../../utils/collections';
-import { lineProblem, tidy } from '../../../utils/text';
 import { BY_CONTENT } from '../../memoize';
 import { records } from '../../records';
 import { calendarsListed } from './calendarSlice';
@@ -21,9 +20,16 @@ export const selectCalendars = (state) => state.calendar.calendars ?? NONE;
 
 export const selectOwners = createSelector(selectMembers, ownersByCalendar);
 
+const isUnticked = (settings, id) =>
+  settings.untickedCalendarIds.includes(id) && !settings.linkedCalendarIds.includes(id);
+
+/** An unticked calendar is not read or written, even if it is a member's or takes the meals. */
+export const selectIsUnticked = (state, id) => isUnticked(selectSettings(state), id);
+
 export const selectLinkedIds = createSelector(
   [selectSettings, selectMembers, selectFamily],
-  linkedCalendarIds,
+  (settings, members, family) =>
+    linkedCalendarIds(settings, members, family).filter((id) => !isUnticked(settings, id)),
   BY_CONTENT,
 );
 
@@ -62,13 +68,31 @@ export const selectTargetCalendars = createSelector(selectShownCalendars, (calen
   calendars.filter((one) => one.isWritable).sort((a, b) => b.isDefault - a.isDefault),
 );
 
+/** Lets unticked calendars be read again, for as long as they are a member's or take the meals. */
+export const resumeCalendars = (ids) => (dispatch, getState) => {
+  const { untickedCalendarIds: unticked } = selectSettings(getState());
+  dispatch(settingsChanged({ untickedCalendarIds: unticked.filter((id) => !ids.includes(id)) }));
+};
+
 export const showCalendar = (id) => (dispatch, getState) => {
   const { linkedCalendarIds: ids } = selectSettings(getState());
   dispatch(settingsChanged({ linkedCalendarIds: unique([...ids, id]) }));
+  dispatch(resumeCalendars([id]));
 };
 
-/** Removes every link to a calendar, so that it is no longer read. */
+/** Stops reading a calendar. Whose it is, and that it takes the meals, are kept for its return. */
 export const hideCalendar = (id) => (dispatch, getState) => {
+  const settings = selectSettings(getState());
+  dispatch(
+    settingsChanged({
+      linkedCalendarIds: without(settings.linkedCalendarIds, id),
+      untickedCalendarIds: unique([...settings.untickedCalendarIds, id]),
+    }),
+  );
+};
+
+/** Removes every link to a calendar that is gone. */
+export const forgetCalendar = (id) => (dispatch, getState) => {
   const state = getState();
   dispatch(
     settingsChanged({ linkedCalendarIds: without(selectSettings(state).linkedCalendarIds, id) }),
@@ -103,11 +127,38 @@ export const listCalendars = () => async (dispatch) => {
   return calendars;
 };
 
-/** Creates a calendar in the store and resolves with its id. */
+/** Creates a calendar in the store and resolves with its id. A name that is taken gets a number. */
 export const createCalendar = (title) => async (dispatch) => {
-  const problem = lineProblem('The name', title, LIMITS.title);
-  if (problem) throw new Error(problem);
-  const { id } = await calendar.createCollection(tidy(title));
+  const { id } = await calendar.createCollection(freeName(title, await calendar.listCollections()));
   await dispatch(listCalendars());
   return id;
 };
+
+export const renameCalendar = (renamed, title) => async (dispatch) => {
+  await calendar.renameCollection(renamed.id, title);
+  await dispatch(listCalendars());
+  // A link knows its calendar by name, and would take this for another one.
+  dispatch(confirmCalendar({ ...renamed, title }));
+};
+
+export const deleteCalendar = (id) => async (dispatch) => {
+  await calendar.deleteCollection(id);
+  dispatch(forgetCalendar(id));
+  await dispatch(listCalendars());
+};
+
+/** A member's calendars stay shown, as Everyone's, when any device deletes that member. */
+export function keepCalendarsOfDeletedMembers({ dispatch }, listen) {
+  const { selectByKey } = records.members;
+  listen({
+    predicate: (action, state, previous) => selectByKey(state) !== selectByKey(previous),
+    effect(action, { getState, getOriginalState }) {
+      const before = getOriginalState();
+      selectMembers(before)
+        .filter((member) => selectByKey(getState())[member.id]?.deleted)
+        .flatMap((member) => member.calendarIds)
+        .filter((id) => !selectIsUnticked(before, id))
+        .forEach((id) => dispatch(showCalendar(id)));
+    },
+  });
+}

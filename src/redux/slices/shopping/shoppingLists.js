@@ -1,11 +1,10 @@
 import { reminders } from '../../../api/reminders';
-import { LIMITS } from '../../../config/limits';
+import { freeName } from '../../../domain/calendar/collectionNames';
 import { toItem } from '../../../domain/shopping/items';
-import { toggled } from '../../../utils/collections';
-import { lineProblem, tidy } from '../../../utils/text';
+import { toggled, without } from '../../../utils/collections';
 import { checkAccess } from '../access/accessSlice';
 import { settingsChanged } from '../settings/settings';
-import { listChosen, listsRead, selectLinkedListIds } from './shoppingSlice';
+import { listChosen, listsRead, selectLinkedListIds, shoppingReadRequested } from './shoppingSlice';
 
 /** Reads the names of all lists, and the items of the linked ones. */
 export const readLists = () => async (dispatch, getState) => {
@@ -21,10 +20,20 @@ export const toggleListLink = (id) => (dispatch, getState) =>
 
 /** Creates a list in the store, links it and shows it. Resolves with its id. */
 export const createList = (title) => async (dispatch) => {
-  const problem = lineProblem('The name', title, LIMITS.title);
-  if (problem) throw new Error(problem);
-  const { id } = await reminders.createCollection(tidy(title));
+  const name = freeName(title, await reminders.listCollections());
+  const { id } = await reminders.createCollection(name);
   dispatch(toggleListLink(id));
   dispatch(listChosen(id));
   return id;
+};
+
+export const renameList = (id, title) => async (dispatch) => {
+  await reminders.renameCollection(id, title);
+  dispatch(shoppingReadRequested());
+};
+
+export const deleteList = (id) => async (dispatch, getState) => {
+  await reminders.deleteCollection(id);
+  dispatch(settingsChanged({ linkedListIds: without(selectLinkedListIds(getState()), id) }));
+  dispatch(shoppingReadRequested());
 };
