@@ -5,26 +5,27 @@ import { changeFamily, selectFamily } from '../../redux/slices/family/family';
 import { tidy } from '../../utils/text';
 import TextField from '../common/TextField';
 
-/** Renames the family as the user types. A name that is not valid stays in the field only. */
+/** Renames the family as the user types. While the text will not do, the old name holds. */
 const FamilyNameField = () => {
   const dispatch = useDispatch();
   const savedName = useSelector((state) => selectFamily(state)?.name ?? '');
-  const [typed, setTyped] = useState(null);
-  const problem = typed === null ? undefined : familyNameProblem(typed);
+  const [edit, setEdit] = useState(null);
+  const problem = edit ? familyNameProblem(edit.text) : undefined;
 
-  function rename(name) {
-    setTyped(name);
-    if (!familyNameProblem(name)) dispatch(changeFamily({ name: tidy(name) }));
+  function rename(text) {
+    const oldName = edit?.oldName ?? savedName;
+    setEdit({ text, oldName });
+    dispatch(changeFamily({ name: familyNameProblem(text) ? oldName : tidy(text) }));
   }
 
   return (
     <TextField
       label="Family name"
-      value={typed ?? savedName}
+      value={edit?.text ?? savedName}
       problem={problem}
       autoCapitalize="words"
       onChangeText={rename}
-      onBlur={() => problem || setTyped(null)}
+      onBlur={() => problem || setEdit(null)}
     />
   );
 };

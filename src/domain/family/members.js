@@ -5,6 +5,9 @@ import { comparable, lineProblem, listed } from '../../utils/text';
 /** Stands where a member would for events that belong to nobody in particular. */
 export const EVERYONE = { id: 'everyone', name: 'Everyone', color: EVERYONE_COLOR };
 
+/** The Week and the routine board each have a column that is no member's. */
+const COMMON_COLUMNS = [EVERYONE, { name: 'Shared' }];
+
 /** The gap left between neighbours' `sortIndex`, so that a move changes one record. */
 export const SORT_GAP = 1024;
 
@@ -26,8 +29,11 @@ export const familyNameProblem = (name) => lineProblem('The family name', name, 
 
 export function memberNameProblem(name, otherMembers) {
   const problem = lineProblem('The name', name, LIMITS.memberName);
-  const namesake = problem ? undefined : findByName(otherMembers, name);
-  return namesake ? `${namesake.name} is already in the family. Add an initial.` : problem;
+  if (problem) return problem;
+  const column = findByName(COMMON_COLUMNS, name);
+  if (column) return `“${column.name}” is the whole family’s column. Choose another name.`;
+  const namesake = findByName(otherMembers, name);
+  return namesake && `${namesake.name} is already in the family. Add an initial.`;
 }
 
 /**
