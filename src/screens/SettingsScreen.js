@@ -1,20 +1,24 @@
 import Page from '../components/common/Page';
+import SampleSettings from '../components/sample/SampleSettings';
 import AssistantSettings from '../components/settings/AssistantSettings';
 import DisplaySettings from '../components/settings/DisplaySettings';
 import FamilySettings from '../components/settings/FamilySettings';
 import HubSettings from '../components/settings/HubSettings';
 import KitchenSettings from '../components/settings/KitchenSettings';
-import SampleSettings from '../components/sample/SampleSettings';
+import { useLeaveWhenIdle } from '../components/settings/useLeaveWhenIdle';
 
-const SettingsScreen = () => (
-  <Page narrow title="Settings">
-    <SampleSettings />
-    <FamilySettings />
-    <KitchenSettings />
-    <DisplaySettings />
-    <HubSettings />
-    <AssistantSettings />
-  </Page>
-);
+const SettingsScreen = () => {
+  useLeaveWhenIdle();
+  return (
+    <Page narrow title="Settings">
+      <SampleSettings />
+      <FamilySettings />
+      <KitchenSettings />
+      <DisplaySettings />
+      <HubSettings />
+      <AssistantSettings />
+    </Page>
+  );
+};
 
 export default SettingsScreen;

@@ -35,7 +35,7 @@ const HubCover = ({ isDim, needsOverlay, isNight, onWake }) => {
           onPressIn={wake('down')}
           onPressOut={() => setTouch((current) => current && 'lifted')}
           onPress={wake(null)}
-          style={[StyleSheet.absoluteFill, needsOverlay && !isNight && styles.dark]}
+          style={[StyleSheet.absoluteFill, styles.clear, needsOverlay && !isNight && styles.dark]}
         />
       )}
     </>
@@ -43,6 +43,8 @@ const HubCover = ({ isDim, needsOverlay, isNight, onWake }) => {
 };
 
 const styles = StyleSheet.create({
+  // On Android, gestures pass through a view that has no background.
+  clear: { backgroundColor: 'rgba(0, 0, 0, 0.01)' },
   dark: { backgroundColor: `rgba(0, 0, 0, ${1 - DIMMED_SHARE})` },
 });
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { openApp, openWeek, pass, press, setAppState } from '../../../test/app';
+import { openApp, openWeek, pass, press, setAppState, type } from '../../../test/app';
 import { isIos } from '../../../test/device';
 import { hubRecords } from '../../../test/household';
 
@@ -128,4 +128,24 @@ test('an idle hub goes back to the current week', async () => {
   await press('Next week');
   await pass(30_000);
   expect(screen.getByRole('heading', { name: '14 – 20 June' })).toBeOnTheScreen();
+});
+
+test('an idle hub leaves Settings and its sheets for Today', async () => {
+  await openHub();
+  await press('Settings', 'tab');
+  await press(/^Calendars/);
+  await pass(30_000);
+  await pass(1000);
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+});
+
+test('an idle hub keeps a form that is open over Settings', async () => {
+  await openHub();
+  await press('Settings', 'tab');
+  await press(/^Family/);
+  await press('Add member');
+  type('Name', 'El');
+  await pass(30_000);
+  await pass(1000);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('El');
 });
