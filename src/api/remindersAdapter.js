@@ -1,9 +1,6 @@
 // Turns a store's reminder objects into plain `{ id, listId, title, notes, completed }`.
 import { createCollectionsAdapter, GoneError, writable } from './collections';
 
-/** What a deleted reminder gets back. Alarms and repeat rules do not read as they are written. */
-const RESTORED_FIELDS = ['notes', 'completed', 'dueDate', 'allDay', 'location', 'url'];
-
 // A native object's fields are getters, so they are copied by name.
 const toPlain = (reminder, listId) => ({
   id: reminder.id,
@@ -12,12 +9,6 @@ const toPlain = (reminder, listId) => ({
   notes: reminder.notes ?? '',
   completed: Boolean(reminder.completed),
 });
-
-function detailsOf(reminder) {
-  const details = { title: reminder.title ?? '' };
-  for (const name of RESTORED_FIELDS) if (reminder[name]) details[name] = reminder[name];
-  return details;
-}
 
 export function createRemindersAdapter(store) {
   const { withCollections, ...collections } = createCollectionsAdapter(store, 'reminder');
@@ -51,16 +42,15 @@ export function createRemindersAdapter(store) {
         return { ...before, ...changes };
       }),
 
-    /** Deletes those that `isUnwanted` picks. Resolves with the details that would recreate them. */
+    /** Deletes those that `isUnwanted` picks, unless the list is gone. Resolves with their ids. */
     deleteReminders: (listId, isUnwanted) =>
-      withList(listId, async (list) => {
-        const deleted = [];
-        for (const reminder of await list.listReminders()) {
-          if (!isUnwanted(toPlain(reminder, listId))) continue;
-          deleted.push(detailsOf(reminder));
-          await reminder.delete();
-        }
-        return deleted;
+      withCollections([listId], async (found) => {
+        if (found.length === 0) return [];
+        const all = await writable(found, 'list').listReminders();
+        const unwanted = all.filter((reminder) => isUnwanted(toPlain(reminder, listId)));
+        const ids = unwanted.map((reminder) => reminder.id);
+        await store.deleteReminders(unwanted);
+        return ids;
       }),
   };
 }

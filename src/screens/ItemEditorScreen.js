@@ -4,7 +4,7 @@ import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
 import CategoryField from '../components/shopping/CategoryField';
 import { useDeleteItem } from '../components/shopping/useDeleteItem';
-import { itemTitleProblem } from '../domain/shopping/items';
+import { itemNoteProblem, itemTitleProblem } from '../domain/shopping/items';
 import { useForm } from '../hooks/useForm';
 import { changeItem } from '../redux/slices/shopping/shoppingItems';
 
@@ -12,8 +12,9 @@ const ItemEditorScreen = ({ route }) => {
   const { item } = route.params;
   const dispatch = useDispatch();
   const deleteItem = useDeleteItem();
-  const form = useForm({ title: item.title, category: item.category }, ({ title }) => ({
+  const form = useForm(item, ({ title, note }) => ({
     title: title === item.title ? undefined : itemTitleProblem(title),
+    note: note === item.note ? undefined : itemNoteProblem(note),
   }));
 
   const save = () => form.saveWith(() => dispatch(changeItem(item, form.changes)));
@@ -25,6 +26,14 @@ const ItemEditorScreen = ({ route }) => {
         value={form.values.title}
         problem={form.problems.title}
         onChangeText={(title) => form.change({ title })}
+        onSubmitEditing={save}
+      />
+      <TextField
+        label="Amount or note"
+        multiline={item.note.includes('\n')}
+        value={form.values.note}
+        problem={form.problems.note}
+        onChangeText={(note) => form.change({ note })}
         onSubmitEditing={save}
       />
       <CategoryField

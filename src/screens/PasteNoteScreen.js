@@ -6,7 +6,7 @@ import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
 import NotePreviewRow from '../components/shopping/NotePreviewRow';
 import { describeAdded } from '../domain/shopping/items';
-import { previewNote } from '../domain/shopping/notePreview';
+import { previewNote, startsChosen } from '../domain/shopping/notePreview';
 import { useToast } from '../hooks/useFeedback';
 import { useForm } from '../hooks/useForm';
 import { addItems } from '../redux/slices/shopping/shoppingItems';
@@ -27,7 +27,7 @@ const PasteNoteScreen = () => {
     () => previewNote(text, assistant.categorizeItems, listed),
     [text, listed],
   );
-  const isChosen = (item) => choices[item.key] ?? !(item.problem || item.isRepeat);
+  const isChosen = (item) => choices[item.key] ?? startsChosen(item);
   const chosen = items.filter(isChosen);
 
   async function add() {

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { SPACE } from '../../config/theme';
 import { CHECKED_OFF } from '../../domain/shopping/items';
 import { useAsk, useAttempt } from '../../hooks/useFeedback';
-import { deleteCheckedItems } from '../../redux/slices/shopping/shoppingItems';
+import { deleteCheckedItems } from '../../redux/slices/shopping/itemDeleting';
 import { selectLines, selectShownList } from '../../redux/slices/shopping/shoppingSlice';
 import { capitalised } from '../../utils/text';
 import Button from '../common/Button';

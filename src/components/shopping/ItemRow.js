@@ -5,10 +5,9 @@ import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { SPACE, TOUCH_SIZE } from '../../config/theme';
 import { toFavorite } from '../../domain/shopping/items';
 import { useAttempt } from '../../hooks/useFeedback';
-import { useInstantToggle } from '../../hooks/useInstantToggle';
 import { toggleFavorite } from '../../redux/slices/favorites/favorites';
 import { changeItem, selectIsStarred } from '../../redux/slices/shopping/shoppingItems';
-import { selectItem } from '../../redux/slices/shopping/shoppingSlice';
+import { selectItem, selectShownList } from '../../redux/slices/shopping/shoppingSlice';
 import Button from '../common/Button';
 import CheckRow from '../common/CheckRow';
 import Row from '../common/Row';
@@ -16,17 +15,17 @@ import Star from '../common/Star';
 import SwipeToDelete from './SwipeToDelete';
 import { useDeleteItem } from './useDeleteItem';
 
-const ItemCheck = ({ id, unlessSwiped, onChange }) => {
+const ItemCheck = ({ id, unlessSwiped }) => {
+  const attempt = useAttempt();
   const item = useSelector((state) => selectItem(state, id));
-  const [isChecked, toggle] = useInstantToggle(item?.completed, onChange);
   if (!item) return null;
   return (
     <CheckRow
       label={item.title}
       detail={item.note}
-      checked={isChecked}
+      checked={item.completed}
       disabled={item.isUnsaved}
-      onChange={unlessSwiped(toggle)}
+      onChange={unlessSwiped(() => attempt(changeItem(item, { completed: !item.completed })))}
       style={styles.check}
     />
   );
@@ -37,7 +36,7 @@ function selectLooks(state, id) {
   return (
     item && {
       title: item.title,
-      isUnsaved: item.isUnsaved,
+      isLocked: item.isUnsaved || !selectShownList(state)?.isWritable,
       isStarred: selectIsStarred(state, item),
     }
   );
@@ -59,19 +58,13 @@ const ItemRow = ({ id }) => {
   if (!looks) return null;
   return (
     <SwipeToDelete
-      enabled={!looks.isUnsaved}
+      enabled={!looks.isLocked}
       onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
       onSwipeableClose={() => (isSwiped.current = false)}
-      onDelete={() => attempt(() => deleteItem(currentItem()))}
+      onDelete={() => deleteItem(currentItem())}
     >
       <Row style={styles.row}>
-        <ItemCheck
-          id={id}
-          unlessSwiped={unlessSwiped}
-          onChange={(completed) =>
-            attempt((dispatch) => dispatch(changeItem(currentItem(), { completed })))
-          }
-        />
+        <ItemCheck id={id} unlessSwiped={unlessSwiped} />
         <Star
           name={looks.title}
           isStarred={looks.isStarred}
@@ -82,7 +75,7 @@ const ItemRow = ({ id }) => {
           kind="plain"
           icon="ellipsis-horizontal"
           label={`Edit ${looks.title}`}
-          disabled={looks.isUnsaved}
+          disabled={looks.isLocked}
           onPress={unlessSwiped(() => navigate('ItemEditor', { item: currentItem() }))}
         />
       </Row>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../config/theme';
-import { capitalised } from '../../utils/text';
+import { describePreviewed } from '../../domain/shopping/notePreview';
 import CheckRow from '../common/CheckRow';
 import Notice from '../common/Notice';
 
@@ -16,7 +16,7 @@ const NotePreviewRow = ({ item, isChosen, onChoose }) => {
   return (
     <CheckRow
       label={item.title}
-      detail={`${capitalised(item.category)}${item.isRepeat ? ' · already listed' : ''}`}
+      detail={describePreviewed(item)}
       checked={isChosen}
       onChange={(checked) => onChoose(item.key, checked)}
       style={styles.row}

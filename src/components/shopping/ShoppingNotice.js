@@ -1,5 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import {
+  deleteErrorSeen,
+  selectDeleteError,
   selectShoppingError,
   shoppingReadRequested,
 } from '../../redux/slices/shopping/shoppingSlice';
@@ -7,13 +9,23 @@ import Notice from '../common/Notice';
 
 const ShoppingNotice = () => {
   const dispatch = useDispatch();
-  const error = useSelector(selectShoppingError);
-  if (!error) return null;
+  const readError = useSelector(selectShoppingError);
+  const deleteError = useSelector(selectDeleteError);
   return (
-    <Notice
-      message={`The lists could not be read, so this may be out of date. ${error}`}
-      action={{ label: 'Try again', onPress: () => dispatch(shoppingReadRequested()) }}
-    />
+    <>
+      {readError !== null && (
+        <Notice
+          message={`The lists could not be read, so this may be out of date. ${readError}`}
+          action={{ label: 'Try again', onPress: () => dispatch(shoppingReadRequested()) }}
+        />
+      )}
+      {deleteError !== null && (
+        <Notice
+          message={`An item could not be deleted, and is back on its list. ${deleteError}`}
+          action={{ label: 'OK', onPress: () => dispatch(deleteErrorSeen()) }}
+        />
+      )}
+    </>
   );
 };
 

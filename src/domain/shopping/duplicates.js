@@ -1,16 +1,36 @@
+// In doubt, two items differ: a double on the list costs less than a gap.
+import { groupBy } from '../../utils/collections';
 import { comparable } from '../../utils/text';
+import { splitAmount } from './amounts';
+import { ignoringPlural } from './plurals';
 
-const UNIT =
-  '(?:x|k?g|[mc]?l|lbs?|oz|tsp|tbsp|dozen|(?:pint|litre|liter|gallon|cup|pack|tin|can|jar|bag|bottle)s?)';
-const AMOUNT = `(?:[x×] ?)?[\\d½¼¾][\\d.,/]{0,8}(?: ?${UNIT})?`;
-const LEADING = new RegExp(`^${AMOUNT} (?:of )?`);
-const TRAILING = new RegExp(`(?: \\(${AMOUNT}\\)|,? ${AMOUNT})$`);
+/** "Banana", "6 bananas" and "bananas x2" have one `name`. A `number` may be a size or a count. */
+function productOf(item) {
+  const { name, amount, isDoubtful } = splitAmount(comparable(item.title));
+  return { name: name.replace(/[a-z]+/g, ignoringPlural), number: isDoubtful ? amount : '' };
+}
 
-/** A form in which "Milk", "2 pints of milk" and "milk x2" are equal. */
-const productOf = (title) => comparable(title).replace(LEADING, '').replace(TRAILING, '');
+/** Makes a test of whether an item is open among `items`. "Eggs 6" is "eggs", but not "Eggs 12". */
+export function openAmong(items) {
+  const open = items.filter((item) => !item.completed).map(productOf);
+  const byName = groupBy(open, (product) => product.name);
+  return (item) => {
+    const { name, number } = productOf(item);
+    return (byName.get(name) ?? []).some((one) => !number || !one.number || one.number === number);
+  };
+}
 
-/** Those of the `wanted` items that are neither open among `items` nor wanted twice. */
-export function withoutDuplicates(wanted, items) {
-  const taken = new Set(items.filter((item) => !item.completed).map((one) => productOf(one.title)));
-  return wanted.filter(({ title }) => !taken.has(productOf(title)) && taken.add(productOf(title)));
+function withAllAmounts(repeats) {
+  const amounts = repeats.flatMap(({ title, note }) => [splitAmount(title).amount, note]);
+  const title = splitAmount(repeats[0].title).name;
+  return { ...repeats[0], title, note: amounts.filter(Boolean).join(' + ') };
+}
+
+/** Items as `{ title, note }`, with each product once. One listed twice notes both amounts. */
+export function combineRepeats(items) {
+  const groups = groupBy(items, (item) => {
+    const { name, number } = productOf(item);
+    return number ? item : name;
+  });
+  return [...groups.values()].map((group) => (group.length > 1 ? withAllAmounts(group) : group[0]));
 }

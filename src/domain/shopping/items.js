@@ -2,15 +2,19 @@
 import { CATEGORIES } from '../../config/categories';
 import { LIMITS } from '../../config/limits';
 import { groupBy } from '../../utils/collections';
-import { comparable, counted, lineProblem, tidy } from '../../utils/text';
+import { comparable, counted, lengthProblem, lineProblem, listed, tidy } from '../../utils/text';
 import { UNTITLED } from '../calendar/events';
 
 export const NO_CATEGORY = 'other';
 export const CHECKED_OFF = 'checked off';
 
+const SKIPPED_NAMED = 4;
+
 const PREFIX = new RegExp(`^\\s*\\[(${CATEGORIES.join('|')})\\]`, 'i');
 
 export const itemTitleProblem = (title) => lineProblem('An item', title, LIMITS.title);
+
+export const itemNoteProblem = (note) => lengthProblem('The note', note, LIMITS.longText);
 
 export const toFavorite = ({ title, category }) => ({
   kind: 'item',
@@ -29,6 +33,8 @@ export const withCategory = (notes, category) =>
     ? notes.replace(PREFIX, `[${category}]`)
     : `[${category}]${notes && ' '}${notes}`;
 
+const toNotes = (category, note) => `[${category}] ${note.trim()}`.trim();
+
 export function toItem({ id, listId, title, notes, completed }) {
   const shownTitle = title.trim() || UNTITLED;
   return {
@@ -46,14 +52,29 @@ export function toItem({ id, listId, title, notes, completed }) {
 export function toReminderDetails({ title, category, note = '' }) {
   const problem = itemTitleProblem(title);
   if (problem) throw new Error(problem);
-  return { title: tidy(title), notes: `[${category}] ${note}`.trim() };
+  return { title: tidy(title), notes: toNotes(category, note) };
+}
+
+/** The fields of a reminder to write, for a change of its item's title, category, note or tick. */
+export function toReminderChanges(reminder, { category, note, ...fields }) {
+  if (fields.title) fields.title = tidy(fields.title);
+  if (note !== undefined) fields.notes = toNotes(category ?? toItem(reminder).category, note);
+  else if (category) fields.notes = withCategory(reminder.notes, category);
+  return fields;
+}
+
+function describeSkipped(items) {
+  const names = items.slice(0, SKIPPED_NAMED).map((item) => tidy(item.title));
+  if (items.length > names.length) names.push(`${items.length - names.length} more`);
+  return `Skipped ${listed(names)}: already on the list.`;
 }
 
 /** Says how adding several items to a list went. */
-export function describeAdded({ count, error }, list) {
+export function describeAdded({ count, skipped = [], error }, list) {
   const added = `Added ${counted(count, 'item')} to ${list.title}.`;
   if (error) return `${added} The rest could not be added. ${error.message}`;
-  return count === 0 ? `${added} Everything is on it already.` : added;
+  if (count === 0) return `${added} Everything is on it already.`;
+  return skipped.length > 0 ? `${added} ${describeSkipped(skipped)}` : added;
 }
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);
@@ -66,11 +87,11 @@ export const inListOrder = (a, b) =>
 
 /**
  * The lines of a list, from its sorted items: `{ key, heading }` or, for an item, `{ key }`.
- * Checked items come last, except those in `heldIds`, which stay where the finger left them.
+ * Checked items come last, except those in `justCheckedIds`, which stay where the finger left them.
  */
-export function linesOf(items, heldIds) {
+export function linesOf(items, justCheckedIds) {
   const groups = groupBy(items, (item) =>
-    item.completed && !heldIds.includes(item.id) ? CHECKED_OFF : item.category,
+    item.completed && !justCheckedIds.includes(item.id) ? CHECKED_OFF : item.category,
   );
   return [...CATEGORIES, CHECKED_OFF]
     .filter((heading) => groups.has(heading))

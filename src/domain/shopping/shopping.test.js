@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { CATEGORIES } from '../../config/categories';
 import { categorizeItems } from '../assistant/categorizeItems';
-import { withoutDuplicates } from './duplicates';
-import { toItem, withCategory } from './items';
-import { previewNote } from './notePreview';
+import { combineRepeats, openAmong } from './duplicates';
+import { describeAdded, toItem, toReminderChanges, withCategory } from './items';
+import { describePreviewed, previewNote, startsChosen } from './notePreview';
 
 const item = (title, fields) =>
   toItem({ id: title, title, notes: '', completed: false, ...fields });
@@ -27,26 +27,72 @@ test('changing the category keeps the rest of the notes', () => {
   );
 });
 
+test('a changed note reads back as typed, in the same category', () => {
+  const note = fc.oneof(fc.string(), fc.constant('[frozen] is fine too'));
+  fc.assert(
+    fc.property(fc.constantFrom('', '[dairy] 1 l', 'the big one'), note, (notes, text) => {
+      const changes = toReminderChanges({ title: 'x', notes }, { note: text });
+      expect(item('x', changes)).toEqual({ ...item('x', { notes }), note: text.trim() });
+    }),
+  );
+});
+
 test.each([
   ['2 pints of Milk', 'milk', true],
   ['milk x2', ' MILK ', true],
   ['Flour (500 g)', 'flour', true],
   ['Crème fraîche', 'creme fraiche', true],
   ['2 lemons', 'lemons', true],
+  ['Bananas', 'Banana', true],
+  ['1 tomato', '6 Tomatoes', true],
+  ['Bay leaves', 'bay leaf', true],
+  ['cherries', 'Cherry', true],
+  ['flour', '1 1/2 cups flour', true],
+  ['Eggs 12', 'eggs', true],
+  ['Nappies size 3', 'nappies size 3 x2', true],
+  ['Nappies size 3', 'Nappies size 5', false],
+  ['Pampers 4', 'Pampers 5', false],
+  ['5 spice', '7 spice', false],
+  ['flour', '00 flour', false],
+  ['Peppers, red', 'Peppers, green', false],
   ['2% milk', '1% milk', false],
   ['Oat milk', 'milk', false],
 ])('with %p open, %p is a duplicate: %p', (open, title, isDuplicate) => {
-  expect(withoutDuplicates([{ title }], [item(open)])).toHaveLength(isDuplicate ? 0 : 1);
+  expect(openAmong([item(open)])({ title })).toBe(isDuplicate);
+  expect(openAmong([item(title)])({ title: open })).toBe(isDuplicate);
 });
 
-test('a preview keeps every item of a note, and marks repeats', () => {
-  const { items } = previewNote('rice, milk, rice', categorizeItems, [item('Milk')]);
-  expect(items.map(({ title, isRepeat }) => [title, isRepeat])).toEqual([
-    ['milk', true],
-    ['rice', false],
-    ['rice', true],
-  ]);
-  expect(new Set(items.map(({ key }) => key)).size).toBe(3);
+test.each([
+  ['Sugar|100 g; Eggs|2; sugar|50 g', 'Sugar|100 g + 50 g; Eggs|2'],
+  ['100 g sugar|; sugar|50 g', 'sugar|100 g + 50 g'],
+  ['Egg|1; Eggs|1', 'Egg|1 + 1'],
+  ['Rice|; rice|', 'Rice|'],
+  ['Pampers 4|; Pampers 5|', 'Pampers 4|; Pampers 5|'],
+])('the titles and amounts %p combine to %p', (listed, combined) => {
+  const read = (text) =>
+    text.split('; ').map((one) => ({ title: one.split('|')[0], note: one.split('|')[1] }));
+  expect(combineRepeats(read(listed))).toEqual(read(combined));
+});
+
+test('a long list of skipped items is cut short, with a count', () => {
+  const skipped = [...'ABCDEF'].map((title) => ({ title }));
+  expect(describeAdded({ count: 1, skipped }, { title: 'Shop' })).toBe(
+    'Added 1 item to Shop. Skipped A, B, C, D and 2 more: already on the list.',
+  );
+});
+
+test.each([
+  ['rice, milk, rice', ['☐ milk (Dairy · already listed)', '☑ rice (Pantry)']],
+  ['100 g sugar\n50 g sugar', ['☑ sugar (Pantry · 100 g + 50 g)']],
+  ['Nappies size 5', ['☑ Nappies size 5 (Household)']],
+  ['[x] coffee', ['☐ coffee (Drinks · done in the note)']],
+  ['[x] rice\n[ ] rice', ['☑ rice (Pantry)', '☐ rice (Pantry · done in the note)']],
+])('the note %p is previewed as %p', (note, rows) => {
+  const { items } = previewNote(note, categorizeItems, [item('Milk'), item('Nappies size 3')]);
+  const rowOf = (one) =>
+    `${startsChosen(one) ? '☑' : '☐'} ${one.title} (${describePreviewed(one)})`;
+  expect(items.map(rowOf)).toEqual(rows);
+  expect(new Set(items.map(({ key }) => key)).size).toBe(rows.length);
 });
 
 test.each([

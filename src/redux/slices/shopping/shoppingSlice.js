@@ -2,6 +2,7 @@ import { createAction, createSelector, createSlice, original } from '@reduxjs/to
 import { inListOrder, linesOf } from '../../../domain/shopping/items';
 import { isSame, keepUnchanged } from '../../../utils/collections';
 import { BY_CONTENT } from '../../memoize';
+import { records } from '../../records';
 import { accessFound } from '../access/accessSlice';
 import { selectSettings } from '../settings/settings';
 
@@ -11,28 +12,28 @@ const NONE = [];
 
 /**
  * `lists` is null until read. `items` are what the store holds, and `unsaved` are the changes shown
- * ahead of it, each `{ changeId, id, item }`, without an item for a deletion.
+ * ahead of it, each `{ changeId, item }`. `justCheckedIds` keep their places until the list is left.
  */
 const initialState = {
   lists: null,
   items: NONE,
   readListIds: NONE,
   unsaved: NONE,
-  heldIds: NONE,
+  justCheckedIds: NONE,
   chosenListId: null,
   error: null,
+  deleteError: null,
 };
 
 const idOf = (item) => item.id;
 
-function withChange(items, { id, item }) {
-  const others = items.filter((other) => other.id !== id);
-  return item ? [...others, item] : others;
-}
-
 // Frozen at the top, hundreds of items are spared Immer's walk through each of them.
-const settled = (before, items) =>
-  Object.freeze(keepUnchanged(before, [...items].sort(inListOrder), idOf));
+function withItem(items, item) {
+  const next = items.filter((other) => other.id !== item.id);
+  const place = next.findIndex((other) => inListOrder(item, other) < 0);
+  next.splice(place < 0 ? next.length : place, 0, item);
+  return Object.freeze(next);
+}
 
 const shoppingSlice = createSlice({
   name: 'shopping',
@@ -42,7 +43,7 @@ const shoppingSlice = createSlice({
       const before = original(state);
       if (!isSame(before.lists, lists)) state.lists = lists;
       if (!isSame(before.readListIds, listIds)) state.readListIds = listIds;
-      state.items = settled(before.items, items);
+      state.items = Object.freeze(keepUnchanged(before.items, [...items].sort(inListOrder), idOf));
       state.error = null;
     },
     listsReadFailed(state, { payload }) {
@@ -50,19 +51,29 @@ const shoppingSlice = createSlice({
     },
     changeStarted(state, { payload }) {
       state.unsaved.push(payload);
-      if (payload.item?.completed) state.heldIds.push(payload.id);
+      if (payload.item.completed) state.justCheckedIds.push(payload.item.id);
     },
-    /** `saved` is the change as the store made it. Without one, the change is rolled back. */
+    /** `saved` is the item as the store made it. Without one, the change is rolled back. */
     changeEnded(state, { payload: { changeId, saved } }) {
       const { items, unsaved } = original(state);
       state.unsaved = unsaved.filter((change) => change.changeId !== changeId);
-      if (saved) state.items = settled(items, withChange(items, saved));
+      if (saved) state.items = withItem(items, saved);
+    },
+    itemsDeleted(state, { payload }) {
+      const ids = new Set(payload);
+      state.items = Object.freeze(original(state).items.filter((item) => !ids.has(item.id)));
+    },
+    deleteFailed(state, { payload }) {
+      state.deleteError = payload;
+    },
+    deleteErrorSeen(state) {
+      state.deleteError = null;
     },
     listChosen(state, { payload }) {
       state.chosenListId = payload;
     },
     listLeft(state) {
-      state.heldIds = NONE;
+      state.justCheckedIds = NONE;
     },
   },
   extraReducers: (builder) =>
@@ -71,10 +82,20 @@ const shoppingSlice = createSlice({
     ),
 });
 
-export const { listsRead, listsReadFailed, changeStarted, changeEnded, listChosen, listLeft } =
-  shoppingSlice.actions;
+export const {
+  listsRead,
+  listsReadFailed,
+  changeStarted,
+  changeEnded,
+  itemsDeleted,
+  deleteFailed,
+  deleteErrorSeen,
+  listChosen,
+  listLeft,
+} = shoppingSlice.actions;
 
 export const selectShoppingError = (state) => state.shopping.error;
+export const selectDeleteError = (state) => state.shopping.deleteError;
 export const selectLists = (state) => state.shopping.lists ?? NONE;
 export const selectLinkedListIds = (state) => selectSettings(state).linkedListIds;
 
@@ -94,9 +115,18 @@ export function selectShownList(state) {
 
 /** The items of all linked lists in their order, as they will be once every change is saved. */
 export const selectItems = createSelector(
-  [(state) => state.shopping.items, (state) => state.shopping.unsaved],
-  (items, unsaved) =>
-    unsaved.length ? unsaved.reduce(withChange, items).sort(inListOrder) : items,
+  [
+    (state) => state.shopping.items,
+    (state) => state.shopping.unsaved,
+    records.deletedItems.selectByKey,
+  ],
+  (items, unsaved, deleted) =>
+    unsaved
+      .map((change) => change.item)
+      .reduce(withItem, items)
+      .filter((item) => !deleted[item.id]),
+  // A save that went as shown then changes nothing.
+  BY_CONTENT,
 );
 
 const selectItemsById = createSelector(
@@ -113,7 +143,7 @@ export const selectItemsOfList = createSelector(
 
 /** Checking an item off leaves the lines as they are, so only its own row is drawn again. */
 export const selectLines = createSelector(
-  [selectItemsOfList, (state) => state.shopping.heldIds],
+  [selectItemsOfList, (state) => state.shopping.justCheckedIds],
   linesOf,
   BY_CONTENT,
 );
