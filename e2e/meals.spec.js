@@ -1,5 +1,5 @@
 const { KITCHEN, list, reminder } = require('../test/kitchen');
-const { button, expect, openApp, openTab, test } = require('./support/app');
+const { PHONE, button, expect, openApp, openTab, test } = require('./support/app');
 const { storedRecords } = require('./support/storage');
 
 const held = (page, type) => expect.poll(() => storedRecords(page, type));
@@ -49,7 +49,9 @@ test('check 5: of three ingredients, the two that are not open are added', async
   await button(page, 'Pancakes, 4 servings · 3 ingredients').tap();
   await button(page, 'Add ingredients to shopping').tap();
   await button(page, 'Groceries').tap();
-  await expect(page.getByRole('status')).toHaveText('Added 2 items to Groceries.');
+  await expect(page.getByRole('status')).toHaveText(
+    'Added 2 items to Groceries. Skipped milk: already on the list.',
+  );
   await held(page, 'reminders').toMatchObject([
     { title: 'Milk' },
     { title: 'Flour', notes: '[pantry] 200 g', calendarId: 'groceries' },
@@ -59,4 +61,16 @@ test('check 5: of three ingredients, the two that are not open are added', async
   await button(page, 'Delete recipe').tap();
   await button(page, 'Delete').tap();
   await expect(page.getByText('No recipes yet')).toBeVisible();
+});
+
+test('on a phone, Meals opens with today in view', async ({ page }) => {
+  await page.setViewportSize(PHONE);
+  await openApp(page, '/meals', { now: '2027-06-20T09:00:00+01:00' });
+  const tonight = button(page, 'Dinner, Sunday 20 June: not planned');
+  await expect(tonight).toBeInViewport({ ratio: 1 });
+
+  await button(page, 'Next week').tap();
+  await openTab(page, 'Today');
+  await button(page, 'Meals: No meals planned').tap();
+  await expect(tonight).toBeInViewport({ ratio: 1 });
 });

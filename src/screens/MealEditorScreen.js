@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import Button from '../components/common/Button';
 import CheckRow from '../components/common/CheckRow';
 import Icon from '../components/common/Icon';
@@ -7,22 +7,19 @@ import ListArea from '../components/common/ListArea';
 import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
 import AddIngredientsButton from '../components/meals/AddIngredientsButton';
+import { useMealActions } from '../components/meals/useMealActions';
 import { mealTextProblem, slotById } from '../domain/meals/plan';
 import { searchRecipes } from '../domain/meals/recipes';
-import { useToast } from '../hooks/useFeedback';
 import { useForm } from '../hooks/useForm';
-import { updateMealCalendar } from '../redux/slices/meals/mealCalendar';
 import { selectMeal } from '../redux/slices/meals/mealSelectors';
-import { clearMeal, planMeal } from '../redux/slices/meals/mealsSlice';
 import { selectRecipe, selectRecipes } from '../redux/slices/meals/recipes';
 import { formatDay } from '../utils/format';
 
 const STAR = <Icon name="star" tone="accent" />;
 
-const MealEditorScreen = ({ route }) => {
+const MealEditorScreen = ({ route, navigation }) => {
   const { date, slot } = route.params;
-  const dispatch = useDispatch();
-  const toast = useToast();
+  const actions = useMealActions(date, slot);
   const meal = useSelector((state) => selectMeal(state, date, slot));
   const form = useForm(
     { text: meal?.title ?? '', recipeId: meal?.recipeId ?? null },
@@ -36,14 +33,9 @@ const MealEditorScreen = ({ route }) => {
   const [query, setQuery] = useState('');
   const matches = useMemo(() => searchRecipes(recipes, query), [recipes, query]);
 
-  /** The sheet closes on the saved plan. The calendar follows, and a failure there is told. */
-  function apply(change) {
-    dispatch(change);
-    dispatch(updateMealCalendar()).then((message) => message && toast(message));
-  }
-
-  const save = () => form.saveWith(() => apply(planMeal({ date, slot, ...values })));
-  const clear = () => form.finishWith(() => apply(clearMeal(date, slot)));
+  const save = () => form.saveWith(() => actions.plan(values));
+  const clear = () => form.finishWith(actions.clear);
+  const showRecipe = () => navigation.navigate('Recipe', { recipeId: recipe.id });
 
   function type(text) {
     form.change({ text, recipeId: null });
@@ -60,8 +52,13 @@ const MealEditorScreen = ({ route }) => {
         onChangeText={type}
         onSubmitEditing={save}
       />
+      {recipes.length > 0 && (
+        <>
+          <Button icon="book-outline" label="Show recipe" disabled={!recipe} onPress={showRecipe} />
+          <AddIngredientsButton recipe={recipe} />
+        </>
+      )}
       {meal && <Button kind="warning" icon="trash-outline" label="Clear meal" onPress={clear} />}
-      {recipes.length > 0 && <AddIngredientsButton recipe={recipe} />}
     </>
   );
 

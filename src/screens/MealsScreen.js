@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/common/Button';
 import Page from '../components/common/Page';
 import MealCalendarNotice from '../components/meals/MealCalendarNotice';
 import MealDay from '../components/meals/MealDay';
-import { SPACE } from '../config/theme';
+import { useTodayInView } from '../components/meals/useTodayInView';
 import { selectToday } from '../redux/slices/clock/clockSlice';
 import {
   returnedToToday,
@@ -23,9 +22,17 @@ const MealsScreen = () => {
   const today = useSelector(selectToday);
   const week = useSelector(selectShownWeek);
   const isThisWeek = useSelector(selectThisWeek) === week;
+  const days = daysFrom(week, 7);
+  const { pageProps, noteDayLayout } = useTodayInView(days, today);
 
   const turnButton = (label, icon, count) => (
-    <Button iconOnly icon={icon} label={label} onPress={() => dispatch(turnWeek(count))} />
+    <Button
+      iconOnly
+      repeatable
+      icon={icon}
+      label={label}
+      onPress={() => dispatch(turnWeek(count))}
+    />
   );
 
   const actions = (
@@ -37,20 +44,21 @@ const MealsScreen = () => {
   );
 
   return (
-    <Page title={`Meals, ${formatWeek(week, today, 'MMM')}`} actions={actions}>
+    <Page title={`Meals, ${formatWeek(week, today, 'MMM')}`} actions={actions} {...pageProps}>
       <MealCalendarNotice />
-      <View style={styles.days}>
-        {daysFrom(week, 7).map((date) => (
-          <MealDay key={date} date={date} isToday={date === today} />
-        ))}
-      </View>
+      {days.map((date, index) => (
+        <MealDay
+          key={date}
+          date={date}
+          isToday={date === today}
+          onLayout={({ nativeEvent }) => noteDayLayout(index, nativeEvent.layout)}
+        />
+      ))}
       {!isThisWeek && (
         <Button kind="plain" label="Back to today" onPress={() => dispatch(returnedToToday())} />
       )}
     </Page>
   );
 };
-
-const styles = StyleSheet.create({ days: { flexGrow: 1, gap: SPACE.m } });
 
 export default MealsScreen;

@@ -40,6 +40,47 @@ test('if the calendar refuses, the plan is kept and the user is told', async () 
   expect(screen.queryByText('Try again')).toBeNull();
 });
 
+describe('with a recipe planned for tonight', () => {
+  const TONIGHT = 'Dinner, Tuesday 15 June: Soup';
+
+  beforeEach(async () => {
+    await openMeals({ stored: { recipes: [recipe('Soup', ['Leeks'], { steps: 'Simmer.' })] } });
+    await press(/^Dinner, Tuesday/);
+    await press('Soup', 'checkbox');
+    await press('Save');
+  });
+
+  test('Today’s card opens this week, and the slot leads to the steps', async () => {
+    await press('Next week');
+    await press('Today', 'tab');
+    await press('Meals: dinner, Soup');
+    await press(TONIGHT);
+    await press('Show recipe');
+    expect(screen.getByText('Simmer.')).toBeOnTheScreen();
+  });
+
+  test('Undo brings a cleared meal back, with its recipe and its event', async () => {
+    await press(TONIGHT);
+    await press('Clear meal');
+    expect(device.events).toEqual([]);
+    await press('Undo');
+    expect(screen.getByRole('button', { name: TONIGHT })).toBeOnTheScreen();
+    expect(disk.records('mealPlan')).toMatchObject([{ recipeId: 'Soup' }]);
+    expect(device.events).toMatchObject([{ title: 'Soup' }]);
+  });
+
+  test('Undo leaves a meal that was planned since', async () => {
+    await press(TONIGHT);
+    await press('Clear meal');
+    await press(/^Dinner, Tuesday/);
+    type('Meal', 'Pie');
+    await press('Save');
+    await press('Undo');
+    expect(screen.getByText(/^“Soup” was not brought back/)).toBeOnTheScreen();
+    expect(disk.records('mealPlan')).toMatchObject([{ text: 'Pie' }]);
+  });
+});
+
 test('the meal week across a clock change has each day once', async () => {
   setTimeZone('America/New_York');
   await openMeals({ now: '2027-11-07T09:00', stored: { settings: [{ weekStartsOn: 0 }] } });

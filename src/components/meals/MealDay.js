@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { MEAL_SLOTS } from '../../config/meals';
@@ -47,14 +46,14 @@ const Slot = ({ date, slot, title, isStacked }) => {
 };
 
 /** A day of the plan with its three slots. */
-const MealDay = ({ date, isToday }) => {
+const MealDay = ({ date, isToday, onLayout }) => {
   const styles = useStyles();
   const isTablet = useIsTablet();
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width < ONE_ROW_WIDTH * fontScale + (isTablet ? DATE_WIDTH * fontScale : 0);
   const meals = useSelector((state) => selectMealsOfDay(state, date));
   return (
-    <View style={[styles.day, isTablet && styles.wideDay]}>
+    <View style={[styles.day, isTablet && styles.wideDay]} onLayout={onLayout}>
       <Label
         heading={2}
         size={isTablet ? 'large' : 'body'}
@@ -99,4 +98,4 @@ const useStyles = themedStyles(({ colors, shadow }) =>
   }),
 );
 
-export default memo(MealDay);
+export default MealDay;

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useIsTablet } from '../../hooks/useTheme';
 import { selectLacksAccess } from '../../redux/slices/access/accessSlice';
 import {
+  listChosen,
   selectHasListed,
   selectOpenItems,
   selectShoppingError,
@@ -24,6 +25,7 @@ function selectEmptyText(state) {
 }
 
 const ShoppingCard = () => {
+  const dispatch = useDispatch();
   const isTablet = useIsTablet();
   const items = useSelector(selectTopItems, shallowEqual);
   const count = useSelector((state) => selectOpenItems(state).length);
@@ -34,6 +36,7 @@ const ShoppingCard = () => {
       icon="cart"
       title={count > ITEMS_SHOWN ? `Shopping · ${ITEMS_SHOWN} of ${count}` : 'Shopping'}
       summary={items.map((item) => item.title).join(', ') || emptyText}
+      onOpen={() => count > 0 && dispatch(listChosen(items[0].listId))}
     >
       <View>
         {items.map(({ id, title }) => (

@@ -5,11 +5,20 @@ import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Row from '../common/Row';
 
-/** A card on Today that opens its `tab`. `summary` is its content in words, for screen readers. */
-const TodayCard = ({ tab, icon, title, summary, children }) => {
+/**
+ * A card on Today that opens its `tab`, which `onOpen` can first turn to what the card shows.
+ * `summary` is its content in words, for screen readers.
+ */
+const TodayCard = ({ tab, icon, title, summary, onOpen, children }) => {
   const { navigate } = useNavigation();
+
+  function open() {
+    onOpen?.();
+    navigate(tab);
+  }
+
   return (
-    <Card aria-label={`${title}: ${summary}`} onPress={() => navigate(tab)}>
+    <Card aria-label={`${title}: ${summary}`} onPress={open}>
       <Row>
         <Icon name={icon} size={22} tone="accent" />
         <Label bold size="large" tone="quiet" style={styles.title}>
