@@ -9,7 +9,7 @@ function loadModules(flavour) {
   let modules;
   jest.isolateModules(() => {
     const device = require('./standIn').createStandIn(flavour);
-    const makeStore = require('../src/api/stores/deviceStores')[`${flavour}Store`];
+    const makeStore = require(`../src/api/stores/${flavour}Store`)[`${flavour}Store`];
     jest.doMock('../src/api/stores', () => ({
       STORES: { event: makeStore(device.api), reminder: makeStore(device.api) },
     }));
