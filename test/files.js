@@ -19,7 +19,7 @@ export const files = {
   },
 
   api: {
-    Paths: { cache: CACHE },
+    Paths: { cache: CACHE, document: 'file:///documents' },
 
     File: class File {
       static pickFileAsync = async () =>
