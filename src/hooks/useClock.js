@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { repliesDoubted } from '../redux/slices/calendar/calendarSlice';
 import { clockTicked } from '../redux/slices/clock/clockSlice';
 import { MINUTE } from '../utils/days';
 
@@ -19,7 +20,9 @@ export function useClock() {
     }
     schedule();
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') tick();
+      if (state !== 'active') return;
+      tick();
+      dispatch(repliesDoubted());
     });
     return () => {
       clearTimeout(timer);

@@ -2,6 +2,8 @@
 import { LIMITS } from '../../config/limits';
 import { MEAL_SLOTS } from '../../config/meals';
 import { EVERYONE_COLOR } from '../../config/theme';
+import { isZone } from '../../utils/zones';
+import { FREQUENCIES } from '../calendar/recurrence';
 
 export const FORMAT_VERSION = 1;
 
@@ -23,6 +25,26 @@ const clockText = matching(/^([01]\d|2[0-3]):[0-5]\d$/);
 const ingredient = (value) => isObject(value) && text(value.name) && text(value.qty ?? '');
 const channel = (value) =>
   isObject(value) && [value.familyId, value.calendarId, value.identity].every(text);
+const whole = (min, max) => (value) => Number.isInteger(value) && within({ min, max })(value);
+const having = (checks) => (value) =>
+  isObject(value) && Object.entries(checks).every(([name, check]) => check(value[name]));
+const ifGiven = (check) => optional(orNull(check));
+const recurrenceRule = having({
+  frequency: oneOf(FREQUENCIES),
+  interval: ifGiven(whole(1, 999)),
+  endDate: ifGiven(instant),
+  // From 1 (Sunday) to 7.
+  daysOfTheWeek: ifGiven(listOf(having({ dayOfTheWeek: whole(1, 7) }))),
+});
+const changedOccurrence = having({
+  startDate: optional(instant),
+  endDate: optional(instant),
+  title: ifGiven(text),
+  notes: ifGiven(text),
+  location: ifGiven(text),
+});
+const exceptions = (value) =>
+  mapOf(orNull(changedOccurrence))(value) && Object.keys(value).every(day);
 
 const NEVER = new Date(0).toISOString();
 const STAMPED = { id: [text], updatedAt: [instant, NEVER], stamps: [optional(mapOf(instant))] };
@@ -180,6 +202,11 @@ export const BUILT_IN_TYPES = {
     title: [orNull(text), null],
     notes: [orNull(text), null],
     allDay: [flag, false],
+    location: [ifGiven(text)],
+    // A series; see domain/calendar/series.js.
+    recurrenceRule: [ifGiven(recurrenceRule)],
+    timeZone: [ifGiven(isZone)],
+    exceptions: [optional(exceptions)],
   }),
   reminders: local('shopping lists', {
     id: [text],
@@ -190,7 +217,17 @@ export const BUILT_IN_TYPES = {
   }),
 };
 
-export const RECORD_TYPES = { ...FAMILY_TYPES, ...BUILT_IN_TYPES };
+/** The series that this device made in Android's calendar, which cannot tell their whole rule. */
+const madeSeries = local('repeating events', {
+  id: [text],
+  calendarId: [text],
+  startDate: [instant],
+  frequency: [oneOf(FREQUENCIES)],
+  interval: [whole(1, 999), 1],
+  otherWeekdays: [listOf(whole(1, 7)), []],
+});
+
+export const RECORD_TYPES = { ...FAMILY_TYPES, ...BUILT_IN_TYPES, madeSeries };
 
 /** The record with its defaults filled in and unknown fields kept, or null if it is not valid. */
 export function readRecord(type, stored) {
