@@ -1,7 +1,7 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { keepCalendarRead } from './slices/calendar/calendarReading';
 import { keepFamilyInStep } from './slices/sharing/carrierSync';
-import { dropOldMeals, keepMealCalendar } from './slices/meals/mealUpkeep';
+import { keepMealCalendar } from './slices/meals/mealUpkeep';
 import { keepRecordsSaved } from './records/persistence';
 import { recordsReducer } from './records';
 import { keepListsRead } from './slices/shopping/shoppingReading';
@@ -37,7 +37,6 @@ const LISTENERS = [
   widenEachNewDay,
   keepListsRead,
   keepMealCalendar,
-  dropOldMeals,
   keepFamilyInStep,
 ];
 

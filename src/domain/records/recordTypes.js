@@ -48,7 +48,7 @@ const exceptions = (value) =>
 
 const NEVER = new Date(0).toISOString();
 const STAMPED = { id: [text], updatedAt: [instant, NEVER], stamps: [optional(mapOf(instant))] };
-const TOMBSTONE = { ...STAMPED, deleted: [flag] };
+const TOMBSTONE = { ...STAMPED, deleted: [flag], lastName: [optional(text)] };
 
 /**
  * A field is `[check]`, or `[check, default]` if it may be left out. A shared record is stamped
