@@ -30,6 +30,36 @@ const forbidding = (files, ...paths) => ({
   rules: { 'no-restricted-imports': ['error', { paths: paths.flat() }] },
 });
 
+/** Follows imports as Metro does for that platform, so that a cycle through either twin is seen. */
+const resolvingAs = (platform, files) => ({
+  files,
+  settings: { 'import/resolver': { node: { extensions: [`.${platform}.js`, '.js'] } } },
+});
+
+/** The browser's globals that a phone has too. The network's are left out: the app uses none. */
+const PHONE_GLOBALS = [
+  ...['setTimeout', 'clearTimeout', 'requestAnimationFrame', 'cancelAnimationFrame'],
+  ...['AbortController', 'atob', 'btoa', 'TextDecoder', 'TextEncoder'],
+];
+
+const BROWSER_GLOBALS = Object.keys(globals.browser)
+  .filter((name) => !PHONE_GLOBALS.includes(name))
+  .map((name) => ({ name, message: 'Only a .web.js file may use what only a browser has.' }));
+
+const named = (...names) => `property.name=/^(${names.join('|')})$/`;
+
+const ITERATOR = `[object.callee.${named('keys', 'values', 'entries', 'matchAll')}][object.callee.object.name!="Object"]`;
+
+const NOT_IN_HERMES = [
+  `MemberExpression[object.name=/^(Object|Map)$/][${named('groupBy')}]`,
+  `MemberExpression[${named('toSorted')}]`,
+  `MemberExpression${ITERATOR}:not([${named('next')}])`,
+  'MemberExpression[object.name="Iterator"]',
+  `MemberExpression[object.name="Intl"][${named('Segmenter', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Locale')}]`,
+  'Literal[regex.flags=/v/]',
+  ':matches(CallExpression, NewExpression)[callee.name="RegExp"][arguments.1.value=/v/]',
+].map((selector) => ({ selector, message: 'Hermes, the phones’ engine, lacks this.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'coverage']),
   expo,
@@ -40,6 +70,7 @@ module.exports = defineConfig([
       'no-empty': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      'preserve-caught-error': ['error', { requireCatchParameter: true }],
     },
   },
   {
@@ -58,11 +89,21 @@ module.exports = defineConfig([
       ],
     },
   },
+  resolvingAs('native', ['App.js', 'src/**']),
+  resolvingAs('web', ['**/*.web.js']),
+  {
+    files: ['App.js', 'index.js', 'src/**'],
+    ignores: ['**/*.test.js', '**/*.web.js'],
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+      'no-restricted-syntax': ['error', ...NOT_IN_HERMES],
+    },
+  },
   forbidding(['App.js', 'src/**'], HEAVY_ROOTS, DEVICE_LIBRARIES),
   forbidding(['src/api/**'], HEAVY_ROOTS),
   forbidding(['src/{domain,utils,config}/**'], HEAVY_ROOTS, DEVICE_LIBRARIES, UI_LIBRARIES),
   {
-    files: ['*.config.js', '{bench,bin,e2e,scripts,test}/**'],
+    files: ['*.config.js', '{bench,bin,e2e,plugins,scripts,test}/**'],
     languageOptions: { globals: globals.node },
   },
   {
