@@ -5,7 +5,7 @@ const [untransformed, ...otherPatterns] = transformIgnorePatterns;
 
 const common = {
   testEnvironment: '<rootDir>/test/environment.js',
-  modulePathIgnorePatterns: ['<rootDir>/bench/', '<rootDir>/dist/'],
+  modulePathIgnorePatterns: ['<rootDir>/(bench|dist|test-results)/'],
   transformIgnorePatterns: [
     untransformed.replace('(?!(', '(?!(immer|react-redux|'),
     ...otherPatterns,

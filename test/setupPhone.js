@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform, ReactNativeVersion } from 'react-native';
 import { appStateListeners, device } from './device';
 import { disk } from './disk';
 import { files } from './files';
@@ -21,6 +21,10 @@ jest.mock('expo-sharing', () => require('./files').files.api);
 jest.mock('expo-brightness');
 jest.mock('expo-keep-awake');
 
+// The preset reports a made-up version, for which React Navigation takes a deprecated path.
+const { major, minor } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor });
+
 beforeEach(() => {
   jest.clearAllMocks();
   device.reset();
@@ -32,7 +36,8 @@ beforeEach(() => {
     return { remove: () => appStateListeners.delete(listener) };
   });
   jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
 // React and the listener middleware report faults by logging them.
-afterEach(() => expect(console.error.mock.calls).toEqual([]));
+afterEach(() => expect([...console.error.mock.calls, ...console.warn.mock.calls]).toEqual([]));
