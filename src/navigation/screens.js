@@ -1,3 +1,4 @@
+import CalendarEditorScreen from '../screens/CalendarEditorScreen';
 import CalendarsScreen from '../screens/CalendarsScreen';
 import ClusterScreen from '../screens/ClusterScreen';
 import ConflictsScreen from '../screens/ConflictsScreen';
@@ -5,6 +6,7 @@ import EventEditorScreen from '../screens/EventEditorScreen';
 import FamilyScreen from '../screens/FamilyScreen';
 import InviteAcceptScreen from '../screens/InviteAcceptScreen';
 import ItemEditorScreen from '../screens/ItemEditorScreen';
+import ListEditorScreen from '../screens/ListEditorScreen';
 import MealEditorScreen from '../screens/MealEditorScreen';
 import MealsScreen from '../screens/MealsScreen';
 import MemberEditorScreen from '../screens/MemberEditorScreen';
@@ -34,6 +36,7 @@ export const TABS = [
 
 /** The modal screens, by route name. */
 export const SHEETS = {
+  CalendarEditor: CalendarEditorScreen,
   Calendars: CalendarsScreen,
   Cluster: ClusterScreen,
   Conflicts: ConflictsScreen,
@@ -41,6 +44,7 @@ export const SHEETS = {
   Family: FamilyScreen,
   InviteAccept: InviteAcceptScreen,
   ItemEditor: ItemEditorScreen,
+  ListEditor: ListEditorScreen,
   MealEditor: MealEditorScreen,
   MemberEditor: MemberEditorScreen,
   PasteNote: PasteNoteScreen,

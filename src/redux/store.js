@@ -4,6 +4,8 @@ import { keepFamilyInStep } from './slices/sharing/carrierSync';
 import { keepMealCalendar } from './slices/meals/mealUpkeep';
 import { keepRecordsSaved } from './records/persistence';
 import { recordsReducer } from './records';
+import { keepCalendarsOfDeletedMembers } from './slices/calendar/calendarLinks';
+import { finishLapsedDeletes } from './slices/shopping/itemDeleting';
 import { keepListsRead } from './slices/shopping/shoppingReading';
 import accessSlice from './slices/access/accessSlice';
 import routinesSlice from './slices/routines/routinesSlice';
@@ -35,7 +37,9 @@ const LISTENERS = [
   keepRecordsSaved,
   keepCalendarRead,
   widenEachNewDay,
+  keepCalendarsOfDeletedMembers,
   keepListsRead,
+  finishLapsedDeletes,
   keepMealCalendar,
   keepFamilyInStep,
 ];
