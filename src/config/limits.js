@@ -12,4 +12,5 @@ export const LIMITS = {
   // Android saves a larger value but cannot read it back.
   storedBytes: 1_500_000,
   invitationBytes: 5_000_000,
+  copyBytes: 20_000_000,
 };

@@ -8,6 +8,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import StorageNotices from '../components/records/StorageNotices';
 import { useOpenedInvitations, useSyncOnLeaving } from '../components/sharing/useSharing';
 import { useReducedMotion, useTheme } from '../hooks/useTheme';
 import { selectStage } from '../redux/slices/onboarding/onboarding';
@@ -60,6 +61,7 @@ const FamilyNavigation = () => {
       linking={linking}
       documentTitle={DOCUMENT_TITLE}
     >
+      <StorageNotices />
       <Stack.Navigator
         screenLayout={frameScreen}
         screenOptions={{ headerShown: false, ...transition, cardStyle: styles.fill }}

@@ -13,7 +13,6 @@ import WallHub from '../hub/WallHub';
 import CrashGuard from './CrashGuard';
 import FeedbackProvider from './FeedbackProvider';
 import TapGuard from './TapGuard';
-import StorageNotices from '../records/StorageNotices';
 
 const FONT_FILES = {
   [FONTS.regular]: Nunito_500Medium,
@@ -46,7 +45,6 @@ const AppFrame = ({ children }) => {
             <WallHub>
               <FeedbackProvider>
                 <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
-                  <StorageNotices />
                   {children}
                 </SafeAreaView>
               </FeedbackProvider>

@@ -6,8 +6,8 @@ import Icon from './Icon';
 import Label from './Label';
 import Row from './Row';
 
-/** A warning that stays while its cause does. `action` is `{ label, onPress }`. */
-const Notice = ({ message, action, style }) => {
+/** A warning that stays while its cause does. `action` is `{ label, onPress }`; children follow it. */
+const Notice = ({ message, action, style, children }) => {
   const styles = useStyles();
   return (
     <Row style={[styles.notice, style]}>
@@ -17,6 +17,7 @@ const Notice = ({ message, action, style }) => {
           {message}
         </Label>
         {action && <Button {...action} />}
+        {children}
       </Row>
     </Row>
   );

@@ -23,6 +23,7 @@ const instant = (value) => text(value) && !Number.isNaN(Date.parse(value));
 const day = (value) => matching(/^\d{4}-\d\d-\d\d$/)(value) && instant(value);
 const clockText = matching(/^([01]\d|2[0-3]):[0-5]\d$/);
 const ingredient = (value) => isObject(value) && text(value.name) && text(value.qty ?? '');
+const snapshot = (value) => isObject(value) && text(value.id) && listOf(text)(value.types);
 const channel = (value) =>
   isObject(value) && [value.familyId, value.calendarId, value.identity].every(text);
 const whole = (min, max) => (value) => Number.isInteger(value) && within({ min, max })(value);
@@ -70,17 +71,24 @@ const shared = (label, fields, localFields = []) => ({
 
 /** The types that the app holds in memory, in the order in which they are saved. */
 export const FAMILY_TYPES = {
-  // First, so that the copy is safe before what it stands for is overwritten.
+  // The way back from the last whole change.
   replacedFamily: local(
     'replaced family',
-    { name: [text], records: [isObject] },
+    {
+      name: [text],
+      way: [oneOf(['merge', 'replace', 'restore', 'sample']), 'replace'],
+      snapshot: [orNull(snapshot), null],
+      // Version 1.0.0 has these instead of a snapshot.
+      records: [isObject, {}],
+    },
     () => 'replacedFamily',
   ),
   sharing: local(
     'sharing settings',
     {
-      // Between accepting an invitation and choosing this device's calendars.
+      // Between accepting an invitation, or restoring a copy, and choosing this device's calendars.
       isJoining: [flag, false],
+      isRestored: [flag, false],
       channel: [orNull(channel), null],
       isStopping: [flag, false],
       // Takes over once this device's carriers have left `channel`.
