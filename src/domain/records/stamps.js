@@ -18,7 +18,9 @@ export const tombstoneOf = (record, now) => ({
  * record's stamps it whole, and no earlier than that: it replaces a version that is held elsewhere.
  */
 export function editRecord(type, previous, { updatedAt, stamps, ...edit }, now) {
-  if (edit.deleted) return { ...edit, ...tombstoneOf(previous, now) };
+  const earliest = Math.max(now, Date.parse(updatedAt) || 0);
+  if (edit.deleted) return { id: previous?.id, ...edit, updatedAt: nextStamp(previous, earliest) };
+
   const { isShared, localFields, label } = RECORD_TYPES[type];
   const base = previous?.deleted ? undefined : previous;
   const record = readRecord(type, { ...base, ...edit });
@@ -27,7 +29,7 @@ export function editRecord(type, previous, { updatedAt, stamps, ...edit }, now) 
   const changed = Object.keys(changedFields(base ?? {}, record));
   if (!isShared) return changed.length > 0 ? record : previous;
 
-  const time = Date.parse(nextStamp(previous, Math.max(now, Date.parse(updatedAt) || 0)));
+  const time = Date.parse(nextStamp(previous, earliest));
   const isWhole = !base || Date.parse(updatedAt) > Date.parse(base.updatedAt);
   if (isWhole) return withTimes(record, new Map([[ALL, time]]));
   if (changed.length === 0) return previous;

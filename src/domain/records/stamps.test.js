@@ -22,6 +22,18 @@ test('a restored record is later than its tombstone', () => {
   });
 });
 
+test('an edit stamps only the parts that it changes', () => {
+  expect(editRecord('members', ana, { ...ana, name: 'Anna' }, NOW + 5).stamps).toEqual({
+    all: ana.updatedAt,
+    name: '2027-06-15T09:00:00.005Z',
+  });
+});
+
+test('an edit can outdo a version that this device does not hold', () => {
+  const updatedAt = '2030-01-01T00:00:00.000Z';
+  expect(editRecord('members', ana, { updatedAt }, NOW)).toEqual({ ...ana, updatedAt });
+});
+
 test('a record that could not be read back is refused', () => {
   expect(() => editRecord('members', ana, { color: 'red' }, NOW)).toThrow('members is not valid');
 });
