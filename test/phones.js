@@ -1,5 +1,7 @@
 // Several phones in one test, each with its own modules, disk, files and calendar store, and the
 // calendar service between them.
+import { readRecord } from '../src/domain/records/recordTypes';
+import { bySharedType, sharedPart } from '../src/domain/sharing/sharedData';
 import { MINUTE } from '../src/utils/days';
 import { calendar, FAMILY } from './household';
 
@@ -23,6 +25,9 @@ function loadModules(flavour) {
       ...require('../src/redux/slices/clock/clockSlice'),
       ...require('../src/redux/slices/calendar/eventSelectors'),
       ...require('../src/redux/slices/family/family'),
+      ...require('../src/redux/slices/meals/mealSelectors'),
+      ...require('../src/redux/slices/meals/mealsSlice'),
+      ...require('../src/redux/slices/meals/recipes'),
       ...require('../src/redux/slices/sharing/invitations'),
       ...require('../src/redux/slices/sharing/sharingSlice'),
       ...require('../src/redux/records/storageSlice'),
@@ -39,6 +44,7 @@ export function createPhone(flavour, calendarId) {
 
     async install(stored = {}) {
       for (const standIn of [phone.device, phone.disk, phone.files]) standIn.reset();
+      phone.clockError = 0;
       phone.disk.fill(stored);
       phone.device.calendars = [calendar(calendarId, 'Shared')];
       await phone.restart();
@@ -47,12 +53,28 @@ export function createPhone(flavour, calendarId) {
       phone.store = phone.createAppStore();
       return phone.run(phone.loadRequested());
     },
+    /** While it runs, the clock is ahead by `clockError` milliseconds. */
     async run(action) {
+      jest.setSystemTime(Date.now() + phone.clockError);
       await phone.store.dispatch(action);
       await settle();
+      jest.setSystemTime(Date.now() - phone.clockError);
     },
     select: (selector) => selector(phone.store.getState()),
     startSyncing: () => phone.run(phone.startSync(phone.select(phone.selectCalendars)[0])),
+
+    /** What it has saved of the shared data, in an order that can be compared. */
+    saved: () =>
+      sharedPart(
+        bySharedType((type) =>
+          phone.disk
+            .records(type)
+            .map((stored) => readRecord(type, stored))
+            .sort((a, b) => (a.id < b.id ? -1 : 1)),
+        ),
+      ),
+    find: (type, id) => phone.disk.records(type).find((record) => record.id === id),
+    rename: (id, name) => phone.run(phone.saveMember({ id, name })),
 
     /** The carriers in its calendar that it wrote itself. */
     ownCarriers: () =>
@@ -67,10 +89,13 @@ export function createPhone(flavour, calendarId) {
   return phone;
 }
 
-/** Brings `to` up to date with the carriers of `from`. `alter` gets the list of their notes. */
-export function deliver(from, to, alter = (notes) => notes) {
+/** Notes as Google's editor stores them. */
+export const asHtml = (text) =>
+  `<html-blob><p>${text.replaceAll('\n', '&nbsp;</p>\r\n<p>').replace(/[\w-]{90}/g, '$&<wbr>\r\n')}</p></html-blob>`;
+
+/** Gives `to` the carriers that `from` has, or once had. `alter` gets the list of their notes. */
+export function deliver(from, to, alter = (notes) => notes, carriers = from.ownCarriers()) {
   const origin = from.select(from.selectDeviceId);
-  const carriers = from.ownCarriers();
   const arrived = alter(carriers.map(({ notes }) => notes)).map((notes, index) => ({
     ...carriers[index],
     id: `${origin}-${index}`,
@@ -84,12 +109,12 @@ export function deliver(from, to, alter = (notes) => notes) {
 /** Lets time pass, after which these phones' clocks tick. */
 export async function wait(phones, minutes = 5) {
   jest.setSystemTime(Date.now() + minutes * MINUTE);
-  for (const phone of phones) await phone.run(phone.clockTicked());
+  for (const phone of phones) await phone.run((dispatch) => dispatch(phone.clockTicked()));
 }
 
 /** Keeps these phones online until what one knows has had time to reach the others. */
-export async function goOnline(phones, alter) {
-  for (let round = 0; round < 3; round++) {
+export async function goOnline(phones, { alter, rounds = 3 } = {}) {
+  for (let round = 0; round < rounds; round++) {
     for (const from of phones) {
       for (const to of phones) if (to !== from) deliver(from, to, alter);
     }

@@ -3,10 +3,15 @@ import { canCarry } from '../../domain/sharing/carriers';
 import { useAsk } from '../../hooks/useFeedback';
 import { isBuiltIn, selectLacksAccess } from '../../redux/slices/access/accessSlice';
 import { selectCalendars } from '../../redux/slices/calendar/calendarLinks';
-import { selectSharing, startSync } from '../../redux/slices/sharing/sharingSlice';
+import {
+  selectSharing,
+  selectSyncProblem,
+  startSync,
+} from '../../redux/slices/sharing/sharingSlice';
 import { describeCalendar } from '../calendar/describeCalendar';
 import Label from '../common/Label';
 import ListRow from '../common/ListRow';
+import Notice from '../common/Notice';
 import PermissionCard from '../common/PermissionCard';
 import SyncStatus from './SyncStatus';
 
@@ -15,6 +20,7 @@ const SyncChoice = () => {
   const dispatch = useDispatch();
   const ask = useAsk();
   const { channel } = useSelector(selectSharing);
+  const problem = useSelector(selectSyncProblem);
   const lacksAccess = useSelector((state) => selectLacksAccess(state, 'event'));
   const calendars = useSelector(selectCalendars).filter(canCarry);
 
@@ -40,6 +46,7 @@ const SyncChoice = () => {
   if (lacksAccess) return <PermissionCard kind="event" />;
   return (
     <>
+      {problem && <Notice message={problem} />}
       <Label tone="quiet">
         Later edits can travel by themselves through a calendar that you already share. Choose the
         same one on every device. Choosing it here does not show its events.

@@ -2,8 +2,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useAsk } from '../../hooks/useFeedback';
 import {
   selectChannelCalendar,
-  selectOutgoing,
   selectSharing,
+  selectSilence,
   selectSyncProblem,
   stopSync,
   syncRequested,
@@ -24,7 +24,7 @@ const SyncStatus = () => {
   const { isStopping } = useSelector(selectSharing);
   const calendar = useSelector(selectChannelCalendar);
   const problem = useSelector(selectSyncProblem);
-  const leavesRecipesOut = useSelector((state) => selectOutgoing(state)?.leavesRecipesOut);
+  const silence = useSelector(selectSilence);
 
   async function stop() {
     if (await ask(CONFIRMATION)) dispatch(stopSync());
@@ -45,9 +45,7 @@ const SyncStatus = () => {
           action={{ label: 'Try again', onPress: () => dispatch(syncRequested()) }}
         />
       )}
-      {leavesRecipesOut && (
-        <Notice message="There are too many recipes for the calendar, so they travel by invitation file. Everything else still syncs." />
-      )}
+      {silence && !isStopping && <Notice message={silence} />}
       {!isStopping && <Button kind="warning" label="Stop syncing" onPress={stop} />}
     </>
   );

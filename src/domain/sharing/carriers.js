@@ -1,98 +1,43 @@
-// What a calendar's carriers hold, and what this device must write to it.
-import { groupBy } from '../../utils/collections';
+// Where carriers stand in a calendar. Phones sync only the weeks around today, so a carrier is dated
+// a week ahead, and replaced once that day has passed.
 import { dayOf, daysBetween, instantOf, rangeOfDays, shiftDay } from '../../utils/days';
-import {
-  checksumOf,
-  fromPayload,
-  partCountOf,
-  readNotes,
-  toPayload,
-  writeNotes,
-} from './carrierNotes';
-import { addsTo, mergeData } from './merge';
-import { bySharedType, readSharedRecord } from './sharedData';
+import { readNotes, writeNotes } from './carrierNotes';
 
-export const MAX_CARRIERS = 20;
-
-/** Phones sync only the weeks around today, so carriers are dated ahead and moved once past. */
 const DAYS_AHEAD = 7;
 const START_MINUTES = 4 * 60;
 const LENGTH_MINUTES = 5;
 
-/** Where to look: around today, and on the day where this device last left its carriers. */
+/** How long after its day a carrier still shows that its device is in use. */
+const DAYS_OF_GRACE = 3;
+
+/** The most days for which other devices go by what a device last wrote. */
+export const DAYS_HEARD = DAYS_AHEAD + DAYS_OF_GRACE;
+
+/** Where to look: around today, and where this device last left carriers, whatever its clock did. */
 export const carrierRanges = (today, carrierDay) => [
   rangeOfDays(shiftDay(today, -4 * DAYS_AHEAD), 6 * DAYS_AHEAD),
-  ...(carrierDay ? [rangeOfDays(shiftDay(carrierDay, -1), 3)] : []),
+  ...(carrierDay ? [rangeOfDays(shiftDay(carrierDay, -DAYS_HEARD), 2 * DAYS_HEARD)] : []),
 ];
 
-/** The entries that carry this family's data, each with what its notes say. */
-export const findCarriers = (entries, familyId) =>
-  entries
-    .map((entry) => ({ entry, ...readNotes(entry.notes) }))
-    .filter((carrier) => carrier.familyId === familyId);
+/** The entries that are carriers, each with its `day` and what its notes say. */
+export const findCarriers = (entries) =>
+  entries.flatMap((entry) => {
+    const notes = readNotes(entry.notes);
+    return notes ? { entry, day: dayOf(entry.start), ...notes } : [];
+  });
 
-/** A record that is not valid is left out, and does not take the rest with it. */
-function readData(payload, familyId) {
-  const received = fromPayload(payload);
-  return bySharedType((type) =>
-    (received[type] ?? [])
-      .map((record) => readSharedRecord(type, record))
-      .filter((record) => record && (type !== 'family' || record.id === familyId)),
-  );
+export const isRecent = ({ day }, today) => daysBetween(day, today) <= DAYS_OF_GRACE;
+
+/** The extra day allows for a journey to another time zone. */
+export function isWellDated({ day }, today) {
+  const daysAhead = daysBetween(today, day);
+  return daysAhead >= 0 && daysAhead <= DAYS_AHEAD + 1;
 }
 
-function toSet(carriers) {
-  const [{ familyId, deviceId, part }] = carriers;
-  const texts = new Map(carriers.map((one) => [one.part.number, one.part.text]));
-  if (texts.size !== part.count) return [];
-  const payload = Array.from({ length: part.count }, (_, index) => texts.get(index + 1)).join('');
-  if (checksumOf(payload) !== part.setSum) return [];
-  return {
-    deviceId,
-    payload,
-    data: readData(payload, familyId),
-    sentAt: Math.max(...carriers.map((one) => one.part.sentAt)),
-    day: dayOf(Math.min(...carriers.map((one) => one.entry.start))),
-  };
-}
-
-/** The sets of which every part has arrived whole: `{ deviceId, payload, data, sentAt, day }`. */
-export function completeSets(carriers) {
-  const whole = carriers.filter((carrier) => carrier.part);
-  return [...groupBy(whole, (one) => `${one.deviceId} ${one.part.setSum}`).values()].flatMap(toSet);
-}
-
-/** What a device sends: all but past meals, and without the recipes if they do not fit. */
-export function outgoing(shared, today) {
-  // A meal's id starts with its date, which a tombstone has nowhere else.
-  const current = { ...shared, mealPlan: shared.mealPlan.filter(({ id }) => id >= today) };
-  for (const data of [current, { ...current, recipes: [] }]) {
-    const payload = toPayload(data);
-    if (partCountOf(payload) <= MAX_CARRIERS) {
-      return { data, payload, leavesRecipesOut: data !== current };
-    }
-  }
-  return null;
-}
-
-/** The payload that this device's carriers should take now, or null to leave them alone. */
-export function payloadToWrite({ sending, sets, ownCarriers, deviceId, today }) {
-  // An older set may lie outside what another phone syncs, so it cannot be counted on.
-  const fresh = sets.filter(({ day }) => daysBetween(day, today) <= DAYS_AHEAD);
-  if (addsTo(sending.data, mergeData(...fresh.map((set) => set.data)))) return sending.payload;
-
-  const isMisplaced = ({ entry }) => {
-    const daysAhead = daysBetween(today, dayOf(entry.start));
-    return daysAhead < 0 || daysAhead > DAYS_AHEAD + 1;
-  };
-  if (!ownCarriers.some(isMisplaced)) return null;
-  return (sets.find((set) => set.deviceId === deviceId) ?? sending).payload;
-}
-
-/** The day and the entries of the set that carries a payload. */
-export function carrierEntries(payload, { familyId, deviceId, now }) {
-  const day = shiftDay(dayOf(now), DAYS_AHEAD);
-  const entries = writeNotes(payload, { familyId, deviceId, sentAt: now }).map((notes) => ({
+/** The day and the entries of a message's carriers. `header` is as `writeNotes` takes it. */
+export function carrierEntries(payload, header) {
+  const day = shiftDay(dayOf(header.sentAt), DAYS_AHEAD);
+  const entries = writeNotes(payload, header).map((notes) => ({
     title: 'Family Command Center sync (please keep)',
     notes,
     start: instantOf(day, START_MINUTES),

@@ -14,7 +14,7 @@ export const bySharedType = (make) =>
 
 export const living = (records) => records.filter((record) => !record.deleted);
 
-function withoutLocalFields(type, record) {
+export function withoutLocalFields(type, record) {
   const copy = { ...record };
   for (const name of FAMILY_TYPES[type].localFields) delete copy[name];
   return copy;
@@ -63,6 +63,12 @@ const IS_SOUND = {
   mealPlan: ({ id, date, slot }) => id === `${date}:${slot}`,
 };
 
+/** A tombstone may hold a later star or move, which counts again if the record comes back. */
+const isSoundTombstone = (type, record) =>
+  type !== 'family' &&
+  withoutDeletedContent(type, record).deleted &&
+  FAMILY_TYPES[type].fields.every(([name, [check]]) => !(name in record) || check(record[name]));
+
 /** Any other spelling could mean different instants on different devices. */
 const STAMP = /^\d{4}-\d\d-\d\d(T[\d:.]+(Z|[+-]\d\d:\d\d))?$/;
 
@@ -73,7 +79,9 @@ export function readSharedRecord(type, received) {
   if (!record) return null;
   const stamps = [record.updatedAt, ...Object.values(record.stamps ?? {})];
   if (!stamps.every((stamp) => STAMP.test(stamp))) return null;
-  const isSound = record.deleted ? type !== 'family' : (IS_SOUND[type]?.(record) ?? true);
+  const isSound = record.deleted
+    ? isSoundTombstone(type, record)
+    : (IS_SOUND[type]?.(record) ?? true);
   return isSound ? withoutLocalFields(type, record) : null;
 }
 

@@ -6,7 +6,7 @@ import { isSame } from '../../utils/collections';
  * was chosen in between is left first, so that this device's carriers go from it.
  */
 export function resumeSharing(current, kept) {
-  if (!current.channel) return kept;
+  if (!current.channel) return { ...kept, lastMessageNumber: current.lastMessageNumber };
   const wanted = kept.isStopping ? kept.nextChannel : kept.channel;
   const isStopping = !isSame(current.channel, wanted);
   const { isJoining, heardAt } = kept;

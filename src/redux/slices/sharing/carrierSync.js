@@ -1,39 +1,34 @@
-// Keeps the family in step through carriers: reads everybody's, and writes only this device's.
+// Keeps the family in step: takes in what the calendar carries, and sends what other devices lack.
 import { isAnyOf, lruMemoize } from '@reduxjs/toolkit';
-import { calendar } from '../../../api/calendar';
-import {
-  canCarry,
-  carrierEntries,
-  carrierRanges,
-  completeSets,
-  findCarriers,
-  MAX_CARRIERS,
-  payloadToWrite,
-} from '../../../domain/sharing/carriers';
+import { canCarry, carrierEntries } from '../../../domain/sharing/carriers';
 import { addsTo, mergeData } from '../../../domain/sharing/merge';
 import { checkStorable, withLocalFields } from '../../../domain/sharing/sharedData';
+import { readMessages } from '../../../domain/sharing/syncMessages';
+import { planMessages } from '../../../domain/sharing/syncPlan';
+import { explainSilence } from '../../../domain/sharing/syncSilence';
 import { coalesced } from '../../../utils/async';
 import { isSame } from '../../../utils/collections';
 import { MINUTE } from '../../../utils/days';
 import { recordsReplaced } from '../../records/recordSlice';
+import { loadFinished, selectIsSettled } from '../../records/storageSlice';
 import { checkAccess } from '../access/accessSlice';
-import { listCalendars } from '../calendar/calendarLinks';
+import { listCalendars, selectCalendars } from '../calendar/calendarLinks';
 import { clockTicked, selectToday } from '../clock/clockSlice';
 import { selectFamily } from '../family/family';
+import { readCarriers, replaceCarriers } from './carrierEvents';
 import {
   checkAllLoaded,
-  identifyDevice,
   selectChannelCalendar,
+  selectExpectedDevices,
   selectHeld,
-  selectOutgoing,
   selectSharedData,
   selectSharing,
+  selectVersions,
   sharingChanged,
   syncFinished,
   syncRequested,
   takePart,
 } from './sharingSlice';
-import { loadFinished, selectIsLoaded } from '../../records/storageSlice';
 
 /** Calendar services throttle quick writes, so edits are batched. */
 const PAUSE_BETWEEN_WRITES = 3 * MINUTE;
@@ -44,126 +39,131 @@ const PAUSE_BEFORE_REPEATING = 60 * MINUTE;
 const PROBLEMS = {
   access: 'Calendar access is needed.',
   gone: 'The chosen calendar is missing, renamed, read-only or hidden. Stop, and choose it again.',
-  newer: 'Another device has a newer version of the app. Update the app to get its edits.',
-  tooLarge: `Even without recipes, the family is too large for ${MAX_CARRIERS} sync events. Send your edits with Invite.`,
   damaged:
     'This device’s sync events were changed or removed. They are written again within the hour.',
+  leftBehind:
+    'Syncing has stopped, but its calendar is missing, read-only or hidden. Delete any sync events that are left there in the calendar app.',
 };
 
-/** Whether the user stopped, or the device now belongs to another family. */
-function selectIsLeaving(state) {
+/** "sync", "leave" (the user stopped, or joined another family), or null for nothing to do now. */
+function selectTask(state) {
   const { channel, isStopping } = selectSharing(state);
-  return isStopping || channel?.familyId !== selectFamily(state)?.id;
+  if (!channel || !selectIsSettled(state)) return null;
+  return isStopping || channel.familyId !== selectFamily(state)?.id ? 'leave' : 'sync';
 }
+
+/** Whether a task that began in an `earlier` state is still wanted. */
+const hasSameTask = (state, earlier) =>
+  selectTask(state) === selectTask(earlier) &&
+  isSame(selectSharing(state).channel, selectSharing(earlier).channel);
 
 /** Most reads find the carriers unchanged. */
-const readSets = lruMemoize(completeSets, isSame);
+const messagesIn = lruMemoize(readMessages, isSame);
 
-const takeIn = (sets) => (dispatch, getState) => {
+const takeIn = (messages) => (dispatch, getState) => {
   const state = getState();
-  const received = mergeData(...sets.map((set) => set.data));
-  if (addsTo(received, selectSharedData(state))) {
-    const held = selectHeld(state);
-    const next = withLocalFields(mergeData(selectSharedData(state), received), held);
-    checkStorable(next, held);
-    dispatch(recordsReplaced(next));
-  }
-
-  const heardAt = { ...selectSharing(state).heardAt };
-  for (const { deviceId, sentAt } of sets) {
-    if (!(Date.parse(heardAt[deviceId]) >= sentAt)) heardAt[deviceId] = new Date(sentAt).toJSON();
-  }
+  const times = messages.map(({ deviceId, sentAt }) => [deviceId, new Date(sentAt).toISOString()]);
+  const heardAt = { ...selectSharing(state).heardAt, ...Object.fromEntries(times) };
   dispatch(sharingChanged({ heardAt }));
+
+  const received = mergeData(...messages.map((message) => message.data));
+  if (!addsTo(received, selectSharedData(state))) return;
+  const held = selectHeld(state);
+  const next = withLocalFields(mergeData(selectSharedData(state), received), held);
+  checkStorable(next, held);
+  dispatch(recordsReplaced(next));
 };
 
-/** Reuses this device's carriers, so that it never has more than one set's worth. */
-async function replaceCarriers(calendarId, ownCarriers, entries) {
-  for (const [index, entry] of entries.entries()) {
-    const old = ownCarriers[index]?.entry;
-    if (old) await calendar.updateEntry(old, () => entry);
-    else await calendar.createEntry(calendarId, { ...entry, availability: 'free', alarms: [] });
-  }
-  for (const { entry } of ownCarriers.slice(entries.length)) await calendar.deleteEntry(entry);
-}
-
-/** `pace` remembers the last write. Resolves with a problem that the user should know of. */
+/** `pace` remembers the last message. */
 const send =
-  ({ channel, deviceId, sets, ownCarriers }, pace) =>
+  ({ deviceId, own }, messages, pace) =>
   async (dispatch, getState) => {
-    const sending = selectOutgoing(getState());
-    if (!sending) return PROBLEMS.tooLarge;
-    const today = selectToday(getState());
-    const payload = payloadToWrite({ sending, sets, ownCarriers, deviceId, today });
-    if (!payload) return null;
+    const state = getState();
+    const { channel, lastMessageNumber } = selectSharing(state);
+    const [versions, today] = [selectVersions(state), selectToday(state)];
+    const { kept, payload } = planMessages({ versions, messages, deviceId, today });
+    const keptKeys = kept.flatMap(({ carriers }) => carriers.map(({ entry }) => entry.key));
+    const spare = own.filter(({ entry }) => !keptKeys.includes(entry.key));
+    if (!payload) return replaceCarriers(channel.calendarId, spare, []);
 
-    const now = Date.now();
-    const waited = pace.isUrgent ? Infinity : Math.abs(now - pace.writtenAt);
-    if (payload === pace.payload && waited < PAUSE_BEFORE_REPEATING) return PROBLEMS.damaged;
-    if (waited < PAUSE_BETWEEN_WRITES) return null;
+    const sentAt = Date.now();
+    const waited = pace.isUrgent ? Infinity : Math.abs(sentAt - pace.sentAt);
+    const isRepeat = payload === pace.payload && waited < PAUSE_BEFORE_REPEATING;
+    if (isRepeat) throw new Error(PROBLEMS.damaged);
+    if (waited < PAUSE_BETWEEN_WRITES) return;
 
-    const { day, entries } = carrierEntries(payload, { ...channel, deviceId, now });
-    await replaceCarriers(channel.calendarId, ownCarriers, entries);
+    const number = Math.max(lastMessageNumber, ...own.map(({ body }) => body?.number ?? 0)) + 1;
+    const { day, entries } = carrierEntries(payload, { ...channel, deviceId, number, sentAt });
+    dispatch(sharingChanged({ lastMessageNumber: number }));
+    await replaceCarriers(channel.calendarId, spare, entries);
     dispatch(sharingChanged({ carrierDay: day }));
-    Object.assign(pace, { writtenAt: now, payload });
-    return null;
+    Object.assign(pace, { sentAt, payload });
   };
 
-const exchange = (pace) => async (dispatch, getState) => {
-  const { channel, carrierDay } = selectSharing(getState());
-  if (!channel) return null;
-  if (!(await dispatch(checkAccess('event')))) return PROBLEMS.access;
-  await dispatch(listCalendars());
-  const found = selectChannelCalendar(getState());
-  const isUsable = Boolean(found && canCarry(found));
+const sync = (pace) => async (dispatch, getState) => {
+  const state = getState();
+  const { calendarId, familyId } = selectSharing(state).channel;
+  const calendar = selectChannelCalendar(state);
+  if (!calendar || !canCarry(calendar)) throw new Error(PROBLEMS.gone);
+  const carriers = await dispatch(readCarriers(calendarId));
+  if (!hasSameTask(getState(), state)) return {};
 
-  const ranges = carrierRanges(selectToday(getState()), carrierDay);
-  const entries = await calendar.listEntries(isUsable ? [channel.calendarId] : [], ranges);
-  const carriers = findCarriers(entries, channel.familyId);
-  const deviceId = dispatch(identifyDevice());
-  const ownCarriers = carriers.filter((carrier) => carrier.deviceId === deviceId);
-
-  checkAllLoaded(getState());
-  if (selectIsLeaving(getState())) {
-    await replaceCarriers(channel.calendarId, ownCarriers, []);
-    Object.assign(pace, { writtenAt: 0, payload: null });
-    dispatch(sharingChanged({ channel: null, isStopping: false, carrierDay: null }));
-    return null;
-  }
-  if (!isUsable) return PROBLEMS.gone;
-
-  const sets = readSets(carriers);
-  let problem = carriers.some((carrier) => carrier.isNewer) ? PROBLEMS.newer : null;
+  const messages = messagesIn([...carriers.own, ...carriers.others], familyId);
   try {
-    dispatch(takeIn(sets));
-  } catch (error) {
+    dispatch(takeIn(messages));
+  } finally {
     // What cannot be taken in must not hold back this device's own edits.
-    problem = error.message;
+    dispatch(takePart());
+    await dispatch(send(carriers, messages, pace));
   }
-  dispatch(takePart());
-  return (await dispatch(send({ channel, deviceId, sets, ownCarriers }, pace))) ?? problem;
+  const [expected, today] = [selectExpectedDevices(getState()), selectToday(state)];
+  return { silence: explainSilence({ carriers: carriers.others, expected, familyId, today }) };
+};
+
+/** Goes by the calendar's id alone: whatever it is called now, this device's carriers may go. */
+const leave = () => async (dispatch, getState) => {
+  const state = getState();
+  const { channel, nextChannel } = selectSharing(state);
+  const { calendarId } = channel;
+  const isInReach = selectCalendars(state).some((one) => one.id === calendarId && canCarry(one));
+  if (isInReach) {
+    const { own } = await dispatch(readCarriers(calendarId));
+    await replaceCarriers(calendarId, own, []);
+  }
+  if (!hasSameTask(getState(), state)) return {};
+  const left = { channel: nextChannel, nextChannel: null, isStopping: false, carrierDay: null };
+  dispatch(sharingChanged(left));
+  return isInReach ? {} : { problem: PROBLEMS.leftBehind };
+};
+
+/** Resolves with what `syncFinished` takes. */
+const runTask = (pace) => async (dispatch, getState) => {
+  if (!(await dispatch(checkAccess('event')))) throw new Error(PROBLEMS.access);
+  await dispatch(listCalendars());
+  checkAllLoaded(getState());
+  const task = { sync, leave }[selectTask(getState())];
+  return task ? dispatch(task(pace)) : {};
 };
 
 const isSyncTrigger = isAnyOf(clockTicked, loadFinished, syncRequested);
 
-export function keepFamilyInStep({ dispatch }, listen) {
-  const pace = { writtenAt: 0, payload: null, isUrgent: false };
+export function keepFamilyInStep({ dispatch, getState }, listen) {
+  const pace = { sentAt: 0, payload: null, isUrgent: false };
   let isRequested = false;
 
-  const sync = coalesced(async () => {
+  const run = coalesced(async () => {
+    if (!selectTask(getState())) return;
     [pace.isUrgent, isRequested] = [isRequested, false];
-    dispatch(syncFinished(await dispatch(exchange(pace)).catch((error) => error.message)));
+    const outcome = await dispatch(runTask(pace)).catch((error) => ({ problem: error.message }));
+    dispatch(syncFinished(outcome));
   });
 
   listen({
     predicate: (action, state, previous) =>
-      selectIsLoaded(state) &&
-      selectSharing(state).channel !== null &&
-      (isSyncTrigger(action) ||
-        selectSharing(state).channel !== selectSharing(previous).channel ||
-        selectIsLeaving(state) !== selectIsLeaving(previous)),
-    effect(action) {
-      isRequested ||= syncRequested.match(action);
-      return sync();
+      selectTask(state) !== null && (isSyncTrigger(action) || !hasSameTask(state, previous)),
+    effect(action, { getOriginalState }) {
+      isRequested ||= syncRequested.match(action) || !hasSameTask(getState(), getOriginalState());
+      return run();
     },
   });
 }

@@ -4,13 +4,12 @@ import { DEVICE_KIND, readDeviceId } from '../../../api/thisDevice';
 import { LIMITS } from '../../../config/limits';
 import { identityOf } from '../../../domain/calendar/calendarLinks';
 import { readRecord } from '../../../domain/records/recordTypes';
-import { outgoing } from '../../../domain/sharing/carriers';
 import { byArrival } from '../../../domain/sharing/participants';
 import { bySharedType, SHARED_TYPES, sharedPart } from '../../../domain/sharing/sharedData';
+import { versionsOf } from '../../../domain/sharing/syncDigest';
 import { lineProblem, tidy } from '../../../utils/text';
 import { records } from '../../records';
 import { selectCalendars } from '../calendar/calendarLinks';
-import { selectToday } from '../clock/clockSlice';
 import { changeFamily, selectFamily } from '../family/family';
 import { isOutOfReach, selectReadProblems } from '../../records/storageSlice';
 
@@ -19,23 +18,26 @@ export const syncRequested = createAction('sharing/syncRequested');
 
 const sharingSlice = createSlice({
   name: 'sharing',
-  initialState: { deviceId: null, syncProblem: null },
+  initialState: { deviceId: null, syncProblem: null, silence: null },
   reducers: {
     deviceIdentified(state, { payload }) {
       state.deviceId = payload;
     },
-    syncFinished(state, { payload: problem }) {
+    /** `problem` is what stops this device, and `silence` why another is not heard. */
+    syncFinished(state, { payload: { problem = null, silence = null } }) {
       state.syncProblem = problem;
+      state.silence = silence;
     },
   },
   selectors: {
     selectDeviceId: (state) => state.deviceId,
     selectSyncProblem: (state) => state.syncProblem,
+    selectSilence: (state) => state.silence,
   },
 });
 
-export const { syncFinished } = sharingSlice.actions;
-export const { selectDeviceId, selectSyncProblem } = sharingSlice.selectors;
+export const { deviceIdentified, syncFinished } = sharingSlice.actions;
+export const { selectDeviceId, selectSilence, selectSyncProblem } = sharingSlice.selectors;
 
 const DEFAULTS = readRecord('sharing', {});
 
@@ -51,11 +53,17 @@ export const selectHeld = createSelector(
 
 export const selectSharedData = createSelector(selectHeld, sharedPart);
 
-export const selectOutgoing = createSelector(selectSharedData, selectToday, outgoing);
+export const selectVersions = createSelector(selectHeld, versionsOf);
 
 export const selectParticipants = createSelector(records.participants.selectAll, (participants) =>
   [...participants].sort(byArrival),
 );
+
+/** The other participants that have been heard from through a calendar. */
+export const selectExpectedDevices = (state) =>
+  selectParticipants(state).filter(
+    ({ id }) => id !== selectDeviceId(state) && selectSharing(state).heardAt[id],
+  );
 
 /** The carrying calendar, unless it is gone or its id now names another. */
 export function selectChannelCalendar(state) {
@@ -75,7 +83,7 @@ export function checkAllLoaded(state) {
 
 /** Returns this device's id. */
 export const identifyDevice = () => (dispatch, getState) => {
-  if (!selectDeviceId(getState())) dispatch(sharingSlice.actions.deviceIdentified(readDeviceId()));
+  if (!selectDeviceId(getState())) dispatch(deviceIdentified(readDeviceId()));
   return selectDeviceId(getState());
 };
 
@@ -86,7 +94,6 @@ export const takePart = () => (dispatch, getState) => {
     const since = new Date().toISOString();
     dispatch(records.participants.saved({ id, name: DEVICE_KIND, status: 'joined', since }));
   }
-  // This stamps the family only the first time, before any other device can have renamed it.
   dispatch(changeFamily({ shareStatus: 'shared' }));
   return records.participants.selectOne(getState(), id);
 };
@@ -104,6 +111,6 @@ export const startSync = (calendar) => (dispatch, getState) => {
 };
 
 /** The channel is kept until this device's carriers are removed from it. */
-export const stopSync = () => sharingChanged({ isStopping: true });
+export const stopSync = () => sharingChanged({ isStopping: true, nextChannel: null });
 
 export default sharingSlice;

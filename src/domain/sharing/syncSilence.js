@@ -1,0 +1,35 @@
+import { listed } from '../../utils/text';
+import { CARRIER_VERSION } from './carrierNotes';
+import { isRecent } from './carriers';
+
+const CHECK =
+  'Open the app there, and check that it syncs through this calendar and that both devices have the right date.';
+
+/**
+ * Why another device's edits do not arrive, going by the `carriers` of the others, or null if all
+ * do. `expected` are the participants that have been heard from before.
+ */
+export function explainSilence({ carriers, expected, familyId, today }) {
+  const recent = carriers.filter((carrier) => isRecent(carrier, today));
+  const ours = recent.filter((carrier) => carrier.familyId === familyId);
+  if (ours.some(({ version }) => version > CARRIER_VERSION)) {
+    return 'Another device has a newer version of the app. Update the app to get its edits.';
+  }
+
+  const heard = new Set(ours.filter(({ body }) => body).map(({ deviceId }) => deviceId));
+  const unreadable = ours.find(({ deviceId }) => !heard.has(deviceId));
+  if (unreadable) {
+    return unreadable.version < CARRIER_VERSION
+      ? 'Another device has an older version of the app. Update the app there to keep in step.'
+      : 'Another device’s sync events arrive damaged. If that goes on, choose another calendar.';
+  }
+
+  const silent = expected.filter(({ id }) => !heard.has(id)).map(({ name }) => `“${name}”`);
+  if (silent.length > 0) {
+    return `Nothing is heard from ${listed(silent)}. ${CHECK} Remove a device that is no longer used from Participants.`;
+  }
+  if (heard.size > 0) return null;
+  return recent.length > 0
+    ? 'Another device syncs a different family through this calendar. To share one family, tap Invite on one device and open the invitation on the other.'
+    : `Nothing is heard from another device yet. ${CHECK}`;
+}
