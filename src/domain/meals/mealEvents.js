@@ -49,8 +49,10 @@ function chooseKept(events) {
   return first.token === second?.token ? undefined : first;
 }
 
+/** A past meal's event follows an edit of its slot, but not a new name of its recipe. */
 const isOutdated = (event, meal) =>
-  event.stamp < meal.stamp || (event.version < meal.version && event.title !== meal.title);
+  event.stamp < meal.stamp ||
+  (!meal.isPast && event.version < meal.version && event.title !== meal.title);
 
 /**
  * What to do about a planned meal, given its slot's events: `create` one, or have the `kept` one

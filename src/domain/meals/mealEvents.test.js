@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { editRecord } from '../records/stamps';
 import { mealEventDetails, reconcile } from './mealEvents';
 import { mealEventsById, toPlannedMeal } from './plan';
 
@@ -77,6 +78,20 @@ test('twins that nothing tells apart are replaced, so that no two devices leave 
   const twin = { title: 'Soup', notes: '<p>[meal: 2027-06-15 dinner]</p>' };
   const twins = eventsOf([twin, twin]);
   expect(reconcile(planned('Soup', 1), twins)).toEqual({ create: true, unwanted: twins });
+});
+
+test('a later star does not put a recipe’s old name back on its event', () => {
+  const soup = editRecord('recipes', undefined, { id: 'soup', name: 'Soup' }, 1000);
+  const mealAfter = (edit, now) =>
+    toPlannedMeal(
+      { id: ID, slot: 'dinner', recipeId: 'soup', updatedAt: soup.updatedAt },
+      { soup: editRecord('recipes', soup, edit, now) },
+    );
+  const events = eventsOf([mealEventDetails(mealAfter({ name: 'Broth' }, 2000), 'a')]);
+  expect(reconcile(mealAfter({ favorite: true }, 3000), events)).toEqual({
+    kept: events[0],
+    unwanted: [],
+  });
 });
 
 test('a device in another time zone leaves the event where it is', () => {

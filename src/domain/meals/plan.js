@@ -1,5 +1,6 @@
 // A slot's meal is told by this device's plan and by the events that any device wrote for it.
-// Each carries a `version`, and versions compare as text: the plan's stamp, then the recipe's.
+// Each carries a `version`, and versions compare as text: the plan's stamp, then that of the
+// recipe's name.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { LIMITS } from '../../config/limits';
 import { MEAL_SLOTS } from '../../config/meals';
@@ -7,9 +8,7 @@ import { groupBy } from '../../utils/collections';
 import { lineProblem } from '../../utils/text';
 import { UNTITLED } from '../calendar/events';
 import { joinMarker, splitMarker } from '../calendar/markers';
-
-/** Almost two years of three meals a day, in about a quarter of what one key can hold. */
-export const MEALS_KEPT = 2000;
+import { readPart } from '../records/stampsByPart';
 
 const NEVER = new Date(0).toISOString();
 
@@ -32,18 +31,25 @@ function versioned(planStamp, recipeStamp) {
   return { stamp, version: `${stamp} ${toStamp(recipeStamp)}` };
 }
 
+/** A deleted recipe leaves its `lastName` where the plan has it under an earlier one. */
+function namingOf(recipe) {
+  if (!recipe || recipe.deleted) return { name: recipe?.lastName, namedAt: recipe?.updatedAt };
+  const { time } = readPart('recipes', recipe, 'name');
+  return { name: recipe.name, namedAt: new Date(time).toISOString() };
+}
+
 /** The meal that a plan's record stands for. A cleared slot has no `title`. */
 export function toPlannedMeal(record, recipesById) {
   const recipe = recipesById[record.recipeId];
-  const hasRecipe = Boolean(recipe) && !recipe.deleted;
+  const { name, namedAt } = namingOf(recipe);
   return {
     id: record.id,
     date: dateOfMeal(record),
     slot: record.slot,
-    title: record.deleted ? null : (hasRecipe ? recipe.name : record.text) || UNTITLED,
-    recipeId: hasRecipe ? recipe.id : null,
+    title: record.deleted ? null : name || record.text || UNTITLED,
+    recipeId: recipe && !recipe.deleted ? recipe.id : null,
     eventId: record.calendarEventId ?? null,
-    ...versioned(record.updatedAt, recipe?.updatedAt),
+    ...versioned(record.updatedAt, namedAt),
   };
 }
 
@@ -70,12 +76,3 @@ export const latestMeal = (planned, events = []) =>
     (latest, event) => (!latest || event.version > latest.version ? event : latest),
     planned,
   );
-
-/** The plan without its oldest days, once it is too long. Nothing from today on is dropped. */
-export function withoutOldMeals(records, today) {
-  const excess = records.length - MEALS_KEPT;
-  if (excess <= 0) return records;
-  return [...records]
-    .sort((a, b) => (a.id < b.id ? -1 : 1))
-    .filter((record, index) => index >= excess || dateOfMeal(record) >= today);
-}

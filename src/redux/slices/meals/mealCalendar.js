@@ -7,10 +7,13 @@ import { isDue, mealEventDetails, rangesAround, reconcile } from '../../../domai
 import { mealEventsById, toPlannedMeal } from '../../../domain/meals/plan';
 import { coalesced } from '../../../utils/async';
 import { records } from '../../records';
+import { whenSaved } from '../../records/persistence';
+import { selectIsSettled } from '../../records/storageSlice';
 import { checkAccess } from '../access/accessSlice';
-import { listCalendars, selectCalendars } from '../calendar/calendarLinks';
+import { listCalendars, selectCalendars, selectIsUnticked } from '../calendar/calendarLinks';
 import { calendarReadRequested } from '../calendar/calendarSlice';
 import { selectToday } from '../clock/clockSlice';
+import { selectFamily } from '../family/family';
 import { mealWriteFinished, selectMealCalendar, selectMealCalendarId } from './mealsSlice';
 import { selectSettings, settingsChanged } from '../settings/settings';
 
@@ -18,11 +21,18 @@ const TOKEN_LENGTH = 8;
 
 const selectFormerCalendars = (state) => selectSettings(state).formerMealCalendars;
 
+/** The id of the calendar that takes meals now. One that is unticked waits until it is ticked. */
+export function selectReceivingId(state) {
+  const id = selectMealCalendarId(state);
+  return selectIsSettled(state) && !selectIsUnticked(state, id) ? id : null;
+}
+
 const selectDueMeals = (state) =>
   records.mealPlan
     .selectWithDeleted(state)
     .filter(isDue(selectToday(state), selectSettings(state).mealCalendarChosenAt))
-    .map((record) => toPlannedMeal(record, records.recipes.selectByKey(state)));
+    .map((record) => toPlannedMeal(record, records.recipes.selectByKey(state)))
+    .map((meal) => ({ ...meal, isPast: meal.date < selectToday(state) }));
 
 /** Carries out what `reconcile` decided. Resolves with the slot's entry, if it has one. */
 async function carryOut(calendarId, meal, { create, kept, update, unwanted }) {
@@ -48,11 +58,14 @@ const rememberEvent = (meal, entry) => (dispatch, getState) => {
 };
 
 /** Puts a calendar right for these meals. One that fails does not hold up the others. */
-const writeMeals = (calendarId, meals) => async (dispatch) => {
+const writeMeals = (calendarId, meals) => async (dispatch, getState) => {
+  const familyId = selectFamily(getState())?.id;
   const events = mealEventsById(await calendar.listEntries([calendarId], rangesAround(meals)));
   let hasWritten = false;
   let failure;
   for (const meal of meals) {
+    // The meals of a family that is being replaced are written no further.
+    if (!selectIsSettled(getState()) || selectFamily(getState())?.id !== familyId) break;
     const steps = reconcile(meal, events.get(meal.id));
     hasWritten ||= steps.create || steps.update || steps.unwanted.length > 0;
     try {
@@ -78,7 +91,7 @@ const emptyFormerCalendar = (id, identity) => async (dispatch, getState) => {
   const state = getState();
   const former = selectCalendars(state).find((one) => one.id === id && one.isWritable);
   if (former && identityOf(former) === identity && id !== selectMealCalendarId(state)) {
-    const upcoming = selectDueMeals(state).filter((meal) => meal.date >= selectToday(state));
+    const upcoming = selectDueMeals(state).filter((meal) => !meal.isPast);
     const cleared = upcoming.map((meal) => ({ ...meal, title: null }));
     await dispatch(writeMeals(id, cleared));
   }
@@ -88,8 +101,10 @@ const emptyFormerCalendar = (id, identity) => async (dispatch, getState) => {
 
 const writeAllMeals = () => async (dispatch, getState) => {
   const formers = Object.entries(selectFormerCalendars(getState()));
-  const hasTarget = () => selectMealCalendarId(getState()) !== null;
+  const hasTarget = () => selectReceivingId(getState()) !== null;
   if (formers.length === 0 && !(hasTarget() && selectDueMeals(getState()).length > 0)) return;
+  // No event tells of a plan that a restart would lose. The failed save has its own notice.
+  if (!(await dispatch(whenSaved())) || !selectIsSettled(getState())) return;
 
   if (!(await dispatch(checkAccess('event')))) throw new Error('Calendar access is turned off.');
   // Listed afresh, so that an id that has come to name another calendar is never written to.

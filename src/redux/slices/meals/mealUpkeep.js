@@ -1,16 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { withoutOldMeals } from '../../../domain/meals/plan';
 import { records } from '../../records';
 import { recordsLoaded, recordsReplaced } from '../../records/recordSlice';
+import { selectSaveError } from '../../records/storageSlice';
 import { selectCalendars } from '../calendar/calendarLinks';
-import { clockTicked, selectToday } from '../clock/clockSlice';
-import { updateMealCalendar } from './mealCalendar';
-import { forgetEvents, selectMealCalendarId } from './mealsSlice';
+import { clockTicked } from '../clock/clockSlice';
+import { selectReceivingId, updateMealCalendar } from './mealCalendar';
+import { forgetEvents } from './mealsSlice';
 
-const { selectAll, selectByKey, selectWithDeleted } = records.mealPlan;
+const { selectAll, selectByKey } = records.mealPlan;
 
 const selectWhatToWrite = createSelector(
-  [selectByKey, records.recipes.selectByKey, selectMealCalendarId, selectCalendars],
+  [selectByKey, records.recipes.selectByKey, selectReceivingId, selectCalendars, selectSaveError],
   (...parts) => parts,
 );
 
@@ -30,16 +30,5 @@ export function keepMealCalendar({ dispatch }, listen) {
       clockTicked.match(action) ||
       (!recordsLoaded.match(action) && selectWhatToWrite(state) !== selectWhatToWrite(previous)),
     effect: () => dispatch(updateMealCalendar()),
-  });
-}
-
-export function dropOldMeals({ dispatch, getState }, listen) {
-  listen({
-    actionCreator: clockTicked,
-    effect() {
-      const plan = selectWithDeleted(getState());
-      const mealPlan = withoutOldMeals(plan, selectToday(getState()));
-      if (mealPlan.length < plan.length) dispatch(recordsReplaced({ mealPlan }));
-    },
   });
 }

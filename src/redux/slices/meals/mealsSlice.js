@@ -1,10 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { identityOf } from '../../../domain/calendar/calendarLinks';
+import { hasChangedIdentity, identityOf } from '../../../domain/calendar/calendarLinks';
 import { dateOfMeal, mealIdOf } from '../../../domain/meals/plan';
 import { nextStamp } from '../../../domain/records/stamps';
 import { tidy } from '../../../utils/text';
 import { records } from '../../records';
-import { selectShownCalendars } from '../calendar/calendarLinks';
+import { resumeCalendars, selectCalendars } from '../calendar/calendarLinks';
 import { selectToday } from '../clock/clockSlice';
 import { changeFamily, selectFamily } from '../family/family';
 import { selectMeal } from './mealSelectors';
@@ -28,57 +28,59 @@ export const selectMealCalendarId = (state) => selectFamily(state)?.mealCalendar
 
 /** The meal calendar, if the device has it and it is still the one that was chosen. */
 export const selectMealCalendar = (state) =>
-  selectShownCalendars(state).find((one) => one.id === selectMealCalendarId(state));
+  selectCalendars(state).find(
+    (one) =>
+      one.id === selectMealCalendarId(state) &&
+      !hasChangedIdentity(one, selectSettings(state).knownCalendars),
+  );
+
+/** Outdoes the meal on screen, even one that only the event of a device with a fast clock tells of. */
+const replaceMeal = (date, slot, fields) => (dispatch, getState) => {
+  const shown = selectMeal(getState(), date, slot);
+  const updatedAt = nextStamp(shown && { updatedAt: shown.stamp }, Date.now());
+  dispatch(records.mealPlan.saved({ ...fields, id: mealIdOf(date, slot), updatedAt }));
+};
 
 /** Fills a slot. `text` is kept beside a recipe too, for the day when the recipe is gone. */
 export const planMeal =
   ({ date, slot, text, recipeId = null }) =>
   (dispatch, getState) => {
-    // The stamp must outdo that of the meal on screen, even if another device's clock made it.
-    const shown = selectMeal(getState(), date, slot);
-    const updatedAt = nextStamp(shown && { updatedAt: shown.stamp }, Date.now());
-    const action = records.mealPlan.saved({
-      id: mealIdOf(date, slot),
-      familyId: selectFamily(getState()).id,
-      date,
-      slot,
-      recipeId,
-      text: tidy(text),
-      calendarEventId: null,
-      updatedAt,
-    });
-    dispatch({ ...action, meta: { now: Date.parse(updatedAt) } });
+    const familyId = selectFamily(getState()).id;
+    const meal = { familyId, date, slot, recipeId, text: tidy(text), calendarEventId: null };
+    dispatch(replaceMeal(date, slot, meal));
   };
 
-export const clearMeal = (date, slot) => (dispatch) => {
-  // A meal that only another device's event tells of has no record to leave a tombstone.
-  dispatch(planMeal({ date, slot, text: '' }));
-  dispatch(records.mealPlan.removed(mealIdOf(date, slot)));
-};
+export const clearMeal = (date, slot) => replaceMeal(date, slot, { deleted: true });
 
 /** Marks these records of the plan as being owed an event. */
 export const forgetEvents = (meals) =>
   records.mealPlan.saved(meals.map(({ id }) => ({ id, calendarEventId: null })));
 
-/** Sends the meals from today on to another calendar, or with null to none. */
-export const chooseMealCalendar = (id) => (dispatch, getState) => {
-  const state = getState();
-  if (id === selectMealCalendarId(state)) return;
-  const former = selectMealCalendar(state);
-  const upcoming = records.mealPlan
-    .selectAll(state)
-    .filter((meal) => dateOfMeal(meal) >= selectToday(state));
-  dispatch(
-    settingsChanged({
-      mealCalendarChosenAt: new Date().toISOString(),
-      formerMealCalendars: {
-        ...selectSettings(state).formerMealCalendars,
-        ...(former && { [former.id]: identityOf(former) }),
-      },
-    }),
-  );
-  dispatch(changeFamily({ mealCalendarId: id }));
-  dispatch(forgetEvents(upcoming));
-};
+export const selectUpcomingMeals = (state) =>
+  records.mealPlan.selectAll(state).filter((meal) => dateOfMeal(meal) >= selectToday(state));
+
+/**
+ * Sends the meals from today on to another calendar, or with null to none. They go from the
+ * former one, unless it `leavesEvents` there for the devices that share it.
+ */
+export const chooseMealCalendar =
+  (id, { leavesEvents = false } = {}) =>
+  (dispatch, getState) => {
+    const state = getState();
+    if (id === selectMealCalendarId(state)) return;
+    const former = !leavesEvents && selectMealCalendar(state);
+    dispatch(
+      settingsChanged({
+        mealCalendarChosenAt: new Date().toISOString(),
+        formerMealCalendars: {
+          ...selectSettings(state).formerMealCalendars,
+          ...(former && { [former.id]: identityOf(former) }),
+        },
+      }),
+    );
+    dispatch(resumeCalendars([id]));
+    dispatch(changeFamily({ mealCalendarId: id }));
+    dispatch(forgetEvents(selectUpcomingMeals(state)));
+  };
 
 export default mealsSlice;

@@ -13,15 +13,13 @@ export const saveRecipe =
   (dispatch, getState) =>
     dispatch(records.recipes.saved({ ...fields, id, familyId: selectFamily(getState()).id }));
 
-/** Deletes a recipe. Its name stays in the plan as text. */
+/** Its name stays in the plan. No meal is edited, as that could undo another device's edit. */
 export const deleteRecipe =
   ({ id, name }) =>
   (dispatch, getState) => {
-    // Only meals that lack the name are stamped, lest they outrank a plan that has yet to arrive.
-    const unnamed = records.mealPlan
+    const isPlannedByOldName = records.mealPlan
       .selectAll(getState())
-      .filter((meal) => meal.recipeId === id && meal.text !== name)
-      .map((meal) => ({ id: meal.id, recipeId: null, text: name }));
-    dispatch(records.mealPlan.saved(unnamed));
-    dispatch(records.recipes.removed(id));
+      .some((meal) => meal.recipeId === id && meal.text !== name);
+    const trace = isPlannedByOldName ? { lastName: name } : {};
+    dispatch(records.recipes.saved({ id, deleted: true, ...trace }));
   };
