@@ -26,10 +26,10 @@ const frameScreen = (props) => <StackFrame {...props} />;
 const frameWithToast = (props) => <StackFrame showsToast {...props} />;
 
 const FIRST_SCREENS = {
-  onboarding: { name: 'Onboarding', component: OnboardingScreen, layout: frameWithToast },
-  recovery: { name: 'Recovery', component: RecoveryScreen, layout: frameWithToast },
-  joining: { name: 'Joined', component: JoinedScreen, layout: frameWithToast },
-  ready: { name: 'Tabs', component: FamilyTabs },
+  onboarding: { name: 'Onboarding', getComponent: () => OnboardingScreen, layout: frameWithToast },
+  recovery: { name: 'Recovery', getComponent: () => RecoveryScreen, layout: frameWithToast },
+  joining: { name: 'Joined', getComponent: () => JoinedScreen, layout: frameWithToast },
+  ready: { name: 'Tabs', getComponent: () => FamilyTabs },
 };
 
 const BRIEFLY = { animation: 'timing', config: { duration: 120 } };
@@ -68,8 +68,8 @@ const FamilyNavigation = () => {
       >
         <Stack.Screen {...FIRST_SCREENS[stage]} />
         <Stack.Group navigationKey={stage} screenOptions={{ presentation: 'transparentModal' }}>
-          {Object.entries(SHEETS).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          {Object.entries(SHEETS).map(([name, getComponent]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

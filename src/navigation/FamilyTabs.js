@@ -31,8 +31,8 @@ const FamilyTabs = () => (
     screenLayout={frameTab}
     screenOptions={{ headerShown: false }}
   >
-    {TABS.map(({ name, component }) => (
-      <Tabs.Screen key={name} name={name} component={component} />
+    {TABS.map(({ name, getComponent }) => (
+      <Tabs.Screen key={name} name={name} getComponent={getComponent} />
     ))}
   </Tabs.Navigator>
 );

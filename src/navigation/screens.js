@@ -1,3 +1,4 @@
+// Each screen is named inside a function, so that its modules run only when it is first opened.
 import CalendarEditorScreen from '../screens/CalendarEditorScreen';
 import CalendarsScreen from '../screens/CalendarsScreen';
 import ClusterScreen from '../screens/ClusterScreen';
@@ -26,33 +27,33 @@ import WeekScreen from '../screens/WeekScreen';
 
 /** An icon is named without "-outline", which it gets while its tab is not active. */
 export const TABS = [
-  { name: 'Today', icon: 'today', component: TodayScreen },
-  { name: 'Week', icon: 'calendar', component: WeekScreen },
-  { name: 'Shopping', icon: 'cart', component: ShoppingScreen },
-  { name: 'Routines', icon: 'checkmark-circle', component: RoutinesScreen },
-  { name: 'Meals', icon: 'restaurant', component: MealsScreen },
-  { name: 'Settings', icon: 'settings', component: SettingsScreen },
+  { name: 'Today', icon: 'today', getComponent: () => TodayScreen },
+  { name: 'Week', icon: 'calendar', getComponent: () => WeekScreen },
+  { name: 'Shopping', icon: 'cart', getComponent: () => ShoppingScreen },
+  { name: 'Routines', icon: 'checkmark-circle', getComponent: () => RoutinesScreen },
+  { name: 'Meals', icon: 'restaurant', getComponent: () => MealsScreen },
+  { name: 'Settings', icon: 'settings', getComponent: () => SettingsScreen },
 ];
 
 /** The modal screens, by route name. */
 export const SHEETS = {
-  CalendarEditor: CalendarEditorScreen,
-  Calendars: CalendarsScreen,
-  Cluster: ClusterScreen,
-  Conflicts: ConflictsScreen,
-  EventEditor: EventEditorScreen,
-  Family: FamilyScreen,
-  InviteAccept: InviteAcceptScreen,
-  ItemEditor: ItemEditorScreen,
-  ListEditor: ListEditorScreen,
-  MealEditor: MealEditorScreen,
-  MemberEditor: MemberEditorScreen,
-  PasteNote: PasteNoteScreen,
-  Recipe: RecipeScreen,
-  RecipeEditor: RecipeEditorScreen,
-  Recipes: RecipesScreen,
-  ShoppingLists: ShoppingListsScreen,
-  StarterChecklist: StarterChecklistScreen,
-  Summary: SummaryScreen,
-  TaskEditor: TaskEditorScreen,
+  CalendarEditor: () => CalendarEditorScreen,
+  Calendars: () => CalendarsScreen,
+  Cluster: () => ClusterScreen,
+  Conflicts: () => ConflictsScreen,
+  EventEditor: () => EventEditorScreen,
+  Family: () => FamilyScreen,
+  InviteAccept: () => InviteAcceptScreen,
+  ItemEditor: () => ItemEditorScreen,
+  ListEditor: () => ListEditorScreen,
+  MealEditor: () => MealEditorScreen,
+  MemberEditor: () => MemberEditorScreen,
+  PasteNote: () => PasteNoteScreen,
+  Recipe: () => RecipeScreen,
+  RecipeEditor: () => RecipeEditorScreen,
+  Recipes: () => RecipesScreen,
+  ShoppingLists: () => ShoppingListsScreen,
+  StarterChecklist: () => StarterChecklistScreen,
+  Summary: () => SummaryScreen,
+  TaskEditor: () => TaskEditorScreen,
 };
