@@ -10,6 +10,10 @@ export function formatMinutes(minutes, hour12) {
 
 export const formatTime = (instant, hour12) => formatMinutes(minutesOf(instant), hour12);
 
+/** "17:00", or "5pm" and "5:30pm". */
+export const formatShortTime = (instant, hour12) =>
+  formatTime(instant, hour12).replace(/(:00)? /, '');
+
 /** A day in a date-fns pattern; "Monday 14 June" by default. */
 export const formatDay = (day, pattern = 'EEEE d MMMM') => format(midnightOf(day), pattern);
 

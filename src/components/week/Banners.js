@@ -1,62 +1,110 @@
 import { memo } from 'react';
-import { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { FIXED_COLORS, RADIUS } from '../../config/theme';
+import { RADIUS, SPACE } from '../../config/theme';
+import { BADGE_SIZE } from '../../config/week';
+import { conflictsFor } from '../../domain/calendar/conflicts';
 import { daysAndTimes, describeEvent } from '../../domain/calendar/eventText';
-import { namesOf, peopleOf } from '../../domain/family/members';
-import { countRows } from '../../domain/week/banners';
-import { selectBanners } from '../../redux/slices/calendar/eventSelectors';
-import ConflictBadge, { BADGE_SIZE } from './ConflictBadge';
-import { Plate, PlateText } from './Plate';
+import { leadOf } from '../../domain/week/bars';
+import { rightOf } from '../../domain/week/boxes';
+import { textWidth } from '../../domain/week/fitText';
+import { describeCount, whoAndWhere } from '../../domain/week/spoken';
+import { namesOn, smallestTitleSize } from '../../domain/week/tiles';
+import { selectBanners } from '../../redux/slices/week/weekSelectors';
+import { shiftDay } from '../../utils/days';
+import { formatShortDay } from '../../utils/format';
+import Tap from '../common/Tap';
+import ConflictBadge from './ConflictBadge';
+import GridText from './GridText';
+import { countColors } from './tileKinds';
 
-const NARROWEST_NAMED = 120;
+/** In fewer ems than this, a cut title would be a letter and dots. */
+const NARROWEST_TITLE = 2.5;
 
-const Banner = ({ event, first, last, row, view }) => {
-  const { columns, bannerHeight } = view;
-  const people = peopleOf(event.memberIds, view.members);
-  const names = namesOf(people);
-  const width = columns[last].left + columns[last].width - columns[first].left - 4;
-  const height = bannerHeight - 4;
-  const style = {
-    left: columns[first].left + 2,
-    top: row * bannerHeight + 4,
-    width,
-    height,
-    paddingLeft: width < NARROWEST_NAMED ? 3 : 8,
-    paddingRight: event.conflict ? BADGE_SIZE + 2 : 0,
-    borderRadius: RADIUS.small,
-    backgroundColor: (view.chosen ?? people[0]).color,
-  };
-  const isNamed = event.memberIds.length > 0 && width >= NARROWEST_NAMED;
+const boxOf = ({ first, last, row }, columns, { headerHeight, bannerHeight }) => ({
+  left: columns[first].left + 2,
+  top: headerHeight + row * bannerHeight + 3,
+  width: rightOf(columns[last]) - columns[first].left - 3,
+  height: bannerHeight - 3,
+});
+
+function wordsIn(width, event, view) {
+  const size = smallestTitleSize(view);
+  const named = `${event.title} · ${namesOn(event, view)}`;
+  if (event.memberIds.length > 0 && textWidth(named, size) <= width) return named;
+  return width >= NARROWEST_TITLE * size ? event.title : '';
+}
+
+const Banner = ({ event, box, view }) => {
+  const hasConflict = conflictsFor(event, view.chosen);
+  const words = wordsIn(box.width - SPACE.xs - (hasConflict ? BADGE_SIZE : 0), event, view);
+  const text = { fontSize: smallestTitleSize(view), color: view.theme.colors.onFill };
   return (
-    <Plate
+    <Tap
       testID="all-day-banner"
-      label={describeEvent(event, daysAndTimes(event, view.hour12), names)}
+      aria-label={describeEvent(
+        event,
+        daysAndTimes(event, view.hour12),
+        ...whoAndWhere(event, view.members),
+      )}
       onPress={() => view.actions.openEvent(event)}
-      style={style}
+      style={[styles.banner, { ...box, backgroundColor: leadOf(event, view).color }]}
     >
-      <PlateText size={13 * view.textScale} lineHeight={height} color={FIXED_COLORS.onFill}>
-        {isNamed ? `${event.title} · ${names}` : event.title}
-      </PlateText>
-      {event.conflict && <ConflictBadge position={{ top: (height - BADGE_SIZE) / 2, right: 2 }} />}
-    </Plate>
+      <GridText numberOfLines={1} style={[styles.title, text]}>
+        {words}
+      </GridText>
+      {hasConflict && <ConflictBadge style={styles.badge} />}
+    </Tap>
   );
 };
 
-/** A week's all-day and day-long events. More rows than the header has room for scroll. */
-const Banners = ({ week, view }) => {
-  const banners = useSelector((state) => selectBanners(state, week, view.chosen?.id));
-  if (banners.length === 0) return null;
+const Count = ({ events, day, box, view }) => {
+  const hasConflict = events.some((event) => conflictsFor(event, view.chosen));
+  const { ground, text: color } = countColors(hasConflict, view.theme);
+  const fontSize = Math.min(smallestTitleSize(view), box.width / 2);
   return (
-    <ScrollView
-      style={{ marginTop: view.headerHeight }}
-      contentContainerStyle={{ height: countRows(banners) * view.bannerHeight }}
+    <Tap
+      testID="more-events"
+      aria-label={describeCount(`+${events.length} all day`, formatShortDay(day), hasConflict)}
+      onPress={() => view.actions.openDay(day)}
+      style={[styles.banner, { ...box, backgroundColor: ground }]}
     >
-      {banners.map((banner) => (
-        <Banner key={banner.event.key} {...banner} view={view} />
-      ))}
-    </ScrollView>
+      <GridText style={{ fontSize, color }}>+{events.length}</GridText>
+    </Tap>
   );
 };
+
+/** A week's all-day and day-long events, and a count on each day that has more than fit. */
+const Banners = ({ week, columns, view }) => {
+  const { banners, counts } = useSelector((state) => selectBanners(state, week));
+  return (
+    <>
+      {banners.map(({ event, ...place }) => (
+        <Banner key={event.key} event={event} box={boxOf(place, columns, view)} view={view} />
+      ))}
+      {counts.map(({ events, ...place }) => (
+        <Count
+          key={place.first}
+          events={events}
+          day={shiftDay(week, place.first)}
+          box={boxOf(place, columns, view)}
+          view={view}
+        />
+      ))}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.small,
+  },
+  title: { flex: 1, marginLeft: SPACE.xs },
+  badge: { marginRight: 2 },
+});
 
 export default memo(Banners);

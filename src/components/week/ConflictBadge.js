@@ -1,31 +1,32 @@
+import { StyleSheet, Text } from 'react-native';
 import { FIXED_COLORS } from '../../config/theme';
-import { Plate } from './Plate';
-import PlateIcon from './PlateIcon';
+import { BADGE_SIZE } from '../../config/week';
+import { glyphOf, ICON_FONT } from '../common/iconFont';
 
-export const BADGE_SIZE = 18;
+/** A warning sign on a yellow disc, as a single view. What it marks says "conflict" in its name. */
+const ConflictBadge = ({ size = BADGE_SIZE, style, testID = 'conflict-badge' }) => (
+  <Text
+    testID={testID}
+    allowFontScaling={false}
+    style={[
+      styles.badge,
+      { width: size, height: size, lineHeight: size - 1, fontSize: size * 0.66 },
+      style,
+    ]}
+  >
+    {glyphOf('warning')}
+  </Text>
+);
 
-const CAP = { position: 'static', height: 4, backgroundColor: FIXED_COLORS.badge };
-
-const DISC = {
-  width: BADGE_SIZE,
-  height: BADGE_SIZE,
-  borderRadius: BADGE_SIZE / 2,
-  backgroundColor: FIXED_COLORS.badge,
-};
-
-/** The warning on a block, placed by `position`. Without one it is a cap, for a mere sliver. */
-const ConflictBadge = ({ position }) =>
-  position ? (
-    <PlateIcon
-      testID="conflict-badge"
-      name="warning"
-      size={12}
-      height={BADGE_SIZE - 1}
-      color={FIXED_COLORS.onBadge}
-      box={{ ...DISC, ...position }}
-    />
-  ) : (
-    <Plate testID="conflict-badge" style={CAP} />
-  );
+const styles = StyleSheet.create({
+  badge: {
+    borderRadius: BADGE_SIZE,
+    backgroundColor: FIXED_COLORS.badge,
+    color: FIXED_COLORS.onBadge,
+    fontFamily: ICON_FONT,
+    includeFontPadding: false,
+    textAlign: 'center',
+  },
+});
 
 export default ConflictBadge;

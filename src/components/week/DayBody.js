@@ -1,44 +1,32 @@
 import { memo } from 'react';
-import { formatDay } from '../../utils/format';
-import DayEvents from './DayEvents';
-import MealSlot from './MealSlot';
+import { StyleSheet, View } from 'react-native';
+import { DAY_INSET } from '../../domain/week/placeDay';
+import { formatShortDay } from '../../utils/format';
 import NowLine from './NowLine';
-import { Plate } from './Plate';
+import Rail from './Rail';
+import Tile from './Tile';
 
-/** One day of the hour grid. It draws again only when its own events or meals change. */
-const DayBody = ({ placed: { agenda, column, lanes, meals }, view }) => {
-  const { day, isToday } = agenda;
-  const { colors } = view.theme;
-  const dayName = formatDay(day, 'EEE d MMM');
-
+/**
+ * One day of the hour grid. It draws again only when its own events or meals change. Keyed by
+ * position, the views of the week that the page held before are reused.
+ */
+const DayBody = ({ placed: { agenda, column, rails, tiles }, view }) => {
+  const day = { agenda, dayName: formatShortDay(agenda.day), view };
   return (
-    <Plate
-      style={{
-        ...column,
-        top: 0,
-        bottom: 0,
-        ...(isToday ? { backgroundColor: colors.today, zIndex: 1 } : { zIndex: 0 }),
-      }}
-    >
-      {lanes.map(({ id, left }, position) => (
-        <Plate
-          key={id}
-          style={{
-            left,
-            top: 0,
-            bottom: 0,
-            width: 1,
-            backgroundColor: position === 0 ? colors.dayLine : colors.laneLine,
-          }}
-        />
+    <View style={[styles.day, { left: column.left + DAY_INSET, width: column.width - DAY_INSET }]}>
+      {tiles.map((tile, position) => (
+        <Tile key={position} tile={tile} {...day} />
       ))}
-      {meals.map((meal) => (
-        <MealSlot key={meal.slot} meal={meal} day={day} dayName={dayName} view={view} />
+      {rails.map((rail, position) => (
+        <Rail key={position} rail={rail} {...day} />
       ))}
-      <DayEvents agenda={agenda} lanes={lanes} dayName={dayName} view={view} />
-      {isToday && <NowLine minuteHeight={view.minuteHeight} />}
-    </Plate>
+      {agenda.isToday && <NowLine tiles={tiles} minuteHeight={view.minuteHeight} />}
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  day: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
+});
 
 export default memo(DayBody);

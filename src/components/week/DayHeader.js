@@ -1,70 +1,72 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { GRID_TEXT } from '../../config/week';
+import { textWidth } from '../../domain/week/fitText';
 import { formatDay } from '../../utils/format';
-import { initialOf } from '../../utils/text';
-import { Plate, PlateText } from './Plate';
+import Tap from '../common/Tap';
+import GridText from './GridText';
 
-const NARROWEST_NAMED = 44;
-const NARROWEST_INITIALLED = 9;
+const HEADS_HEIGHT = 19;
 
-/** The date in as many words, on one or two lines, as the column has room for. */
-function datePatterns(width) {
-  if (width >= 140) return { size: 18, lines: ['EEEE d'] };
-  if (width >= 64) return { size: 16, lines: ['EEE d'] };
-  return { size: 12, lines: [width >= 27 ? 'EEE' : 'EEEEE', 'd'] };
+/** The date as `[text, size]`, in as many letters as the column has room for. */
+function dateIn({ width, isWide }, weekday, number, textScale) {
+  const wordings = [
+    [`${weekday} ${number}`, 18],
+    [`${weekday.slice(0, 3)} ${number}`, 16],
+  ].slice(isWide ? 0 : 1);
+  const [text, size] = wordings.find(([one, at]) => textWidth(one, at * textScale) < width - 4) ?? [];
+  if (text) return [text, size * textScale];
+  return [`${weekday.slice(0, 2)}\n${number}`, Math.min(12 * textScale, width / 2)];
 }
 
-function laneLabel({ id, left, width }, { lanes, textScale }) {
-  const { name, ink } = lanes.find((lane) => lane.id === id);
-  const isNamed = width >= NARROWEST_NAMED * textScale;
-  const initial = width >= NARROWEST_INITIALLED ? initialOf(name) : ' ';
+/** A member's name over their column, or their initial where that has no room. */
+const LaneHead = ({ lane: { person, left, width }, view }) => {
+  const fontSize = GRID_TEXT.note[0] * view.textScale;
+  const fits = (text) => textWidth(text, fontSize) <= width;
+  const { ink: color, line: borderColor } = view.palette.get(person.id);
   return (
-    <PlateText
-      key={id}
-      centered
-      isWhole={!isNamed}
-      size={Math.min((isNamed ? 13 : 11) * textScale, Math.max(width - 1, NARROWEST_INITIALLED))}
-      lineHeight={18 * textScale}
-      color={ink}
-      box={{ left: left + 1, bottom: 0, width: width - 1, borderBottomWidth: 3, borderColor: ink }}
+    <GridText
+      style={[styles.head, { left: left + 1, width: width - 1, fontSize, color, borderColor }]}
     >
-      {isNamed ? name : initial}
-    </PlateText>
-  );
-}
-
-/** A day's date and the names of its lanes. A tap makes it the wide day. */
-const DayHeader = ({ placed: { agenda, column, lanes }, index, view }) => {
-  const { day, isToday } = agenda;
-  const { colors } = view.theme;
-  const { size, lines } = datePatterns(column.width / view.textScale);
-  const hasLaneLabels = lanes.length > 1;
-  const style = {
-    ...column,
-    height: view.headerHeight,
-    justifyContent: 'center',
-    paddingBottom: hasLaneLabels ? 18 * view.textScale : 0,
-  };
-  return (
-    <Plate
-      label={`${formatDay(day)}${isToday ? ', today' : ''}`}
-      onPress={() => view.actions.widenDay(index)}
-      style={style}
-    >
-      {(hasLaneLabels && lines.length > 1 ? ['EEE d'] : lines).map((pattern) => (
-        <PlateText
-          key={pattern}
-          isWhole
-          centered
-          size={size * view.textScale}
-          lineHeight={(size + 5) * view.textScale}
-          color={isToday ? colors.accent : colors.text}
-        >
-          {formatDay(day, pattern)}
-        </PlateText>
-      ))}
-      {hasLaneLabels && lanes.map((lane) => laneLabel(lane, view))}
-    </Plate>
+      {[person.name, view.initialsOf(person)].find(fits)}
+    </GridText>
   );
 };
+
+/** A day's date, and on a wide day the heads of its columns. A tap widens the day, or goes back. */
+const DayHeader = ({ placed: { agenda, column, lanes }, index, leavesRoomForHeads, view }) => {
+  const { theme, textScale, actions } = view;
+  const { left, width, isWide } = column;
+  const fullDate = formatDay(agenda.day);
+  const [weekday, number] = fullDate.split(' ');
+  const [date, fontSize] = dateIn(column, weekday, number, textScale);
+  const color = agenda.isToday ? theme.colors.accent : theme.colors.text;
+  const box = {
+    left,
+    width,
+    height: view.headerHeight,
+    paddingBottom: leavesRoomForHeads ? (HEADS_HEIGHT - 3) * textScale : 0,
+    borderColor: theme.colors.dayLine,
+  };
+  return (
+    <Tap
+      aria-label={agenda.isToday ? `${fullDate}, today` : fullDate}
+      aria-expanded={isWide}
+      onPress={() => (isWide ? actions.narrowDay() : actions.widenDay(index))}
+      style={[styles.header, box]}
+    >
+      <GridText style={[styles.date, { fontSize, color }]}>{date}</GridText>
+      {isWide &&
+        leavesRoomForHeads &&
+        lanes.map((lane) => <LaneHead key={lane.person.id} lane={lane} view={view} />)}
+    </Tap>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', justifyContent: 'center', borderLeftWidth: 1 },
+  date: { textAlign: 'center' },
+  head: { position: 'absolute', bottom: 0, borderBottomWidth: 3, textAlign: 'center' },
+});
 
 export default memo(DayHeader);

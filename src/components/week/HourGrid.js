@@ -1,61 +1,68 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { DAYTIME, DAYTIME_MARGIN } from '../../config/week';
 import { useReducedMotion } from '../../hooks/useTheme';
 import { selectWeekResets } from '../../redux/slices/week/weekSlice';
 import { DAY_MINUTES } from '../../utils/days';
 import EdgeHints from './EdgeHints';
 import HourLines from './HourLines';
-import { DAYTIME } from './useWeekView';
+
+const FIRST_MINUTE = DAYTIME.start - DAYTIME_MARGIN;
 
 /** An event with no more than this many minutes on screen counts as out of view. */
 const GLIMPSE = 15;
 
+function visibleFrom(top, { hoursHeight, minuteHeight }) {
+  const bottom = top + hoursHeight / minuteHeight;
+  return {
+    start: top > 0 ? top + GLIMPSE : 0,
+    end: bottom + GLIMPSE < DAY_MINUTES ? bottom - GLIMPSE - 1 : DAY_MINUTES,
+  };
+}
+
 /** The 24 hours behind its children, scrolled to the daytime at first and when the Week is reset. */
 const HourGrid = ({ view, children }) => {
   const { minuteHeight } = view;
-  const animated = !useReducedMotion();
-  const resetKey = useSelector(selectWeekResets);
-  const [height, setHeight] = useState(Infinity);
+  const isStill = useReducedMotion();
+  const resets = useSelector(selectWeekResets);
   const scroller = useRef(null);
-  const [topMinutes, setTopMinutes] = useState(DAYTIME.start);
+  const [firstOffset] = useState({ x: 0, y: FIRST_MINUTE * minuteHeight });
+  const [topMinutes, setTopMinutes] = useState(FIRST_MINUTE);
 
-  useEffect(() => {
-    scroller.current.scrollTo({ y: DAYTIME.start * minuteHeight, animated: false });
-  }, [minuteHeight, resetKey]);
+  const scrollTo = (minutes, animated = false) =>
+    scroller.current?.scrollTo({ y: minutes * minuteHeight, animated });
+
+  const showDaytime = useEffectEvent(() => scrollTo(FIRST_MINUTE));
+  useLayoutEffect(() => {
+    showDaytime();
+  }, [resets]);
 
   const follow = ({ nativeEvent }) =>
     setTopMinutes(Math.round(nativeEvent.contentOffset.y / minuteHeight / GLIMPSE) * GLIMPSE);
 
   const reveal = (edge) =>
-    edge === 'earlier'
-      ? scroller.current.scrollTo({ y: 0, animated })
-      : scroller.current.scrollToEnd({ animated });
-
-  const bottomMinutes = topMinutes + height / minuteHeight;
-  const visible = {
-    start: topMinutes > 0 ? topMinutes + GLIMPSE : 0,
-    end: bottomMinutes + GLIMPSE < DAY_MINUTES ? bottomMinutes - GLIMPSE - 1 : DAY_MINUTES,
-  };
+    scrollTo(edge === 'earlier' ? 0 : DAY_MINUTES - view.hoursHeight / minuteHeight, !isStill);
 
   return (
-    <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View style={styles.fill}>
       <ScrollView
         ref={scroller}
         role="group"
         aria-label="Hours"
         tabIndex={0}
         showsVerticalScrollIndicator={false}
-        contentOffset={{ x: 0, y: DAYTIME.start * minuteHeight }}
+        contentOffset={firstOffset}
         contentContainerStyle={{ height: DAY_MINUTES * minuteHeight }}
         scrollEventThrottle={100}
         onScroll={follow}
+        onContentSizeChange={() => scrollTo(topMinutes)}
         style={styles.scroller}
       >
         <HourLines view={view} />
         {children}
       </ScrollView>
-      <EdgeHints view={view} visible={visible} onReveal={reveal} />
+      <EdgeHints view={view} visible={visibleFrom(topMinutes, view)} onReveal={reveal} />
     </View>
   );
 };

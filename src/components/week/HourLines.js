@@ -1,56 +1,57 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FONTS } from '../../config/theme';
-import { useIsTablet } from '../../hooks/useTheme';
+import { themedStyles, useIsTablet } from '../../hooks/useTheme';
 import { formatMinutes } from '../../utils/format';
-import { Plate, PlateText } from './Plate';
+import GridText from './GridText';
 
-const HOURS = Array.from({ length: 23 }, (_, index) => (index + 1) * 60);
+const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
 
-const HourLines = ({ view }) => {
-  const { gutterWidth, minuteHeight, textScale, hour12 } = view;
-  const { colors } = view.theme;
+/** The top and bottom borders of every other hour draw all the lines. */
+const RULED_HOURS = HOURS.filter((hour) => hour % 2 === 1);
+
+function labelOf(hour, hour12, isTablet) {
+  const time = formatMinutes(hour * 60, hour12);
+  if (isTablet) return hour12 ? time.replace(':00', '') : time;
+  return time.replace(/:00 ?|m$/g, '');
+}
+
+const HourLines = ({ view: { gutterWidth, minuteHeight, textScale, hour12 } }) => {
+  const styles = useStyles();
   const isTablet = useIsTablet();
-  const size = (isTablet ? 12 : 11) * textScale;
-
-  function labelOf(minutes) {
-    const time = formatMinutes(minutes, hour12);
-    if (isTablet) return hour12 ? time.replace(':00', '') : time;
-    return time.replace(/:00 ?|m$/g, '');
-  }
-
+  const height = 60 * minuteHeight;
+  const fontSize = (isTablet ? 12 : 11) * textScale;
+  const label = { width: gutterWidth - 4, fontSize, lineHeight: 1.4 * fontSize };
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {HOURS.map((minutes) => (
-        <Plate
-          key={minutes}
-          style={{
-            top: minutes * minuteHeight,
-            left: gutterWidth,
-            right: 0,
-            height: 1,
-            backgroundColor: colors.line,
-          }}
-        >
-          <PlateText
-            isWhole
-            size={size}
-            lineHeight={size + 2}
-            color={colors.quiet}
-            font={FONTS.regular}
-            box={{
-              top: -size / 2 - 1,
-              left: -gutterWidth,
-              width: gutterWidth - 5,
-              textAlign: 'right',
-            }}
-          >
-            {labelOf(minutes)}
-          </PlateText>
-        </Plate>
+      {RULED_HOURS.map((hour) => (
+        <View key={hour} style={[styles.hour, { top: hour * height, left: gutterWidth, height: height + 1 }]} />
+      ))}
+      {HOURS.map((hour) => (
+        <GridText key={hour} style={[styles.label, { ...label, top: hour * height - 0.7 * fontSize }]}>
+          {labelOf(hour, hour12, isTablet)}
+        </GridText>
       ))}
     </View>
   );
 };
+
+const useStyles = themedStyles(({ colors }) =>
+  StyleSheet.create({
+    hour: {
+      position: 'absolute',
+      right: 0,
+      borderTopWidth: 1,
+      borderBottomWidth: 1,
+      borderColor: colors.hourLine,
+    },
+    label: {
+      position: 'absolute',
+      color: colors.quiet,
+      fontFamily: FONTS.regular,
+      textAlign: 'right',
+    },
+  }),
+);
 
 export default memo(HourLines);

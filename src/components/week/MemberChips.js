@@ -1,43 +1,80 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { SPACE } from '../../config/theme';
+import { RADIUS, SPACE, TEXT_SIZES, TOUCH_SIZE } from '../../config/theme';
+import { sum } from '../../domain/week/boxes';
+import { textWidth } from '../../domain/week/fitText';
+import { useInitials } from '../../hooks/useInitials';
+import { useTheme } from '../../hooks/useTheme';
 import { selectMembers } from '../../redux/slices/family/family';
 import { memberChosen, selectChosenMember } from '../../redux/slices/week/weekSlice';
-import Chip from '../common/Chip';
+import { inkOf, lineOf, tintOf } from '../../utils/color';
+import Label from '../common/Label';
+import Tap from '../common/Tap';
 
-/** A tap on a member shows them alone; another shows everybody again. */
-const MemberChips = ({ alignsEnd }) => {
+const GAP = SPACE.xs;
+const BORDER = 1.5;
+const ROOMY = { size: 'body', padding: SPACE.m };
+const SNUG = { size: 'small', padding: SPACE.xs };
+
+/** The width of a row of chips that show the members' names. */
+export function chipsWidth(members, fontScale, { size, padding } = SNUG) {
+  const widthOf = ({ name }) => textWidth(name, TEXT_SIZES[size] * fontScale) + 2 * (padding + BORDER);
+  return sum(members.map((member) => Math.max(TOUCH_SIZE, widthOf(member)) + GAP)) - GAP;
+}
+
+/**
+ * A tap on a member shows them alone; another shows everybody again. Every chip is whole: where
+ * names do not fit the `room`, initials stand for them, and those flow onto another line.
+ */
+const MemberChips = ({ room }) => {
   const dispatch = useDispatch();
+  const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   const members = useSelector(selectMembers);
   const chosen = useSelector(selectChosenMember);
+  const initialsOf = useInitials();
+  const named = [ROOMY, SNUG].find((look) => chipsWidth(members, fontScale, look) <= room);
+  const { size, padding } = named ?? SNUG;
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={[styles.chips, alignsEnd && styles.atEnd]}
-    >
-      {members.map((member) => (
-        <Chip
-          key={member.id}
-          label={member.name}
-          aria-label={`Only ${member.name}`}
-          color={member.color}
-          style={styles.chip}
-          selected={member === chosen}
-          onPress={() => dispatch(memberChosen(member === chosen ? null : member.id))}
-        />
-      ))}
-    </ScrollView>
+    <View style={styles.chips}>
+      {members.map((member) => {
+        const isChosen = member === chosen;
+        const look = {
+          paddingHorizontal: padding,
+          borderColor: lineOf(member.color, theme),
+          backgroundColor: isChosen ? member.color : tintOf(member.color, theme),
+        };
+        const color = isChosen ? theme.colors.onFill : inkOf(member.color, theme);
+        return (
+          <Tap
+            key={member.id}
+            role="checkbox"
+            aria-label={`Only ${member.name}`}
+            aria-checked={isChosen}
+            onPress={() => dispatch(memberChosen(isChosen ? null : member.id))}
+            style={[styles.chip, look]}
+          >
+            <Label bold size={size} style={{ color }}>
+              {named ? member.name : initialsOf(member)}
+            </Label>
+          </Tap>
+        );
+      })}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  // The padding keeps the chips' shadows from being cut off.
-  scroller: { flex: 1, margin: -SPACE.xs },
-  chips: { flexGrow: 1, gap: SPACE.s, padding: SPACE.xs },
-  chip: { maxWidth: 140 },
-  atEnd: { justifyContent: 'flex-end' },
+  chips: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  chip: {
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: BORDER,
+    borderRadius: RADIUS.round,
+  },
 });
 
 export default MemberChips;

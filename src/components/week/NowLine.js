@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { RADIUS } from '../../config/theme';
+import { covers } from '../../domain/week/boxes';
 import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
 import { selectNow } from '../../redux/slices/clock/clockSlice';
 import { minutesOf } from '../../utils/days';
+import { useHubState } from '../hub/useHubState';
 
 /** A CSS animation, so that it costs the JavaScript thread nothing. */
 const PULSE = {
@@ -16,12 +18,17 @@ const PULSE = {
   animationIterationCount: 'infinite',
 };
 
-const NowLine = ({ minuteHeight }) => {
+/** The current time. Where it would strike through a word, it passes beneath the tiles. */
+const NowLine = ({ tiles, minuteHeight }) => {
   const styles = useStyles();
   const top = minutesOf(useSelector(selectNow)) * minuteHeight;
+  const { isNight } = useHubState();
+  const isStill = useReducedMotion() || isNight;
+  const line = { left: 0, top: top - 1, width: Infinity, height: 2 };
+  const crossesWords = tiles.some(({ texts }) => texts.some((text) => covers(line, text)));
   return (
-    <View testID="now-line" style={[styles.line, { top: top - 1 }]}>
-      {!useReducedMotion() && <Animated.View testID="now-pulse" style={[styles.halo, PULSE]} />}
+    <View testID="now-line" style={[styles.line, { top: line.top, zIndex: crossesWords ? -1 : 1 }]}>
+      {!isStill && <Animated.View testID="now-pulse" style={[styles.halo, PULSE]} />}
       <View style={styles.dot} />
     </View>
   );

@@ -1,19 +1,14 @@
 import { memo, useContext } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Inert from '../common/Inert';
 import { PagesContext } from './Pages';
-import { usePageReach } from './usePageReach';
 
 const PageBox = memo(function PageBox({ number, isShown, week, view, width, Page }) {
   return (
-    <View
-      collapsable={false}
-      ref={usePageReach(isShown)}
-      aria-hidden={!isShown || undefined}
-      style={[styles.page, { left: number * width, width }]}
-    >
+    <Inert when={!isShown} style={[styles.page, { left: number * width, width }]}>
       <Page week={week} view={view} />
-    </View>
+    </Inert>
   );
 });
 
@@ -25,7 +20,7 @@ const PageStrip = ({ position, width, Page }) => {
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
   return (
     <View style={[styles.window, { width }]}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.strip, slide]}>
+      <Animated.View style={[StyleSheet.absoluteFill, slide]}>
         <PageList width={width} Page={Page} />
       </Animated.View>
     </View>
@@ -34,15 +29,7 @@ const PageStrip = ({ position, width, Page }) => {
 
 const styles = StyleSheet.create({
   window: { position: 'absolute', top: 0, right: 0, bottom: 0, overflow: 'hidden' },
-  // A browser then paints the neighbours ahead too, and a turn only moves what is painted.
-  strip: Platform.select({ web: { willChange: 'transform' }, default: {} }),
-  // Apart like this, a page is not painted again when the strip moves or another page changes.
-  page: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    ...Platform.select({ web: { contain: 'paint', willChange: 'transform' } }),
-  },
+  page: { position: 'absolute', top: 0, bottom: 0 },
 });
 
 export default PageStrip;

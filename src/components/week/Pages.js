@@ -1,40 +1,54 @@
-import { createContext, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import {
+  createContext,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { weekReached } from '../../redux/slices/calendar/calendarSlice';
 import { selectShownWeek } from '../../redux/slices/week/weekSlice';
 import { daysBetween, shiftDay } from '../../utils/days';
 
 const SLOTS = 3;
 
+const slotOf = (number) => ((number % SLOTS) + SLOTS) % SLOTS;
+
 export const PagesContext = createContext([]);
 
 /**
- * Provides the week on screen and its neighbours, which are drawn ahead so that turning to one only slides
- * it in. The next neighbour is drawn after that is painted, in the slot that fell free.
+ * Provides the week on screen and its neighbours. A swipe runs off the JavaScript thread, so they
+ * must be there before it starts. They are drawn in the background, each in the slot that fell free.
  */
 const Pages = ({ view, onShow, children }) => {
   const week = useSelector(selectShownWeek);
   const dispatch = useDispatch();
   const [firstWeek] = useState(week);
-  const shown = daysBetween(firstWeek, week) / 7;
-  const ahead = useAfterPaint(useMemo(() => ({ shown, view }), [shown, view]));
-  const centre = ahead?.shown;
+  // Rounded, since the week's first day can change in Settings.
+  const shown = Math.round(daysBetween(firstWeek, week) / 7);
+  const settled = useDeferredValue(
+    useMemo(() => ({ shown, view }), [shown, view]),
+    null,
+  );
+  const settledWeek = settled && shiftDay(week, 7 * (settled.shown - shown));
 
   useLayoutEffect(() => onShow(shown), [onShow, shown]);
 
   useEffect(() => {
-    if (centre !== undefined) dispatch(weekReached());
-  }, [centre, dispatch]);
+    if (settledWeek) dispatch(weekReached());
+  }, [settledWeek, dispatch]);
 
-  const numbers = Math.abs(centre - shown) <= 1 ? [centre - 1, centre, centre + 1] : [shown];
-  const pages = numbers
+  const neighbours = (settled ? [-1, 0, 1] : [])
+    .map((step) => settled.shown + step)
+    .filter((number) => slotOf(number) !== slotOf(shown));
+  const pages = [shown, ...neighbours]
     .map((number) => ({
       number,
-      slot: ((number % SLOTS) + SLOTS) % SLOTS,
-      week: shiftDay(firstWeek, number * 7),
+      slot: slotOf(number),
+      week: shiftDay(week, 7 * (number - shown)),
       isShown: number === shown,
-      view: number === shown ? view : ahead.view,
+      view: number === shown ? view : settled.view,
     }))
     .sort((a, b) => a.slot - b.slot);
   return <PagesContext value={pages}>{children}</PagesContext>;

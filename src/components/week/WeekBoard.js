@@ -1,25 +1,19 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RADIUS, SPACE } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { selectCalendarError, selectHasRead } from '../../redux/slices/calendar/calendarSlice';
-import { selectZoneOffset } from '../../redux/slices/clock/clockSlice';
-import { selectWeekStartsOn } from '../../redux/slices/settings/settings';
-import { selectShownWeek } from '../../redux/slices/week/weekSlice';
-import { rangeOfDays } from '../../utils/days';
+import { selectShownAgenda } from '../../redux/slices/week/weekSelectors';
+import { selectIsList } from '../../redux/slices/week/weekSlice';
 import Label from '../common/Label';
-import WeekPager from './WeekPager';
-
-const selectShownRange = createSelector([selectShownWeek, selectZoneOffset], (week) =>
-  rangeOfDays(week, 7),
-);
+import WeekGrid from './WeekGrid';
+import WeekList from './WeekList';
 
 /** A week that has not been read must not pass for a free one. */
 const UnreadNote = () => {
   const styles = useStyles();
-  const hasRead = useSelector((state) => selectHasRead(state, selectShownRange(state)));
+  const hasRead = useSelector((state) => selectHasRead(state, selectShownAgenda(state)));
   const hasFailed = useSelector(selectCalendarError) !== null;
   if (hasRead) return null;
   return (
@@ -29,10 +23,12 @@ const UnreadNote = () => {
   );
 };
 
+/** The room that the toolbar leaves, filled with the grid or the list. */
 const WeekBoard = () => {
   const styles = useStyles();
-  const weekStartsOn = useSelector(selectWeekStartsOn);
+  const isList = useSelector(selectIsList);
   const [size, setSize] = useState(null);
+  const Week = isList ? WeekList : WeekGrid;
 
   function measure({ nativeEvent: { layout } }) {
     const { width, height } = layout;
@@ -41,8 +37,8 @@ const WeekBoard = () => {
   }
 
   return (
-    <View testID="week-board" onLayout={measure} style={styles.board}>
-      {size && <WeekPager key={weekStartsOn} size={size} />}
+    <View testID="week-board" onLayout={measure} style={[styles.board, !isList && styles.card]}>
+      {size && <Week size={size} />}
       <UnreadNote />
     </View>
   );
@@ -50,16 +46,8 @@ const WeekBoard = () => {
 
 const useStyles = themedStyles(({ colors, shadow }) =>
   StyleSheet.create({
-    board: {
-      flex: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      overflow: 'hidden',
-      borderRadius: RADIUS.card,
-      backgroundColor: colors.card,
-      boxShadow: shadow,
-      ...Platform.select({ web: { contain: 'strict' } }),
-    },
+    board: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+    card: { borderRadius: RADIUS.card, backgroundColor: colors.card, boxShadow: shadow },
     note: {
       padding: SPACE.m,
       borderRadius: RADIUS.card,

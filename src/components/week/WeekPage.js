@@ -1,38 +1,44 @@
 import { memo } from 'react';
 import Banners from './Banners';
 import DayBody from './DayBody';
+import DayGround from './DayGround';
 import DayHeader from './DayHeader';
 import EmptySlots from './EmptySlots';
-import { Plate } from './Plate';
-import { usePlacedDays } from './usePlacedDays';
+import { usePlacedWeek } from './usePlacedWeek';
 
-const DayLines = memo(function DayLines({ view: { columns, theme } }) {
-  return columns.map(({ left }, index) => (
-    <Plate
-      key={index}
-      style={{ left, top: 0, bottom: 0, width: 1, backgroundColor: theme.colors.dayLine }}
-    />
-  ));
-});
+const Head = ({ week, view }) => {
+  const { columns, days } = usePlacedWeek(week, view);
+  const hasHeads = view.hasColumns && !view.chosen && columns.some((column) => column.isWide);
+  return (
+    <>
+      {days.map((placed, index) => (
+        <DayHeader
+          key={index}
+          placed={placed}
+          index={index}
+          leavesRoomForHeads={hasHeads}
+          view={view}
+        />
+      ))}
+      <Banners week={week} columns={columns} view={view} />
+    </>
+  );
+};
 
-const Head = ({ week, view }) => (
-  <>
-    <DayLines view={view} />
-    {usePlacedDays(week, view).map((placed, index) => (
-      <DayHeader key={index} placed={placed} index={index} view={view} />
-    ))}
-    <Banners week={week} view={view} />
-  </>
-);
-
-const Body = ({ week, view }) => (
-  <>
-    <EmptySlots week={week} view={view} />
-    {usePlacedDays(week, view).map((placed, index) => (
-      <DayBody key={index} placed={placed} view={view} />
-    ))}
-  </>
-);
+const Body = ({ week, view }) => {
+  const { days } = usePlacedWeek(week, view);
+  return (
+    <>
+      {days.map((placed, index) => (
+        <DayGround key={index} placed={placed} />
+      ))}
+      <EmptySlots days={days} view={view} />
+      {days.map((placed, index) => (
+        <DayBody key={index} placed={placed} view={view} />
+      ))}
+    </>
+  );
+};
 
 /** The two halves of a week: the one that stays at the top, and the one that scrolls. */
 export const WeekHead = memo(Head);

@@ -1,131 +1,108 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { SPACE } from '../../config/theme';
-import { useIsTablet } from '../../hooks/useTheme';
-import { selectToday } from '../../redux/slices/clock/clockSlice';
-import { selectWeekConflicts } from '../../redux/slices/calendar/eventSelectors';
-import { selectAssistantOn } from '../../redux/slices/settings/settings';
-import {
-  returnedToToday,
-  selectChosenMember,
-  selectIsAwayFromToday,
-  selectShownWeek,
-  selectWideIndex,
-  turnWeek,
-} from '../../redux/slices/week/weekSlice';
-import { shiftDay } from '../../utils/days';
-import { formatWeek } from '../../utils/format';
-import { counted } from '../../utils/text';
+import { selectMembers } from '../../redux/slices/family/family';
+import { selectAssistantOn, settingsChanged } from '../../redux/slices/settings/settings';
+import { selectChosenMember, selectIsList, selectWideDay } from '../../redux/slices/week/weekSlice';
 import Button from '../common/Button';
-import Label from '../common/Label';
 import Row from '../common/Row';
-import MemberChips from './MemberChips';
-import { usePaintedWeek } from './usePaintedWeek';
+import MemberChips, { chipsWidth } from './MemberChips';
+import WeekPaging from './WeekPaging';
 
-const ONE_ROW_WIDTH = 1120;
+/** From this width on, the buttons have words. */
+const ROOMY_WIDTH = 740;
 
-const Title = ({ isTablet }) => (
-  <Label heading={1} size={isTablet ? 'title' : 'large'} numberOfLines={2} style={styles.title}>
-    {formatWeek(useSelector(selectShownWeek), useSelector(selectToday), isTablet ? 'MMMM' : 'MMM')}
-  </Label>
-);
+/**
+ * The most that the other controls of the chips' row take in any week. Counting on that, and not
+ * on what shows now, keeps the toolbar's height the same from week to week.
+ */
+const BESIDE_CHIPS = { oneRow: 880, roomy: 230, snug: 112 };
 
-const ConflictsButton = memo(function ConflictsButton({ count, isTablet }) {
-  const { navigate } = useNavigation();
-  const words = counted(count, 'conflict');
+const ListSwitch = () => {
+  const { dispatch } = useStore();
+  const isList = useSelector(selectIsList);
   return (
     <Button
-      kind="warning"
-      icon="warning"
-      label={isTablet ? words : String(count)}
-      aria-label={words}
-      onPress={() => navigate('Conflicts')}
+      iconOnly
+      icon={isList ? 'calendar-outline' : 'list'}
+      label={isList ? 'Show as a grid' : 'Show as a list'}
+      onPress={() => dispatch(settingsChanged({ weekAsList: !isList }))}
     />
   );
-});
-
-const ConflictCount = ({ isTablet }) => {
-  const week = usePaintedWeek();
-  const count = useSelector((state) => selectWeekConflicts(state, week).length);
-  return count > 0 && <ConflictsButton count={count} isTablet={isTablet} />;
 };
 
-const BackToToday = () => {
-  const dispatch = useDispatch();
-  if (!useSelector(selectIsAwayFromToday)) return null;
-  return (
-    <Button label="Today" aria-label="Back to today" onPress={() => dispatch(returnedToToday())} />
-  );
-};
-
-/** The parts that follow the week subscribe by themselves, so that a turn redraws only those. */
 const WeekToolbar = () => {
   const store = useStore();
   const { navigate } = useNavigation();
-  const isTablet = useIsTablet();
   const { width, fontScale } = useWindowDimensions();
   const hasAssistant = useSelector(selectAssistantOn);
-  const isOneRow = width >= ONE_ROW_WIDTH * fontScale;
+  const members = useSelector(selectMembers);
+  const isRoomy = width >= ROOMY_WIDTH * fontScale;
+  const roomInOneRow = width - BESIDE_CHIPS.oneRow * fontScale;
+  const roomInOwnRow = width - (isRoomy ? BESIDE_CHIPS.roomy * fontScale : BESIDE_CHIPS.snug);
 
   function addEvent() {
     const state = store.getState();
-    const day = shiftDay(selectShownWeek(state), selectWideIndex(state));
-    navigate('EventEditor', { day, memberId: selectChosenMember(state)?.id });
+    navigate('EventEditor', { day: selectWideDay(state), memberId: selectChosenMember(state)?.id });
   }
 
-  const filters = (
+  const gap = <View style={styles.gap} />;
+  const views = (
     <>
-      <BackToToday />
-      <MemberChips alignsEnd={isOneRow} />
+      <ListSwitch />
       {hasAssistant && (
         <Button
           icon="sparkles-outline"
-          iconOnly={!isTablet}
+          iconOnly={!isRoomy}
           label="This week"
           onPress={() => navigate('Summary')}
         />
       )}
     </>
   );
+  const add = (
+    <Button
+      kind="primary"
+      icon="add"
+      iconOnly={!isRoomy}
+      label="Add"
+      aria-label="Add event"
+      onPress={addEvent}
+    />
+  );
 
-  return (
-    <View style={styles.toolbar}>
+  if (chipsWidth(members, fontScale) <= roomInOneRow) {
+    return (
       <Row>
-        <Button
-          iconOnly
-          icon="chevron-back"
-          label="Previous week"
-          onPress={() => store.dispatch(turnWeek(-1))}
-        />
-        <Button
-          iconOnly
-          icon="chevron-forward"
-          label="Next week"
-          onPress={() => store.dispatch(turnWeek(1))}
-        />
-        <Title isTablet={isTablet} />
-        <ConflictCount isTablet={isTablet} />
-        {isOneRow && filters}
-        <Button
-          kind="primary"
-          icon="add"
-          iconOnly={!isTablet}
-          label="Add event"
-          onPress={addEvent}
-          style={styles.add}
-        />
+        <WeekPaging isRoomy />
+        {gap}
+        <MemberChips room={roomInOneRow} />
+        {views}
+        {add}
       </Row>
-      {!isOneRow && <Row>{filters}</Row>}
+    );
+  }
+  return (
+    <View style={styles.rows}>
+      <Row style={!isRoomy && styles.snug}>
+        <WeekPaging isRoomy={isRoomy} />
+        {gap}
+        {add}
+      </Row>
+      <Row style={!isRoomy && styles.snug}>
+        <MemberChips room={roomInOwnRow} />
+        {gap}
+        {views}
+      </Row>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  toolbar: { gap: SPACE.s },
-  title: { flexShrink: 1, marginHorizontal: SPACE.xs },
-  add: { marginLeft: 'auto' },
+  rows: { gap: SPACE.s },
+  snug: { gap: SPACE.xs },
+  gap: { flexGrow: 1, marginLeft: -SPACE.xs },
 });
 
 export default WeekToolbar;

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { EVERYONE } from '../../domain/family/members';
-import { ALL_LANE } from '../../domain/week/dayLayout';
-import { dayWidened, turnWeek } from '../../redux/slices/week/weekSlice';
+import { dayNarrowed, dayWidened, turnWeek } from '../../redux/slices/week/weekSlice';
 
 function createActions(dispatch, navigate) {
   // A browser ends a mouse drag with a click on whatever the pointer held, which is no tap.
@@ -19,18 +18,16 @@ function createActions(dispatch, navigate) {
       if (turn !== 0) dispatch(turnWeek(turn));
     },
     widenDay: (index) => isSwiping || dispatch(dayWidened(index)),
+    narrowDay: () => isSwiping || dispatch(dayNarrowed()),
     openEvent: (event) => open('EventEditor', { eventKey: event.key }),
     openMeal: (date, slot) => open('MealEditor', { date, slot }),
-    openCluster: ({ pieces }) =>
-      open('Cluster', { eventKeys: pieces.map(({ event }) => event.key) }),
-    addEvent(day, minutes, laneId) {
-      const memberId = [ALL_LANE, EVERYONE.id].includes(laneId) ? undefined : laneId;
-      open('EventEditor', { day, minutes, memberId });
-    },
+    openDay: (day) => open('Day', { day }),
+    addEvent: (day, minutes, person) =>
+      open('EventEditor', { day, minutes, memberId: person === EVERYONE ? undefined : person?.id }),
   };
 }
 
-/** What taps and swipes on the board do. */
+/** What taps and swipes on the week do. */
 export function useWeekActions() {
   const dispatch = useDispatch();
   const { navigate } = useNavigation();

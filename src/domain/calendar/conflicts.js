@@ -49,6 +49,10 @@ export function flagConflicts(events) {
   });
 }
 
+/** Whether an event double-books this person, or without one anybody. */
+export const conflictsFor = (event, person) =>
+  event.conflict && (!person || event.doubleBookedIds.includes(person.id));
+
 /** The events that a draft would conflict with. */
 export const clashesOf = (draft, events) =>
   events.filter(

@@ -1,16 +1,13 @@
 import { dayOf, daysBetween, lastDayOf } from '../../utils/days';
-import { belongsTo } from '../family/members';
-import { isBanner } from './dayLayout';
+import { eventsFor, isBanner } from './dayLayout';
 
-/**
- * A week's banners, for one member or all: `{ event, first, last, row }` with the indexes of its
- * first and last day in the week, each in the top row that has room.
- */
-export function layoutBanners(weekAgenda, memberId) {
+const MOST_ROWS = 3;
+
+/** Each banner with the indexes of its `first` and `last` day, in the top `row` that has room. */
+function inRows(weekAgenda, chosen) {
   const indexOf = (day) => Math.min(6, Math.max(0, daysBetween(weekAgenda.day, day)));
   const rowEnds = [];
-  return weekAgenda.events
-    .filter((event) => isBanner(event) && (!memberId || belongsTo(event, memberId)))
+  return eventsFor(weekAgenda.events.filter(isBanner), chosen)
     .map((event) => ({
       event,
       first: indexOf(dayOf(event.start)),
@@ -25,4 +22,26 @@ export function layoutBanners(weekAgenda, memberId) {
     });
 }
 
-export const countRows = (banners) => banners.reduce((rows, { row }) => Math.max(rows, row + 1), 0);
+const sharesDay = (a, b) => a.first <= b.last && b.first <= a.last;
+
+/**
+ * A week's `banners`, for one member or all, and the number of their `rows`. On a day with more
+ * than there are rows for, the last row holds a count instead: one of `counts`.
+ */
+export function layoutBanners(weekAgenda, chosen) {
+  const all = inRows(weekAgenda, chosen);
+  const row = MOST_ROWS - 1;
+  const beyond = all.filter((banner) => banner.row > row);
+  const isCounted = (banner) => banner.row >= row && beyond.some((one) => sharesDay(one, banner));
+  const counted = all.filter(isCounted);
+  const counts = Array.from({ length: 7 }, (_, index) => {
+    const place = { first: index, last: index, row };
+    const events = counted.filter((one) => sharesDay(one, place)).map((one) => one.event);
+    return { ...place, events };
+  });
+  return {
+    banners: all.filter((banner) => !isCounted(banner)),
+    counts: counts.filter(({ events }) => events.length > 0),
+    rows: all.reduce((rows, banner) => Math.min(MOST_ROWS, Math.max(rows, banner.row + 1)), 0),
+  };
+}

@@ -1,21 +1,19 @@
 // Where a day's events go, in wall-clock minutes and lanes. Sizes in points come later.
+import { MEAL_MINUTES } from '../../config/meals';
+import { DAYTIME, DAYTIME_MARGIN } from '../../config/week';
 import { DAY_MINUTES, MINUTE, minutesOf } from '../../utils/days';
-import { byStart, clustersOf } from '../../utils/intervals';
-import { EVERYONE } from '../family/members';
-
-/** The one lane of a phone's day, which holds everybody's events. */
-export const ALL_LANE = 'all';
+import { byStart, clustersOf, overlaps } from '../../utils/intervals';
+import { belongsTo, EVERYONE } from '../family/members';
+import { slotById } from '../meals/plan';
 
 const SHORTEST_BLOCK = 15;
 const FULL_DAY = DAY_MINUTES * MINUTE;
 
 export const isBanner = (event) => event.allDay || event.end - event.start >= FULL_DAY;
 
-/** The part of an event that is drawn on a day. It is never shorter than can be seen. */
-function pieceOf(event, day) {
-  const start = Math.min(minutesOn(day, event.start), DAY_MINUTES - SHORTEST_BLOCK);
-  return { event, start, end: Math.max(minutesOn(day, event.end), start + SHORTEST_BLOCK) };
-}
+/** The events of the chosen member, or all if none is chosen. */
+export const eventsFor = (events, chosen) =>
+  chosen ? events.filter((event) => belongsTo(event, chosen.id)) : events;
 
 function minutesOn(day, instant) {
   if (instant <= day.start) return 0;
@@ -26,18 +24,48 @@ function minutesOn(day, instant) {
     : minutesOf(instant);
 }
 
-/**
- * A lane `{ id, clusters }` for each of `laneIds`: members, Everyone or ALL_LANE. A cluster is the
- * pieces that overlap as drawn, directly or through others; they share the lane's width equally.
- */
-export function layoutDay(agenda, laneIds) {
-  const lanes = new Map(laneIds.map((id) => [id, []]));
-  for (const event of agenda.events) {
-    if (isBanner(event)) continue;
-    const piece = pieceOf(event, agenda);
-    lanes.get(ALL_LANE)?.push(piece);
-    if (event.memberIds.length === 0) lanes.get(EVERYONE.id)?.push(piece);
-    for (const id of event.memberIds) lanes.get(id)?.push(piece);
-  }
-  return [...lanes].map(([id, pieces]) => ({ id, clusters: clustersOf(pieces.sort(byStart)) }));
+function pieceOf(event, day) {
+  const start = Math.min(minutesOn(day, event.start), DAY_MINUTES - SHORTEST_BLOCK);
+  return { event, start, end: Math.max(minutesOn(day, event.end), start + SHORTEST_BLOCK) };
 }
+
+/** The part of each timed event that is drawn on a day, as `{ event, start, end }`, by start. */
+export const piecesOf = (agenda, chosen) =>
+  eventsFor(agenda.events, chosen)
+    .filter((event) => !isBanner(event))
+    .map((event) => pieceOf(event, agenda))
+    .sort(byStart);
+
+/** A day's meals as `{ meal, start, end }`. */
+export const mealPiecesOf = (agenda) =>
+  agenda.meals.map((meal) => {
+    const start = slotById(meal.slot).minutes;
+    return { meal, start, end: start + MEAL_MINUTES };
+  });
+
+/**
+ * A person's column, or without one everybody's. A cluster is the pieces that overlap as drawn,
+ * directly or through others, and `depth` is the size of the largest.
+ */
+export function laneOf(pieces, person) {
+  const clusters = clustersOf(pieces);
+  const depth = clusters.reduce((most, cluster) => Math.max(most, cluster.length), 0);
+  return { person, clusters, depth };
+}
+
+/** A lane for each of the people: members, and Everyone. */
+export function lanesOf(pieces, people) {
+  const piecesById = new Map(people.map(({ id }) => [id, []]));
+  for (const piece of pieces) {
+    const { memberIds } = piece.event;
+    if (memberIds.length === 0) piecesById.get(EVERYONE.id)?.push(piece);
+    for (const id of memberIds) piecesById.get(id)?.push(piece);
+  }
+  return people.map((person) => laneOf(piecesById.get(person.id), person));
+}
+
+/** The minutes within which a piece is named: the daytime, if it reaches into it. */
+export const namingRangeOf = (piece) =>
+  overlaps(piece, DAYTIME)
+    ? { start: DAYTIME.start, end: DAYTIME.end + DAYTIME_MARGIN }
+    : { start: 0, end: DAY_MINUTES };

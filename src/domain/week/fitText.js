@@ -1,48 +1,77 @@
-// Estimates how text wraps, since measuring every title on screen would cost a second layout.
+// Works out how text wraps, since measuring every title on screen would cost a second layout.
+import { LETTERS_BY_WIDTH } from '../../config/fontWidths';
 
-const LINE_HEIGHT = 1.12;
-const SPACE_WIDTH = 0.27;
+const LINE_HEIGHT = 1.16;
 
-/** Nunito Bold's letter widths in ems, near enough. */
-function emsOf(word) {
+/** Points left over on each line, for platforms that round their letters' widths up. */
+const SLACK = 2;
+
+const EMS = new Map(
+  Object.entries(LETTERS_BY_WIDTH).flatMap(([width, letters]) =>
+    [...letters].map((letter) => [letter, width / 100]),
+  ),
+);
+
+/** Generous widths for other alphabets, and for ideographs and emoji. */
+const unlistedEms = (letter) => (letter < '\u2190' ? 0.7 : 1.25);
+
+function emsOf(text) {
   let ems = 0;
-  for (const letter of word) {
-    if ("iljtfrI.,:'’·".includes(letter)) ems += 0.33;
-    else if ('mwMW'.includes(letter) || letter > '\u2e80') ems += 0.92;
-    else ems += letter >= 'A' && letter <= 'Z' ? 0.66 : 0.56;
+  for (const letter of text) {
+    ems += EMS.get(letter) ?? EMS.get(letter.normalize('NFD')[0]) ?? unlistedEms(letter);
   }
   return ems;
 }
 
-/** The lines that words of these widths take; Infinity if one is wider than a line. */
-function countLines(wordWidths, lineWidth) {
-  let lines = 1;
-  let used = 0;
-  for (const width of wordWidths) {
-    if (width > lineWidth) return Infinity;
-    if (used + width > lineWidth) [lines, used] = [lines + 1, 0];
-    used += width + SPACE_WIDTH;
+/** The width that a text needs on one line. */
+export const textWidth = (text, size) => Math.ceil(emsOf(text) * size) + SLACK;
+
+export const wordsOf = (text) => text.split(/\s+/);
+
+/** The words' widths. One that is longer than a line is parted after its hyphens. */
+const partWidths = (words, lineEms) =>
+  words.flatMap((word) => {
+    const ems = emsOf(word);
+    return ems > lineEms ? word.match(/[^-]*-+|[^-]+|^$/g).map(emsOf) : ems;
+  });
+
+function wrap(words, lineEms) {
+  const wrapped = { lines: 0, widest: 0, breaksWord: false };
+  let used = Infinity;
+  for (const ems of partWidths(words, lineEms)) {
+    used += EMS.get(' ') + ems;
+    if (used > lineEms) {
+      // Where a word is broken, up to a letter's width of each line stays empty.
+      wrapped.lines += ems > lineEms ? Math.ceil(ems / Math.max(1, lineEms - 1)) : 1;
+      wrapped.breaksWord ||= ems > lineEms;
+      used = ems;
+    }
+    wrapped.widest = Math.max(wrapped.widest, used);
   }
-  return lines;
+  return wrapped;
 }
 
 /**
- * The largest of `sizes` at which a text fits a box whole, as `{ size, lineHeight, lines, isWhole }`.
- * If none does, the smallest, on as many lines as help.
+ * A text at the first of `sizes` at which it `isWhole` in the room: on the lines that there are,
+ * with no word broken. Failing that, at the last. Gives its `size`, `lineHeight` and `lines`, and
+ * the `width` and `height` that it takes.
  */
-export function fitText(text, width, height, sizes) {
-  const wordWidths = text.split(' ').map(emsOf);
+export function fitText(text, { width, height = Infinity, mostLines = Infinity }, sizes) {
+  const words = wordsOf(text);
   let fit;
-  for (const wanted of sizes) {
-    const size = Math.min(wanted, height);
-    const lineHeight = Math.min(size * LINE_HEIGHT, height);
-    const room = Math.floor(height / lineHeight);
-    const needed = countLines(wordWidths, width / size);
+  for (const size of sizes) {
+    const lineHeight = Math.round(size * LINE_HEIGHT);
+    const wrapped = wrap(words, (width - SLACK) / size);
+    const room = Math.min(mostLines, Math.floor(height / lineHeight));
+    const lines = Math.max(1, Math.min(wrapped.lines, room));
     fit = {
+      text: words.join(' '),
       size,
       lineHeight,
-      lines: Math.min(needed, room, wordWidths.length),
-      isWhole: needed <= room,
+      lines,
+      width: Math.min(width, Math.ceil(wrapped.widest * size) + SLACK),
+      height: lines * lineHeight,
+      isWhole: !wrapped.breaksWord && wrapped.lines <= room,
     };
     if (fit.isWhole) break;
   }

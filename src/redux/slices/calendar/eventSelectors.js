@@ -1,7 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { listConflicts } from '../../../domain/calendar/conflicts';
 import { agendaOf, deriveEvents } from '../../../domain/calendar/events';
-import { layoutBanners } from '../../../domain/week/banners';
 import { BY_CONTENT, perDate } from '../../memoize';
 import { records } from '../../records';
 import { selectOwners, selectShownCalendars } from './calendarLinks';
@@ -39,15 +37,4 @@ export const selectAgenda = perDate((day, count = 1) =>
     (events) => agendaOf(events, day, count),
     BY_CONTENT,
   ),
-);
-
-export const selectWeekAgenda = (state, week) => selectAgenda(state, week, 7);
-
-export const selectWeekConflicts = createSelector(selectWeekAgenda, (agenda) =>
-  listConflicts(agenda.events),
-);
-
-export const selectBanners = createSelector(
-  [selectWeekAgenda, (state, week, memberId) => memberId],
-  layoutBanners,
 );

@@ -1,10 +1,11 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { NO_DAY, widenedOr } from '../../../domain/week/columns';
 import { daysBetween, shiftDay, weekStartOf } from '../../../utils/days';
 import { clockTicked, selectToday } from '../clock/clockSlice';
 import { selectMembers } from '../family/family';
-import { selectWeekStartsOn } from '../settings/settings';
+import { selectSettings, selectWeekStartsOn } from '../settings/settings';
 
-/** With null, the Week follows today, widens today's weekday and shows all members. */
+/** With null, the Week follows today, widens the day that suits the screen and shows all members. */
 const initialState = { pagedTo: null, wideIndex: null, memberId: null, resets: 0 };
 
 const weekSlice = createSlice({
@@ -16,6 +17,10 @@ const weekSlice = createSlice({
     },
     dayWidened(state, { payload }) {
       state.wideIndex = payload;
+    },
+    /** Undoes the user's widening, or else the one that the screen made by itself. */
+    dayNarrowed(state) {
+      state.wideIndex = state.wideIndex === null ? NO_DAY : null;
     },
     memberChosen(state, { payload }) {
       state.memberId = payload;
@@ -33,7 +38,7 @@ const weekSlice = createSlice({
     }),
 });
 
-export const { dayWidened, memberChosen, returnedToToday, weekReset } = weekSlice.actions;
+export const { dayWidened, dayNarrowed, memberChosen, returnedToToday, weekReset } = weekSlice.actions;
 
 export const selectThisWeek = createSelector(selectToday, selectWeekStartsOn, weekStartOf);
 
@@ -44,21 +49,24 @@ export const selectShownWeek = createSelector(
     pagedTo ? weekStartOf(shiftDay(pagedTo, 3), startsOn) : thisWeek,
 );
 
-const selectTodayIndex = createSelector(selectThisWeek, selectToday, daysBetween);
+export const selectTodayIndex = createSelector(selectThisWeek, selectToday, daysBetween);
 
-export const selectWideIndex = (state) => state.week.wideIndex ?? selectTodayIndex(state);
+/** The index of the day that the user widened, NO_DAY, or null if they have not chosen. */
+export const selectWidenedIndex = (state) => state.week.wideIndex;
 
-export const selectIsAwayFromToday = (state) =>
-  state.week.pagedTo !== null || selectWideIndex(state) !== selectTodayIndex(state);
+export const selectIsAwayFromToday = (state) => state.week.pagedTo !== null;
 
 /** Changes whenever the Week should scroll back to the daytime. */
 export const selectWeekResets = (state) => state.week.resets;
+
+export const selectIsList = (state) => selectSettings(state).weekAsList;
 
 export const selectChosenMember = (state) =>
   selectMembers(state).find((member) => member.id === state.week.memberId);
 
 /** The day that a new event goes to: the widened one, or else today's weekday in the week on screen. */
-export const selectWideDay = (state) => shiftDay(selectShownWeek(state), selectWideIndex(state));
+export const selectWideDay = (state) =>
+  shiftDay(selectShownWeek(state), widenedOr(selectWidenedIndex(state), selectTodayIndex(state)));
 
 const showWeek = (week) => (dispatch, getState) =>
   dispatch(weekSlice.actions.weekPaged(week === selectThisWeek(getState()) ? null : week));

@@ -1,0 +1,44 @@
+import { describeCount, describeMeal, describeOnDay } from '../../domain/week/spoken';
+
+const eventParts = ({ piece: { event } }, agenda, dayName, view) => ({
+  label: describeOnDay(event, agenda, dayName, view),
+  open: () => view.actions.openEvent(event),
+});
+
+/** "+N" is yellow where it stands for a conflict. */
+export const countColors = (hasConflict, { colors }) =>
+  hasConflict
+    ? { ground: colors.badge, text: colors.onBadge }
+    : { ground: colors.text, text: colors.card };
+
+/** For each kind of tile: its `testID`, its spoken `label`, how to `open` it and its `colors`. */
+export const TILE_KINDS = {
+  block(tile, agenda, dayName, view) {
+    const { fill, tint, ink } = view.palette.get(tile.person.id);
+    return {
+      ...eventParts(tile, agenda, dayName, view),
+      testID: 'event-block',
+      colors: { ground: fill, text: view.theme.colors.onFill, tail: tint, onTail: ink },
+    };
+  },
+  caption(tile, agenda, dayName, view) {
+    const { tint, ink } = view.palette.get(tile.person.id);
+    return {
+      ...eventParts(tile, agenda, dayName, view),
+      testID: 'event-caption',
+      colors: { ground: tint, text: view.theme.colors.text, note: ink },
+    };
+  },
+  meal: ({ piece: { meal } }, { day }, dayName, { theme, hour12, actions }) => ({
+    testID: 'meal-slot',
+    label: describeMeal(meal, dayName, hour12),
+    open: () => actions.openMeal(day, meal.slot),
+    colors: { ground: theme.colors.meal, text: theme.colors.text },
+  }),
+  count: ({ pieces, hasConflict }, { day }, dayName, { theme, actions }) => ({
+    testID: 'more-events',
+    label: describeCount(`+${pieces.length} more`, dayName, hasConflict),
+    open: () => actions.openDay(day),
+    colors: countColors(hasConflict, theme),
+  }),
+};

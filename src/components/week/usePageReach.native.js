@@ -1,2 +1,0 @@
-/** On a phone, `aria-hidden` alone keeps a page out of reach. */
-export const usePageReach = () => null;

@@ -1,0 +1,36 @@
+// A box is `{ left, top, width, height }` in points. A column is a box without top and height.
+
+/** Less than a pixel, and more than rounding can add up to. */
+const HAIR = 0.01;
+
+export const rightOf = (box) => box.left + box.width;
+export const bottomOf = (box) => box.top + box.height;
+
+export const covers = (a, b) =>
+  a.left + HAIR < rightOf(b) &&
+  b.left + HAIR < rightOf(a) &&
+  a.top + HAIR < bottomOf(b) &&
+  b.top + HAIR < bottomOf(a);
+
+export const isInside = (box, frame) =>
+  box.left + HAIR > frame.left &&
+  box.top + HAIR > frame.top &&
+  rightOf(box) < rightOf(frame) + HAIR &&
+  bottomOf(box) < bottomOf(frame) + HAIR;
+
+/** The first of the boxes that lies inside the frame and covers none of those `taken`. */
+export const firstFree = (boxes, taken, frame) =>
+  boxes.find((box) => isInside(box, frame) && !taken.some((other) => covers(box, other)));
+
+export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+/** Columns side by side, with widths in proportion to the weights. */
+export function spread(weights, total) {
+  const unit = total / sum(weights);
+  let right = 0;
+  return weights.map((weight) => {
+    const left = right;
+    right += weight * unit;
+    return { left, width: weight * unit };
+  });
+}

@@ -1,0 +1,40 @@
+import { bottomOf, rightOf } from './boxes';
+import { DAY_INSET } from './placeDay';
+
+const SLOT_MINUTES = 30;
+
+/** A thinner lane cannot be meant by a finger. */
+const THINNEST_LANE = 12;
+
+/**
+ * What lies at a point of a week of placed days: the `day` and its `index`, the half hour's `start`,
+ * the `person` whose column it is, the `rail` if one is there, and the `box` that a press lights up.
+ */
+export function slotAt(days, x, y, { minuteHeight, chosen }) {
+  const index = days.findLastIndex(({ column }) => column.left <= Math.max(0, x));
+  const day = days[index];
+  const left = day.column.left + DAY_INSET;
+  const isUnder = (box) => box.left <= x - left && x - left < rightOf(box);
+  const lane = day.lanes.find((one) => one.width >= THINNEST_LANE && isUnder(one));
+  const across = lane ?? { left: 0, width: day.column.width - DAY_INSET };
+  const start = Math.floor(y / minuteHeight / SLOT_MINUTES) * SLOT_MINUTES;
+  return {
+    day,
+    index,
+    start,
+    person: chosen ?? lane?.person,
+    rail: day.rails.find((rail) => isUnder(rail) && rail.top <= y && y < bottomOf(rail)),
+    box: {
+      left: left + across.left,
+      top: start * minuteHeight,
+      width: across.width,
+      height: SLOT_MINUTES * minuteHeight,
+    },
+  };
+}
+
+/** How many of a day's pieces lie wholly before, and wholly after, the visible minutes. */
+export const countOutside = (pieces, visible) => ({
+  earlier: pieces.filter((piece) => piece.end <= visible.start).length,
+  later: pieces.filter((piece) => piece.start >= visible.end).length,
+});

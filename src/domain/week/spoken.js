@@ -1,0 +1,22 @@
+// The names that a screen reader gives to the parts of the week.
+import { formatMinutes } from '../../utils/format';
+import { describeEvent, timesOnDay } from '../calendar/eventText';
+import { namesOf, peopleOf } from '../family/members';
+import { slotById } from '../meals/plan';
+
+export const describeOnDay = (event, agenda, dayName, { members, hour12 }) =>
+  describeEvent(
+    event,
+    dayName,
+    timesOnDay(event, agenda, hour12),
+    ...whoAndWhere(event, members),
+  );
+
+export const whoAndWhere = (event, members) =>
+  [namesOf(peopleOf(event.memberIds, members)), event.location].filter(Boolean);
+
+export const describeMeal = ({ title, slot }, dayName, hour12) =>
+  [title, slot, dayName, formatMinutes(slotById(slot).minutes, hour12)].join(', ');
+
+export const describeCount = (count, dayName, hasConflict) =>
+  `${count}, ${dayName}${hasConflict ? ', conflict' : ''}`;

@@ -1,0 +1,60 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { listConflicts } from '../../../domain/calendar/conflicts';
+import { agendaOf } from '../../../domain/calendar/events';
+import { layoutBanners } from '../../../domain/week/banners';
+import { daysFrom } from '../../../utils/days';
+import { touches } from '../../../utils/intervals';
+import { BY_CONTENT, perDate } from '../../memoize';
+import { selectAgenda, selectEvents } from '../calendar/eventSelectors';
+import { selectToday } from '../clock/clockSlice';
+import { selectMealFinder } from '../meals/mealSelectors';
+import { selectChosenMember, selectShownWeek } from './weekSlice';
+
+const weekAgendaSelector = (week) => (state) => selectAgenda(state, week, 7);
+
+export const selectShownAgenda = (state) => selectAgenda(state, selectShownWeek(state), 7);
+
+/**
+ * The agenda of each day of a week, with its `meals` and whether it `isToday`. A day keeps its
+ * identity until it changes, which is why an edit redraws only the days that it touches.
+ */
+export const selectDaysOfWeek = perDate((week) => {
+  const makers = daysFrom(week, 7).map((day) =>
+    lruMemoize(
+      ({ events }, mealsOf, today) => ({
+        ...agendaOf(events, day, 1),
+        meals: mealsOf(day),
+        isToday: day === today,
+      }),
+      BY_CONTENT.memoizeOptions,
+    ),
+  );
+  return createSelector(
+    [weekAgendaSelector(week), selectMealFinder, selectToday],
+    (...inputs) => makers.map((make) => make(...inputs)),
+    BY_CONTENT,
+  );
+});
+
+export const selectBanners = perDate((week) =>
+  createSelector([weekAgendaSelector(week), selectChosenMember], layoutBanners, BY_CONTENT),
+);
+
+// Of all weeks at once, since a conflict can reach across a week's edge.
+const selectConflicts = createSelector(selectEvents, (events) =>
+  listConflicts(events.filter((event) => event.conflict)),
+);
+
+const selectConflictsOfWeek = perDate((week) =>
+  createSelector(
+    [selectConflicts, weekAgendaSelector(week), selectChosenMember],
+    (conflicts, range, chosen) =>
+      conflicts.filter(
+        ({ memberId, events }) =>
+          (!chosen || chosen.id === memberId) && events.some((event) => touches(event, range)),
+      ),
+  ),
+);
+
+/** The conflicts behind the badges on screen. */
+export const selectShownConflicts = (state) => selectConflictsOfWeek(state, selectShownWeek(state));
