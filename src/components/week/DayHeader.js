@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { GRID_TEXT } from '../../config/week';
+import { widenedByTap } from '../../domain/week/columns';
 import { textWidth } from '../../domain/week/fitText';
 import { formatDay } from '../../utils/format';
 import Tap from '../common/Tap';
@@ -52,7 +53,7 @@ const DayHeader = ({ placed: { agenda, column, lanes }, index, leavesRoomForHead
     <Tap
       aria-label={agenda.isToday ? `${fullDate}, today` : fullDate}
       aria-expanded={isWide}
-      onPress={() => (isWide ? actions.narrowDay() : actions.widenDay(index))}
+      onPress={() => actions.widenDay(widenedByTap(index, isWide, view))}
       style={[styles.header, box]}
     >
       <GridText style={[styles.date, { fontSize, color }]}>{date}</GridText>

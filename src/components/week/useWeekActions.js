@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { EVERYONE } from '../../domain/family/members';
-import { dayNarrowed, dayWidened, turnWeek } from '../../redux/slices/week/weekSlice';
+import { dayWidened, turnWeek } from '../../redux/slices/week/weekSlice';
 
 function createActions(dispatch, navigate) {
   // A browser ends a mouse drag with a click on whatever the pointer held, which is no tap.
@@ -18,7 +18,6 @@ function createActions(dispatch, navigate) {
       if (turn !== 0) dispatch(turnWeek(turn));
     },
     widenDay: (index) => isSwiping || dispatch(dayWidened(index)),
-    narrowDay: () => isSwiping || dispatch(dayNarrowed()),
     openEvent: (event) => open('EventEditor', { eventKey: event.key }),
     openMeal: (date, slot) => open('MealEditor', { date, slot }),
     openDay: (day) => open('Day', { day }),

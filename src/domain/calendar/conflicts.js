@@ -21,15 +21,6 @@ export function listConflicts(events) {
     .sort((a, b) => a.events[0].start - b.events[0].start);
 }
 
-/** The Set of events that overlap another of the same member. */
-export function findConflicting(events) {
-  const conflicting = new Set();
-  for (const conflict of listConflicts(events)) {
-    for (const event of conflict.events) conflicting.add(event);
-  }
-  return conflicting;
-}
-
 // An event that is flagged as before stays the very same, so its day is not drawn again.
 const flagged = weakMapMemoize((event, ...doubleBookedIds) => ({
   ...event,

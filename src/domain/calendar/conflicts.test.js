@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { clashesOf, findConflicting, listConflicts } from './conflicts';
+import { clashesOf, conflictsFor, flagConflicts, listConflicts } from './conflicts';
 
 const anyEvents = fc.array(
   fc
@@ -24,8 +24,13 @@ const conflictBySpec = (a, b) =>
 test('the flags equal the rule tried on every pair', () => {
   fc.assert(
     fc.property(anyEvents, (events) => {
-      const expected = events.filter((a) => events.some((b) => conflictBySpec(a, b)));
-      expect(findConflicting(events)).toEqual(new Set(expected));
+      const flagsFor = (person) =>
+        flagConflicts(events).map((event) => Boolean(conflictsFor(event, person)));
+      const isAs = (event) => event.memberIds.includes('a');
+      expect(flagsFor()).toEqual(events.map((a) => events.some((b) => conflictBySpec(a, b))));
+      expect(flagsFor({ id: 'a' })).toEqual(
+        events.map((a) => isAs(a) && events.filter(isAs).some((b) => conflictBySpec(a, b))),
+      );
     }),
     { numRuns: 1000 },
   );

@@ -1,6 +1,7 @@
 // The invented family behind "Try a sample family".
+import { getISODay } from 'date-fns/getISODay';
 import { MEMBER_COLORS } from '../../config/theme';
-import { daysBetween, fromClockText, instantOf, rangeOfDays, shiftDay } from '../../utils/days';
+import { daysFrom, fromClockText, instantOf, midnightOf, rangeOfDays, shiftDay } from '../../utils/days';
 import { notesWithMembers } from '../calendar/markers';
 import { SORT_GAP } from '../family/members';
 
@@ -17,67 +18,77 @@ export const SAMPLE_MEMBERS = ['Maya', 'Tom', 'Zoe', 'Leo'].map((name, index) =>
 
 const [MAYA, TOM, ZOE, LEO] = SAMPLE_MEMBERS.map((member) => member.id);
 
-/** Title, times or a number of whole days, and members. */
-const TODAY = [
-  ['Pyjama day', 1, LEO],
-  ['School run', '08:00-09:00', TOM],
-  ['Dentist', '10:00-11:00', MAYA],
-  ['Team call', '10:30-11:30', MAYA],
-  ['Design review', '14:00-16:00', TOM],
-  ['Drama club', '15:30-17:00', ZOE],
-  ['Swim practice', '16:00-17:00', MAYA, LEO],
-  ['Board games', '19:30-21:00'],
+const [MON, TUE, WED, THU, FRI, SAT, SUN] = [1, 2, 3, 4, 5, 6, 7];
+
+/** Weekdays, title, times or a number of whole days, members, and a place. */
+const EVERY_WEEK = [
+  [[MON, TUE], 'School run', '08:15-08:45', [MAYA]],
+  [[WED, THU, FRI], 'School run', '08:15-08:45', [TOM]],
+  [[MON, TUE, THU], 'Clinic shift', '09:00-14:30', [MAYA], 'Park Road'],
+  [[MON, TUE, THU, FRI], 'Pick-up', '15:00-15:30', [MAYA]],
+  [[WED], 'Pick-up', '15:00-15:30', [TOM]],
+  [[MON], 'Swimming lesson', '16:00-16:30', [LEO], 'Leisure centre'],
+  [[MON], 'Netball practice', '16:00-17:00', [ZOE]],
+  [[TUE], 'Piano lesson', '16:30-17:00', [ZOE]],
+  [[TUE], 'Football training', '17:00-18:00', [LEO], 'Mill Field'],
+  [[WED], 'Drama club', '15:30-17:00', [ZOE], 'School hall'],
+  [[WED], 'Beavers', '17:15-18:15', [LEO]],
+  [[THU], 'Recycling bins', 1, []],
+  [[THU], 'Five-a-side', '17:00-18:00', [TOM], 'Leisure centre'],
+  [[FRI], 'Movie night', '19:15-21:00', []],
+  [[SAT], 'Football match', '09:30-10:30', [TOM, LEO], 'Mill Field'],
+  [[SAT], 'Ballet', '10:00-10:45', [ZOE]],
+  [[SAT], 'Supermarket', '11:30-12:15', [MAYA]],
+  [[SUN], 'Run', '08:00-09:00', [MAYA]],
+  [[SUN], 'Family swim', '09:30-10:30', [], 'Leisure centre'],
+  [[SUN], 'Homework check', '17:00-17:30', [ZOE]],
 ];
 
-const USUAL_WEEK = [
-  [
-    ['Conference', 2, TOM],
-    ['Clinic shift', '09:00-12:00', MAYA],
-    ['Playdate', '15:00-16:30', LEO],
-    ['Football', '16:00-17:30', ZOE],
-  ],
-  [
-    ['Clinic shift', '09:00-15:00', MAYA],
-    ['Client lunch', '13:00-15:00', TOM],
-    ['Piano', '17:00-18:00', ZOE],
-  ],
-  [
-    ['Gym', '08:00-09:00', TOM],
-    ['Swim practice', '16:00-18:00', MAYA, LEO],
-  ],
-  [
-    ['Clinic shift', '09:00-15:00', MAYA],
-    ['Football', '16:00-17:30', ZOE],
-    ['Tutor', '17:00-18:15', ZOE],
-    ['Choir', '19:30-21:30', TOM],
-  ],
-  [
-    ['Grandpa visiting', 3],
-    ['Car service', '09:00-11:00', TOM],
-    ['Library', '14:00-15:30', LEO],
-    ['Movie night', '19:15-21:15'],
-  ],
-  [
-    ['Match', '09:30-11:30', TOM, ZOE],
-    ['Birthday party', '14:00-16:30', LEO],
-  ],
-  [
-    ['Run', '08:00-09:30', MAYA],
-    ['Visit Grandma', '14:00-17:00'],
-  ],
+const THIS_WEEK = [
+  [[MON], 'Conference', 2, [TOM]],
+  [[TUE], 'PTA meeting', '19:30-20:30', [MAYA], 'School hall'],
+  [[WED], 'Pyjama day', 1, [LEO]],
+  [[WED], 'Dentist', '10:00-11:00', [MAYA], 'High Street'],
+  [[WED], 'Team call', '10:30-11:30', [MAYA]],
+  [[WED], 'Design review', '13:00-15:00', [TOM], 'Studio'],
+  [[WED], 'Board games', '19:30-21:00', []],
+  [[THU], 'Orthodontist', '11:00-11:30', [TOM, ZOE]],
+  [[THU], 'Parents’ evening', '17:00-17:20', [TOM], 'Class 2'],
+  [[THU], 'Book club', '19:30-21:00', [MAYA]],
+  [[FRI], 'Grandpa visiting', 3, []],
+  [[FRI], 'Class assembly', '09:00-09:30', [MAYA, LEO]],
+  [[FRI], 'Playdate with Oscar', '15:30-17:00', [LEO]],
+  [[SAT], 'Amelia’s birthday party', '14:00-16:00', [ZOE], 'Ice rink'],
+  [[SUN], 'Visit Gran', '14:00-16:30', []],
 ];
 
-function toEntry(day, [title, when, ...memberIds]) {
-  const notes = notesWithMembers('', memberIds.length > 0 ? memberIds : null);
-  if (typeof when === 'number') return { title, notes, allDay: true, ...rangeOfDays(day, when) };
+const NEXT_WEEK = [
+  [[TUE], 'Hearing test', '11:00-11:30', [TOM, LEO]],
+  [[WED], 'School trip', 1, [ZOE]],
+  [[WED], 'Car service', '09:30-11:00', [MAYA]],
+  [[FRI], 'Haircut', '12:00-12:30', [TOM]],
+  [[SAT], 'Dinner with the neighbours', '19:30-22:00', [MAYA, TOM]],
+];
+
+function timesOf(day, when) {
+  if (typeof when === 'number') return { allDay: true, ...rangeOfDays(day, when) };
   const [start, end] = when.split('-').map((time) => instantOf(day, fromClockText(time)));
-  return { title, notes, allDay: false, start, end };
+  return { allDay: false, start, end };
 }
 
-/** Entries for the week from `weekStart` and the one after it, with a full day today. */
-export function sampleEvents(weekStart, today) {
-  const todayIndex = daysBetween(weekStart, today);
-  return [...USUAL_WEEK, ...USUAL_WEEK].flatMap((usual, index) =>
-    (index === todayIndex ? TODAY : usual).map((plan) => toEntry(shiftDay(weekStart, index), plan)),
-  );
+/** A plan's entry on the first of its days in the week. */
+function toEntry(week, [weekdays, title, when, memberIds, location = '']) {
+  const day = daysFrom(week, 7).find((one) => weekdays.includes(getISODay(midnightOf(one))));
+  const notes = notesWithMembers('', memberIds.length > 0 ? memberIds : null);
+  return { title, notes, location, ...timesOf(day, when) };
 }
+
+/** The weekly activities as series from the week of `weekStart` on, and two weeks of other events. */
+export const sampleEvents = (weekStart) => [
+  ...EVERY_WEEK.map((plan) => ({
+    ...toEntry(weekStart, plan),
+    rule: { frequency: 'weekly', interval: 1, weekdays: plan[0], until: null },
+  })),
+  ...THIS_WEEK.map((plan) => toEntry(weekStart, plan)),
+  ...NEXT_WEEK.map((plan) => toEntry(shiftDay(weekStart, 7), plan)),
+];

@@ -13,6 +13,12 @@ export const NO_DAY = -1;
 export const widenedOr = (widenedIndex, otherIndex) =>
   widenedIndex === null || widenedIndex === NO_DAY ? otherIndex : widenedIndex;
 
+/** A tap widens a day. On the wide day it goes back to today, and on today to seven equal days. */
+export function widenedByTap(index, isWide, { todayIndex }) {
+  if (!isWide) return index;
+  return index === todayIndex ? NO_DAY : null;
+}
+
 export const hasRoomForCaptions = (width, { textScale }) =>
   width >= NARROWEST_CAPTIONED * textScale;
 

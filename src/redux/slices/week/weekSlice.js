@@ -1,5 +1,5 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { NO_DAY, widenedOr } from '../../../domain/week/columns';
+import { widenedOr } from '../../../domain/week/columns';
 import { daysBetween, shiftDay, weekStartOf } from '../../../utils/days';
 import { clockTicked, selectToday } from '../clock/clockSlice';
 import { selectMembers } from '../family/family';
@@ -18,10 +18,6 @@ const weekSlice = createSlice({
     dayWidened(state, { payload }) {
       state.wideIndex = payload;
     },
-    /** Undoes the user's widening, or else the one that the screen made by itself. */
-    dayNarrowed(state) {
-      state.wideIndex = state.wideIndex === null ? NO_DAY : null;
-    },
     memberChosen(state, { payload }) {
       state.memberId = payload;
     },
@@ -38,7 +34,7 @@ const weekSlice = createSlice({
     }),
 });
 
-export const { dayWidened, dayNarrowed, memberChosen, returnedToToday, weekReset } = weekSlice.actions;
+export const { dayWidened, memberChosen, returnedToToday, weekReset } = weekSlice.actions;
 
 export const selectThisWeek = createSelector(selectToday, selectWeekStartsOn, weekStartOf);
 
