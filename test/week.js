@@ -1,12 +1,12 @@
-import { screen, within } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-export const labelOf = (element) => element.props.accessibilityLabel;
+export const labelOf = (element) => element.props.accessibilityLabel ?? element.props['aria-label'];
 
-/** The blocks of the week on screen whose name starts with `title`, each with its box. */
-export const blocks = (title = '') =>
-  screen
-    .queryAllByTestId('event-block')
+const hostParentOf = ({ parent }) => (typeof parent.type === 'string' ? parent : hostParentOf(parent));
+
+const boxes = (elements, title = '') =>
+  elements
     .filter((element) => labelOf(element).startsWith(title))
     .map((element) => ({
       element,
@@ -14,5 +14,20 @@ export const blocks = (title = '') =>
       hasBadge: within(element).queryByTestId('conflict-badge') !== null,
       ...StyleSheet.flatten(element.props.style),
     }));
+
+/** The parts of the week on screen with this test id, also those that are not read out. */
+const shown = (testID) =>
+  screen
+    .queryAllByTestId(testID, { includeHiddenElements: true })
+    .filter((element) => !isHiddenFromAccessibility(hostParentOf(element)));
+
+const isButton = (element) => element.props.role === 'button';
+
+/** The blocks and captions whose name starts with `title`, each with its box. */
+export const blocks = (title) => boxes(shown(/^event-(block|caption)$/).filter(isButton), title);
+
+export const rails = (title) => boxes(shown('event-block').filter((element) => !isButton(element)), title);
+
+export const rows = (title) => boxes(shown(/^(event|meal)-row$/), title);
 
 export const bannerLabels = () => screen.queryAllByTestId('all-day-banner').map(labelOf);

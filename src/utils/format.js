@@ -17,6 +17,9 @@ export const formatShortTime = (instant, hour12) =>
 /** A day in a date-fns pattern; "Monday 14 June" by default. */
 export const formatDay = (day, pattern = 'EEEE d MMMM') => format(midnightOf(day), pattern);
 
+/** "Mon 14 Jun". */
+export const formatShortDay = (day) => formatDay(day, 'EEE d MMM');
+
 /** "14 – 20 June", or "28 Jun – 4 Jul" across months. The year is added unless it is today's. */
 export function formatWeek(weekStart, today, monthPattern = 'MMMM') {
   const last = shiftDay(weekStart, 6);

@@ -14,7 +14,7 @@ import Tap from '../common/Tap';
 const GAP = SPACE.xs;
 const BORDER = 1.5;
 const ROOMY = { size: 'body', padding: SPACE.m };
-const SNUG = { size: 'small', padding: SPACE.xs };
+const SNUG = { size: 'small', padding: 6 };
 
 /** The width of a row of chips that show the members' names. */
 export function chipsWidth(members, fontScale, { size, padding } = SNUG) {

@@ -20,6 +20,9 @@ import {
 
 const MOST_TAIL_LINES = 4;
 
+/** The points by which a block's words move in from its edges, if there is room. */
+const MOST_MARGIN = 2;
+
 const areWhole = (fits) => fits.every((fit) => fit.isWhole);
 
 /** The narrowest tile in which no word of the title is broken. */
@@ -58,10 +61,12 @@ export function blockTile(bar, agenda, view) {
   const times = [timesOnDay(event, agenda, view.hour12), timeOn(event, agenda, view)];
   let texts = withNote(essentials ?? [], times, { ...room, mostLines: 1 }, view);
   if (essentials && event.location) texts = withNote(texts, [event.location], room, view);
+  const used = around(texts);
+  const margin = (spare) => Math.max(0, Math.min(spare / 2, MOST_MARGIN));
   return {
     ...bar,
     kind: 'block',
-    texts: moveTexts(texts, bar.left, top),
+    texts: moveTexts(texts, bar.left + margin(bar.width - used.width), top + margin(bottomOf(bar) - top - used.height)),
     needsTail: !essentials,
   };
 }

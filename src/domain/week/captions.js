@@ -12,7 +12,7 @@ const GAP = 2;
 export const MOST_DRIFT = 180;
 
 /** The ways to set a day, in the order in which they are tried. `rails` is their share of its width. */
-const ROOMY = { rails: 0.24, drift: 100 };
+const ROOMY = { rails: 0.22, drift: 100 };
 const TIGHT = { rails: 0.14, drift: MOST_DRIFT, isTight: true };
 
 /** A day that is full from end to end has no free time to drift into. */
@@ -61,7 +61,7 @@ function arrange(day, pieces, { rails, drift, isTight }, view) {
   const { agenda, isWide } = day;
   const wanted = isWide || day.lanes.length > 1 ? Infinity : wantedRailsWidth(day.lanes);
   const railsWidth = Math.min(day.width * rails, wanted);
-  const width = day.width - railsWidth - GAP;
+  const width = day.width - railsWidth - GAP - 1;
   const tileOf = (piece) =>
     piece.meal
       ? { ...mealTile(piece, width, view), width }

@@ -1,11 +1,11 @@
 import { DAYTIME, DAYTIME_MARGIN } from '../../config/week';
 
-const LEAST_HOUR_HEIGHT = 32;
+const LEAST_HOUR_HEIGHT = 29;
 const BANNER_HEIGHT = 25;
 const TABLET = { gutter: 44, header: 50 };
 const PHONE = { gutter: 26, header: 44 };
 
-/** On a board wider than this, the text grows with it. */
+/** On a board larger than this, the text grows with it. */
 const USUAL_WIDTH = 1400;
 const USUAL_HEIGHT = 690;
 const LARGEST_TEXT_SCALE = 2;
