@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 export const labelOf = (element) => element.props.accessibilityLabel ?? element.props['aria-label'];
 
-const hostParentOf = ({ parent }) => (typeof parent.type === 'string' ? parent : hostParentOf(parent));
+const hostParentOf = ({ parent }) =>
+  typeof parent.type === 'string' ? parent : hostParentOf(parent);
 
 const boxes = (elements, title = '') =>
   elements
@@ -26,7 +27,11 @@ const isButton = (element) => element.props.role === 'button';
 /** The blocks and captions whose name starts with `title`, each with its box. */
 export const blocks = (title) => boxes(shown(/^event-(block|caption)$/).filter(isButton), title);
 
-export const rails = (title) => boxes(shown('event-block').filter((element) => !isButton(element)), title);
+export const rails = (title) =>
+  boxes(
+    shown('event-block').filter((element) => !isButton(element)),
+    title,
+  );
 
 export const rows = (title) => boxes(shown(/^(event|meal)-row$/), title);
 

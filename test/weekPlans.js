@@ -4,7 +4,8 @@ const SCHOOL_WEEK = require('./schoolWeek.json');
 const NAMES = ['Priya', 'Daniel', 'Isabella', 'Sam', 'Noah', 'Freya'];
 const COLORS = '#C2452D #2563A8 #7A47B8 #17796B #B02A6B #9A5B00 #4D7A1F #4A5568'.split(' ');
 
-const TITLES = `Breakfast club, Violin lesson, Karate, Choir, Chess club, Cubs, Brownies, Tennis coaching,
+const TITLES =
+  `Breakfast club, Violin lesson, Karate, Choir, Chess club, Cubs, Brownies, Tennis coaching,
   Eye test, Vet, Yoga, Spanish class, Physio, Flu jab, Library, Coding club, Rugby training, Street dance,
   After-school club, Tea at Nana’s, Plumber, Call the bank, Boiler service, Speech therapy, Art class,
   Trampolining, Collect parcel, Guitar practice, School concert, Governors’ meeting, Coffee with Jo,

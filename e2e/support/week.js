@@ -13,7 +13,8 @@ const named = (title) => (title ? `[aria-label^="${title}"]` : '');
 /** The blocks and captions of the week on screen: all, or those whose name starts with `title`. */
 const blocks = (page, title) => page.locator(TILE + named(title));
 
-const rails = (page, title) => page.locator(`div[data-testid="event-block"]${SHOWN}${named(title)}`);
+const rails = (page, title) =>
+  page.locator(`div[data-testid="event-block"]${SHOWN}${named(title)}`);
 
 const rows = (page, title) => page.locator(ROW + named(title));
 

@@ -1,7 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { openApp, openWeek, pass, PHONE, pick, press, setAppState, TABLET, type } from '../../test/app';
+import {
+  openApp,
+  openWeek,
+  pass,
+  PHONE,
+  pick,
+  press,
+  setAppState,
+  TABLET,
+  type,
+} from '../../test/app';
 import { device, isIos } from '../../test/device';
 import { disk } from '../../test/disk';
 import { storedEvent } from '../../test/household';

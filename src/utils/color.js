@@ -14,7 +14,8 @@ export const inkOf = (color, theme) =>
   theme.isDark ? mix(color, theme.colors.onFill, 0.55) : mix(color, theme.colors.text, 0.85);
 
 /** A member's colour for a thin line, which on a dark surface must be lighter to show. */
-export const lineOf = (color, theme) => (theme.isDark ? mix(color, theme.colors.onFill, 0.75) : color);
+export const lineOf = (color, theme) =>
+  theme.isDark ? mix(color, theme.colors.onFill, 0.75) : color;
 
 /** A pale surface in a member's colour. */
 export const tintOf = (color, theme) => mix(color, theme.colors.card, theme.isDark ? 0.26 : 0.13);

@@ -15,7 +15,8 @@ function dateIn({ width, isWide }, weekday, number, textScale) {
     [`${weekday} ${number}`, 18],
     [`${weekday.slice(0, 3)} ${number}`, 16],
   ].slice(isWide ? 0 : 1);
-  const [text, size] = wordings.find(([one, at]) => textWidth(one, at * textScale) < width - 4) ?? [];
+  const [text, size] =
+    wordings.find(([one, at]) => textWidth(one, at * textScale) < width - 4) ?? [];
   if (text) return [text, size * textScale];
   return [`${weekday.slice(0, 2)}\n${number}`, Math.min(12 * textScale, width / 2)];
 }

@@ -25,10 +25,16 @@ const HourLines = ({ view: { gutterWidth, minuteHeight, textScale, hour12 } }) =
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {RULED_HOURS.map((hour) => (
-        <View key={hour} style={[styles.hour, { top: hour * height, left: gutterWidth, height: height + 1 }]} />
+        <View
+          key={hour}
+          style={[styles.hour, { top: hour * height, left: gutterWidth, height: height + 1 }]}
+        />
       ))}
       {HOURS.map((hour) => (
-        <GridText key={hour} style={[styles.label, { ...label, top: hour * height - 0.7 * fontSize }]}>
+        <GridText
+          key={hour}
+          style={[styles.label, { ...label, top: hour * height - 0.7 * fontSize }]}
+        >
           {labelOf(hour, hour12, isTablet)}
         </GridText>
       ))}

@@ -18,7 +18,8 @@ const SNUG = { size: 'small', padding: 6 };
 
 /** The width of a row of chips that show the members' names. */
 export function chipsWidth(members, fontScale, { size, padding } = SNUG) {
-  const widthOf = ({ name }) => textWidth(name, TEXT_SIZES[size] * fontScale) + 2 * (padding + BORDER);
+  const widthOf = ({ name }) =>
+    textWidth(name, TEXT_SIZES[size] * fontScale) + 2 * (padding + BORDER);
   return sum(members.map((member) => Math.max(TOUCH_SIZE, widthOf(member)) + GAP)) - GAP;
 }
 

@@ -22,7 +22,9 @@ const Tile = ({ tile, agenda, dayName, view }) => {
       style={[styles.box, { ...boxStyle(tile), backgroundColor: colors.ground }]}
     >
       {tile.tail && (
-        <View style={[styles.box, { ...boxStyle(tile.tail, tile), backgroundColor: colors.tail }]} />
+        <View
+          style={[styles.box, { ...boxStyle(tile.tail, tile), backgroundColor: colors.tail }]}
+        />
       )}
       {tile.texts.map((text, index) => (
         <GridText

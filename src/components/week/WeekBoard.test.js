@@ -79,7 +79,9 @@ describe('the forms of a day', () => {
     const [start, end] = isIos
       ? ['2027-06-16T00:00', '2027-06-16T23:59:59']
       : ['2027-06-16T00:00Z', '2027-06-17T00:00Z'];
-    const events = [...'ABCDEFGHI'].map((title) => storedEvent(title, start, end, { allDay: true }));
+    const events = [...'ABCDEFGHI'].map((title) =>
+      storedEvent(title, start, end, { allDay: true }),
+    );
     await showWeek({ events });
     expect(bannerLabels()).toHaveLength(2);
     await press('+7 all day, Wed 16 Jun');
@@ -96,7 +98,11 @@ test('the list follows the chips and the paging, and is remembered', async () =>
     },
   });
   await press('Show as a list');
-  expect(rows().map(({ label, hasBadge }) => [label, hasBadge]).sort()).toEqual([
+  expect(
+    rows()
+      .map(({ label, hasBadge }) => [label, hasBadge])
+      .sort(),
+  ).toEqual([
     ['Call, Tue 15 Jun, 16:00 – 17:00, Ana, conflict', true],
     ['Soup, lunch, Tue 15 Jun, 12:30', false],
     ['Swim, Tue 15 Jun, 16:00 – 17:00, Ana and Cleo, Lido, conflict', true],

@@ -42,7 +42,13 @@ const Rows = ({ agendas, isRead, view }) => {
 const ListPage = memo(function ListPage({ week, view }) {
   const agendas = useSelector((state) => selectDaysOfWeek(state, week));
   const isRead = useSelector((state) => selectHasRead(state, agendas[0]));
-  const key = [week, isRead, view.chosen?.id, useSelector(selectToday), useSelector(selectWeekResets)];
+  const key = [
+    week,
+    isRead,
+    view.chosen?.id,
+    useSelector(selectToday),
+    useSelector(selectWeekResets),
+  ];
   return <Rows key={key.join()} agendas={agendas} isRead={isRead} view={view} />;
 });
 

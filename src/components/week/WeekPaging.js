@@ -22,7 +22,11 @@ const Dates = ({ isRoomy }) => {
   const week = useSelector(selectShownWeek);
   const dates = formatWeek(week, useSelector(selectToday), isRoomy ? 'MMMM' : 'MMM');
   return (
-    <Tap aria-label={`${dates}, choose a week`} onPress={() => navigate('Month')} style={styles.dates}>
+    <Tap
+      aria-label={`${dates}, choose a week`}
+      onPress={() => navigate('Month')}
+      style={styles.dates}
+    >
       <Label heading={1} size={isRoomy ? 'title' : 'body'} numberOfLines={2} style={styles.words}>
         {dates}
       </Label>
@@ -66,7 +70,13 @@ const BackToToday = ({ isRoomy }) => {
 const WeekPaging = ({ isRoomy }) => {
   const dispatch = useDispatch();
   const arrow = (icon, label, count) => (
-    <Button iconOnly repeatable icon={icon} label={label} onPress={() => dispatch(turnWeek(count))} />
+    <Button
+      iconOnly
+      repeatable
+      icon={icon}
+      label={label}
+      onPress={() => dispatch(turnWeek(count))}
+    />
   );
   return (
     <>

@@ -31,7 +31,12 @@ const paletteOf = (people, theme) =>
   new Map(
     people.map(({ id, color }) => [
       id,
-      { fill: color, line: lineOf(color, theme), ink: inkOf(color, theme), tint: tintOf(color, theme) },
+      {
+        fill: color,
+        line: lineOf(color, theme),
+        ink: inkOf(color, theme),
+        tint: tintOf(color, theme),
+      },
     ]),
   );
 

@@ -1,7 +1,14 @@
 // The invented family behind "Try a sample family".
 import { getISODay } from 'date-fns/getISODay';
 import { MEMBER_COLORS } from '../../config/theme';
-import { daysFrom, fromClockText, instantOf, midnightOf, rangeOfDays, shiftDay } from '../../utils/days';
+import {
+  daysFrom,
+  fromClockText,
+  instantOf,
+  midnightOf,
+  rangeOfDays,
+  shiftDay,
+} from '../../utils/days';
 import { notesWithMembers } from '../calendar/markers';
 import { SORT_GAP } from '../family/members';
 

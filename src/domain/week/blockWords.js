@@ -66,7 +66,11 @@ export function blockTile(bar, agenda, view) {
   return {
     ...bar,
     kind: 'block',
-    texts: moveTexts(texts, bar.left + margin(bar.width - used.width), top + margin(bottomOf(bar) - top - used.height)),
+    texts: moveTexts(
+      texts,
+      bar.left + margin(bar.width - used.width),
+      top + margin(bottomOf(bar) - top - used.height),
+    ),
     needsTail: !essentials,
   };
 }
@@ -78,7 +82,12 @@ function placesAround(block, { width, height }) {
     [block.left, rightOf(block) - flush].map((left) => ({ left, top, width: flush, height }));
   return [
     ...across(bottomOf(block)),
-    ...[rightOf(block), block.left - width].map((left) => ({ left, top: block.top, width, height })),
+    ...[rightOf(block), block.left - width].map((left) => ({
+      left,
+      top: block.top,
+      width,
+      height,
+    })),
     ...across(block.top - height),
   ];
 }

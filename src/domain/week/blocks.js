@@ -26,7 +26,10 @@ function wishedWidth({ person, clusters }, { block, isNamed }, view) {
     ? textWidth(person.name, GRID_TEXT.note[0] * textScale) + 2
     : INITIAL_WIDTH * textScale;
   const wishOf = ({ event }) => Math.min(leastWidthFor(event, view) + 1, block * textScale);
-  return Math.max(head, ...clusters.map((pieces) => pieces.length * Math.max(...pieces.map(wishOf))));
+  return Math.max(
+    head,
+    ...clusters.map((pieces) => pieces.length * Math.max(...pieces.map(wishOf))),
+  );
 }
 
 /** Each lane gets what its longest words need, and most of what is left goes to the busy ones. */

@@ -23,7 +23,9 @@ function noteOf(event, agenda, { width, isTight }, view) {
   const fit = (names, mostLines) =>
     fitNote(`${timeOn(event, agenda, view)} ${names}`, { width, mostLines }, view);
   const named = fit(namesOn(event, view), isTight || isEveryones ? 1 : 2);
-  return named.isWhole ? named : fit(isEveryones ? 'All' : namesOn(event, view, view.initialsOf), 2);
+  return named.isWhole
+    ? named
+    : fit(isEveryones ? 'All' : namesOn(event, view, view.initialsOf), 2);
 }
 
 /** The time and members over the title. On a wide day they share a line if both fit. */
@@ -50,8 +52,10 @@ export function captionTile(piece, agenda, { width, isWide, isTight }, view) {
 /** A meal's name after a knife and fork, which give way to a long word. It is at most `width` wide. */
 export function mealTile(piece, width, view) {
   const size = ICON_SIZE * view.textScale;
-  const fit = (room) =>
-    ({...fitTitle(piece.meal.title, { width: room, mostLines: 3, isTight: true }, view), role: 'meal'});
+  const fit = (room) => ({
+    ...fitTitle(piece.meal.title, { width: room, mostLines: 3, isTight: true }, view),
+    role: 'meal',
+  });
   const title = fit(textRoomIn(width) - size - WORD_GAP);
   const { lineHeight } = title;
   const icon = { role: 'icon', size, lineHeight, width: size, height: lineHeight, isWhole: true };

@@ -28,8 +28,7 @@ const captionsFitBesideWide = (view) =>
 /** Where seven days would all be slim, one is always wide. Otherwise it is today, if the rest stay captioned. */
 function wideIndexOf(hasToday, view) {
   const { widenedIndex, todayIndex } = view;
-  if (!hasRoomForCaptions(view.pageWidth / 7, view))
-    return widenedOr(widenedIndex, todayIndex);
+  if (!hasRoomForCaptions(view.pageWidth / 7, view)) return widenedOr(widenedIndex, todayIndex);
   const isTodayWide = hasToday && !view.chosen && captionsFitBesideWide(view);
   return widenedIndex ?? (isTodayWide ? todayIndex : NO_DAY);
 }

@@ -13,7 +13,10 @@ test.each([
   [[at('Gym', '09:00', '10:00', 'b')], 'Ben is free then.'],
   [[at('Gym', '11:00', '12:00', 'b')], 'Ben is free for Dentist.'],
   [[at('Gym', '10:45', '10:50', 'b')], 'No adult is free then.'],
-  [[at('Fair', '00:00', '24:00', 'b', { allDay: true })], 'Ben is free then, but has Fair all day.'],
+  [
+    [at('Fair', '00:00', '24:00', 'b', { allDay: true })],
+    'Ben is free then, but has Fair all day.',
+  ],
 ])('%#: names who could step in', (others, words) => {
   expect(said(others)).toBe(words);
 });

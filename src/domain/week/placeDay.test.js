@@ -86,11 +86,13 @@ describe.each([
 
 test('a badge stands only in the column of whoever is double-booked', () => {
   const events = [at('16:00', '17:00', { memberIds: ['a', 'c'] }), at('16:00', '17:00')];
-  expect(place(events, WIDE).tiles.map(({ person, badge }) => [person.id, Boolean(badge)])).toEqual([
-    ['a', true],
-    ['a', true],
-    ['c', false],
-  ]);
+  expect(place(events, WIDE).tiles.map(({ person, badge }) => [person.id, Boolean(badge)])).toEqual(
+    [
+      ['a', true],
+      ['a', true],
+      ['c', false],
+    ],
+  );
 });
 
 test('a block with room names the place, and a short one puts its title in a tail', () => {
@@ -155,7 +157,9 @@ describe.each(['2027-06-15', '2027-03-14', '2027-11-07'])('any day like %s', (da
       });
       expect(hidden).toEqual([]);
       const frame = { left: 0, top: 0, width: column.width, height: Infinity };
-      expect(tiles.flatMap(({ texts }) => texts).filter((box) => !isInside(box, frame))).toEqual([]);
+      expect(tiles.flatMap(({ texts }) => texts).filter((box) => !isInside(box, frame))).toEqual(
+        [],
+      );
     }));
 
   test('no bar covers another', () =>
@@ -167,7 +171,10 @@ describe.each(['2027-06-15', '2027-03-14', '2027-11-07'])('any day like %s', (da
   test('each event is named once or counted, and a counted one is not drawn', () =>
     always(({ agenda, tiles, rails }) => {
       const counted = tiles.flatMap(({ pieces }) => pieces ?? []);
-      const named = [...tiles.filter((one) => !one.isRepeat), ...rails.filter((one) => one.isSpoken)];
+      const named = [
+        ...tiles.filter((one) => !one.isRepeat),
+        ...rails.filter((one) => one.isSpoken),
+      ];
       const keys = [...counted, ...named.flatMap(({ piece }) => piece ?? [])].flatMap(
         ({ event }) => event?.key ?? [],
       );

@@ -3,9 +3,6 @@ import { DAY_INSET } from './placeDay';
 
 const SLOT_MINUTES = 30;
 
-/** A thinner lane cannot be meant by a finger. */
-const THINNEST_LANE = 12;
-
 /**
  * What lies at a point of a week of placed days: the `day` and its `index`, the half hour's `start`,
  * the `person` whose column it is, the `rail` if one is there, and the `box` that a press lights up.
@@ -15,7 +12,7 @@ export function slotAt(days, x, y, { minuteHeight, chosen }) {
   const day = days[index];
   const left = day.column.left + DAY_INSET;
   const isUnder = (box) => box.left <= x - left && x - left < rightOf(box);
-  const lane = day.lanes.find((one) => one.width >= THINNEST_LANE && isUnder(one));
+  const lane = day.lanes.find(isUnder);
   const across = lane ?? { left: 0, width: day.column.width - DAY_INSET };
   const start = Math.floor(y / minuteHeight / SLOT_MINUTES) * SLOT_MINUTES;
   return {

@@ -5,12 +5,7 @@ import { namesOf, peopleOf } from '../family/members';
 import { slotById } from '../meals/plan';
 
 export const describeOnDay = (event, agenda, dayName, { members, hour12 }) =>
-  describeEvent(
-    event,
-    dayName,
-    timesOnDay(event, agenda, hour12),
-    ...whoAndWhere(event, members),
-  );
+  describeEvent(event, dayName, timesOnDay(event, agenda, hour12), ...whoAndWhere(event, members));
 
 export const whoAndWhere = (event, members) =>
   [namesOf(peopleOf(event.memberIds, members)), event.location].filter(Boolean);
