@@ -2,7 +2,6 @@ const { hubRecords, storedEvent } = require('../test/household');
 const { button, expect, openApp, test } = require('./support/app');
 const { expectAccessible } = require('./support/axe');
 const { TOURS, openSample, walk } = require('./support/tour');
-const { blocks } = require('./support/week');
 
 for (const [tour, stops] of Object.entries(TOURS)) {
   for (const colorScheme of ['light', 'dark']) {
@@ -28,15 +27,15 @@ for (const colorScheme of ['light', 'dark']) {
     await expect(button(page, 'Finish')).toBeVisible();
     await expectAccessible(page, 'calendars');
 
-    const events = [...'ABCDE'].map((title) =>
+    const events = [...'ABCDEFGHIJKL'].map((title) =>
       storedEvent(title, '2027-06-17T09:00Z', '2027-06-17T10:00Z'),
     );
     await openApp(page, '/week', {
       now: '2027-06-15T20:59:00+01:00',
       stored: { ...hubRecords(), events },
     });
-    await blocks(page, 'C').tap();
-    await expectAccessible(page, 'cluster');
+    await page.getByRole('button', { name: /^\+\d+ more/ }).tap();
+    await expectAccessible(page, 'crowded day');
     await page.clock.fastForward(180_000);
     await expect(page.getByTestId('night-screen')).toBeVisible();
     await expectAccessible(page, 'night');

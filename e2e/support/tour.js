@@ -9,7 +9,9 @@ const TOURS = {
   week: [
     ['Today'],
     ['Week', tab('Week')],
-    ['conflicts', /conflicts?$/],
+    ['week as a list', 'Show as a list'],
+    ['month grid', 'Show as a grid', /choose a week$/],
+    ['conflicts', 'Close', /^\d+ conflicts?$/],
     ['event editor', /^Dentist/],
     ['delete dialog', 'Delete event'],
     ['summary', 'Cancel', 'Close', 'Close', 'This week'],

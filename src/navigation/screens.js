@@ -1,8 +1,8 @@
 // Each screen is named inside a function, so that its modules run only when it is first opened.
 import CalendarEditorScreen from '../screens/CalendarEditorScreen';
 import CalendarsScreen from '../screens/CalendarsScreen';
-import ClusterScreen from '../screens/ClusterScreen';
 import ConflictsScreen from '../screens/ConflictsScreen';
+import DayScreen from '../screens/DayScreen';
 import EventEditorScreen from '../screens/EventEditorScreen';
 import FamilyScreen from '../screens/FamilyScreen';
 import InviteAcceptScreen from '../screens/InviteAcceptScreen';
@@ -11,6 +11,7 @@ import ListEditorScreen from '../screens/ListEditorScreen';
 import MealEditorScreen from '../screens/MealEditorScreen';
 import MealsScreen from '../screens/MealsScreen';
 import MemberEditorScreen from '../screens/MemberEditorScreen';
+import MonthScreen from '../screens/MonthScreen';
 import PasteNoteScreen from '../screens/PasteNoteScreen';
 import RecipeEditorScreen from '../screens/RecipeEditorScreen';
 import RecipeScreen from '../screens/RecipeScreen';
@@ -39,8 +40,8 @@ export const TABS = [
 export const SHEETS = {
   CalendarEditor: () => CalendarEditorScreen,
   Calendars: () => CalendarsScreen,
-  Cluster: () => ClusterScreen,
   Conflicts: () => ConflictsScreen,
+  Day: () => DayScreen,
   EventEditor: () => EventEditorScreen,
   Family: () => FamilyScreen,
   InviteAccept: () => InviteAcceptScreen,
@@ -48,6 +49,7 @@ export const SHEETS = {
   ListEditor: () => ListEditorScreen,
   MealEditor: () => MealEditorScreen,
   MemberEditor: () => MemberEditorScreen,
+  Month: () => MonthScreen,
   PasteNote: () => PasteNoteScreen,
   Recipe: () => RecipeScreen,
   RecipeEditor: () => RecipeEditorScreen,
