@@ -5,7 +5,10 @@ import Sheet from '../components/common/Sheet';
 import EventEditor from '../components/calendar/editor/EventEditor';
 import { selectEvent } from '../redux/slices/calendar/eventSelectors';
 
-/** Takes an `eventKey`, or for a new event a `day` with optional `minutes` and `memberId`. */
+/**
+ * Takes an `eventKey`, or for a new event a `day` with optional `minutes` and `memberId`.
+ * `isOverToday` says that Today opened it, and not the Week.
+ */
 const EventEditorScreen = ({ route: { params } }) => {
   const store = useStore();
   // The event as it was opened: neither a refresh nor midnight takes the form away.
@@ -18,7 +21,7 @@ const EventEditorScreen = ({ route: { params } }) => {
       </Sheet>
     );
   }
-  return <EventEditor event={event} slot={params} />;
+  return <EventEditor event={event} slot={params} isOverToday={params.isOverToday} />;
 };
 
 export default EventEditorScreen;

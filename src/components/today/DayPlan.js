@@ -31,7 +31,7 @@ const NoEvents = ({ agenda }) => {
         kind="primary"
         icon="add"
         label="Add event"
-        onPress={() => navigate('EventEditor', { day: agenda.day })}
+        onPress={() => navigate('EventEditor', { day: agenda.day, isOverToday: true })}
       />
       <Button
         icon="restaurant-outline"

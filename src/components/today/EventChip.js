@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme';
 import { useIsTablet } from '../../hooks/useTheme';
-import Label from '../common/Label';
 import ConflictMark from '../calendar/ConflictMark';
+import Icon from '../common/Icon';
+import Label from '../common/Label';
+import Row from '../common/Row';
 
 const EventChip = ({ event, when, color }) => {
   const isTablet = useIsTablet();
@@ -14,6 +16,19 @@ const EventChip = ({ event, when, color }) => {
       <Label size={isTablet ? 'large' : 'small'} tone="onFill">
         {when}
       </Label>
+      {Boolean(event.location) && (
+        <Row style={styles.place}>
+          <Icon name="location-outline" size={16} tone="onFill" />
+          <Label
+            size={isTablet ? 'body' : 'small'}
+            tone="onFill"
+            numberOfLines={1}
+            style={styles.placeName}
+          >
+            {event.location}
+          </Label>
+        </Row>
+      )}
       {event.conflict && <ConflictMark style={styles.mark} />}
     </View>
   );
@@ -26,6 +41,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.card,
   },
+  place: { maxWidth: 260, gap: SPACE.xs },
+  placeName: { flexShrink: 1 },
   mark: { position: 'absolute', top: -6, right: -6 },
 });
 

@@ -23,7 +23,9 @@ const PersonPlan = ({ person, events, dayRange, isFirst }) => {
   const isTablet = useIsTablet();
   const hour12 = useSelector(selectHour12);
   const when = (event) => timesOnDay(event, dayRange, hour12);
-  const summary = events.map((event) => describeEvent(event, when(event))).join('; ');
+  const summary = events
+    .map((event) => describeEvent(event, when(event), event.location))
+    .join('; ');
 
   function openWeek() {
     dispatch(weekReset());

@@ -33,14 +33,13 @@ export function rememberIdentities(known, linkedIds, calendars) {
   );
 }
 
-/**
- * Where a new event for these members goes: the calendar that covers most of them without
- * bringing in anybody else, and failing that the first.
- */
+/** Whether an event for these members can go in a calendar without bringing in anybody else. */
+export const suitsMembers = (calendar, owners, memberIds) =>
+  (owners.get(calendar.id) ?? []).every((id) => memberIds.includes(id));
+
+/** Where a new event goes: to its one member's calendar, or else to one that is nobody's. */
 export function suggestCalendar(calendars, owners, memberIds) {
-  const fit = (calendar) => {
-    const own = owners.get(calendar.id) ?? [];
-    return own.every((id) => memberIds.includes(id)) ? own.length : -1;
-  };
-  return [...calendars].sort((a, b) => fit(b) - fit(a))[0];
+  const suitable = calendars.filter((calendar) => suitsMembers(calendar, owners, memberIds));
+  const wantsOwn = memberIds.length === 1;
+  return suitable.find(({ id }) => owners.has(id) === wantsOwn) ?? suitable[0] ?? calendars[0];
 }

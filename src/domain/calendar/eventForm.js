@@ -1,167 +1,158 @@
-// The Event Editor's values. Days and clock times are apart, so that switching all-day off brings
-// the times back. `memberIds` are those named on the event, without the calendar's owners.
+// The Event Editor's values, and what saving them changes in an entry. `memberIds` are those named
+// on the event, without the calendar's owners.
 import { LIMITS } from '../../config/limits';
-import { unique } from '../../utils/collections';
-import {
-  DAY_MINUTES,
-  dayOf,
-  daysBetween,
-  instantOf,
-  lastDayOf,
-  minutesOf,
-  shiftDay,
-} from '../../utils/days';
+import { changedFields, unique } from '../../utils/collections';
 import { lengthProblem, lineProblem, tidy } from '../../utils/text';
 import { namedMemberIds } from './events';
+import {
+  END_FIELDS,
+  newTimeFields,
+  START_FIELDS,
+  TIME_FIELDS,
+  timeFields,
+  timesOf,
+  withAllDay,
+  withEndTime,
+  withStart,
+} from './eventTimes';
 import { notesWithMembers, splitMarker } from './markers';
-
-const HOUR = 60;
-const USUAL_START = 9 * HOUR;
-const START_FIELDS = ['allDay', 'startDay', 'startMinutes'];
-const END_FIELDS = ['allDay', 'endDay', 'endMinutes'];
-
-/** The wall-clock minutes from a form's start to its end. */
-export const lengthOf = (form) =>
-  daysBetween(form.startDay, form.endDay) * DAY_MINUTES + form.endMinutes - form.startMinutes;
-
-/** The fields for a start and a length in wall-clock minutes. */
-export function spanFields(startDay, startMinutes, length) {
-  const days = Math.floor((startMinutes + length) / DAY_MINUTES);
-  const endMinutes = startMinutes + length - days * DAY_MINUTES;
-  return { startDay, startMinutes, endDay: shiftDay(startDay, days), endMinutes };
-}
-
-/** The fields for an event's or a draft's times. */
-export function timeFields({ start, end, allDay }) {
-  const startDay = dayOf(start);
-  if (allDay) {
-    const endDay = lastDayOf({ start: +start, end: +end });
-    return { allDay, ...spanFields(startDay, USUAL_START, HOUR), endDay };
-  }
-  return {
-    allDay,
-    startDay,
-    startMinutes: minutesOf(start),
-    endDay: dayOf(end),
-    endMinutes: minutesOf(end),
-  };
-}
+import { ruleAfterMove } from './recurrence';
+import { onFirstDay, ruleProblem, ruleStartingOn } from './repeatForm';
 
 export const formOf = (event) => ({
   title: event.title,
+  location: event.location,
   notes: event.notes,
   memberIds: event.namedIds,
   calendarId: event.calendarId,
+  rule: event.rule,
   ...timeFields(event),
 });
 
-/** Without `minutes`, it starts at the next full hour today and at 9:00 on another day. */
-export function newForm({ day, minutes, memberId }, now) {
-  const nextHour = Math.min(23, Math.floor(minutesOf(now) / HOUR) + 1) * HOUR;
-  return {
-    title: '',
-    notes: '',
-    memberIds: memberId ? [memberId] : [],
-    calendarId: null,
-    allDay: false,
-    ...spanFields(day, minutes ?? (day === dayOf(now) ? nextHour : USUAL_START), HOUR),
-  };
-}
-
-/** Moving the start keeps the length. */
-export const withStart = (form, { startDay = form.startDay, startMinutes = form.startMinutes }) =>
-  spanFields(startDay, startMinutes, lengthOf(form));
-
-/** An event that ends at midnight does not become all-day on the following day too. */
-export function withAllDay(form, allDay) {
-  const endsAtMidnight = allDay && form.endMinutes === 0 && form.endDay > form.startDay;
-  return endsAtMidnight
-    ? { allDay, endDay: shiftDay(form.endDay, -1), endMinutes: DAY_MINUTES - 1 }
-    : { allDay };
-}
-
-export const timesOf = (form) => ({
-  allDay: form.allDay,
-  start: instantOf(form.startDay, form.allDay ? 0 : form.startMinutes),
-  end: form.allDay ? instantOf(shiftDay(form.endDay, 1)) : instantOf(form.endDay, form.endMinutes),
+/** A `slot` is a `day`, with the `minutes` and the `memberId` if the user tapped one in the Week. */
+export const newForm = (slot, now) => ({
+  title: '',
+  location: '',
+  notes: '',
+  memberIds: slot.memberId ? [slot.memberId] : [],
+  calendarId: null,
+  rule: null,
+  ...newTimeFields(slot, now),
 });
+
+/** A saved series' rule, as it would be if this occurrence and the following moved to `day`. */
+const savedRuleOn = ({ rule, startDay }, day) =>
+  rule && day !== startDay ? ruleAfterMove(rule, startDay, day) : rule;
+
+/**
+ * The names of the fields that the user changed; without an `original`, all of them. A rule that
+ * only followed the start does not count, so that one occurrence can still move alone.
+ */
+export function editedFields(form, original) {
+  if (!original) return Object.keys(form);
+  const rule = savedRuleOn(original, form.startDay);
+  return Object.keys(changedFields({ ...original, rule }, form));
+}
+
+/** Gives a function that tells whether the user changed any of the fields that it is asked about. */
+export function changeTest(form, original) {
+  const edited = editedFields(form, original);
+  return (...names) => names.some((name) => edited.includes(name));
+}
+
+function withStartDay(form, startDay, original) {
+  const rule = editedFields(form, original).includes('rule')
+    ? ruleStartingOn(form, startDay)
+    : savedRuleOn(original, startDay);
+  return { ...withStart(form, { startDay }), rule };
+}
+
+/** The form after the user set one `field`, with what follows from that for the others. */
+export function withField(form, field, original) {
+  if ('allDay' in field) return withAllDay(form, field.allDay);
+  if ('startDay' in field) return withStartDay(form, field.startDay, original);
+  if ('startMinutes' in field) return withStart(form, field);
+  if ('endMinutes' in field) return withEndTime(form, field.endMinutes);
+  return { ...form, ...field };
+}
+
+export const titleProblem = (title) => lineProblem('The title', title, LIMITS.title);
 
 /** What an existing entry already holds is left alone, even where a new one would be refused. */
 export function formProblems(form, original) {
-  const isChanged = (...names) => !original || names.some((name) => form[name] !== original[name]);
+  const isChanged = changeTest(form, original);
+  const ifChanged = (names, problem) => (isChanged(...names) ? problem : undefined);
   const { start, end } = timesOf(form);
   const endProblem = form.allDay
     ? 'The last day cannot be before the first.'
     : 'The end must be after the start.';
   return {
-    title: isChanged('title') ? lineProblem('The title', form.title, LIMITS.title) : undefined,
-    end: isChanged(...START_FIELDS, ...END_FIELDS) && end <= start ? endProblem : undefined,
-    notes: isChanged('notes') ? lengthProblem('The notes', form.notes, LIMITS.longText) : undefined,
+    title: ifChanged(['title'], titleProblem(form.title)),
+    end: ifChanged(TIME_FIELDS, end <= start ? endProblem : undefined),
+    rule: ifChanged(['rule'], ruleProblem(form)),
+    location: ifChanged(['location'], lengthProblem('The location', form.location, LIMITS.title)),
+    notes: ifChanged(['notes'], lengthProblem('The notes', form.notes, LIMITS.longText)),
   };
 }
 
 /**
- * The members who cannot be taken off: the calendar's owners, and those whom other copies bring.
- * While the calendar only follows the chosen members, those stay free to be unchosen.
+ * The members who cannot be taken off, because one of `calendarIds` is theirs. While the calendar
+ * only follows the chosen members, those stay free to be unchosen.
  */
-export function lockedMemberIds(form, calendarId, event, owners) {
-  const ownersOf = (id) => owners.get(id) ?? [];
-  const own = ownersOf(calendarId).filter((id) => form.calendarId || !form.memberIds.includes(id));
-  const fromCopies = (event?.memberIds ?? []).filter(
-    (id) => !event.namedIds.includes(id) && !ownersOf(event.calendarId).includes(id),
+export const lockedMemberIds = (form, calendarIds, owners) =>
+  unique(calendarIds.flatMap((id) => owners.get(id) ?? [])).filter(
+    (id) => form.calendarId || !form.memberIds.includes(id),
   );
-  return unique([...own, ...fromCopies]);
-}
 
 export const newEntryOf = (form) => ({
   title: tidy(form.title),
+  location: tidy(form.location),
   notes: notesWithMembers(form.notes, form.memberIds.length > 0 ? form.memberIds : null),
-  ...timesOf(form),
+  rule: form.rule,
+  ...timesOf(onFirstDay(form)),
 });
 
-/** The ids to store: those chosen, and those that name nobody whom this device knows. */
-export const withUnknownIds = (chosenIds, storedIds, aliases) =>
-  unique([...chosenIds, ...(storedIds ?? []).filter((id) => !aliases.has(id))]);
+/**
+ * The stored ids with the members whom the user added, and without those whom they took off. Ids
+ * that name nobody whom this device knows stay.
+ */
+export function changedMemberIds(storedIds, { form, original }, aliases) {
+  const added = form.memberIds.filter((id) => !original.memberIds.includes(id));
+  const removed = original.memberIds.filter((id) => !form.memberIds.includes(id));
+  return unique([
+    ...added,
+    ...(storedIds ?? []).filter((id) => !removed.includes(aliases.get(id))),
+  ]);
+}
 
 /**
- * What to change in an entry, as it is in the store now, for the fields that the user changed.
- * Everything else stays, also what somebody changed elsewhere while the form was open.
+ * What to change in an entry, as it is in the store now, for an `edit`: a `form` and the `original`
+ * that it began as. Everything else stays, also what somebody changed elsewhere meanwhile.
  */
-export function entryChanges(entry, form, changed, { aliases, tags }) {
+export function entryChanges(entry, edit, { aliases, tags }) {
+  const hasNewRule = changeTest(edit.form, edit.original)('rule');
+  const form = hasNewRule ? onFirstDay(edit.form) : edit.form;
+  const isChanged = changeTest(form, edit.original);
   const changes = {};
-  if ('title' in changed) changes.title = tidy(form.title);
-  if ('calendarId' in changed) changes.calendarId = form.calendarId;
-  const [movesStart, movesEnd] = [START_FIELDS, END_FIELDS].map((names) =>
-    names.some((name) => name in changed),
-  );
-  if (movesStart || movesEnd) {
-    // The form holds neither seconds nor which of a repeated hour is meant, so the other end is kept.
+  if (isChanged('title')) changes.title = tidy(form.title);
+  if (isChanged('location')) changes.location = tidy(form.location);
+  if (isChanged('calendarId')) changes.calendarId = form.calendarId;
+  if (hasNewRule) changes.rule = form.rule;
+  if (isChanged(...TIME_FIELDS)) {
+    // The form has no seconds and cannot tell apart the hour that a clock change repeats, so an end
+    // that the user left alone is taken from the entry.
     const { start, end, allDay } = timesOf(form);
-    Object.assign(changes, {
-      allDay,
-      start: movesStart ? start : entry.start,
-      end: movesEnd ? end : entry.end,
-    });
+    changes.allDay = allDay;
+    changes.start = isChanged(...START_FIELDS) ? start : entry.start;
+    changes.end = isChanged(...END_FIELDS) ? end : entry.end;
   }
-  if ('notes' in changed || 'memberIds' in changed) {
+  if (isChanged('notes', 'memberIds')) {
     const marker = splitMarker(entry.notes);
     const storedIds = namedMemberIds(entry, marker, tags, true);
     changes.notes = notesWithMembers(
-      changed.notes ?? marker.text,
-      changed.memberIds ? withUnknownIds(form.memberIds, storedIds, aliases) : storedIds,
+      isChanged('notes') ? form.notes : marker.text,
+      isChanged('memberIds') ? changedMemberIds(storedIds, edit, aliases) : storedIds,
     );
   }
   return changes;
-}
-
-/** What the editor may do with an event, or with a new one, in a store with these traits. */
-export function editingRights(event, traits) {
-  if (!event) return { text: true, times: true, calendar: true };
-  const isWholeSeries = event.repeats && !traits.editsOneOccurrence;
-  return {
-    text: event.isWritable,
-    times: event.isWritable && !isWholeSeries,
-    calendar: event.isWritable && traits.movesEvents && !event.repeats,
-    isWholeSeries: event.isWritable && isWholeSeries,
-  };
 }

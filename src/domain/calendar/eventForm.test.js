@@ -1,10 +1,14 @@
-import { formOf, formProblems, newForm, timesOf, withAllDay, withStart } from './eventForm';
+import { fromClockText } from '../../utils/days';
+import { entryChanges, formOf, formProblems, newForm, withField } from './eventForm';
+import { timesOf, withAllDay, withStart } from './eventTimes';
 
 const at = (text) => new Date(text).getTime();
 const formFor = (start, end, fields) =>
   formOf({
     title: 'Swim',
     notes: '',
+    location: '',
+    rule: null,
     namedIds: [],
     start: at(start),
     end: at(end),
@@ -34,7 +38,7 @@ test('a new event starts at the next hour today, and never tomorrow', () => {
 
 test('an event that ends at midnight becomes all-day on its own day only', () => {
   const form = formFor('2027-06-15T20:00', '2027-06-16T00:00');
-  expect(timesOf({ ...form, ...withAllDay(form, true) })).toEqual({
+  expect(timesOf(withAllDay(form, true))).toEqual({
     allDay: true,
     start: at('2027-06-15T00:00'),
     end: at('2027-06-16T00:00'),
@@ -52,4 +56,31 @@ test('an existing entry past the limits can still be saved, but no new one', () 
     end: 'The end must be after the start.',
     notes: 'The notes can have at most 20,000 characters.',
   });
+});
+
+test.each([
+  ['15T20:00', '15T21:00', '00:00', '16'],
+  ['15T09:00', '15T10:00', '00:00', '16'],
+  ['15T20:00', '15T21:00', '01:30', '16'],
+  ['15T23:00', '16T00:00', '23:30', '15'],
+  ['15T22:00', '16T06:00', '11:00', '16'],
+  ['15T16:00', '15T17:00', '04:30', '15'],
+  ['15T10:00', '17T09:00', '11:00', '17'],
+])('from %s to %s, the end time %s is on the %sth', (start, end, time, date) => {
+  const form = formFor(`2027-06-${start}`, `2027-06-${end}`);
+  const edited = withField(form, { endMinutes: fromClockText(time) });
+  expect(timesOf(edited).end).toBe(at(`2027-06-${date}T${time}`));
+});
+
+test('a change of members is made to each copy’s own, so none gains another copy’s', () => {
+  const original = formFor('2027-06-15T10:00', '2027-06-15T11:00', { namedIds: ['a', 'b'] });
+  const edit = { original, form: { ...original, memberIds: ['b', 'c'] } };
+  const aliases = new Map([
+    ['old-a', 'a'],
+    ['b', 'b'],
+    ['c', 'c'],
+  ]);
+  const changed = (notes) => entryChanges({ notes }, edit, { aliases, tags: {} });
+  expect(changed('[family: old-a, who]')).toEqual({ notes: '[family: c, who]' });
+  expect(changed('Hat\n[family: b]')).toEqual({ notes: 'Hat\n[family: c, b]' });
 });

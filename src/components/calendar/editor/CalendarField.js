@@ -1,26 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import {
-  selectCalendars,
+  selectShownCalendars,
   selectTargetCalendars,
 } from '../../../redux/slices/calendar/calendarLinks';
 import { listed } from '../../../utils/text';
 import ChoiceField from '../../common/ChoiceField';
+import { collectionOptions } from '../../common/collectionOptions';
 import Field from '../../common/Field';
 import Label from '../../common/Label';
 import Notice from '../../common/Notice';
+import { calendarName } from './calendarName';
 
-/** The calendar that takes the event. `copyIds` are other calendars that hold the same event. */
-const CalendarField = ({ calendarId, copyIds, isLocked, onChange }) => {
+/** The calendar that takes the event. With copies there are several `calendarIds`. */
+const CalendarField = ({ calendarIds, isLocked, onChange }) => {
   const { navigate } = useNavigation();
-  const calendars = useSelector(selectCalendars);
+  const calendars = useSelector(selectShownCalendars);
   const targets = useSelector(selectTargetCalendars);
-  const titleOf = (id) => calendars.find((calendar) => calendar.id === id)?.title;
-  const hint =
-    copyIds &&
-    `This changes the copy in ${titleOf(calendarId)}, not the one in ${listed(copyIds.map(titleOf))}.`;
 
-  if (!calendarId) {
+  if (isLocked) {
+    return (
+      <Field label={calendarIds.length > 1 ? 'Calendars' : 'Calendar'}>
+        <Label>{listed(calendarIds.map((id) => calendarName(calendars, id)))}</Label>
+      </Field>
+    );
+  }
+  if (targets.length === 0) {
     return (
       <Notice
         message="None of the shown calendars can take a new event."
@@ -28,19 +33,11 @@ const CalendarField = ({ calendarId, copyIds, isLocked, onChange }) => {
       />
     );
   }
-  if (isLocked) {
-    return (
-      <Field label="Calendar" hint={hint}>
-        <Label>{titleOf(calendarId)}</Label>
-      </Field>
-    );
-  }
   return (
     <ChoiceField
       label="Calendar"
-      hint={hint}
-      options={targets.map(({ id, title }) => ({ value: id, label: title }))}
-      value={calendarId}
+      options={collectionOptions(targets)}
+      value={calendarIds[0]}
       onChange={onChange}
     />
   );

@@ -1,36 +1,40 @@
-import { useEffect } from 'react';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { clashesOf } from '../../../domain/calendar/conflicts';
-import { describeClashes } from '../../../domain/calendar/eventText';
-import { draftRangeChanged } from '../../../redux/slices/calendar/calendarSlice';
+import { memo, useEffect, useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { datesWithClashes, rangeToCheck } from '../../../domain/calendar/clashes';
+import { describeClashes, describeSeriesClashes } from '../../../domain/calendar/eventText';
+import { firstYearOf } from '../../../domain/calendar/repeatForm';
+import { draftRangeChanged, selectHasRead } from '../../../redux/slices/calendar/calendarSlice';
 import { selectEvents } from '../../../redux/slices/calendar/eventSelectors';
+import { selectToday } from '../../../redux/slices/clock/clockSlice';
 import { selectMembers } from '../../../redux/slices/family/family';
 import { selectHour12 } from '../../../redux/slices/settings/settings';
-import { rangeOfDays } from '../../../utils/days';
+import { isSame } from '../../../utils/collections';
 import Notice from '../../common/Notice';
 
-/** Clashes of a longer draft are looked for in its first month. */
-const DAYS_READ = 31;
-
-/** Names what a draft, `{ start, end, allDay, memberIds }` from `startDay` on, would clash with. */
-const ClashLine = ({ draft, startDay, ownKey }) => {
+/** Names what a `draft` would clash with. `event` is the one being edited, if any. */
+const ClashLine = ({ draft, event }) => {
   const dispatch = useDispatch();
+  const events = useSelector(selectEvents);
   const members = useSelector(selectMembers);
   const hour12 = useSelector(selectHour12);
-  const { end } = draft;
+  const today = useSelector(selectToday);
+  const year = useMemo(() => firstYearOf(draft), [draft]);
+  const { start, end } = rangeToCheck(year.dates);
+  const hasRead = useSelector((state) => selectHasRead(state, { start, end }));
 
   useEffect(() => {
-    const month = rangeOfDays(startDay, DAYS_READ);
-    dispatch(draftRangeChanged({ ...month, end: Math.max(month.start, Math.min(month.end, end)) }));
+    dispatch(draftRangeChanged({ start, end }));
     return () => dispatch(draftRangeChanged(null));
-  }, [startDay, end, dispatch]);
+  }, [start, end, dispatch]);
 
-  const clashes = useSelector(
-    (state) => clashesOf(draft, selectEvents(state)).filter((event) => event.key !== ownKey),
-    shallowEqual,
-  );
-  if (clashes.length === 0) return null;
-  return <Notice message={describeClashes(clashes, draft.memberIds, members, hour12)} />;
+  const dates = datesWithClashes(year.dates, draft.memberIds, events, event);
+  if (dates.every(({ clashes }) => clashes.length === 0)) return null;
+  if (dates.length === 1) {
+    return <Notice message={describeClashes(dates[0].clashes, draft.memberIds, members, hour12)} />;
+  }
+  // Until every date has been read, the count would be too low.
+  return hasRead ? <Notice message={describeSeriesClashes({ ...year, dates }, today)} /> : null;
 };
 
-export default ClashLine;
+// A year of dates is not looked through again for each letter of the title.
+export default memo(ClashLine, isSame);

@@ -1,29 +1,31 @@
 import { useSelector } from 'react-redux';
 import { GoneError } from '../../../api/collections';
-import { favoriteOf } from '../../../domain/calendar/eventFavorites';
-import { formProblems, timesOf } from '../../../domain/calendar/eventForm';
-import { useAttempt } from '../../../hooks/useFeedback';
+import { rightsFor } from '../../../redux/slices/calendar/eventEditing';
 import { selectAssistantOn } from '../../../redux/slices/settings/settings';
-import Button from '../../common/Button';
-import Row from '../../common/Row';
 import Sheet from '../../common/Sheet';
 import TextField from '../../common/TextField';
-import CalendarField from './CalendarField';
-import ClashLine from './ClashLine';
 import EditingLimits from './EditingLimits';
-import { FavoritePicker, FavoriteToggle } from './EventFavorites';
-import MembersField from './MembersField';
+import EventDetails from './EventDetails';
+import { FavoritePicker } from './EventFavorites';
 import SentenceField from './SentenceField';
 import TimeFields from './TimeFields';
-import { useEventEditor } from './useEventEditor';
+import { useDrafts } from './useDrafts';
+import { useEventForm } from './useEventForm';
+import { useEventWrites } from './useEventWrites';
 
-const EventEditor = ({ event, slot }) => {
-  const attempt = useAttempt();
+/** Edits an existing `event`, or a new one in `slot`. */
+const EventEditor = ({ event, slot, isOverToday }) => {
   const hasAssistant = useSelector(selectAssistantOn);
-  const editor = useEventEditor(event, slot);
-  const { form, rights, isDraft, memberIds } = editor;
-  const { values, problems, change } = form;
-  const isGone = Boolean(event) && form.error instanceof GoneError;
+  const rights = rightsFor(event);
+  const form = useEventForm(event, slot);
+  const drafts = useDrafts(form);
+  const writes = useEventWrites({ event, form, rights, isOverToday });
+  const { values, problems, choose } = form;
+  const { isDraft } = drafts;
+  // The form does not hold a private event's words, so it cannot take that one's place.
+  const canSaveAsNew = form.error instanceof GoneError && Boolean(event) && !event.isPrivate;
+
+  const save = () => (drafts.hasWaitingSentence() ? drafts.fillFromSentence() : writes.save());
 
   return (
     <Sheet
@@ -31,16 +33,23 @@ const EventEditor = ({ event, slot }) => {
       action={{
         label: rights.isWholeSeries ? 'Save all events' : 'Save',
         disabled: form.isBusy,
-        onPress: editor.save,
+        onPress: save,
       }}
       error={form.error}
-      errorAction={isGone ? { label: 'Save as a new event', onPress: editor.saveAsNew } : undefined}
+      errorAction={
+        canSaveAsNew ? { label: 'Save as a new event', onPress: writes.saveAsNew } : undefined
+      }
     >
       {event && <EditingLimits event={event} rights={rights} />}
-      {!event && hasAssistant && <SentenceField onDraft={editor.fillFromDraft} />}
-      {!event && (
-        <FavoritePicker onPick={(favorite) => attempt(() => editor.fillFromFavorite(favorite))} />
+      {!event && hasAssistant && (
+        <SentenceField
+          value={values.sentence}
+          problem={drafts.sentenceProblem}
+          onChange={(sentence) => form.change({ sentence })}
+          onFill={drafts.fillFromSentence}
+        />
       )}
+      {!event && <FavoritePicker onPick={drafts.fillFromFavorite} />}
       <TextField
         label="Title"
         value={values.title}
@@ -48,56 +57,23 @@ const EventEditor = ({ event, slot }) => {
         hint={isDraft ? 'This is a draft. Check it, then tap Save.' : undefined}
         highlighted={isDraft}
         readOnly={!rights.text}
-        onChangeText={(title) => change({ title })}
-        onSubmitEditing={editor.save}
+        onChangeText={(title) => choose({ title })}
+        onSubmitEditing={save}
       />
       <TimeFields
         form={values}
         problem={problems.end}
         highlighted={isDraft}
         disabled={!rights.times}
-        onChange={change}
+        onChange={choose}
       />
-      <MembersField
-        memberIds={values.memberIds}
-        lockedIds={editor.lockedIds}
-        onChange={(ids) => change({ memberIds: ids })}
+      <EventDetails
+        event={event}
+        form={form}
+        rights={rights}
+        isDraft={isDraft}
+        onDelete={writes.remove}
       />
-      <ClashLine
-        draft={{ ...timesOf(values), memberIds }}
-        startDay={values.startDay}
-        ownKey={event?.key}
-      />
-      <CalendarField
-        calendarId={editor.calendarId}
-        copyIds={event?.copies
-          ?.map((copy) => copy.calendarId)
-          .filter((id) => id !== event.calendarId)}
-        isLocked={!rights.calendar}
-        onChange={(calendarId) => change({ calendarId })}
-      />
-      <TextField
-        multiline
-        label="Notes"
-        value={values.notes}
-        problem={problems.notes}
-        readOnly={!rights.text}
-        onChangeText={(notes) => change({ notes })}
-      />
-      <Row wrap spread>
-        <FavoriteToggle
-          favorite={favoriteOf(values, memberIds)}
-          disabled={Boolean(formProblems(values).title)}
-        />
-        {event && rights.times && (
-          <Button
-            kind="warning"
-            icon="trash-outline"
-            label="Delete event"
-            onPress={editor.remove}
-          />
-        )}
-      </Row>
     </Sheet>
   );
 };

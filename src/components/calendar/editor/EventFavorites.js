@@ -1,4 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { favoriteOf } from '../../../domain/calendar/eventDrafts';
+import { titleProblem } from '../../../domain/calendar/eventForm';
+import { selectCalendars } from '../../../redux/slices/calendar/calendarLinks';
 import {
   selectFavorite,
   selectFavorites,
@@ -28,14 +31,16 @@ export const FavoritePicker = ({ onPick }) => {
   );
 };
 
-export const FavoriteToggle = ({ favorite, disabled }) => {
+export const FavoriteToggle = ({ form }) => {
   const dispatch = useDispatch();
+  const calendar = useSelector(selectCalendars).find(({ id }) => id === form.calendarId);
+  const favorite = favoriteOf(form.values, form.memberIds, calendar);
   const isStarred = useSelector((state) => Boolean(selectFavorite(state, 'event', favorite.label)));
   return (
     <Button
       icon={isStarred ? 'star' : 'star-outline'}
       label={isStarred ? 'Remove from favourites' : 'Add to favourites'}
-      disabled={disabled}
+      disabled={Boolean(titleProblem(favorite.label))}
       onPress={() => dispatch(toggleFavorite(favorite))}
     />
   );

@@ -1,26 +1,26 @@
-import { useStore } from 'react-redux';
-import { assistant } from '../../../api/assistant';
-import { NOT_UNDERSTOOD } from '../../../config/messages';
-import { selectMembers } from '../../../redux/slices/family/family';
-import { selectWeekStartsOn } from '../../../redux/slices/settings/settings';
-import NameAdder from '../../common/NameAdder';
+import { StyleSheet } from 'react-native';
+import Button from '../../common/Button';
+import Field from '../../common/Field';
+import Row from '../../common/Row';
+import TextField from '../../common/TextField';
 
-/** Turns a sentence into a draft for the form. It saves nothing. */
-const SentenceField = ({ onDraft }) => {
-  const store = useStore();
+/** Takes a sentence that describes a new event. */
+const SentenceField = ({ value, problem, onChange, onFill }) => (
+  <Field problem={problem}>
+    <Row>
+      <TextField
+        hideLabel
+        label="Describe it: swim Thursday 4pm"
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onFill}
+        style={styles.input}
+      />
+      <Button label="Fill in" onPress={onFill} />
+    </Row>
+  </Field>
+);
 
-  function read(text) {
-    const state = store.getState();
-    const draft = assistant.parseEvent(text, {
-      now: Date.now(),
-      members: selectMembers(state),
-      weekStartsOn: selectWeekStartsOn(state),
-    });
-    if (!draft) throw new Error(NOT_UNDERSTOOD);
-    onDraft(draft);
-  }
-
-  return <NameAdder label="Describe it: swim Thursday 4pm" buttonLabel="Fill in" onAdd={read} />;
-};
+const styles = StyleSheet.create({ input: { flex: 1 } });
 
 export default SentenceField;

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../config/theme';
-import { withAllDay, withStart } from '../../../domain/calendar/eventForm';
 import Field from '../../common/Field';
 import MomentInput from '../../common/MomentInput';
 import Row from '../../common/Row';
@@ -35,8 +34,8 @@ const TimeFields = ({ form, problem, onChange, ...state }) => (
         name="Start"
         day={form.startDay}
         minutes={form.allDay ? null : form.startMinutes}
-        onDay={(startDay) => onChange(withStart(form, { startDay }))}
-        onMinutes={(startMinutes) => onChange(withStart(form, { startMinutes }))}
+        onDay={(startDay) => onChange({ startDay })}
+        onMinutes={(startMinutes) => onChange({ startMinutes })}
       />
       <Moment
         {...state}
@@ -52,7 +51,7 @@ const TimeFields = ({ form, problem, onChange, ...state }) => (
       label="All day"
       value={form.allDay}
       disabled={state.disabled}
-      onChange={(allDay) => onChange(withAllDay(form, allDay))}
+      onChange={(allDay) => onChange({ allDay })}
     />
   </>
 );

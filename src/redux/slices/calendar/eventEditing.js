@@ -1,16 +1,38 @@
+// An `edit` is the editor's `form` with the `original` values that it began with.
 import { calendar } from '../../../api/calendar';
+import { editingRights } from '../../../domain/calendar/editingRights';
 import {
-  editingRights,
+  changedMemberIds,
+  editedFields,
   entryChanges,
   newEntryOf,
-  withUnknownIds,
 } from '../../../domain/calendar/eventForm';
 import { markedMemberIds, splitMarker } from '../../../domain/calendar/markers';
+import { allowedScopes, canRepeat, scopesForChanges } from '../../../domain/calendar/seriesScopes';
 import { records } from '../../records';
-import { calendarReadRequested, entryWritten } from './calendarSlice';
 import { selectMemberAliases } from '../family/family';
+import { calendarReadRequested, entryWritten } from './calendarSlice';
+import { saveTag } from './eventTags';
 
 export const rightsFor = (event) => editingRights(event, calendar.traits);
+
+export const canSaveSeries = (form) => canRepeat(form, calendar.traits);
+
+const memberLinks = (state) => ({
+  aliases: selectMemberAliases(state),
+  tags: records.eventTags.selectByKey(state),
+});
+
+/** The scopes in which an edit can be saved to one copy. A read-only one takes only members. */
+export function scopesToSave(state, copy, edit) {
+  if (copy.isWritable) {
+    return scopesForChanges(copy, entryChanges(copy, edit, memberLinks(state)), calendar.traits);
+  }
+  return editedFields(edit.form, edit.original).join() === 'memberIds' ? ['all'] : [];
+}
+
+export const scopesToDelete = (copy) =>
+  copy.isWritable ? allowedScopes(copy, calendar.traits).remove : [];
 
 /** A write can fail because access was revoked or the event is gone; reading again shows which. */
 const readingOnFailure = (write) => (dispatch, getState) =>
@@ -19,39 +41,38 @@ const readingOnFailure = (write) => (dispatch, getState) =>
     throw error;
   });
 
-const saveTag = ({ id, calendarId }, memberIds) =>
-  records.eventTags.saved({ eventId: id, calendarId, memberIds });
-
 /** A tag goes by id, which all occurrences share, so a repeating event has only its marker. */
 const showWritten = (entry, replacedKey) => (dispatch) => {
   dispatch(entryWritten({ entry, replacedKey }));
   const memberIds = markedMemberIds(splitMarker(entry.notes));
   if (memberIds && !entry.repeats) dispatch(saveTag(entry, memberIds));
+  return entry;
 };
 
+/** Resolves with the entry, which for a series is its first occurrence. */
 export const createEvent = (form, calendarId) =>
-  readingOnFailure(async (dispatch) => {
-    dispatch(showWritten(await calendar.createEntry(calendarId, newEntryOf(form))));
-  });
+  readingOnFailure(async (dispatch) =>
+    dispatch(showWritten(await calendar.createEntry(calendarId, newEntryOf(form)))),
+  );
 
-/** Saves the `changed` fields of a form. Of a read-only event, only the members can change. */
-export const updateEvent = (event, form, changed) =>
+/** Saves an edit to one copy of an event, and resolves with that as it is now. */
+export const updateEvent = (copy, edit, scope) =>
   readingOnFailure(async (dispatch, getState) => {
-    const aliases = selectMemberAliases(getState());
-    const tags = records.eventTags.selectByKey(getState());
-    if (event.isWritable) {
-      const changesFor = (entry) => entryChanges(entry, form, changed, { aliases, tags });
-      dispatch(showWritten(await calendar.updateEntry(event, changesFor), event.key));
-    } else if (changed.memberIds) {
-      dispatch(saveTag(event, withUnknownIds(form.memberIds, tags[event.id]?.memberIds, aliases)));
+    const links = memberLinks(getState());
+    if (!copy.isWritable) {
+      const storedIds = links.tags[copy.id]?.memberIds ?? copy.namedIds;
+      dispatch(saveTag(copy, changedMemberIds(storedIds, edit, links.aliases)));
+      return copy;
     }
+    const changesFor = (entry) => entryChanges(entry, edit, links);
+    return dispatch(showWritten(await calendar.updateEntry(copy, changesFor, scope), copy.key));
   });
 
-export const deleteEvent = (event) =>
+export const deleteEvent = (copy, scope) =>
   readingOnFailure(async (dispatch) => {
-    await calendar.deleteEntry(event);
-    dispatch(entryWritten({ replacedKey: event.key }));
-    if (!event.repeats) dispatch(records.eventTags.removed(event.id));
+    await calendar.deleteEntry(copy, scope);
+    dispatch(entryWritten({ replacedKey: copy.key }));
+    if (!copy.repeats) dispatch(records.eventTags.removed(copy.id));
   });
 
 export const editInCalendarApp = (event) =>

@@ -1,0 +1,69 @@
+// A favourite or a sentence fills a new event's form. `chosen` holds the fields that the user set
+// by hand, and those stay. What an earlier favourite or sentence filled in goes.
+import { identityOf, suitsMembers } from './calendarLinks';
+import { lengthOf, spanFields, timeFields } from './eventTimes';
+import { ruleStartingOn } from './repeatForm';
+
+/** What tapping a slot in the Week has chosen already. */
+export const chosenBySlot = ({ minutes, memberId }) => ({
+  startMinutes: minutes,
+  memberIds: memberId ? [memberId] : undefined,
+});
+
+/** The notes stay out of a favourite, because favourites are shared with other devices. */
+export const favoriteOf = (form, memberIds, calendar) => ({
+  kind: 'event',
+  label: form.title,
+  payload: JSON.stringify({
+    memberIds,
+    allDay: form.allDay,
+    startMinutes: form.startMinutes,
+    length: lengthOf(form),
+    location: form.location,
+    // A calendar's id means nothing on another device.
+    calendar: calendar && identityOf(calendar),
+  }),
+});
+
+function timesOfFavorite(usual, form, chosen) {
+  if ('endMinutes' in chosen || 'endDay' in chosen) return {};
+  const hasChosenTime = chosen.startMinutes !== undefined && !usual.allDay;
+  const startMinutes = hasChosenTime ? chosen.startMinutes : usual.startMinutes;
+  return {
+    allDay: chosen.allDay ?? usual.allDay,
+    ...spanFields(form.startDay, startMinutes, usual.length),
+  };
+}
+
+/** `calendars` are those that can take the event, and `owners` their members. */
+export function fieldsOfFavorite(favorite, form, chosen, { aliases, calendars, owners }) {
+  const usual = JSON.parse(favorite.payload);
+  const memberIds = chosen.memberIds?.length
+    ? chosen.memberIds
+    : usual.memberIds.map((id) => aliases.get(id)).filter(Boolean);
+  const calendar = calendars.find(
+    (one) => identityOf(one) === usual.calendar && suitsMembers(one, owners, memberIds),
+  );
+  return {
+    title: favorite.label,
+    memberIds,
+    location: chosen.location || (usual.location ?? ''),
+    calendarId: chosen.calendarId ?? calendar?.id ?? null,
+    rule: chosen.rule ? form.rule : null,
+    ...timesOfFavorite(usual, form, chosen),
+  };
+}
+
+/** `draft` is what a sentence was read as. What it names outranks what was chosen. */
+export function fieldsOfSentence(draft, form, chosen) {
+  const times = timeFields(draft);
+  const chosenRule = chosen.rule ? ruleStartingOn(form, times.startDay) : null;
+  return {
+    title: draft.title,
+    memberIds: draft.memberIds.length > 0 ? draft.memberIds : (chosen.memberIds ?? []),
+    location: chosen.location ?? '',
+    calendarId: chosen.calendarId ?? null,
+    rule: draft.rule ?? chosenRule,
+    ...times,
+  };
+}
