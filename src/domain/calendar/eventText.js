@@ -1,12 +1,10 @@
 import { unique } from '../../utils/collections';
 import { dayOf, lastDayOf } from '../../utils/days';
-import { formatDay, formatTime } from '../../utils/format';
+import { formatDay, formatShortDay, formatTime } from '../../utils/format';
 import { counted, listed } from '../../utils/text';
 import { namesOf, peopleOf } from '../family/members';
 
 const CLASHES_NAMED = 3;
-
-const shortDay = (day) => formatDay(day, 'EEE d MMM');
 
 const clockTimes = ({ start, end }, hour12) =>
   `${formatTime(start, hour12)} – ${formatTime(end, hour12)}`;
@@ -24,9 +22,9 @@ export function timesOnDay(event, dayRange, hour12) {
 export function daysAndTimes(event, hour12) {
   const [first, last] = [dayOf(event.start), lastDayOf(event)];
   if (first === last)
-    return `${shortDay(first)}, ${event.allDay ? 'all day' : clockTimes(event, hour12)}`;
-  if (event.allDay) return `${shortDay(first)} – ${shortDay(last)}, all day`;
-  const moment = (instant) => `${shortDay(dayOf(instant))}, ${formatTime(instant, hour12)}`;
+    return `${formatShortDay(first)}, ${event.allDay ? 'all day' : clockTimes(event, hour12)}`;
+  if (event.allDay) return `${formatShortDay(first)} – ${formatShortDay(last)}, all day`;
+  const moment = (instant) => `${formatShortDay(dayOf(instant))}, ${formatTime(instant, hour12)}`;
   return `${moment(event.start)} – ${moment(event.end)}`;
 }
 
