@@ -69,6 +69,10 @@ export function lackedBy({ mealsFrom, buckets: theirs }, versions) {
   });
 }
 
+/** Whether a device with this digest has records that are newer than these versions. */
+export const isAheadOf = ({ mealsFrom, buckets }, versions) =>
+  bucketsOf(versions, mealsFrom).some((ours, index) => newestIn(buckets[index]) > newestIn(ours));
+
 /** Whether some bucket of these versions is as none of the digests has it. */
 export function differsFromAll(digests, versions) {
   const differences = digests.map(({ mealsFrom, buckets }) =>

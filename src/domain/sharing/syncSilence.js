@@ -1,15 +1,17 @@
 import { listed } from '../../utils/text';
 import { CARRIER_VERSION } from './carrierNotes';
 import { isRecent } from './carriers';
+import { isAheadOf } from './syncDigest';
 
 const CHECK =
   'Open the app there, and check that it syncs through this calendar and that both devices have the right date.';
 
 /**
- * Why another device's edits do not arrive, going by the `carriers` of the others, or null if all
- * do. `expected` are the participants that have been heard from before.
+ * Why another device's edits do not arrive, or null if all do. `carriers` are those of the others,
+ * `versions` what this device holds after reading the `messages`, and `expected` the participants
+ * that have been heard from before.
  */
-export function explainSilence({ carriers, expected, familyId, today }) {
+export function explainSilence({ carriers, messages, versions, expected, familyId, today }) {
   const recent = carriers.filter((carrier) => isRecent(carrier, today));
   const ours = recent.filter((carrier) => carrier.familyId === familyId);
   if (ours.some(({ version }) => version > CARRIER_VERSION)) {
@@ -22,6 +24,10 @@ export function explainSilence({ carriers, expected, familyId, today }) {
     return unreadable.version < CARRIER_VERSION
       ? 'Another device has an older version of the app. Update the app there to keep in step.'
       : 'Another device’s sync events arrive damaged. If that goes on, choose another calendar.';
+  }
+
+  if (messages.some((one) => isRecent(one, today) && isAheadOf(one.digest, versions))) {
+    return 'Some edits have yet to arrive. Keep the app open here and on another device for a while.';
   }
 
   const silent = expected.filter(({ id }) => !heard.has(id)).map(({ name }) => `“${name}”`);

@@ -116,8 +116,15 @@ const sync = (pace) => async (dispatch, getState) => {
     dispatch(takePart());
     await dispatch(send(carriers, messages, pace));
   }
-  const [expected, today] = [selectExpectedDevices(getState()), selectToday(state)];
-  return { silence: explainSilence({ carriers: carriers.others, expected, familyId, today }) };
+  const silence = explainSilence({
+    carriers: carriers.others,
+    messages,
+    versions: selectVersions(getState()),
+    expected: selectExpectedDevices(getState()),
+    familyId,
+    today: selectToday(state),
+  });
+  return { silence };
 };
 
 /** Goes by the calendar's id alone: whatever it is called now, this device's carriers may go. */

@@ -66,7 +66,10 @@ test('sharing: a phone that was off for two months catches up, and its own edit 
   expect(most).toBeLessThanOrEqual(8);
   expect(ana.select(ana.selectSilence)).toMatch(/Nothing is heard from/);
 
-  await goOnline(phones, { rounds: 10 });
+  await goOnline(phones, { rounds: 1 });
+  expect(ben.select(ben.selectSilence)).toMatch(/yet to arrive/);
+  await goOnline(phones, { rounds: 7 });
+  expect(ben.select(ben.selectSilence)).toBeNull();
   expectInStep(phones);
   expect(ana.find('recipes', 'recipe-7').name).toBe('Ben’s pudding');
   expect(standing()).toBeLessThanOrEqual(8);
