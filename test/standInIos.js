@@ -19,8 +19,15 @@ function recoded(event, from, to) {
   return { startDate: new Date(start).toISOString(), endDate: new Date(end).toISOString() };
 }
 
+function withRecodedEnd(rule, allDay, from, to) {
+  if (!allDay || !rule?.endDate) return rule ?? null;
+  const lastDay = from.dayOf(Date.parse(rule.endDate));
+  return { ...rule, endDate: new Date(to.endOfDay(lastDay)).toISOString() };
+}
+
 /** Weekdays are written with Monday as 1, and read with Sunday as 1. */
-function storedRule(rule) {
+function storedRule({ recurrenceRule, allDay }) {
+  const rule = withRecodedEnd(recurrenceRule, allDay, local, utc);
   const renumber = (day) => ({ ...day, dayOfTheWeek: (day.dayOfTheWeek % 7) + 1 });
   return { ...rule, daysOfTheWeek: rule.daysOfTheWeek?.map(renumber) };
 }
@@ -29,7 +36,7 @@ function accepted(patch, before = {}) {
   // This throws for anything but a zone's identifier.
   if (patch.timeZone) new Date().toLocaleString('en', { timeZone: patch.timeZone });
   const fields = { ...patch };
-  if (patch.recurrenceRule) fields.recurrenceRule = storedRule(patch.recurrenceRule);
+  if (patch.recurrenceRule) fields.recurrenceRule = storedRule({ ...before, ...patch });
   // The dates are taken while the event is still all-day, and the flag after them.
   if (patch.allDay || before.allDay) Object.assign(fields, wholeDays({ ...before, ...patch }));
   return { ...fields, ...recoded({ ...before, ...fields }, local, utc) };
@@ -41,7 +48,7 @@ export function iosFlavour({ standIn, store, call, asNative, recordOf }) {
     return {
       ...fields,
       ...recoded(event, utc, local),
-      recurrenceRule: recordOf(event).recurrenceRule ?? null,
+      recurrenceRule: withRecodedEnd(recordOf(event).recurrenceRule, event.allDay, utc, local),
       timeZone: 'GMT+1 (an abbreviation)',
       organizer: reply ? { isCurrentUser: false } : null,
       lastModifiedDate: event.lastModifiedDate ?? new Date().toISOString(),

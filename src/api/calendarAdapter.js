@@ -13,7 +13,7 @@ import { listAround, readCalendar } from './calendarListing';
 import { createCollectionsAdapter, GoneError, writable } from './collections';
 
 function refuseUnless(isSafe) {
-  if (!isSafe) throw new Error('For a repeating event, do this in the calendar app.');
+  if (!isSafe) throw new Error('This cannot be done safely from here. Do it in the calendar app.');
 }
 
 export function createCalendarAdapter(store) {

@@ -1,62 +1,82 @@
-import { calendar, storedEvent } from '../../test/household';
-import { device, isIos } from '../../test/device';
+// What every store promises for single events. calendarSeries.test.js has the same for series.
+import { CALENDAR_STORES, eventInA, timesOn, whenOf } from '../../test/calendarStores';
 import { rangeOfDays } from '../utils/days';
-import { calendar as adapter } from './calendar';
+import { GoneError } from './collections';
 
-const event = (title, fields) =>
-  storedEvent(title, '2027-06-15T10:00', '2027-06-15T11:00', { calendarId: 'a', ...fields });
-const list = (ids = ['a'], day = '2027-06-15') => adapter.listEntries(ids, [rangeOfDays(day)]);
+const DAY = '2027-06-15';
 
-beforeEach(() => {
-  device.calendars = [calendar('a', 'A'), calendar('b', 'B', { allowsModifications: false })];
-});
+describe.each(CALENDAR_STORES)('the $name store', ({ adapter, fill, list, stored }) => {
+  const change = async (changes) => adapter.updateEntry((await list())[0], () => changes);
 
-test('with no calendar linked, the store is not asked', async () => {
-  device.events = [event('Secret')];
-  expect(await list([])).toEqual([]);
-  expect(device.calls).toEqual([]);
-});
+  beforeEach(() => void fill([eventInA('Dentist')]));
 
-test('cancelled events are left out in either spelling, and null texts are empty', async () => {
-  device.events = [
-    event('One', { status: 'cancelled' }),
-    event('Two', { status: 'canceled' }),
-    event('Three', { title: null, notes: null }),
-  ];
-  expect(await list()).toMatchObject([{ id: 'Three', title: '', notes: '' }]);
-});
+  test('reads back a new entry as it was answered', async () => {
+    const details = { title: 'Swim', notes: 'Towel', location: 'Pool' };
+    const times = timesOn('2027-06-17', '16:00', '17:00');
+    const created = await adapter.createEntry('a', { ...details, ...times, rule: null });
+    expect(created).toMatchObject({ ...details, ...times, repeats: false, rule: null });
+    expect(await list('2027-06-17')).toEqual([created]);
+  });
 
-test.each(['Pacific/Auckland', 'Pacific/Honolulu'])(
-  'all-day entries keep to their days in %s',
-  async (zone) => {
-    setTimeZone(zone);
-    const days = rangeOfDays('2027-06-15', 2);
-    await adapter.createEntry('a', { title: 'Camp', allDay: true, ...days });
-    expect(await list(['a'], '2027-06-14')).toEqual([]);
-    expect(await list(['a'], '2027-06-16')).toMatchObject([days]);
-    expect(await list(['a'], '2027-06-17')).toEqual([]);
-  },
-);
+  test('leaves out cancelled events in either spelling, and reads null texts as empty', async () => {
+    fill([
+      eventInA('One', { status: 'cancelled' }),
+      eventInA('Two', { status: 'canceled' }),
+      eventInA('Three', { title: null, notes: null, location: null }),
+    ]);
+    expect(await list()).toMatchObject([{ id: 'Three', title: '', notes: '', location: '' }]);
+  });
 
-test('a read-only calendar is never written to', async () => {
-  device.events = [event('Term', { calendarId: 'b' })];
-  const [entry] = await list(['b']);
-  await expect(adapter.deleteEntry(entry)).rejects.toThrow('“B” is read-only.');
-  await expect(adapter.createEntry('b', entry)).rejects.toThrow('“B” is read-only.');
-  expect(device.events).toHaveLength(1);
-});
+  test.each([
+    ['end', '10:00', '11:30'],
+    ['start', '09:30', '11:00'],
+  ])('changes only the %s', async (name, from, to) => {
+    await change(timesOn(DAY, from, to));
+    expect((await list()).map(whenOf)).toEqual([`15 Jun ${from}-${to}`]);
+  });
 
-test('deleting an occurrence never takes its series', async () => {
-  device.events = [event('Piano', { recurrenceRule: { frequency: 'weekly' } })];
-  const deleting = adapter.deleteEntry((await list())[0]);
-  await (isIos ? deleting : expect(deleting).rejects.toThrow('in the calendar app'));
-  expect(await list(['a'], '2027-06-22')).toHaveLength(1);
-});
+  test('sets and clears a location', async () => {
+    for (const location of ['High Street', '']) {
+      await change({ location });
+      expect(await list()).toMatchObject([{ location }]);
+    }
+  });
 
-test('a read that was asked for first is answered first, however slow', async () => {
-  const delays = [30, 0];
-  device.delay = (name) => (name === 'listEvents' ? delays.shift() : 0);
-  const answered = [];
-  await Promise.all(['first', 'second'].map((name) => list().then(() => answered.push(name))));
-  expect(answered).toEqual(['first', 'second']);
+  test.each(['Pacific/Auckland', 'Pacific/Honolulu'])(
+    'keeps all-day entries to their days in %s, and makes them timed again',
+    async (zone) => {
+      setTimeZone(zone);
+      fill();
+      const days = rangeOfDays(DAY, 2);
+      await adapter.createEntry('a', { title: 'Camp', allDay: true, ...days });
+      expect(await list('2027-06-14')).toEqual([]);
+      expect(await list('2027-06-16')).toMatchObject([days]);
+      expect(await list('2027-06-17')).toEqual([]);
+
+      await change(timesOn(DAY, '09:00', '10:00'));
+      expect(await list()).toMatchObject([timesOn(DAY, '09:00', '10:00')]);
+    },
+  );
+
+  test('moves an event to another calendar, or says that it cannot', async () => {
+    const { movesEvents } = adapter.traits;
+    const moving = change({ calendarId: 'b' });
+    await (movesEvents ? moving : expect(moving).rejects.toThrow('in the calendar app'));
+    expect(stored()).toMatchObject([{ calendarId: movesEvents ? 'b' : 'a' }]);
+  });
+
+  test('never writes to a read-only calendar', async () => {
+    fill([eventInA('Term', { calendarId: 'locked' })]);
+    const [entry] = await adapter.listEntries(['locked'], [rangeOfDays(DAY)]);
+    await expect(adapter.deleteEntry(entry)).rejects.toThrow('“Locked” is read-only.');
+    await expect(adapter.createEntry('locked', entry)).rejects.toThrow('“Locked” is read-only.');
+    expect(stored()).toHaveLength(1);
+  });
+
+  test('says so when the event has gone', async () => {
+    const [entry] = await list();
+    await adapter.deleteEntry(entry);
+    await expect(adapter.updateEntry(entry, () => ({ title: 'X' }))).rejects.toThrow(GoneError);
+    expect(stored()).toEqual([]);
+  });
 });

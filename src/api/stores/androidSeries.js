@@ -11,8 +11,11 @@ import { entryReader } from './androidEntries';
 import { orUndo } from './plainStore';
 
 /** Without the start, the listing would stay as it was. With the event's end, Android throws. */
-const bound = (event, { startDate, frequency, interval }, occurrence) =>
-  event.update({ startDate, recurrenceRule: { frequency, interval, occurrence } });
+const bound = (event, firstStart, { frequency, interval }, occurrence) =>
+  event.update({
+    startDate: new Date(firstStart).toISOString(),
+    recurrenceRule: { frequency, interval, occurrence },
+  });
 
 const countUpTo = (rule, firstDay, lastDay) => ruleDays(rule, firstDay, firstDay, lastDay).length;
 
@@ -21,6 +24,7 @@ export async function createSeries(calendar, details) {
   const parts = splitByWeekday(details);
   const created = [];
 
+  /** Resolves with what is to be remembered of it. */
   async function createPart(part) {
     const { rule, ...single } = part;
     const { frequency, interval, until } = rule;
@@ -30,7 +34,8 @@ export async function createSeries(calendar, details) {
       recurrenceRule: { frequency, interval },
     });
     created.push(event);
-    const made = {
+    if (until) await bound(event, part.start, rule, countUpTo(rule, dayOf(part.start), until));
+    return {
       id: event.id,
       calendarId: calendar.id,
       startDate: fields.startDate,
@@ -38,8 +43,6 @@ export async function createSeries(calendar, details) {
       interval,
       otherWeekdays: parts.flatMap((other) => (other === part ? [] : other.rule.weekdays)).sort(),
     };
-    if (until) await bound(event, made, countUpTo(rule, dayOf(part.start), until));
-    return made;
   }
 
   async function createAll() {
@@ -73,9 +76,9 @@ export async function endSeries(api, found) {
   const made = (await readRecords('madeSeries')).records.find((record) => record.id === id);
   const series = await api.ExpoCalendarEvent.get(id);
   const firstStart = readTimes(series, ALL_DAY_ENCODINGS.utc).start;
-  if (firstStart !== Date.parse(made.startDate) || (await isAlteredAround(found))) {
+  if (dayOf(firstStart) !== dayOf(Date.parse(made.startDate)) || (await isAlteredAround(found))) {
     throw new Error('This series was changed in another app. End it in the calendar app.');
   }
   const kept = countUpTo(rule, dayOf(firstStart), shiftDay(dayOf(start), -1));
-  await (kept > 0 ? bound(series, made, kept) : series.delete());
+  await (kept > 0 ? bound(series, firstStart, rule, kept) : series.delete());
 }

@@ -28,10 +28,10 @@ export function createBuiltInStore(tables) {
     const save = (records) => replace('events', series, records);
     const day = event.seriesDay;
     const thisOne = {
-      ...event,
       update: (fields) => save(changeOne(series, day, fields)),
       delete: () => save(changeOne(series, day, null)),
       getOccurrenceSync: ({ futureEvents }) => (futureEvents ? andFollowing() : thisOne),
+      ...event,
     };
     const andFollowing = () => ({
       ...event,

@@ -12,7 +12,7 @@ import { differenceInCalendarYears } from 'date-fns/differenceInCalendarYears';
 import { getISODay } from 'date-fns/getISODay';
 import { setISODay } from 'date-fns/setISODay';
 import { unique, without } from '../../utils/collections';
-import { dayOf, daysBetween, midnightOf, shiftDay } from '../../utils/days';
+import { dayOf, daysBetween, midnightOf, rangeOfDays, shiftDay } from '../../utils/days';
 
 const PERIODS = {
   daily: { add: addDays, between: differenceInCalendarDays },
@@ -63,7 +63,8 @@ export function nthRuleDay(rule, firstDay, count) {
 }
 
 /** The same wall-clock start and end, on another day. */
-export function movedToDay({ start, end }, day) {
+function movedToDay({ start, end, allDay }, day) {
+  if (allDay) return rangeOfDays(day, daysBetween(dayOf(start), dayOf(end)));
   const days = daysBetween(dayOf(start), day);
   return { start: +addDays(start, days), end: +addDays(end, days) };
 }

@@ -41,13 +41,13 @@ export function scheduleOf(series, clock = wallClock(zoneOf(series))) {
     const from = startOn(day);
     const to = clock.toInstant(Date.parse(day) + timeOfDay + length);
     return {
+      seriesDay: day,
+      isDetached: day in exceptions,
       ...fields,
       startDate: new Date(from).toISOString(),
       // A start in the hour that a clock change skips can land after the end.
       endDate: new Date(to > from ? to : from + end - start).toISOString(),
       ...exceptions[day],
-      seriesDay: day,
-      isDetached: day in exceptions,
     };
   }
 

@@ -1,8 +1,9 @@
 // Edits of a built-in series, at one of its days. Each gives the records that take its place.
+import { isSame } from '../../utils/collections';
 import { daysBetween, shiftDay } from '../../utils/days';
 import { ruleAfterMove } from './recurrence';
 import { scheduleOf } from './series';
-import { toStoredWeekdays } from './storedRules';
+import { patternOf, toStoredWeekdays } from './storedRules';
 
 /** Changes one occurrence, or skips it if `fields` is null. */
 export function changeOne(series, day, fields) {
@@ -31,7 +32,8 @@ export function endAt(series, day) {
   const { endDate } = series.recurrenceRule;
   const end = Math.min(cut - 1000, endDate ? Date.parse(endDate) : Infinity);
   const recurrenceRule = { ...series.recurrenceRule, endDate: new Date(end).toISOString() };
-  return [{ ...series, recurrenceRule, exceptions: { ...exceptions, [day]: null } }];
+  if (cut > startOn(day)) exceptions[day] = null;
+  return [{ ...series, recurrenceRule, exceptions }];
 }
 
 /** A new time can fall on another day in the series' own zone, and its weekday must follow. */
@@ -53,8 +55,26 @@ function withExceptions(series, formerDay, exceptions) {
   return { ...series, exceptions: Object.fromEntries(placed) };
 }
 
+function changesOnlyEnd(series, day, { recurrenceRule, timeZone, ...others }) {
+  const { rule, occurrenceOn } = scheduleOf(series);
+  if (!recurrenceRule || !isSame(patternOf(recurrenceRule, day), rule)) return false;
+  return isSame({ ...occurrenceOn(day), ...others }, occurrenceOn(day));
+}
+
+/** A new end needs no split, so the series stays one for later edits. */
+function withEnd(series, day, { endDate }) {
+  const ended = { ...series, recurrenceRule: { ...series.recurrenceRule, endDate } };
+  const { hasDay } = scheduleOf(ended);
+  const kept = Object.entries(series.exceptions ?? {}).filter(([other]) => hasDay(other));
+  return {
+    ...ended,
+    exceptions: { ...earlierExceptions(series, day), ...Object.fromEntries(kept) },
+  };
+}
+
 /** Changes the occurrence of `day` and those that follow. If any come before, it takes `newId`. */
 export function changeFrom(series, day, fields, newId) {
+  if (changesOnlyEnd(series, day, fields)) return [withEnd(series, day, fields.recurrenceRule)];
   const before = endAt(series, day);
   const { seriesDay, isDetached, ...occurrence } = scheduleOf(series).occurrenceOn(day);
   const changed = { ...occurrence, ...fields, id: before.length > 0 ? newId : series.id };

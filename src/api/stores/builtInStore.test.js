@@ -1,0 +1,77 @@
+import { BUILT_IN_STORE, eventInA, timesOn, whenOf } from '../../../test/calendarStores';
+
+const { adapter, fill, list, stored } = BUILT_IN_STORE;
+
+const on = async (day) => (await list(day))[0];
+const change = async (day, changes, scope) =>
+  adapter.updateEntry(await on(day), () => changes, scope);
+const remove = async (day, scope) => adapter.deleteEntry(await on(day), scope);
+const shown = async () =>
+  (await list('2027-06-14', 28)).map((entry) => `${entry.title} ${whenOf(entry)}`);
+
+beforeEach(() => fill([eventInA('Swim', { recurrenceRule: { frequency: 'weekly' } })]));
+
+test('a skipped week and a moved one stay so when the series goes to another day', async () => {
+  await remove('2027-06-29');
+  await change('2027-07-06', timesOn('2027-07-10', '09:00', '10:00'));
+  expect(stored()).toHaveLength(1);
+  await change(
+    '2027-06-22',
+    { title: 'Dive', ...timesOn('2027-06-23', '16:00', '17:00') },
+    'following',
+  );
+  expect(await shown()).toEqual([
+    'Swim 15 Jun 10:00-11:00',
+    'Dive 23 Jun 16:00-17:00',
+    'Dive 10 Jul 09:00-10:00',
+  ]);
+});
+
+test('an occurrence that was moved to before the edited one does not follow it', async () => {
+  await change('2027-06-29', timesOn('2027-06-16', '09:00', '10:00'));
+  await change('2027-06-22', { title: 'Dive' }, 'following');
+  expect(await shown()).toEqual([
+    'Swim 15 Jun 10:00-11:00',
+    'Swim 16 Jun 09:00-10:00',
+    'Dive 22 Jun 10:00-11:00',
+    'Dive 6 Jul 10:00-11:00',
+  ]);
+});
+
+test('ending at an occurrence that was put off keeps those that now come before it', async () => {
+  await change('2027-06-15', timesOn('2027-06-23', '09:00', '10:00'));
+  await remove('2027-06-23', 'following');
+  expect(await shown()).toEqual(['Swim 22 Jun 10:00-11:00']);
+});
+
+test('a new end leaves one series, without the changed days beyond it', async () => {
+  await change('2027-07-06', { title: 'Gala' });
+  const { rule } = await on('2027-06-22');
+  await change('2027-06-22', { rule: { ...rule, until: '2027-06-22' } }, 'following');
+  expect(await shown()).toEqual(['Swim 15 Jun 10:00-11:00', 'Swim 22 Jun 10:00-11:00']);
+  expect(stored()).toHaveLength(1);
+});
+
+test('the rest of a series can move to another calendar', async () => {
+  await change('2027-06-22', { calendarId: 'b' }, 'following');
+  expect(await shown()).toEqual(['Swim 15 Jun 10:00-11:00']);
+  expect(stored().map(({ calendarId }) => calendarId)).toEqual(['a', 'b']);
+});
+
+test.each([
+  { recurrenceRule: { frequency: 'hourly' } },
+  { recurrenceRule: { frequency: 'daily', interval: -1 } },
+  { recurrenceRule: { frequency: 'daily' }, timeZone: 'Moon/Tycho' },
+  { recurrenceRule: { frequency: 'daily' }, exceptions: { soon: { title: 'X' } } },
+])('a damaged series costs only itself: %j', async (fields) => {
+  fill([eventInA('Damaged', fields), eventInA('Fine')]);
+  expect(await shown()).toEqual(['Fine 15 Jun 10:00-11:00']);
+});
+
+test('a calendar is renamed, and deleted with its events alone', async () => {
+  fill([eventInA('Mine'), eventInA('Theirs', { calendarId: 'b' })]);
+  await adapter.renameCollection('b', 'School');
+  await adapter.deleteCollection('a');
+  expect(await adapter.listCollections()).toMatchObject([{ title: 'School' }, { title: 'Locked' }]);
+  expect(stored()).toMatchObject([{ title: 'Theirs' }]);
+});

@@ -1,2 +1,0 @@
-export { androidStore } from './androidStore';
-export { iosStore } from './iosStore';
