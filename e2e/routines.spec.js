@@ -1,35 +1,20 @@
 const { numberedTitles, storedTasks } = require('../test/routines');
-const { PHONE, button, expect, openApp, test } = require('./support/app');
+const { PHONE, button, expect, test } = require('./support/app');
 const { centreOf, fingerOn } = require('./support/finger');
+const {
+  TASKS,
+  expectNoTicks,
+  expectTasks,
+  lift,
+  openBoard,
+  scrollOf,
+  shownTasks,
+  task,
+  topOf,
+} = require('./support/routines');
 const { storedRecords } = require('./support/storage');
 
-const TASKS = [...storedTasks('cleo', ['Wash', 'Dress']), ...storedTasks('dev', ['Eat'])];
 const LONG_LIST = storedTasks('cleo', numberedTitles(20));
-
-const openBoard = (page, routineTasks = TASKS, now) =>
-  openApp(page, '/routines', { now, stored: { routineTasks } });
-
-const task = (page, title) => page.getByRole('checkbox', { name: `${title},` });
-const topOf = async (locator) => (await locator.boundingBox()).y;
-const scrollOf = (page) => page.getByTestId('routine-board').evaluate((view) => view.scrollTop);
-
-const shownTasks = (page) =>
-  page.getByTestId('routine-task').evaluateAll((cards) => cards.map((card) => card.ariaLabel));
-
-const expectTasks = (page, names) => expect.poll(() => shownTasks(page)).toEqual(names);
-
-async function expectNoTicks(page) {
-  await expect(page.getByTestId('drop-mark')).toHaveCount(0);
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
-}
-
-/** Holds a finger on a task until it lifts. */
-async function lift(page, title) {
-  const finger = await fingerOn(page);
-  await finger.down(await centreOf(task(page, title)));
-  await expect(page.getByTestId('drop-mark')).toBeVisible();
-  return finger;
-}
 
 async function carryToBottomEdge(page, title) {
   const { x } = await centreOf(task(page, title));
@@ -129,7 +114,7 @@ test('a keyboard ticks and moves a task, which keeps the focus', async ({ page }
   await button(page, 'Edit').press('Enter');
   await button(page, 'Move Wash down, Cleo').press('Enter');
   await page.keyboard.press('Enter');
-  await expect(page.getByText('Wash is now 3 of 3 for Cleo')).toBeAttached();
+  await expect(page.getByText('Moved “Wash” to 3rd for Cleo')).toBeAttached();
 
   await button(page, 'Edit Dress, Cleo').press('Enter');
   await page.getByRole('radio', { name: 'Shared' }).press('Space');

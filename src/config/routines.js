@@ -52,26 +52,56 @@ export const TASK_ICONS = {
   Sleep: '😴',
 };
 
+/** Days of the week count from 1 for Monday. */
+export const EVERY_DAY = { label: 'Every day', weekdays: [1, 2, 3, 4, 5, 6, 7] };
+export const SCHOOL_DAYS = { label: 'School days', weekdays: [1, 2, 3, 4, 5] };
+export const SCHOOL_NIGHTS = { label: 'School nights', weekdays: [1, 2, 3, 4, 7] };
+export const WEEKEND = { label: 'Weekend', weekdays: [6, 7] };
+
 /** Each title holds the name of its picture. */
 export const STARTER_CHECKLISTS = [
   {
     name: 'School morning',
     section: 'morning',
-    titles: ['Get dressed', 'Eat breakfast', 'Brush teeth', 'Pack bag', 'Shoes on'],
+    tasks: [
+      { title: 'Get dressed' },
+      { title: 'Eat breakfast' },
+      { title: 'Brush teeth' },
+      { title: 'Pack bag', weekdays: SCHOOL_DAYS.weekdays },
+      { title: 'Shoes on', weekdays: SCHOOL_DAYS.weekdays },
+    ],
   },
   {
     name: 'Slow morning',
     section: 'morning',
-    titles: ['Wash face', 'Eat breakfast', 'Brush teeth', 'Get dressed', 'Make the bed'],
+    tasks: [
+      { title: 'Wash face' },
+      { title: 'Eat breakfast' },
+      { title: 'Brush teeth' },
+      { title: 'Get dressed' },
+      { title: 'Make the bed' },
+    ],
   },
   {
     name: 'Bedtime',
     section: 'evening',
-    titles: ['Tidy toys', 'Bath time', 'Pyjamas on', 'Brush teeth', 'Story time'],
+    tasks: [
+      { title: 'Tidy toys' },
+      { title: 'Bath time' },
+      { title: 'Pyjamas on' },
+      { title: 'Brush teeth' },
+      { title: 'Story time' },
+    ],
   },
   {
     name: 'School night',
     section: 'evening',
-    titles: ['Do homework', 'Clear the table', 'Pack bag', 'Shower', 'Screens off'],
+    tasks: [
+      { title: 'Do homework', weekdays: SCHOOL_NIGHTS.weekdays },
+      { title: 'Clear the table' },
+      { title: 'Pack bag', weekdays: SCHOOL_NIGHTS.weekdays },
+      { title: 'Shower' },
+      { title: 'Screens off' },
+    ],
   },
 ];

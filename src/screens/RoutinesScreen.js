@@ -1,13 +1,16 @@
 import { useEffect } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import Board from '../components/routines/Board';
 import BoardHeader from '../components/routines/BoardHeader';
 import { useIsTabShown } from '../hooks/useIsTabShown';
-import { boardReset } from '../redux/slices/routines/routinesSlice';
+import { selectToday } from '../redux/slices/clock/clockSlice';
+import { boardReset, selectShownSection } from '../redux/slices/routines/routinesSlice';
 
 const RoutinesScreen = ({ route }) => {
   const dispatch = useDispatch();
   const isShown = useIsTabShown(route);
+  const today = useSelector(selectToday);
+  const section = useSelector(selectShownSection);
 
   useEffect(() => {
     if (!isShown) dispatch(boardReset());
@@ -16,7 +19,8 @@ const RoutinesScreen = ({ route }) => {
   return (
     <>
       <BoardHeader />
-      <Board />
+      {/* A new day or section is a new board: at its top, and with no card in hand. */}
+      <Board key={`${today} ${section}`} section={section} />
     </>
   );
 };

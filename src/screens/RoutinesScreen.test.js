@@ -1,87 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getAnimatedStyle } from 'react-native-reanimated';
-import { openApp, pass, PHONE, press, restartApp, setAppState, TABLET, type } from '../../test/app';
+import { openApp, pass, press, restartApp, setAppState, type } from '../../test/app';
 import { disk } from '../../test/disk';
 import { FAMILY } from '../../test/household';
 import { storedTasks } from '../../test/routines';
-
-const routineTasks = [...storedTasks('cleo', ['Wash', 'Dress']), ...storedTasks('dev', ['Eat'])];
-const AT_START = ['Wash, Cleo', 'Dress, Cleo', 'Eat, Dev'];
-
-async function openBoard({ stored, ...options } = {}) {
-  await openApp({ stored: { routineTasks, ...stored }, ...options });
-  await press('Routines', 'tab');
-}
-
-const task = (name) => screen.getByRole('checkbox', { name });
-const cards = () => screen.queryAllByTestId('routine-task');
-const shownTasks = () => cards().map(({ props }) => props.accessibilityLabel);
-
-/** A touch inside a control, found by where the board has put it. */
-function touchOn(control, down = 0) {
-  let view = control;
-  while (!view.props.jestAnimatedStyle) view = view.parent;
-  const [{ translateX }, { translateY }] = getAnimatedStyle(view).transform;
-  const [x, y] = [translateX + 40, translateY + 30 + down];
-  return { x, y, absoluteX: x, absoluteY: y };
-}
-
-async function drag(from, to, lastState = State.END) {
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('hold-task'), [
-      { state: State.BEGAN, ...from },
-      { state: State.ACTIVE, ...from },
-      { state: State.ACTIVE, ...to },
-      { state: lastState, ...to },
-    ]),
-  );
-  await pass(400);
-}
-
-test.each([TABLET, PHONE])(
-  'dragging reorders, and fills an empty column, at $width',
-  async (size) => {
-    await openBoard({ size });
-    await drag(touchOn(task('Dress, Cleo')), touchOn(task('Wash, Cleo')));
-    const emptyPlace = touchOn(screen.getByRole('button', { name: 'Add task for Shared' }));
-    await drag(touchOn(task('Eat, Dev')), emptyPlace);
-
-    await restartApp();
-    await press('Routines', 'tab');
-    expect(shownTasks()).toEqual(['Dress, Cleo', 'Wash, Cleo', 'Eat, Shared']);
-    expect(disk.records('routineCompletions')).toEqual([]);
-  },
-);
-
-test('a still hold ticks; a cancelled drag, or one let go outside, changes nothing', async () => {
-  await openBoard();
-  const wash = touchOn(task('Wash, Cleo'));
-  await drag(wash, touchOn(task('Wash, Cleo'), 3));
-  await drag(wash, touchOn(task('Eat, Dev')), State.CANCELLED);
-  await drag(wash, touchOn(task('Eat, Dev'), -400));
-
-  expect(task('Wash, Cleo')).toBeChecked();
-  expect(shownTasks()).toEqual(AT_START);
-  expect(touchOn(task('Wash, Cleo'))).toEqual(wash);
-});
-
-test('the gesture reaches only worklets, apart from the two calls that it sends to React', async () => {
-  await openBoard();
-  const plain = new Set();
-  function visit(value, name) {
-    if (typeof value !== 'function') return;
-    if (!value.__workletHash) plain.add(name);
-    for (const [inner, held] of Object.entries(value.__closure ?? {})) visit(held, inner);
-  }
-  for (const [name, handler] of Object.entries(getByGestureTestId('hold-task').handlers)) {
-    visit(handler, name);
-  }
-  // Under Jest, `scheduleOnRN` is the browser's version, which is not a worklet.
-  expect([...plain].sort()).toEqual(['letGo', 'scheduleOnRN', 'setLifted']);
-});
+import {
+  AT_START,
+  cards,
+  openBoard,
+  routineTasks,
+  shownTasks,
+  task,
+} from '../../test/routinesBoard';
 
 test('a screen reader moves a task by its actions, and hears where it went', async () => {
   await openBoard();
@@ -99,7 +29,7 @@ test('a screen reader moves a task by its actions, and hears where it went', asy
   await perform('Wash, Dev', 'Move up');
   expect(shownTasks()).toEqual(['Dress, Cleo', 'Wash, Dev', 'Eat, Dev']);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'Wash is now 1 of 2 for Dev',
+    'Moved “Wash” to 1st for Dev',
   );
 });
 
@@ -192,4 +122,88 @@ test('Today shows the current section’s progress, and opens the board on it', 
   await press('Today', 'tab');
   await press('Morning routine: Cleo 1 of 2, Dev 0 of 1');
   expect(shownTasks()).toEqual(AT_START);
+});
+
+test('a title that is invisible, or that the child has on the same day, is refused', async () => {
+  await openBoard({
+    stored: { routineTasks: storedTasks('cleo', ['Brush teeth'], { weekdays: [2] }) },
+  });
+  await press('Add task for Cleo');
+  type('Title', '\u200b');
+  await press('Save');
+  expect(screen.getByText('The title cannot be empty.')).toBeOnTheScreen();
+  type('Title', ' brush  TEETH');
+  expect(screen.getByText('Cleo already has “Brush teeth” in the morning.')).toBeOnTheScreen();
+
+  await press('Weekend', 'radio');
+  await press('Save');
+  expect(disk.records('routineTasks')).toHaveLength(2);
+});
+
+test('a task that the editor moves to the evening is unticked there, until that is undone', async () => {
+  await openBoard();
+  await press('Wash, Cleo', 'checkbox');
+  await press('Edit');
+  await press('Edit Wash, Cleo');
+  await press('Evening', 'radio');
+  await press('Save');
+  await press('Done');
+  expect(task('Wash, Cleo')).not.toBeChecked();
+  expect(screen.getByText('Moved “Wash” to the evening for Cleo')).toBeOnTheScreen();
+
+  await press('Undo');
+  await press('Morning', 'radio');
+  expect(shownTasks()).toEqual(AT_START);
+  expect(task('Wash, Cleo')).toBeChecked();
+});
+
+describe('on a Sunday', () => {
+  const now = '2027-06-20T09:00';
+
+  test('a task for other days leaves the board, its progress and Today, but not Edit', async () => {
+    await openBoard({ now });
+    await press('Edit');
+    await press('Edit Eat, Dev');
+    expect(screen.getByRole('radio', { name: 'Every day' })).toBeChecked();
+    await press('School days', 'radio');
+    await press('Thursday', 'checkbox');
+    await press('Save');
+    expect(screen.getByText('Mon–Wed, Fri')).toBeOnTheScreen();
+    expect(disk.records('routineTasks')[2].weekdays).toEqual([1, 2, 3, 5]);
+
+    await restartApp();
+    await press('Morning routine: Cleo 0 of 2');
+    expect(shownTasks()).toEqual(['Wash, Cleo', 'Dress, Cleo']);
+    expect(screen.getAllByText('Nothing today')).toHaveLength(2);
+    expect(screen.queryByText('All done!')).toBeNull();
+  });
+
+  test('a task needs a day, and a daily one is stored without any', async () => {
+    await openBoard({
+      now,
+      stored: { routineTasks: storedTasks('dev', ['Eat'], { weekdays: [1] }) },
+    });
+    await press('Edit');
+    await press('Edit Eat, Dev, Mon');
+    await press('Monday', 'checkbox');
+    await press('Save');
+    expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
+    await press('Every day', 'radio');
+    await press('Save');
+    expect(disk.records('routineTasks')[0]).not.toHaveProperty('weekdays');
+  });
+
+  test('new tasks for school days say why they are not on the board', async () => {
+    await openBoard({ now, stored: { routineTasks: [] } });
+    await press('Use starter checklist');
+    await press('Add');
+    expect(screen.getByText('Added 10 tasks, 4 for other days')).toBeOnTheScreen();
+    expect(shownTasks()).not.toContain('Pack bag, Cleo');
+
+    await press('Add task for Dev');
+    type('Title', 'Lunch box');
+    await press('School days', 'radio');
+    await press('Save');
+    expect(screen.getByText(/^Saved “Lunch box” \(School days\)/)).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import CheckRow from '../components/common/CheckRow';
 import Chip from '../components/common/Chip';
 import ChoiceField from '../components/common/ChoiceField';
@@ -7,20 +7,16 @@ import Field from '../components/common/Field';
 import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
 import TaskPicture from '../components/routines/TaskPicture';
+import { useTaskChange } from '../components/routines/useTaskChange';
 import { SECTIONS, STARTER_CHECKLISTS } from '../config/routines';
 import { namesOf } from '../domain/family/members';
-import { missingTitles, SHARED, suggestIcon } from '../domain/routines/tasks';
-import { useAttempt, useToast } from '../hooks/useFeedback';
+import { hasTitle, SHARED, suggestIcon } from '../domain/routines/tasks';
+import { describeDays } from '../domain/routines/weekdays';
 import { useForm } from '../hooks/useForm';
+import { selectColumnOwners, selectColumns } from '../redux/slices/routines/routineSelectors';
 import { selectShownSection } from '../redux/slices/routines/routinesSlice';
-import {
-  addChecklist,
-  selectColumns,
-  selectColumnOwners,
-  tasksDeleted,
-} from '../redux/slices/routines/routineTasks';
+import { addChecklist } from '../redux/slices/routines/routineTasks';
 import { toggled } from '../utils/collections';
-import { counted } from '../utils/text';
 
 const CHECKLIST_OPTIONS = STARTER_CHECKLISTS.map((checklist) => ({
   value: checklist.name,
@@ -34,9 +30,7 @@ function defaultOwnerIds(owners) {
 }
 
 const StarterChecklistScreen = () => {
-  const dispatch = useDispatch();
-  const attempt = useAttempt();
-  const toast = useToast();
+  const change = useTaskChange();
   const owners = useSelector(selectColumnOwners);
   const shownSection = useSelector(selectShownSection);
   const [checklist, setChecklist] = useState(() =>
@@ -48,26 +42,22 @@ const StarterChecklistScreen = () => {
   const columns = useSelector((state) => selectColumns(state, section));
 
   const chosen = columns.filter(({ owner }) => ownerIds.includes(owner.id));
-  const titles = checklist.titles.filter((title) => !leftOut.includes(title));
+  const tasks = checklist.tasks.filter(({ title }) => !leftOut.includes(title));
   // The choices stay out of the form's values: they are not worth a question on leaving.
   const form = useForm({}, () => ({
     owners: chosen.length === 0 && 'Choose at least one column.',
-    titles: titles.length === 0 && 'Choose at least one task.',
+    tasks: tasks.length === 0 && 'Choose at least one task.',
   }));
 
   const add = () =>
-    form.saveWith(() => {
-      const ids = dispatch(
-        addChecklist({ section, titles, ownerIds: chosen.map(({ owner }) => owner.id) }),
-      );
-      const undo = { label: 'Undo', onPress: () => attempt(tasksDeleted(ids)) };
-      if (ids.length > 0) toast(`Added ${counted(ids.length, 'task')}`, undo);
-      else toast('Those tasks are on the board already');
-    });
+    form.saveWith(() =>
+      change(addChecklist({ section, tasks, ownerIds: chosen.map(({ owner }) => owner.id) })),
+    );
 
-  function describe(title) {
-    const having = chosen.filter(({ tasks }) => missingTitles([title], tasks).length === 0);
-    return having.length > 0 && `Already there for ${namesOf(having.map(({ owner }) => owner))}`;
+  function describe(task) {
+    const having = chosen.filter((column) => hasTitle(column.tasks, task.title));
+    if (having.length > 0) return `Already there for ${namesOf(having.map(({ owner }) => owner))}`;
+    return task.weekdays && describeDays(task);
   }
 
   return (
@@ -91,15 +81,15 @@ const StarterChecklistScreen = () => {
           ))}
         </Row>
       </Field>
-      <Field label={`Tasks for the ${section}`} problem={form.problems.titles}>
-        {checklist.titles.map((title) => (
+      <Field label={`Tasks for the ${section}`} problem={form.problems.tasks}>
+        {checklist.tasks.map((task) => (
           <CheckRow
-            key={title}
-            label={title}
-            detail={describe(title)}
-            trailing={<TaskPicture icon={suggestIcon(title)} color={SHARED.color} />}
-            checked={titles.includes(title)}
-            onChange={() => setLeftOut(toggled(leftOut, title))}
+            key={task.title}
+            label={task.title}
+            detail={describe(task)}
+            trailing={<TaskPicture icon={suggestIcon(task.title)} color={SHARED.color} />}
+            checked={tasks.includes(task)}
+            onChange={() => setLeftOut(toggled(leftOut, task.title))}
           />
         ))}
       </Field>

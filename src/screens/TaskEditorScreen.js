@@ -1,61 +1,24 @@
-import { useState } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 import Button from '../components/common/Button';
 import ChoiceField from '../components/common/ChoiceField';
 import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
+import DaysField from '../components/routines/DaysField';
 import PictureField from '../components/routines/PictureField';
+import { useTaskEditor } from '../components/routines/useTaskEditor';
 import { SECTIONS } from '../config/routines';
-import { suggestIcon, taskTitleProblem } from '../domain/routines/tasks';
-import { useAttempt, useToast } from '../hooks/useFeedback';
-import { useForm } from '../hooks/useForm';
-import { selectShownSection } from '../redux/slices/routines/routinesSlice';
-import {
-  addTask,
-  changeTask,
-  selectOwnerId,
-  selectColumnOwners,
-  selectTask,
-  taskRestored,
-  tasksDeleted,
-} from '../redux/slices/routines/routineTasks';
+import { suggestIcon } from '../domain/routines/tasks';
+import { selectColumnOwners } from '../redux/slices/routines/routineSelectors';
 
 const SECTION_OPTIONS = SECTIONS.map(({ id, label, icon }) => ({ value: id, label, icon }));
-
-function startingValues(state, { taskId, ownerId }) {
-  const task = selectTask(state, taskId);
-  return task
-    ? { ...task, ownerId: selectOwnerId(state, task) }
-    : { title: '', icon: null, ownerId, section: selectShownSection(state) };
-}
 
 /** Takes the `taskId` of the task to change, or the `ownerId` for a new one. */
 const TaskEditorScreen = ({ route }) => {
   const { taskId } = route.params;
-  const dispatch = useDispatch();
-  const attempt = useAttempt();
-  const toast = useToast();
-  const store = useStore();
   const owners = useSelector(selectColumnOwners);
-  const task = useSelector((state) => selectTask(state, taskId));
-  const [initial] = useState(() => startingValues(store.getState(), route.params));
-  const form = useForm(initial, ({ title }) => ({ title: taskTitleProblem(title) }));
+  const { form, save, remove } = useTaskEditor(route.params);
   const { values } = form;
   const icon = values.icon ?? suggestIcon(values.title);
-
-  const save = () =>
-    form.saveWith(() =>
-      dispatch(taskId ? changeTask(taskId, form.changes) : addTask({ ...values, icon })),
-    );
-
-  const remove = () =>
-    form.finishWith(() => {
-      dispatch(tasksDeleted(taskId));
-      toast(`Deleted “${task.title}”`, {
-        label: 'Undo',
-        onPress: () => attempt(taskRestored(task)),
-      });
-    });
 
   return (
     <Sheet
@@ -76,6 +39,7 @@ const TaskEditorScreen = ({ route }) => {
         label="Column"
         options={owners.map(({ id, name, color }) => ({ value: id, label: name, color }))}
         value={values.ownerId}
+        problem={form.problems.ownerId}
         onChange={(ownerId) => form.change({ ownerId })}
       />
       <ChoiceField
@@ -84,8 +48,15 @@ const TaskEditorScreen = ({ route }) => {
         value={values.section}
         onChange={(section) => form.change({ section })}
       />
+      <DaysField
+        weekdays={values.weekdays}
+        problem={form.problems.weekdays}
+        onChange={(weekdays) => form.change({ weekdays })}
+      />
       <PictureField value={icon} onChange={(picked) => form.change({ icon: picked })} />
-      {task && <Button kind="warning" icon="trash-outline" label="Delete task" onPress={remove} />}
+      {remove && (
+        <Button kind="warning" icon="trash-outline" label="Delete task" onPress={remove} />
+      )}
     </Sheet>
   );
 };

@@ -1,123 +1,92 @@
-import { useCallback } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
-import { selectIsEditing, selectShownSection } from '../../redux/slices/routines/routinesSlice';
-import { selectColumns, selectColumnOwners } from '../../redux/slices/routines/routineTasks';
-import Label from '../common/Label';
+import { slotOf } from '../../domain/routines/boardLayout';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import {
+  selectColumnOwners,
+  selectShownColumns,
+} from '../../redux/slices/routines/routineSelectors';
+import { selectIsEditing } from '../../redux/slices/routines/routinesSlice';
 import BoardHint from './BoardHint';
-import ColumnFooter from './ColumnFooter';
-import ColumnFrame from './ColumnFrame';
+import { boardParts } from './boardParts';
 import DropMark from './DropMark';
-import MovableTask from './MovableTask';
-import { useBoardDrag } from './useBoardDrag';
+import JumpRow from './JumpRow';
 import { useBoardLayout } from './useBoardLayout';
+import { useBoardTouches } from './useBoardTouches';
+import { useBrowserTouches } from './useBrowserTouches';
 import { useIsNear } from './useIsNear';
-import { MotionContext } from './useSpot';
+import { MotionContext, useMotion } from './useMotion';
 import { useTaskActions } from './useTaskActions';
 
-/**
- * The columns of the shown section. All their parts are siblings, in reading order, so a task that
- * changes column stays the same view: it glides there and keeps the focus.
- */
-const Board = () => {
-  const section = useSelector(selectShownSection);
+/** The columns of one section. */
+const Board = ({ section }) => {
   const isEditing = useSelector(selectIsEditing);
   const owners = useSelector(selectColumnOwners);
-  const columns = useSelector((state) => selectColumns(state, section));
+  const columns = useSelector((state) => selectShownColumns(state, section));
   const hasChildren = owners.length > 1;
   const needsHint = !hasChildren || columns.every(({ tasks }) => tasks.length === 0);
 
-  const { actions, news } = useTaskActions();
-  const { metrics, order, layout, onBoardLayout, onViewLayout } = useBoardLayout(
-    columns,
-    isEditing,
-    !needsHint,
+  const actions = useTaskActions();
+  const admitTap = useTapGuard();
+  const onOutcome = useCallback(
+    ({ type, taskId, slot }, point) => {
+      if (type === 'drop') actions.move(taskId, owners[slot.column].id, slot.index);
+      else if (admitTap(point)) actions.tap(taskId);
+    },
+    [actions, admitTap, owners],
   );
-  const { scrollRef, boardRef, onScroll, gesture, motion, lifted } = useBoardDrag({
-    order,
-    metrics,
-    height: layout.height,
-    onTap: actions.tap,
-    onDrop: useCallback(
-      (id, { column, index }) => actions.move(id, owners[column].id, index),
-      [actions, owners],
-    ),
+
+  const scrollRef = useAnimatedRef();
+  const { layout, ...measuring } = useBoardLayout(columns, { isEditing, fills: !needsHint });
+  const { motion, lifted } = useMotion(layout);
+  const { touches, gesture, onScroll } = useBoardTouches({ motion, scrollRef, onOutcome });
+  useBrowserTouches({ touches, motion, scrollRef, layout });
+  const isNear = useIsNear(motion.scrolled, layout);
+  const { parts, pinned } = boardParts({
+    columns,
+    layout,
+    lifted,
+    isNear,
+    owners,
+    isEditing,
+    actions,
   });
 
-  const isNear = useIsNear(motion.scrolled, metrics, order.flat().length);
-
-  function drawTask(owner, task, isFirst, isLast) {
-    const spot = layout.tasks[task.id];
-    const isOnTop = task.id === lifted.id;
-    // A keyboard or a screen reader enters a column at either end, wherever the board is scrolled.
-    if (!(isFirst || isLast || isOnTop || isNear(spot))) return [];
-    return (
-      <MovableTask
-        key={task.id}
-        {...spot}
-        isHeld={isOnTop && lifted.isHeld}
-        isRestless={lifted.isHeld}
-        {...{ task, owner, owners, isOnTop, isFirst, isLast, isEditing, metrics, actions }}
-      />
-    );
-  }
-
-  const parts = columns.flatMap(({ owner, tasks }, column) => [
-    <ColumnFrame
-      key={`frame ${owner.id}`}
-      start={layout.columns[column]}
-      {...{ column, owner, tasks, section, metrics }}
-    />,
-    ...tasks.flatMap((task, index) =>
-      drawTask(owner, task, index === 0, index === tasks.length - 1),
-    ),
-    <ColumnFooter
-      key={`footer ${owner.id}`}
-      start={layout.footers[column]}
-      {...{ column, owner, metrics }}
-    />,
-  ]);
-  const heldHome = lifted.isHeld && layout.tasks[lifted.id];
+  // A scroll view with nowhere to go would still take a wobbling finger from its task.
+  const scrolls = needsHint || layout.height > layout.viewHeight;
+  useEffect(() => {
+    if (!scrolls) scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [scrollRef, scrolls]);
 
   return (
     <MotionContext value={motion}>
-      <Animated.ScrollView
-        ref={scrollRef}
-        testID="routine-board"
-        style={styles.view}
-        contentContainerStyle={styles.content}
-        onLayout={onViewLayout}
-        onScroll={onScroll}
-      >
-        <GestureDetector gesture={gesture} touchAction="manipulation">
-          <View
-            ref={boardRef}
-            collapsable={false}
-            style={[styles.board, { height: layout.height }]}
-            onLayout={onBoardLayout}
+      {layout.rows.length > 1 && <JumpRow {...{ columns, layout, scrollRef }} />}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.view}>
+          <Animated.ScrollView
+            ref={scrollRef}
+            testID="routine-board"
+            contentContainerStyle={styles.content}
+            scrollEnabled={scrolls}
+            stickyHeaderIndices={pinned}
+            onScroll={onScroll}
+            {...measuring}
           >
             {parts}
-            {heldHome && <DropMark taskId={lifted.id} start={heldHome} {...{ owners, metrics }} />}
-          </View>
-        </GestureDetector>
-        {needsHint && <BoardHint hasChildren={hasChildren} section={section} />}
-      </Animated.ScrollView>
-      {Platform.OS === 'web' && (
-        <Label aria-live="polite" style={styles.unseen}>
-          {news}
-        </Label>
-      )}
+            {lifted.isHeld && slotOf(lifted.id, layout) && (
+              <DropMark taskId={lifted.id} owners={owners} layout={layout} />
+            )}
+            {needsHint && <BoardHint hasChildren={hasChildren} section={section} />}
+          </Animated.ScrollView>
+        </View>
+      </GestureDetector>
     </MotionContext>
   );
 };
 
-const styles = StyleSheet.create({
-  view: Platform.select({ web: { willChange: 'scroll-position' }, default: {} }),
-  content: { flexGrow: 1 },
-  board: { zIndex: 1 },
-  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
-});
+const styles = StyleSheet.create({ view: { flex: 1 }, content: { flexGrow: 1 } });
 
 export default Board;

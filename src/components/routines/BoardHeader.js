@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SPACE } from '../../config/theme';
 import { useIsTablet } from '../../hooks/useTheme';
-import { editingSet, selectIsEditing } from '../../redux/slices/routines/routinesSlice';
+import { selectIsEditing, setEditing } from '../../redux/slices/routines/routinesSlice';
 import { selectToday } from '../../redux/slices/clock/clockSlice';
 import { formatDay } from '../../utils/format';
 import Button from '../common/Button';
@@ -45,14 +45,14 @@ const BoardHeader = () => {
             icon={isEditing ? 'checkmark' : 'pencil'}
             iconOnly={width < LABELLED_FROM.edit * fontScale}
             label={isEditing ? 'Done' : 'Edit'}
-            onPress={() => dispatch(editingSet(!isEditing))}
+            onPress={() => dispatch(setEditing(!isEditing))}
           />
         </Row>
       </Row>
       {!isTablet && <SectionSwitch />}
       {isEditing && (
         <Label size="small" tone="quiet" style={styles.hint}>
-          Tap a task to change it. To move it, use its arrows, or hold it and drag.
+          Tap a task to change it. Hold it to drag it.
         </Label>
       )}
     </View>

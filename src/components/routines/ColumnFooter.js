@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import Button from '../common/Button';
-import Placed from './Placed';
 
-const ColumnFooter = ({ column, start, owner, metrics }) => {
+/** "Add task", at the spot under a column's last card. */
+const ColumnFooter = ({ x, y, owner, width }) => {
   const { navigate } = useNavigation();
   return (
-    <Placed group="footers" name={column} start={start} style={{ width: metrics.cardWidth }}>
-      <Button
-        kind="plain"
-        icon="add"
-        label="Add task"
-        aria-label={`Add task for ${owner.name}`}
-        onPress={() => navigate('TaskEditor', { ownerId: owner.id })}
-      />
-    </Placed>
+    <Button
+      kind="plain"
+      icon="add"
+      label="Add task"
+      aria-label={`Add task for ${owner.name}`}
+      style={[styles.footer, { left: x, top: y, width }]}
+      onPress={() => navigate('TaskEditor', { ownerId: owner.id })}
+    />
   );
 };
+
+const styles = StyleSheet.create({ footer: { position: 'absolute' } });
 
 export default memo(ColumnFooter);

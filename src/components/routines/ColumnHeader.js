@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { SPACE, TOUCH_SIZE } from '../../config/theme';
+import { SPACE } from '../../config/theme';
+import { PINNED_TEXT_SCALE } from '../../domain/routines/boardMetrics';
 import { isAllDone } from '../../domain/routines/completions';
-import { useReducedMotion, useTheme } from '../../hooks/useTheme';
-import { selectDoneCount } from '../../redux/slices/routines/routineTicks';
-import { inkOf } from '../../utils/color';
+import { useIsTablet, useReducedMotion } from '../../hooks/useTheme';
 import Avatar from '../common/Avatar';
 import Label from '../common/Label';
 import ProgressBar from '../common/ProgressBar';
 import Row from '../common/Row';
 import Confetti from './Confetti';
 import ProgressCount from './ProgressCount';
+import { useProgress } from './useProgress';
 
 /** Whether the last task was ticked just now, and not before the column was drawn or rearranged. */
 function useJustFinished(done, total) {
@@ -22,39 +21,44 @@ function useJustFinished(done, total) {
   return last.isFinish;
 }
 
-const ColumnHeader = ({ owner, tasks, metrics }) => {
-  const done = useSelector((state) => selectDoneCount(state, tasks));
-  const total = tasks.length;
-  const { isCompact, nameHeight, barHeight, cardWidth } = metrics;
-  const color = inkOf(owner.color, useTheme());
+const ColumnHeader = ({ column, metrics }) => {
+  const { owner } = column;
+  const { avatar, nameHeight, cardWidth, isCompact, isWide } = metrics;
+  const { done, total, color } = useProgress(column);
+  const isLarge = useIsTablet() && !isCompact;
   const isStill = useReducedMotion();
   const justFinished = useJustFinished(done, total);
   return (
     <View style={styles.header}>
-      <Row style={[styles.title, { height: nameHeight }]}>
-        <Avatar person={owner} icon={owner.icon} size={TOUCH_SIZE} />
-        <View style={[styles.words, !isCompact && styles.oneLine]}>
+      <Row style={[{ height: nameHeight }, isLarge && styles.large]}>
+        <Avatar person={owner} icon={owner.icon} size={avatar} />
+        <View style={[styles.words, isWide && styles.oneLine]}>
           <Label
             heading={2}
-            size={isCompact ? 'large' : 'title'}
+            size={isLarge ? 'title' : 'large'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
             style={styles.name}
           >
             {owner.name}
           </Label>
-          <ProgressCount {...{ done, total, color }} size={isCompact ? 'small' : 'large'} />
+          <ProgressCount
+            {...{ done, total, color }}
+            size={isLarge ? 'large' : 'small'}
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          />
         </View>
       </Row>
-      <ProgressBar share={total && done / total} color={color} height={barHeight} />
-      {justFinished && !isStill && <Confetti spread={cardWidth * 0.42} />}
+      <ProgressBar share={total && done / total} color={color} />
+      {justFinished && !isStill && <Confetti spread={cardWidth * 0.42} rise={nameHeight} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.m },
-  title: { gap: SPACE.m },
+  header: { flex: 1, justifyContent: 'space-between' },
+  large: { gap: SPACE.m },
   words: { flex: 1 },
   oneLine: {
     flexDirection: 'row',

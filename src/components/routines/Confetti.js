@@ -9,16 +9,15 @@ import Animated, {
 
 const PIECES = ['⭐', '🎉', '✨', '⭐', '🎈', '✨', '⭐'];
 const BURST = { duration: 1300, easing: Easing.out(Easing.cubic) };
-const RISE = 56;
 
-const Piece = ({ symbol, side, spread, flight }) => {
+const Piece = ({ symbol, side, spread, rise, flight }) => {
   const style = useAnimatedStyle(() => {
     const flown = flight.get();
     return {
       opacity: Math.min(1, (1 - flown) * 12),
       transform: [
         { translateX: side * spread * flown },
-        { translateY: -RISE * (1 - (side * side) / 2) * flown },
+        { translateY: -rise * (1 - (side * side) / 2) * flown },
         { rotate: `${side * 50 * flown}deg` },
         { scale: 0.4 + flown },
       ],
@@ -31,8 +30,8 @@ const Piece = ({ symbol, side, spread, flight }) => {
   );
 };
 
-/** One burst from the bottom middle of its parent, reaching `spread` points to either side. */
-const Confetti = ({ spread }) => {
+/** One burst from the bottom middle of its parent, `spread` points to either side and `rise` up. */
+const Confetti = ({ spread, rise }) => {
   const flight = useSharedValue(0);
   useEffect(() => flight.set(withTiming(1, BURST)), [flight]);
   return (
@@ -43,6 +42,7 @@ const Confetti = ({ spread }) => {
           symbol={symbol}
           side={(2 * index) / (PIECES.length - 1) - 1}
           spread={spread}
+          rise={rise}
           flight={flight}
         />
       ))}

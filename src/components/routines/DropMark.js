@@ -1,36 +1,36 @@
 import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS } from '../../config/theme';
+import { slotOf, spotOf } from '../../domain/routines/boardLayout';
 import { useTheme } from '../../hooks/useTheme';
-import { inkOf, tintOf } from '../../utils/color';
+import { inkOf, mix } from '../../utils/color';
 import Placed from './Placed';
-import { MotionContext } from './useSpot';
+import { MotionContext } from './useMotion';
 
 /** The outline of the place where the held task would land, in the colour of that column. */
-const DropMark = ({ taskId, start, owners, metrics }) => {
+const DropMark = ({ taskId, owners, layout }) => {
   const theme = useTheme();
   const { landing } = useContext(MotionContext);
+  const home = slotOf(taskId, layout);
   const looks = owners.map(({ color }) => ({
-    borderColor: inkOf(color, theme),
-    backgroundColor: tintOf(color, theme),
+    borderColor: mix(inkOf(color, theme), theme.colors.card, 0.6),
+    backgroundColor: mix(inkOf(color, theme), theme.colors.card, 0.08),
   }));
-  const look = useAnimatedStyle(() => ({ ...looks[landing.get().column] }));
-  const size = { width: metrics.cardWidth, height: metrics.cardHeight };
+  const look = useAnimatedStyle(() => ({ ...looks[(landing.get() ?? home).column] }));
+  const size = { width: layout.metrics.cardWidth, height: layout.metrics.cardHeight };
   return (
-    <Placed group="tasks" name={taskId} start={start} zIndex={1} isRestless>
-      <Animated.View testID="drop-mark" style={[styles.mark, size, look]} />
-    </Placed>
+    <Placed
+      testID="drop-mark"
+      taskId={taskId}
+      start={spotOf(home, layout)}
+      style={[styles.mark, size, look]}
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  mark: {
-    opacity: 0.6,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderRadius: RADIUS.card,
-  },
+  mark: { zIndex: 1, borderWidth: 2, borderStyle: 'dashed', borderRadius: RADIUS.card },
 });
 
 export default DropMark;

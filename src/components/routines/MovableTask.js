@@ -1,33 +1,36 @@
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS } from '../../config/theme';
-import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
+import { useAnimatedStyle } from 'react-native-reanimated';
+import { OPACITY } from '../../config/theme';
 import Placed from './Placed';
 import TaskCard from './TaskCard';
+import { MotionContext } from './useMotion';
 
-/** Carries a task's card to its place, or under the finger. The one last lifted is `isOnTop`. */
-const MovableTask = ({ x, y, isHeld, isRestless, isOnTop, ...card }) => {
-  const styles = useStyles();
+/** A task's card in its place, dimmed while pressed. The one last lifted is `isOnTop`. */
+const MovableTask = ({ x, y, isOnTop, ...card }) => {
+  const { isHeld } = card;
+  const taskId = card.task.id;
+  const { pressedIds } = useContext(MotionContext);
+  const dimming = useAnimatedStyle(() => ({
+    opacity: pressedIds.get().includes(taskId) ? OPACITY.pressed : 1,
+  }));
   return (
     <Placed
-      group="tasks"
-      name={card.task.id}
+      taskId={taskId}
       start={{ x, y }}
       isHeld={isHeld}
-      isRestless={isRestless}
-      isTilted={!useReducedMotion() && isHeld}
-      zIndex={isOnTop ? 3 : 2}
-      style={isHeld && styles.held}
+      style={[styles.resting, isOnTop && styles.onTop, isHeld && styles.overHeaders, dimming]}
     >
       <TaskCard {...card} />
     </Placed>
   );
 };
 
-const useStyles = themedStyles(({ liftedShadow }) =>
-  StyleSheet.create({
-    held: { borderRadius: RADIUS.card, boxShadow: liftedShadow },
-  }),
-);
+// A scroll view puts its sticky headers at 10.
+const styles = StyleSheet.create({
+  resting: { zIndex: 2 },
+  onTop: { zIndex: 3 },
+  overHeaders: { zIndex: 11 },
+});
 
 export default memo(MovableTask);

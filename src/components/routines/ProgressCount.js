@@ -6,10 +6,10 @@ import Label from '../common/Label';
 import Row from '../common/Row';
 
 /** "2 of 4", or a star and "All done!". */
-const ProgressCount = ({ done, total, color, size }) => (
+const ProgressCount = ({ done, total, color, size, ...text }) => (
   <Row style={styles.count}>
     {isAllDone(done, total) && <Icon name="star" size={size === 'small' ? 14 : 18} color={color} />}
-    <Label bold size={size} style={{ color }}>
+    <Label bold size={size} style={{ color }} {...text}>
       {progressText(done, total)}
     </Label>
   </Row>

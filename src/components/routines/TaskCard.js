@@ -2,116 +2,99 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RADIUS, SPACE } from '../../config/theme';
-import { fitTitle } from '../../domain/routines/boardMetrics';
-import { useInstantToggle } from '../../hooks/useInstantToggle';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
-import { selectIsDone } from '../../redux/slices/routines/routineTicks';
-import { inkOf, tintOf } from '../../utils/color';
+import { describeDays } from '../../domain/routines/weekdays';
+import { themedStyles, useReducedMotion, useTheme } from '../../hooks/useTheme';
+import { selectIsDone } from '../../redux/slices/routines/routineSelectors';
+import { tintOf } from '../../utils/color';
 import Button from '../common/Button';
-import Icon from '../common/Icon';
-import Label from '../common/Label';
+import Row from '../common/Row';
 import Tap from '../common/Tap';
-import Tick from '../common/Tick';
-import TaskPicture from './TaskPicture';
+import TaskDays from './TaskDays';
+import TaskFace from './TaskFace';
 
-const ROOMY = { picture: 52, check: 36, gap: SPACE.m };
-const COMPACT = { picture: 44, check: 28, gap: 6 };
+/** Fingers are the board's gesture's. The Tap on a card serves keyboards and screen readers. */
+const keepFingersFromTap = () => true;
 
-const ARROWS = [
-  { name: 'up', step: -1 },
-  { name: 'down', step: 1 },
-];
-
-/** A task to tick, or in edit mode one to open, with its arrows. `actions` are `useTaskActions`. */
-const TaskCard = ({ task, owner, owners, isFirst, isLast, isEditing, metrics, actions }) => {
+/** A task to tick, or in Edit one to open, with its arrows. `actions` are `useTaskActions`. */
+const TaskCard = ({ task, owner, owners, index, isLast, isHeld, isEditing, metrics, actions }) => {
   const styles = useStyles();
   const theme = useTheme();
-  const isTicked = useSelector((state) => selectIsDone(state, task.id)) && !isEditing;
-  const [isDone, toggle] = useInstantToggle(isTicked, () => actions.tick(task.id));
-  const { cardWidth: width, cardHeight: height, arrowsWidth, scale } = metrics;
-  const { picture, check, gap } = metrics.isCompact ? COMPACT : ROOMY;
-  const titleWidth = width - picture - 3 * gap - (arrowsWidth || check + gap);
-  const { lines, ...font } = fitTitle(task.title, titleWidth / scale);
+  const isStill = useReducedMotion();
+  const isDone = useSelector((state) => selectIsDone(state, task.id)) && !isEditing;
+  const { cardWidth, cardHeight, faceWidth, faceHeight, hasArrowsBelow } = metrics;
 
-  const canStep = (step) => (step < 0 ? !isFirst : !isLast);
+  const steps = [
+    { way: 'up', isPossible: index > 0, run: () => actions.move(task.id, owner.id, index - 1) },
+    { way: 'down', isPossible: !isLast, run: () => actions.move(task.id, owner.id, index + 1) },
+  ];
   const spokenActions = [
-    ...ARROWS.filter(({ step }) => canStep(step)).map(({ name, step }) => ({
-      name: `Move ${name}`,
-      run: () => actions.step(task.id, step),
-    })),
+    ...steps.filter(({ isPossible }) => isPossible).map(({ way, run }) => [`Move ${way}`, run]),
     ...owners
       .filter((other) => other !== owner)
-      .map(({ id, name }) => ({ name: `Move to ${name}`, run: () => actions.handTo(task.id, id) })),
-    { name: 'Edit', run: () => actions.edit(task.id) },
+      .map(({ id, name }) => [`Move to ${name}`, () => actions.move(task.id, id, Infinity)]),
+    ['Edit', () => actions.edit(task.id)],
   ];
+  const name = `${task.title}, ${owner.name}`;
 
-  const surface = isDone ? { backgroundColor: tintOf(owner.color, theme) } : styles.open;
   return (
-    <View style={[styles.card, surface, { width, height }]}>
-      <Tap
-        {...(isEditing
-          ? { 'aria-label': `Edit ${task.title}, ${owner.name}` }
-          : {
-              testID: 'routine-task',
-              role: 'checkbox',
-              'aria-checked': isDone,
-              'aria-label': `${task.title}, ${owner.name}`,
-            })}
-        accessibilityActions={spokenActions.map(({ name }) => ({ name, label: name }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          spokenActions.find(({ name }) => name === nativeEvent.actionName).run()
-        }
-        onPress={isEditing ? () => actions.edit(task.id) : toggle}
-        style={[styles.face, { gap, paddingHorizontal: gap }]}
-      >
-        <TaskPicture icon={task.icon} color={owner.color} size={picture}>
-          {isEditing && (
-            <View style={styles.badge}>
-              <Icon name="pencil" size={12} tone="onFill" />
-            </View>
-          )}
-        </TaskPicture>
-        <Label
-          bold
-          tone={isDone ? 'quiet' : 'text'}
-          numberOfLines={lines}
-          style={[styles.title, font, isDone && styles.struck]}
+    <View
+      style={[
+        styles.card,
+        { width: cardWidth, height: cardHeight, flexDirection: hasArrowsBelow ? 'column' : 'row' },
+        isDone ? { backgroundColor: tintOf(owner.color, theme) } : styles.open,
+        isHeld && styles.held,
+        isHeld && !isStill && styles.tilted,
+      ]}
+    >
+      <View onStartShouldSetResponderCapture={keepFingersFromTap}>
+        <Tap
+          {...(isEditing
+            ? { 'aria-label': `Edit ${name}${task.weekdays ? `, ${describeDays(task)}` : ''}` }
+            : {
+                'aria-label': name,
+                role: 'checkbox',
+                'aria-checked': isDone,
+                testID: 'routine-task',
+              })}
+          accessibilityActions={spokenActions.map(([label]) => ({ name: label, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            new Map(spokenActions).get(nativeEvent.actionName)()
+          }
+          onPress={() => actions.tap(task.id)}
+          style={[styles.card, { width: faceWidth, height: faceHeight }]}
         >
-          {task.title}
-        </Label>
-        {!isEditing && <Tick isChecked={isDone} size={check} color={inkOf(owner.color, theme)} />}
-      </Tap>
-      {isEditing &&
-        ARROWS.map(({ name, step }) => (
-          <Button
-            key={name}
-            iconOnly
-            kind="plain"
-            icon={`arrow-${name}`}
-            label={`Move ${task.title} ${name}, ${owner.name}`}
-            disabled={!canStep(step)}
-            onPress={() => actions.step(task.id, step)}
-          />
-        ))}
+          <TaskFace {...{ task, owner, isDone, isEditing, metrics }} />
+        </Tap>
+      </View>
+      {isEditing && (
+        <Row style={[styles.tools, hasArrowsBelow && styles.toolsBelow]}>
+          {hasArrowsBelow && <TaskDays task={task} numberOfLines={2} style={styles.days} />}
+          {steps.map(({ way, isPossible, run }) => (
+            <Button
+              key={way}
+              iconOnly
+              kind="plain"
+              icon={`arrow-${way}`}
+              label={`Move ${task.title} ${way}, ${owner.name}`}
+              disabled={!isPossible}
+              onPress={run}
+            />
+          ))}
+        </Row>
+      )}
     </View>
   );
 };
 
-const useStyles = themedStyles(({ colors, shadow }) =>
+const useStyles = themedStyles(({ colors, shadow, liftedShadow }) =>
   StyleSheet.create({
-    card: { flexDirection: 'row', borderRadius: RADIUS.card },
+    card: { borderRadius: RADIUS.card },
     open: { backgroundColor: colors.raised, boxShadow: shadow },
-    face: { flex: 1, flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.card },
-    title: { flex: 1 },
-    struck: { textDecorationLine: 'line-through' },
-    badge: {
-      position: 'absolute',
-      right: -2,
-      bottom: -2,
-      padding: SPACE.xs,
-      borderRadius: RADIUS.round,
-      backgroundColor: colors.accentFill,
-    },
+    held: { boxShadow: liftedShadow },
+    tilted: { transform: [{ rotate: '-1.5deg' }, { scale: 1.04 }] },
+    tools: { flex: 1, gap: 0 },
+    toolsBelow: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
+    days: { flex: 1, paddingLeft: SPACE.s },
   }),
 );
 

@@ -5,7 +5,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { mix } from '../../utils/color';
 
 /** A task's emoji in a round well, tinted with its owner's colour. */
-const TaskPicture = ({ icon, color, size = TOUCH_SIZE, children }) => {
+const TaskPicture = ({ icon, color, size = TOUCH_SIZE }) => {
   const { colors, isDark } = useTheme();
   const backgroundColor = mix(color, colors.raised, isDark ? 0.42 : 0.18);
   return (
@@ -13,7 +13,6 @@ const TaskPicture = ({ icon, color, size = TOUCH_SIZE, children }) => {
       <Text allowFontScaling={false} style={{ fontSize: size * 0.56, color: colors.text }}>
         {icon}
       </Text>
-      {children}
     </View>
   );
 };

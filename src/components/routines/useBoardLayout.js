@@ -4,30 +4,33 @@ import { layOut } from '../../domain/routines/boardLayout';
 import { boardMetrics } from '../../domain/routines/boardMetrics';
 import { useIsTablet } from '../../hooks/useTheme';
 
-/** One measure of a view, and its `onLayout`. A hidden view measures zero, which is ignored. */
-function useMeasure(name, estimate) {
-  const [measured, setMeasured] = useState(null);
-  const onLayout = ({ nativeEvent: { layout } }) => {
-    if (layout[name] > 0) setMeasured(layout[name]);
-  };
-  return [measured ?? estimate, onLayout];
+/** A length and its setter. A hidden view measures zero, which is ignored. */
+function useLength(estimate) {
+  const [measured, setMeasured] = useState(estimate);
+  return [measured, (length) => length > 0 && setMeasured(length)];
 }
 
-/** The board's sizes and resting layout. With `fills`, one row of columns takes the whole height. */
-export function useBoardLayout(columns, isEditing, fills) {
-  const { fontScale, ...window } = useWindowDimensions();
+/** The board's `layout`, and the handlers by which its scroll view is measured. */
+export function useBoardLayout(columns, { isEditing, fills }) {
+  const { fontScale, ...screen } = useWindowDimensions();
   const isTablet = useIsTablet();
-  // The width is the board's own, since a browser's scroll bar takes some of the view's.
-  const [width, onBoardLayout] = useMeasure('width', window.width);
-  const [height, onViewLayout] = useMeasure('height', window.height);
+  const [width, setWidth] = useLength(screen.width);
+  const [viewHeight, setViewHeight] = useLength(screen.height);
   const columnCount = columns.length;
 
   const metrics = useMemo(
-    () => boardMetrics({ width, height, fontScale, columnCount, isTablet, isEditing, fills }),
-    [width, height, fontScale, columnCount, isTablet, isEditing, fills],
+    () => boardMetrics({ width, fontScale, columnCount, isTablet, isEditing }),
+    [width, fontScale, columnCount, isTablet, isEditing],
   );
-  const order = useMemo(() => columns.map(({ tasks }) => tasks.map(({ id }) => id)), [columns]);
-  const layout = useMemo(() => layOut(order, metrics), [order, metrics]);
+  const layout = useMemo(() => {
+    const order = columns.map(({ shown }) => shown.map(({ id }) => id));
+    return layOut(order, metrics, { viewHeight, fills });
+  }, [columns, metrics, viewHeight, fills]);
 
-  return { metrics, order, layout, onBoardLayout, onViewLayout };
+  return {
+    layout,
+    // The width is the content's, since a browser's scroll bar takes some of the view's.
+    onContentSizeChange: setWidth,
+    onLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height),
+  };
 }

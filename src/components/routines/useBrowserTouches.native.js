@@ -1,2 +1,2 @@
-/** A phone needs no help: an active gesture stops the scrolling and the press beneath it. */
+/** A phone needs no help: an active gesture stops the scrolling, and no click follows a touch. */
 export function useBrowserTouches() {}

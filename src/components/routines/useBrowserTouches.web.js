@@ -1,56 +1,40 @@
 // What a phone does by itself and a browser must be told.
 import { useEffect } from 'react';
+import { holderOf } from '../../domain/routines/touches';
 import { listen } from '../../utils/listen';
 
-/** A held card neither scrolls the list nor is pressed. */
-function guardTouches(board, hold) {
-  let wasHeld = false;
-  const cancelIf = (isCancelled) => (event) =>
-    isCancelled() && event.cancelable && event.preventDefault();
+function guardTouches(view, touches, scrolled) {
+  let wasOnCard = false;
+  const isOnCard = () => touches.get().fingers.length > 0;
+  const preventIf = (applies) => (event) => applies() && event.cancelable && event.preventDefault();
   const listeners = {
-    touchmove: cancelIf(() => hold.get()),
-    contextmenu: cancelIf(() => hold.get()),
-    touchend: cancelIf(() => wasHeld),
-    pointerdown() {
-      wasHeld = false;
+    pointerdown(event) {
+      // Scrolling is reported a frame late, and only the main mouse button presses.
+      scrolled.set(view.scrollTop);
+      if (event.button > 0) event.stopPropagation();
     },
+    // `touch-action` is settled when a finger lands, so it cannot stop scrolling for a held card.
+    touchmove: preventIf(() => holderOf(touches.get())),
+    contextmenu: preventIf(isOnCard),
+    // The gesture has answered a press on a card. The click that follows would answer it again.
     pointerup() {
-      wasHeld ||= hold.get() !== null;
+      wasOnCard = isOnCard();
     },
+    touchend: preventIf(() => wasOnCard),
     click(event) {
-      // A keyboard's click has no `detail`.
-      if (wasHeld && event.detail > 0) event.stopPropagation();
+      const isByKey = event.detail === 0;
+      if (wasOnCard && !isByKey) event.stopPropagation();
     },
   };
-  return listen(board, listeners, { capture: true, passive: false });
+  return listen(view, listeners, { capture: true, passive: false });
 }
 
-/** The page's other listeners, the gesture's among them, would take half of each frame to hear a move. */
-function takeMoves(onMove) {
-  let isMouse = true;
-  const listeners = {
-    pointermove(event) {
-      isMouse = event.pointerType === 'mouse';
-      event.stopPropagation();
-      if (event.isPrimary) onMove({ absoluteX: event.clientX, absoluteY: event.clientY });
-    },
-    touchmove(event) {
-      event.stopPropagation();
-      if (event.cancelable) event.preventDefault();
-    },
-    // Without a wheel, only the drag itself can scroll the board.
-    scroll: (event) => isMouse || event.stopPropagation(),
-  };
-  return listen(window, listeners, { capture: true, passive: false });
-}
-
-export function useBrowserTouches({ boardRef, hold, isHeld, onMove }) {
-  useEffect(() => guardTouches(boardRef.current, hold), [boardRef, hold]);
-
-  useEffect(() => (isHeld ? takeMoves(onMove) : undefined), [isHeld, onMove]);
-
+export function useBrowserTouches({ touches, motion, scrollRef, layout }) {
+  const { headerHeight } = layout.metrics;
   useEffect(() => {
-    // This event ends the press, which would keep the card dimmed.
-    if (isHeld) boardRef.current.dispatchEvent(new MouseEvent('dragstart', { bubbles: true }));
-  }, [boardRef, isHeld]);
+    const view = scrollRef.current.getScrollableNode();
+    // The keyboard's focus must not come to rest under the pinned names.
+    view.style.scrollPaddingTop = `${headerHeight}px`;
+    return guardTouches(view, touches, motion.scrolled);
+  }, [touches, motion, scrollRef, headerHeight]);
 }

@@ -9,8 +9,8 @@ const FEW_TASKS = 45;
 const STEP = 300;
 
 /** Whether a card at a spot is near enough to what is `scrolled` into view to be drawn. */
-export function useIsNear(scrolled, { viewHeight, pitch }, taskCount) {
-  const isWhole = taskCount <= FEW_TASKS;
+export function useIsNear(scrolled, { order, metrics, viewHeight }) {
+  const isWhole = order.flat().length <= FEW_TASKS;
   const [steps, setSteps] = useState(0);
   const moveTo = useCallback((next) => startTransition(() => setSteps(next)), []);
 
@@ -22,5 +22,5 @@ export function useIsNear(scrolled, { viewHeight, pitch }, taskCount) {
   );
 
   return ({ y }) =>
-    isWhole || (y + pitch > (steps - 1) * STEP && y < (steps + 1) * STEP + viewHeight);
+    isWhole || (y + metrics.pitch > (steps - 1) * STEP && y < (steps + 1) * STEP + viewHeight);
 }

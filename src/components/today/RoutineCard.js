@@ -5,8 +5,7 @@ import { SPACE } from '../../config/theme';
 import { progressText } from '../../domain/routines/completions';
 import { useTheme } from '../../hooks/useTheme';
 import { selectCurrentSection } from '../../redux/slices/routines/routinesSlice';
-import { selectColumns } from '../../redux/slices/routines/routineTasks';
-import { selectDoneCount } from '../../redux/slices/routines/routineTicks';
+import { selectColumns, selectDoneCount } from '../../redux/slices/routines/routineSelectors';
 import { inkOf } from '../../utils/color';
 import Avatar from '../common/Avatar';
 import Label from '../common/Label';
@@ -17,7 +16,6 @@ import TodayCard from './TodayCard';
 
 /** More columns than this go two to a line, so that the cards below stay on screen. */
 const MOST_FULL_LINES = 4;
-const NO_TASKS = 'No tasks yet. Tap to add some.';
 
 const OwnerProgress = ({ owner, done, total, isHalf }) => {
   const color = inkOf(owner.color, useTheme());
@@ -39,17 +37,19 @@ const OwnerProgress = ({ owner, done, total, isHalf }) => {
 
 const RoutineCard = () => {
   const section = useSelector(selectCurrentSection);
-  const columns = useSelector((state) => selectColumns(state, section)).filter(
-    ({ tasks }) => tasks.length > 0,
-  );
+  const allColumns = useSelector((state) => selectColumns(state, section));
+  const columns = allColumns.filter(({ due }) => due.length > 0);
+  const emptyText = allColumns.some(({ tasks }) => tasks.length > 0)
+    ? 'Nothing today.'
+    : 'No tasks yet. Tap to add some.';
   const doneCounts = useSelector(
-    (state) => columns.map(({ tasks }) => selectDoneCount(state, tasks)),
+    (state) => columns.map(({ due }) => selectDoneCount(state, due)),
     shallowEqual,
   );
-  const lines = columns.map(({ owner, tasks }, index) => ({
+  const lines = columns.map(({ owner, due }, index) => ({
     owner,
     done: doneCounts[index],
-    total: tasks.length,
+    total: due.length,
   }));
   const summary = lines.map(
     ({ owner, done, total }) => `${owner.name} ${progressText(done, total)}`,
@@ -61,11 +61,11 @@ const RoutineCard = () => {
       tab="Routines"
       icon={icon}
       title={`${label} routine`}
-      summary={summary.join(', ') || NO_TASKS}
+      summary={summary.join(', ') || emptyText}
     >
       {lines.length === 0 ? (
         <Label size="large" tone="quiet">
-          {NO_TASKS}
+          {emptyText}
         </Label>
       ) : (
         <Row wrap style={styles.lines}>

@@ -1,103 +1,97 @@
-// Where everything on the board is, by arithmetic alone, so that the UI thread can lay it out during
-// a drag. An `order` holds a list of task ids per column, and a `slot` is `{ column, index }`.
-// A worklet can only call those that are defined above it.
+// Where everything on the board is, by arithmetic alone, so that a drag needs nothing measured.
+// An `order` holds a list of task ids per column, a slot is `{ column, index }`, and a spot is a
+// card's top left corner. A worklet can only call those that are defined above it.
+
+/** Under a header, room for the first card's shadow. */
+const CARDS_INSET = 4;
 
 export function clamp(value, least, most) {
   'worklet';
   return Math.max(least, Math.min(value, most));
 }
 
-/** Columns fill rows from the left, and those of one row are equally tall. */
-function framesOf(counts, metrics) {
-  'worklet';
-  const { across, gap, columnWidth, headerHeight, footerHeight, pitch } = metrics;
-  const frames = [];
-  let y = metrics.top;
-  for (let first = 0; first < counts.length; first += across) {
-    const row = counts.slice(first, first + across);
-    const needed = headerHeight + Math.max(...row) * pitch + footerHeight;
-    const height = Math.max(needed, metrics.leastColumnHeight);
-    for (let at = 0; at < row.length; at++) {
-      frames.push({ x: metrics.left + at * (columnWidth + gap), y, height });
-    }
-    y += height + gap;
+/**
+ * The board in a view of `viewHeight`. Each column has one slot more than it has tasks, for its
+ * "Add task" button or a card that is dragged in, so the rows keep their size during a drag.
+ * With `fills`, a single row takes the whole view, and so does a last row that is scrolled to.
+ */
+export function layOut(order, metrics, { viewHeight, fills }) {
+  const { across, headerHeight, pitch, padding } = metrics;
+  const rows = [];
+  let top = 0;
+  for (let first = 0; first < order.length; first += across) {
+    const slots = Math.max(...order.slice(first, first + across).map((ids) => ids.length)) + 1;
+    const height = headerHeight + CARDS_INSET + slots * pitch + padding;
+    rows.push({ first, top, height });
+    top += height;
   }
-  return frames;
+  const last = rows.at(-1);
+  if (fills && (rows.length === 1 || top > viewHeight))
+    last.height = Math.max(last.height, viewHeight);
+  return { order, metrics, rows, viewHeight, height: last.top + last.height };
 }
 
-function spotIn(frame, index, metrics) {
+export function rowOf(column, { rows, metrics }) {
   'worklet';
+  return rows[Math.floor(column / metrics.across)];
+}
+
+/** The row at a height on the board, or the nearest. */
+export function rowAt(y, { rows }) {
+  'worklet';
+  return rows.find(({ top, height }) => y < top + height) ?? rows[rows.length - 1];
+}
+
+export function spotOf({ column, index }, layout) {
+  'worklet';
+  const { across, left, columnWidth, gap, padding, headerHeight, pitch } = layout.metrics;
   return {
-    x: frame.x + metrics.padding,
-    y: frame.y + metrics.headerHeight + index * metrics.pitch,
+    x: left + (column % across) * (columnWidth + gap) + padding,
+    y: rowOf(column, layout).top + headerHeight + CARDS_INSET + index * pitch,
   };
 }
 
-/** The top left corners of the `columns`, of their `footers`, and of the `tasks` by id. */
-export function layOut(order, metrics) {
+/** Null for a task that is not on the board. */
+export function slotOf(taskId, { order }) {
   'worklet';
-  const columns = framesOf(
-    order.map((ids) => ids.length),
-    metrics,
-  );
-  const tasks = {};
-  const footers = order.map((ids, column) => {
+  const column = order.findIndex((ids) => ids.includes(taskId));
+  return column < 0 ? null : { column, index: order[column].indexOf(taskId) };
+}
+
+/** Each task's spot by its id. A `landing` is a slot with the `taskId` for which to make room. */
+export function spotsOf(layout, landing) {
+  'worklet';
+  const spots = {};
+  layout.order.forEach((own, column) => {
+    const ids = own.filter((id) => id !== landing?.taskId);
+    if (column === landing?.column) ids.splice(landing.index, 0, landing.taskId);
     ids.forEach((id, index) => {
-      tasks[id] = spotIn(columns[column], index, metrics);
+      spots[id] = spotOf({ column, index }, layout);
     });
-    return spotIn(columns[column], ids.length, metrics);
   });
-  const last = columns[columns.length - 1];
-  return { columns, footers, tasks, height: last.y + last.height + metrics.gap };
+  return spots;
 }
 
-/** The id, slot and corner of the card under a point, if there is one. Its arrows do not count. */
-export function cardAt({ x, y }, order, metrics) {
+/** The slot nearest to a point. Its index may lie past the column's last task. */
+export function slotNear({ x, y }, layout) {
   'worklet';
-  const { tasks } = layOut(order, metrics);
-  const width = metrics.cardWidth - metrics.arrowsWidth;
-  for (let column = 0; column < order.length; column++) {
-    const index = order[column].findIndex((id) => {
-      const spot = tasks[id];
-      return x >= spot.x && x <= spot.x + width && y >= spot.y && y <= spot.y + metrics.cardHeight;
-    });
-    if (index >= 0) {
-      const id = order[column][index];
-      return { id, slot: { column, index }, spot: tasks[id] };
-    }
-  }
-  return null;
+  const { order, metrics } = layout;
+  const { across, left, columnWidth, gap, cardGap, pitch } = metrics;
+  const { first } = rowAt(y, layout);
+  const inRow = Math.floor((x - left + gap / 2) / (columnWidth + gap));
+  const column = Math.min(first + clamp(inRow, 0, across - 1), order.length - 1);
+  const top = spotOf({ column, index: 0 }, layout).y - cardGap / 2;
+  return { column, index: Math.max(0, Math.floor((y - top) / pitch)) };
 }
 
-export function withTaskAt(order, taskId, slot) {
+/** The task whose card has its face under a point, and the `grip`: that point on the card. */
+export function cardAt(point, layout) {
   'worklet';
-  const next = order.map((ids) => ids.filter((id) => id !== taskId));
-  next[slot.column].splice(slot.index, 0, taskId);
-  return next;
-}
-
-/**
- * The slot for a card from column `home` whose corner is held at `spot`. Each column is judged where
- * it would be with the card in it, so making room never changes the answer.
- */
-export function nearestSlot(spot, home, order, metrics) {
-  'worklet';
-  const middle = spot.y + metrics.cardHeight / 2;
-  let best = null;
-  for (let column = 0; column < order.length; column++) {
-    const counts = order.map((ids) => ids.length);
-    counts[home] -= 1;
-    counts[column] += 1;
-    const frame = framesOf(counts, metrics)[column];
-    const first = spotIn(frame, 0, metrics);
-    const index = clamp(Math.round((spot.y - first.y) / metrics.pitch), 0, counts[column] - 1);
-    const toFrame =
-      Math.abs(spot.x - first.x) +
-      Math.abs(middle - clamp(middle, frame.y, frame.y + frame.height));
-    const toSlot = Math.abs(spot.y - first.y - index * metrics.pitch);
-    if (!best || toFrame < best.toFrame || (toFrame === best.toFrame && toSlot < best.toSlot)) {
-      best = { column, index, toFrame, toSlot };
-    }
-  }
-  return { column: best.column, index: best.index };
+  const slot = slotNear(point, layout);
+  const taskId = layout.order[slot.column][slot.index];
+  const spot = spotOf(slot, layout);
+  const grip = { x: point.x - spot.x, y: point.y - spot.y };
+  const { faceWidth, faceHeight } = layout.metrics;
+  const isOnFace = grip.x >= 0 && grip.x <= faceWidth && grip.y >= 0 && grip.y <= faceHeight;
+  return taskId && isOnFace ? { taskId, grip } : null;
 }

@@ -18,6 +18,6 @@ export function expiredKeys(completions, today) {
 export const isAllDone = (done, total) => total > 0 && done === total;
 
 export function progressText(done, total) {
-  if (total === 0) return 'No tasks';
+  if (total === 0) return 'Nothing today';
   return isAllDone(done, total) ? 'All done!' : `${done} of ${total}`;
 }

@@ -3,7 +3,7 @@ import { SORT_GAP } from '../family/members';
 function sortIndexBetween(above, below) {
   if (!below) return (above?.sortIndex ?? 0) + SORT_GAP;
   if (!above) return below.sortIndex - SORT_GAP;
-  return Math.floor((above.sortIndex + below.sortIndex) / 2);
+  return (above.sortIndex + below.sortIndex) / 2;
 }
 
 /**

@@ -4,7 +4,7 @@ import { editsForMove } from './ordering';
 import { columnsOf, SHARED } from './tasks';
 
 const OWNERS = [{ id: 'cleo' }, { id: 'dev' }, SHARED];
-const columnsFor = (tasks) => columnsOf(tasks, OWNERS, new Map(), 'morning');
+const columnsFor = (tasks) => columnsOf(tasks, OWNERS, new Map(), 'morning', '2027-06-15');
 const idsIn = (tasks) => columnsFor(tasks).map((column) => column.tasks.map(({ id }) => id));
 
 function move(tasks, id, column, index) {

@@ -5,6 +5,7 @@ import { groupBy } from '../../utils/collections';
 import { minutesOf } from '../../utils/days';
 import { comparable, lineProblem } from '../../utils/text';
 import { bySortIndex } from '../family/members';
+import { dueOn, shareADay } from './weekdays';
 
 /** Stands where a child would for the tasks that anyone may do. */
 export const SHARED = { id: 'shared', name: 'Shared', color: EVERYONE_COLOR, icon: 'people' };
@@ -13,16 +14,46 @@ export const sectionAt = (instant) => (minutesOf(instant) < EVENING_STARTS ? 'mo
 
 export const ownersAmong = (members) => [...members.filter((member) => member.isChild), SHARED];
 
-/** A `{ owner, tasks }` per owner. A task whose owner is not among them is in no column. */
-export function columnsOf(tasks, owners, aliases, section) {
+/**
+ * A column per owner, with all its `tasks` and those that are `due` on the day. A task whose owner
+ * is not among them is in no column.
+ */
+export function columnsOf(allTasks, owners, aliases, section, day) {
   const byOwner = groupBy(
-    tasks.filter((task) => task.section === section),
+    allTasks.filter((task) => task.section === section),
     (task) => aliases.get(task.ownerId) ?? task.ownerId,
   );
-  return owners.map((owner) => ({ owner, tasks: (byOwner.get(owner.id) ?? []).sort(bySortIndex) }));
+  return owners.map((owner) => {
+    const tasks = (byOwner.get(owner.id) ?? []).sort(bySortIndex);
+    return { owner, tasks, due: dueOn(day, tasks) };
+  });
 }
 
-export const taskTitleProblem = (title) => lineProblem('The title', title, LIMITS.taskTitle);
+/** Another of these tasks that would show on the same day under the same title. */
+export const findDouble = (task, tasks) =>
+  tasks.find(
+    (other) =>
+      other.id !== task.id &&
+      comparable(other.title) === comparable(task.title) &&
+      shareADay(other, task),
+  );
+
+function doubleProblem(task, { owner, tasks }) {
+  const double = findDouble(task, tasks);
+  const stored = tasks.find(({ id }) => id === task.id);
+  // A task that has a double already can still be edited.
+  if (!double || (stored && findDouble(stored, [double]))) return undefined;
+  return `${owner.name} already has “${double.title}” in the ${task.section}.`;
+}
+
+/** A message per faulty field of a task that is to be saved in a column. */
+export const taskProblems = (task, column) => ({
+  title:
+    lineProblem('The title', task.title, LIMITS.taskTitle) ??
+    (column && doubleProblem(task, column)),
+  ownerId: !column && 'That child is no longer on the board. Choose another column.',
+  weekdays: task.weekdays.length === 0 && 'Choose at least one day.',
+});
 
 /** The first picture that the title names, or the star. */
 export function suggestIcon(title) {
@@ -31,8 +62,6 @@ export function suggestIcon(title) {
   return TASK_ICONS[name ?? 'Star'];
 }
 
-/** The titles that none of these tasks has, however it is spaced or capitalised. */
-export function missingTitles(titles, tasks) {
-  const present = new Set(tasks.map((task) => comparable(task.title)));
-  return titles.filter((title) => !present.has(comparable(title)));
-}
+/** Whether one of these tasks has the title, however it is spaced or capitalised. */
+export const hasTitle = (tasks, title) =>
+  tasks.some((task) => comparable(task.title) === comparable(title));

@@ -1,103 +1,120 @@
-import { createSelector, nanoid } from '@reduxjs/toolkit';
+// Changes to the tasks. Each returns what it has of `news` for the user, and an `undo` to dispatch.
+import { nanoid } from '@reduxjs/toolkit';
 import { nextSortIndex, SORT_GAP } from '../../../domain/family/members';
+import {
+  describeAbsence,
+  describeAdded,
+  describeHandover,
+  describeMove,
+} from '../../../domain/routines/news';
 import { editsForMove } from '../../../domain/routines/ordering';
-import { columnsOf, missingTitles, ownersAmong, suggestIcon } from '../../../domain/routines/tasks';
+import { hasTitle, suggestIcon } from '../../../domain/routines/tasks';
+import { toWeekdaysField } from '../../../domain/routines/weekdays';
 import { tidy } from '../../../utils/text';
 import { records } from '../../records';
+import { selectToday } from '../clock/clockSlice';
+import { selectFamily } from '../family/family';
+import { requireColumn, requireTask, selectIsDone, selectTick } from './routineSelectors';
 import { showSection } from './routinesSlice';
-import { selectFamily, selectMemberAliases, selectMembers } from '../family/family';
 
-const { saved, removed, selectAll, selectOne } = records.routineTasks;
+const { saved, removed } = records.routineTasks;
 
-export const selectTask = selectOne;
+const asStored = (fields) => ({
+  ...fields,
+  ...(fields.title && { title: tidy(fields.title) }),
+  ...(fields.weekdays && { weekdays: toWeekdaysField(fields.weekdays) }),
+});
 
-export const selectColumnOwners = createSelector(selectMembers, ownersAmong);
-
-/** Takes a section. */
-export const selectColumns = createSelector(
-  [selectAll, selectColumnOwners, selectMemberAliases, (state, section) => section],
-  columnsOf,
-);
-
-function requireColumn(state, section, ownerId) {
-  const column = selectColumns(state, section).find(({ owner }) => owner.id === ownerId);
-  if (!column) throw new Error('That child is no longer on the board. Choose another column.');
-  return column;
-}
-
-export function requireTask(state, id) {
-  const task = selectTask(state, id);
-  if (!task) throw new Error('This task has been deleted in the meantime.');
-  return task;
-}
-
-/** The id of the column that a task is in, which is not its `ownerId` once members were joined. */
-export const selectOwnerId = (state, task) =>
-  selectMemberAliases(state).get(task.ownerId) ?? task.ownerId;
-
-/** The `owner` and `tasks` of the column that shows a task, and its `index` there. */
-export function selectPlaceOf(state, id) {
-  const task = requireTask(state, id);
-  const column = requireColumn(state, task.section, selectOwnerId(state, task));
-  return { ...column, index: column.tasks.indexOf(task) };
-}
-
-/** New records for the end of a column. Each draft has a `title` and an `icon`. */
-function appended(state, section, { owner, tasks }, drafts) {
-  return drafts.map(({ title, icon }, index) => ({
+/** New records for the end of a column. A draft has a `title`, and maybe `icon` and `weekdays`. */
+const appended = (state, section, { owner, tasks }, drafts) =>
+  drafts.map((draft, index) => ({
+    ...asStored(draft),
     id: nanoid(10),
     familyId: selectFamily(state).id,
     section,
     ownerId: owner.id,
-    title: tidy(title),
-    icon,
+    icon: draft.icon ?? suggestIcon(draft.title),
     sortIndex: nextSortIndex(tasks) + index * SORT_GAP,
   }));
+
+/** Describes a task as it now stands in its column. */
+function newsOf(state, id, describe) {
+  const task = requireTask(state, id);
+  return describe(task, requireColumn(state, task));
 }
 
 export const addTask = (draft) => (dispatch, getState) => {
-  const column = requireColumn(getState(), draft.section, draft.ownerId);
-  dispatch(saved(appended(getState(), draft.section, column, [draft])));
-  dispatch(showSection(draft.section));
+  const [task] = appended(getState(), draft.section, requireColumn(getState(), draft), [draft]);
+  dispatch(saved(task));
+  dispatch(showSection(task.section));
+  return { news: newsOf(getState(), task.id, describeAbsence) };
 };
 
-/** Changes the given fields. With another owner or section, the task goes to that column's end. */
-export const changeTask = (id, fields) => (dispatch, getState) => {
-  const state = getState();
-  const task = requireTask(state, id);
-  const { section = task.section, ownerId = selectOwnerId(state, task) } = fields;
-  const edit = { ...fields, id };
-  if (fields.title) edit.title = tidy(fields.title);
-  if (fields.section || fields.ownerId) {
-    edit.sortIndex = nextSortIndex(requireColumn(state, section, ownerId).tasks);
-  }
-  dispatch(saved(edit));
-  dispatch(showSection(section));
-};
-
-export const moveTask = (id, ownerId, index) => (dispatch, getState) => {
-  const { section } = requireTask(getState(), id);
-  dispatch(saved(editsForMove(id, requireColumn(getState(), section, ownerId), index)));
-};
-
-export const tasksDeleted = removed;
-
-/** Brings a deleted task back, to its place and with its tick. */
-export const taskRestored = saved;
-
-/** Gives each owner those of the titles that their column lacks. Returns the new tasks' ids. */
+/** Gives each owner those of the `tasks` that their column lacks. */
 export const addChecklist =
-  ({ section, titles, ownerIds }) =>
+  ({ section, tasks, ownerIds }) =>
   (dispatch, getState) => {
-    const tasks = ownerIds.flatMap((ownerId) => {
-      const column = requireColumn(getState(), section, ownerId);
-      const drafts = missingTitles(titles, column.tasks).map((title) => ({
-        title,
-        icon: suggestIcon(title),
-      }));
-      return appended(getState(), section, column, drafts);
+    const added = ownerIds.flatMap((ownerId) => {
+      const column = requireColumn(getState(), { section, ownerId });
+      const missing = tasks.filter(({ title }) => !hasTitle(column.tasks, title));
+      return appended(getState(), section, column, missing);
     });
-    dispatch(saved(tasks));
+    dispatch(saved(added));
     dispatch(showSection(section));
-    return tasks.map((task) => task.id);
+    return {
+      news: describeAdded(added, selectToday(getState())),
+      undo: added.length > 0 ? () => dispatch(removed(added.map(({ id }) => id))) : undefined,
+    };
   };
+
+export const deleteTask = (id) => (dispatch, getState) => {
+  const task = requireTask(getState(), id);
+  dispatch(removed(id));
+  return {
+    news: `Deleted “${task.title}”`,
+    undo() {
+      requireColumn(getState(), task);
+      dispatch(saved(task));
+    },
+  };
+};
+
+/** Puts a task where it was in the state `before`, with the tick that leaving has cost it. */
+const putBack = (id, before) => (dispatch, getState) => {
+  const task = requireTask(before, id);
+  const index = requireColumn(before, task).tasks.indexOf(task);
+  const home = requireColumn(getState(), task);
+  const hasLeft = !home.tasks.includes(requireTask(getState(), id));
+  const edits = editsForMove(id, home, index);
+  dispatch(saved(edits.map((edit) => ({ ...edit, section: task.section }))));
+  if (hasLeft && selectIsDone(before, id)) {
+    dispatch(records.routineCompletions.saved(selectTick(before, id)));
+  }
+};
+
+/** Changes the given fields. Another owner or section is a move, to the end of that column. */
+export const changeTask = (id, fields) => (dispatch, getState) => {
+  const before = getState();
+  const task = requireTask(before, id);
+  const changed = { ...task, ...fields };
+  const { tasks } = requireColumn(before, changed);
+  const isMove = !tasks.includes(task);
+  dispatch(saved({ ...asStored(fields), id, ...(isMove && { sortIndex: nextSortIndex(tasks) }) }));
+  dispatch(showSection(changed.section));
+  if (!isMove) return { news: newsOf(getState(), id, describeAbsence) };
+  return { news: newsOf(getState(), id, describeHandover), undo: putBack(id, before) };
+};
+
+/**
+ * Moves a task to `index` among those that a column shows. It takes the place of the one that is
+ * there, so hidden tasks keep their order.
+ */
+export const moveTask = (id, ownerId, index) => (dispatch, getState) => {
+  const before = getState();
+  const column = requireColumn(before, { ...requireTask(before, id), ownerId });
+  const { tasks, shown } = column;
+  const edits = editsForMove(id, column, shown[index] ? tasks.indexOf(shown[index]) : Infinity);
+  if (edits.length === 0) return {};
+  dispatch(saved(edits));
+  return { news: newsOf(getState(), id, describeMove), undo: putBack(id, before) };
+};

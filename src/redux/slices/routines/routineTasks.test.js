@@ -4,11 +4,13 @@ import { FAMILY } from '../../../../test/household';
 import { storedTasks } from '../../../../test/routines';
 import { STARTER_CHECKLISTS, TASK_ICONS } from '../../../config/routines';
 import { daysFrom } from '../../../utils/days';
-import { selectShownSection, showSection } from './routinesSlice';
+import { recordsReplaced } from '../../records/recordSlice';
+import { selectShownSection, setEditing, showSection } from './routinesSlice';
 import { clockTicked } from '../clock/clockSlice';
-import { saveMember } from '../family/family';
-import { addChecklist, changeTask, moveTask, selectColumns, tasksDeleted } from './routineTasks';
-import { selectIsDone, toggleTask } from './routineTicks';
+import { deleteMember, saveMember } from '../family/family';
+import { selectColumns, selectIsDone } from './routineSelectors';
+import { addChecklist, changeTask, deleteTask, moveTask } from './routineTasks';
+import { toggleTask } from './routineTicks';
 
 const routineTasks = [...storedTasks('cleo', ['Wash', 'Dress']), ...storedTasks('dev', ['Eat'])];
 
@@ -25,7 +27,7 @@ function tickAt(store, time) {
   store.dispatch(clockTicked());
 }
 
-test('a move stamps one record, and takes the tick along', async () => {
+test('a move stamps one record, and leaves the tick behind', async () => {
   const store = await openStore({ stored: { routineTasks } });
   store.dispatch(toggleTask('cleo Wash'));
   store.dispatch(moveTask('cleo Wash', 'dev', 0));
@@ -35,7 +37,35 @@ test('a move stamps one record, and takes the tick along', async () => {
   expect(stamped).toMatchObject([{ id: 'cleo Wash' }]);
   const reopened = await reopenStore();
   expect(board(reopened)).toEqual({ Cleo: ['Dress'], Dev: ['Wash', 'Eat'], Shared: [] });
-  expect(selectIsDone(reopened.getState(), 'cleo Wash')).toBe(true);
+  expect(selectIsDone(reopened.getState(), 'cleo Wash')).toBe(false);
+});
+
+test('a tick survives a new place or title, but not a move made on another device', async () => {
+  const store = await openStore({ stored: { routineTasks } });
+  const isDone = () => selectIsDone(store.getState(), 'cleo Wash');
+  store.dispatch(toggleTask('cleo Wash'));
+  store.dispatch(moveTask('cleo Wash', 'cleo', 1));
+  store.dispatch(changeTask('cleo Wash', { title: 'Scrub' }));
+  expect(isDone()).toBe(true);
+  store.dispatch(recordsReplaced({ routineTasks: [{ ...routineTasks[0], ownerId: 'dev' }] }));
+  expect(isDone()).toBe(false);
+});
+
+test('a deletion is not undone for a child who has been deleted since', async () => {
+  const store = await openStore({ stored: { routineTasks } });
+  const { undo } = store.dispatch(deleteTask('cleo Wash'));
+  store.dispatch(deleteMember('cleo'));
+  expect(() => store.dispatch(undo)).toThrow('no longer on the board');
+  await pass();
+  expect(disk.records('routineTasks').filter((task) => !task.deleted)).toEqual([routineTasks[2]]);
+});
+
+test('Edit keeps its section past 14:00', async () => {
+  const store = await openStore({ now: '2027-06-15T13:59', stored: { routineTasks } });
+  store.dispatch(setEditing(true));
+  store.dispatch(changeTask('cleo Wash', { title: 'Scrub' }));
+  tickAt(store, '2027-06-15T14:00');
+  expect(selectShownSection(store.getState())).toBe('morning');
 });
 
 test('tasks follow a joined member, and are hidden but kept without a child to own them', async () => {
@@ -62,12 +92,15 @@ test('a checklist skips what each column has, however it was typed', async () =>
   });
   const list = {
     section: 'morning',
-    titles: ['Brush teeth', 'Pack bag'],
+    tasks: [{ title: 'Brush teeth' }, { title: 'Pack bag' }],
     ownerIds: ['cleo', 'dev'],
   };
-  expect(store.dispatch(addChecklist(list))).toHaveLength(3);
-  expect(store.dispatch(addChecklist(list))).toEqual([]);
-  expect(board(store)).toMatchObject({ Cleo: [' brush  TEETH', 'Pack bag'], Dev: list.titles });
+  expect(store.dispatch(addChecklist(list)).news).toBe('Added 3 tasks');
+  expect(store.dispatch(addChecklist(list)).news).toBe('Those tasks are on the board already');
+  expect(board(store)).toMatchObject({
+    Cleo: [' brush  TEETH', 'Pack bag'],
+    Dev: ['Brush teeth', 'Pack bag'],
+  });
 });
 
 test.each(STARTER_CHECKLISTS)('each task of $name has a picture of its own', async (checklist) => {
@@ -75,12 +108,12 @@ test.each(STARTER_CHECKLISTS)('each task of $name has a picture of its own', asy
   store.dispatch(addChecklist({ ...checklist, ownerIds: ['cleo'] }));
   const [{ tasks }] = selectColumns(store.getState(), checklist.section);
   const icons = new Set([TASK_ICONS.Star, ...tasks.map((task) => task.icon)]);
-  expect(icons.size).toBe(checklist.titles.length + 1);
+  expect(icons.size).toBe(checklist.tasks.length + 1);
 });
 
 test('changing a deleted task, or giving one to an adult, says why it fails', async () => {
   const store = await openStore({ stored: { routineTasks } });
-  store.dispatch(tasksDeleted('dev Eat'));
+  store.dispatch(deleteTask('dev Eat'));
   expect(() => store.dispatch(changeTask('dev Eat', { title: 'X' }))).toThrow('has been deleted');
   expect(() => store.dispatch(moveTask('cleo Wash', 'ana', 0))).toThrow('no longer on the board');
 });

@@ -1,17 +1,19 @@
 import { completionKey, expiredKeys } from '../../../domain/routines/completions';
 import { sampleRoutines } from '../../../domain/sample/routines';
 import { records } from '../../records';
+import { recordsLoaded } from '../../records/recordSlice';
 import { selectToday } from '../clock/clockSlice';
-import { requireTask, selectOwnerId } from './routineTasks';
+import {
+  requireTask,
+  selectDoneCount,
+  selectIsDone,
+  selectOwnerId,
+  selectTask,
+  selectTick,
+} from './routineSelectors';
 
-const { saved, removed, selectAll, selectByKey } = records.routineCompletions;
-
-/** A task is done while it has a completion with today's date, so midnight resets nothing. */
-export const selectIsDone = (state, taskId) =>
-  completionKey(taskId, selectToday(state)) in selectByKey(state);
-
-export const selectDoneCount = (state, tasks) =>
-  tasks.filter((task) => selectIsDone(state, task.id)).length;
+const { saved, removed, selectAll } = records.routineCompletions;
+const selectTasks = records.routineTasks.selectAll;
 
 const completionOf = (state, task) => ({
   taskId: task.id,
@@ -28,9 +30,28 @@ export const toggleTask = (taskId) => (dispatch, getState) => {
     return;
   }
   dispatch(saved(completionOf(state, requireTask(state, taskId))));
-  const isFirstToday = selectDoneCount(state, records.routineTasks.selectAll(state)) === 0;
+  const isFirstToday = selectDoneCount(state, selectTasks(state)) === 0;
   if (isFirstToday) dispatch(removed(expiredKeys(selectAll(getState()), today)));
 };
+
+/** A task loses its tick in another column or section, also when another device moved it there. */
+export function untickMovedTasks({ dispatch, getState }, listen) {
+  listen({
+    predicate: (action, state, before) =>
+      selectTasks(state) !== selectTasks(before) && !recordsLoaded.match(action),
+    effect(action, { getOriginalState }) {
+      const [before, state] = [getOriginalState(), getState()];
+      const columnOf = (task) => `${task.section} ${selectOwnerId(state, task)}`;
+      const moved = selectTasks(state).filter((task) => {
+        const [was, tick] = [selectTask(before, task.id), selectTick(before, task.id)];
+        const tookItsTick = was && tick && tick === selectTick(state, task.id);
+        return tookItsTick && columnOf(was) !== columnOf(task);
+      });
+      if (moved.length === 0) return;
+      dispatch(removed(moved.map(({ id }) => completionKey(id, selectToday(state)))));
+    },
+  });
+}
 
 export const addSampleRoutines = () => (dispatch, getState) => {
   const samples = sampleRoutines();

@@ -46,9 +46,16 @@ export const selectCurrentSection = (state) => sectionAt(selectNow(state));
 
 export const selectShownSection = (state) => state.routines.section ?? selectCurrentSection(state);
 
-export const editingSet = (isEditing) => boardSet({ isEditing });
+/** Edit holds on to its section, even if that is the current one. */
+const setBoard = (section, isEditing) => (dispatch, getState) => {
+  const followsClock = !isEditing && section === selectCurrentSection(getState());
+  dispatch(boardSet({ section: followsClock ? null : section, isEditing }));
+};
+
+export const setEditing = (isEditing) => (dispatch, getState) =>
+  dispatch(setBoard(selectShownSection(getState()), isEditing));
 
 export const showSection = (section) => (dispatch, getState) =>
-  dispatch(boardSet({ section: section === selectCurrentSection(getState()) ? null : section }));
+  dispatch(setBoard(section, selectIsEditing(getState())));
 
 export default routinesSlice;

@@ -1,0 +1,195 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { scrollTo } from 'react-native-reanimated';
+import { pass, PHONE, press, restartApp, TABLET } from '../../../test/app';
+import { disk } from '../../../test/disk';
+import { childrenWith, numberedTitles } from '../../../test/routines';
+import {
+  AT_START,
+  cards,
+  gestureHandlers,
+  motionOf,
+  newHand,
+  openBoard,
+  pointOn,
+  scrollView,
+  shownTasks,
+  task,
+  VIEW_HEIGHT,
+} from '../../../test/routinesBoard';
+
+// Reanimated's own `scrollTo` only warns under Jest.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  scrollTo: jest.fn(),
+}));
+
+const LONG_LISTS = childrenWith(2, numberedTitles(10));
+
+const on = (name, ...offset) => pointOn(task(name), ...offset);
+const ticked = () =>
+  screen.queryAllByRole('checkbox', { checked: true }).map(({ props }) => props.accessibilityLabel);
+
+async function hold(point) {
+  const hand = newHand();
+  await hand.down(point);
+  await pass(450);
+  return hand;
+}
+
+async function drag(from, to) {
+  const hand = await hold(from);
+  await hand.move(to);
+  await hand.up();
+}
+
+test.each([TABLET, PHONE])(
+  'dragging reorders, and reaches another column, at $width',
+  async (size) => {
+    await openBoard({ size });
+    await drag(on('Dress, Cleo'), on('Wash, Cleo'));
+    expect(shownTasks()).toEqual(['Dress, Cleo', 'Wash, Cleo', 'Eat, Dev']);
+    await drag(on('Eat, Dev'), { x: size.width - 200, y: VIEW_HEIGHT + 11 });
+
+    await restartApp();
+    await press('Routines', 'tab');
+    expect(shownTasks()).toEqual(['Dress, Cleo', 'Wash, Cleo', 'Eat, Shared']);
+    expect(disk.records('routineCompletions')).toEqual([]);
+  },
+);
+
+test('three fingers at one instant dim and then tick three tasks', async () => {
+  await openBoard();
+  const hand = newHand();
+  await hand.down(...AT_START.map((name) => on(name)));
+  expect(cards().map((card) => motionOf(card).opacity < 1)).toEqual([true, true, true]);
+  await hand.up();
+  expect(ticked()).toEqual(AT_START);
+});
+
+test.each([
+  ['beside the tasks', () => ({ x: 900, y: 500 })],
+  ['on a task', () => on('Wash, Cleo')],
+])('a tap counts while a hand rests %s', async (where, place) => {
+  await openBoard();
+  const hand = await hold(place());
+  await hand.down(on('Eat, Dev'));
+  await hand.up(1);
+  expect(ticked()).toEqual(['Eat, Dev']);
+  await hand.up();
+});
+
+test('a wobbly hold ticks; a cancelled drag, or one let go far outside, changes nothing', async () => {
+  await openBoard();
+  const wash = on('Wash, Cleo');
+  await drag(wash, on('Wash, Cleo', 12));
+  await drag(wash, on('Eat, Dev', 0, -400));
+  const hand = await hold(wash);
+  await hand.move(on('Eat, Dev'));
+  await hand.cancel();
+
+  expect(ticked()).toEqual(['Wash, Cleo']);
+  expect(shownTasks()).toEqual(AT_START);
+  expect(on('Wash, Cleo')).toEqual(wash);
+});
+
+test('a quick press that slips 12 pt down ticks, on a board with nothing to scroll', async () => {
+  await openBoard();
+  const hand = newHand();
+  await hand.down(on('Eat, Dev'));
+  await hand.move(on('Eat, Dev', 0, 12));
+  await hand.up();
+  expect(ticked()).toEqual(['Eat, Dev']);
+});
+
+test('a slow finger scrolls, and lifts nothing', async () => {
+  await openBoard({ stored: LONG_LISTS });
+  const { x, y } = on('Task 5, Cleo');
+  const hand = newHand();
+  await hand.down({ x, y });
+  for (let up = 1; up <= 12; up++) {
+    await pass(80);
+    await hand.move({ x, y: y - up });
+  }
+  await hand.up();
+  expect(hand.hasScrolled).toBe(true);
+  expect(ticked()).toEqual([]);
+});
+
+test('a drop says what moved where, and Undo restores its place and its tick', async () => {
+  await openBoard();
+  await press('Wash, Cleo', 'checkbox');
+  const [home, target] = [on('Wash, Cleo'), on('Eat, Dev')];
+  await drag(home, { x: target.x, y: -11 });
+  expect(screen.getByText('Moved “Wash” to 1st for Dev')).toBeOnTheScreen();
+  expect(on('Wash, Dev')).toEqual(target);
+  expect(ticked()).toEqual([]);
+
+  await press('Undo');
+  await pass(400);
+  expect(shownTasks()).toEqual(AT_START);
+  expect(on('Wash, Cleo')).toEqual(home);
+  expect(ticked()).toEqual(['Wash, Cleo']);
+});
+
+test('a tap in Edit opens the task', async () => {
+  await openBoard();
+  await press('Edit');
+  const hand = await hold(pointOn(screen.getByRole('button', { name: 'Edit Eat, Dev' })));
+  await hand.up();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Eat');
+});
+
+test('a phone jumps to a child, whose first task is then under their pinned name', async () => {
+  await openBoard({ size: PHONE, stored: LONG_LISTS });
+  const firstPlace = on('Task 1, Cleo');
+  await press('Go to Dev, 0 of 10');
+  const [contentOffset] = ScrollView.prototype.scrollTo.mock.lastCall;
+  fireEvent.scroll(scrollView(), { nativeEvent: { contentOffset } });
+  await (await hold(firstPlace)).up();
+  expect(ticked()).toEqual(['Task 1, Dev']);
+  expect(screen.getByRole('button', { name: 'Go to Dev, 1 of 10' })).toBeOnTheScreen();
+});
+
+test('on a phone, a card held at the edge scrolls the board on to a sibling', async () => {
+  await openBoard({ size: PHONE, stored: LONG_LISTS });
+  const hand = await hold(on('Task 1, Cleo'));
+  await hand.move({ x: 100, y: VIEW_HEIGHT });
+  await pass(1000);
+  await hand.move({ x: 100, y: 300 });
+  await hand.up();
+  expect(scrollTo.mock.lastCall[2]).toBeGreaterThan(800);
+  expect(
+    screen.getByText(/^Moved “Task 1” to .* for Dev. It is there twice now/),
+  ).toBeOnTheScreen();
+});
+
+test('of 200 tasks, a phone mounts fewer than 20', async () => {
+  await openBoard({ size: PHONE, stored: childrenWith(2, numberedTitles(100)) });
+  expect(shownTasks()).toContain('Task 8, Cleo');
+  expect(cards().length).toBeLessThan(20);
+});
+
+test('the gesture reaches only worklets, apart from the calls that it sends to React', async () => {
+  await openBoard();
+  const plain = new Set();
+  function visit(value, name) {
+    if (typeof value !== 'function') return;
+    if (!value.__workletHash) plain.add(name);
+    for (const [inner, held] of Object.entries(value.__closure ?? {})) {
+      // A worklet that is defined below its caller is missing from the caller's closure.
+      expect([inner, held]).not.toEqual([inner, undefined]);
+      visit(held, inner);
+    }
+  }
+  for (const [name, handler] of Object.entries(gestureHandlers())) visit(handler, name);
+  // Under Jest, Reanimated's own three are the browser's versions, which are not worklets.
+  expect([...plain].sort()).toEqual([
+    'onOutcome',
+    'scheduleOnRN',
+    'scrollRef',
+    'scrollTo',
+    'setLifted',
+  ]);
+});

@@ -1,0 +1,99 @@
+// Feeds the touch rules on the UI thread. React hears only of a tap, a lift and a drop.
+import { useMemo } from 'react';
+import { scrollTo, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { scrolledByEdge } from '../../domain/routines/carrying';
+import { holderOf, NO_TOUCHES, outcomeOf, touchesAfter } from '../../domain/routines/touches';
+import { boardGesture } from './boardGesture';
+
+/** After a stall the board scrolls on from where it was, and does not leap. */
+const LONGEST_FRAME_MS = 48;
+
+function connect({ touches, isWatching, motion, scrollRef, onOutcome }) {
+  const { board, scrolled, show } = motion;
+
+  function view() {
+    'worklet';
+    return { layout: board.get(), scrolled: scrolled.get() };
+  }
+
+  function send(type, finger) {
+    'worklet';
+    touches.set(touchesAfter(touches.get(), { ...finger, type, now: performance.now() }, view()));
+    show(touches.get(), view());
+  }
+
+  function scrollAtEdge(holder, elapsed) {
+    'worklet';
+    const offset = scrolledByEdge(holder, view(), Math.min(elapsed, LONGEST_FRAME_MS));
+    if (offset === scrolled.get()) return;
+    scrolled.set(offset);
+    scrollTo(scrollRef, 0, offset, false);
+  }
+
+  /** Runs each frame while a finger is on a card. */
+  function watchFrames(manager) {
+    'worklet';
+    if (isWatching.get()) return;
+    isWatching.set(true);
+    let last = { now: performance.now() };
+    function onFrame() {
+      send('frame');
+      const [now, holder] = [performance.now(), holderOf(touches.get())];
+      // An active gesture keeps the scroll view from taking the fingers.
+      if (holder && !last.holder) manager.activate();
+      if (holder) scrollAtEdge(holder, now - last.now);
+      last = { now, holder };
+      isWatching.set(touches.get().fingers.length > 0);
+      if (isWatching.get()) requestAnimationFrame(onFrame);
+    }
+    requestAnimationFrame(onFrame);
+  }
+
+  const gesture = boardGesture({
+    onDown(finger, manager) {
+      'worklet';
+      send('down', finger);
+      watchFrames(manager);
+    },
+    onMove(finger) {
+      'worklet';
+      send('move', finger);
+    },
+    onLetGo(finger) {
+      'worklet';
+      send('move', finger);
+      const outcome = outcomeOf(touches.get(), finger.id, view());
+      if (outcome) scheduleOnRN(onOutcome, outcome, finger.inWindow);
+      send('end', finger);
+    },
+    onCancel(finger) {
+      'worklet';
+      send('end', finger);
+    },
+  });
+
+  function noteScroll({ contentOffset }) {
+    'worklet';
+    // The board's own scrolling is known already, and a browser reports its last offset twice.
+    if (Math.abs(contentOffset.y - scrolled.get()) < 1) return;
+    scrolled.set(contentOffset.y);
+    send('scroll');
+  }
+
+  return { gesture, noteScroll };
+}
+
+/**
+ * The board's `gesture` and `onScroll`. `onOutcome` takes each tap and drop, as `outcomeOf` gives
+ * it, and the finger's point in the window.
+ */
+export function useBoardTouches({ motion, scrollRef, onOutcome }) {
+  const touches = useSharedValue(NO_TOUCHES);
+  const isWatching = useSharedValue(false);
+  const { gesture, noteScroll } = useMemo(
+    () => connect({ touches, isWatching, motion, scrollRef, onOutcome }),
+    [touches, isWatching, motion, scrollRef, onOutcome],
+  );
+  return { touches, gesture, onScroll: useAnimatedScrollHandler(noteScroll) };
+}

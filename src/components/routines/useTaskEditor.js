@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { EVERY_DAY } from '../../config/routines';
+import { taskProblems } from '../../domain/routines/tasks';
+import { weekdaysOf } from '../../domain/routines/weekdays';
+import { useForm } from '../../hooks/useForm';
+import {
+  selectColumnOf,
+  selectOwnerId,
+  selectTask,
+} from '../../redux/slices/routines/routineSelectors';
+import { selectShownSection } from '../../redux/slices/routines/routinesSlice';
+import { addTask, changeTask, deleteTask } from '../../redux/slices/routines/routineTasks';
+import { useTaskChange } from './useTaskChange';
+
+function startingValues(state, { taskId, ownerId }) {
+  const task = selectTask(state, taskId);
+  if (task) return { ...task, ownerId: selectOwnerId(state, task), weekdays: weekdaysOf(task) };
+  return { title: '', ownerId, section: selectShownSection(state), weekdays: EVERY_DAY.weekdays };
+}
+
+/** The task editor's `form`, with `save`, and `remove` while there is a task to delete. */
+export function useTaskEditor({ taskId, ownerId }) {
+  const store = useStore();
+  const change = useTaskChange();
+  const task = useSelector((state) => selectTask(state, taskId));
+  const [initial] = useState(() => startingValues(store.getState(), { taskId, ownerId }));
+  const form = useForm(initial, (values) =>
+    taskProblems(values, selectColumnOf(store.getState(), values)),
+  );
+  return {
+    form,
+    save: () =>
+      form.saveWith(() => change(taskId ? changeTask(taskId, form.changes) : addTask(form.values))),
+    remove: task && (() => form.finishWith(() => change(deleteTask(taskId)))),
+  };
+}

@@ -1,0 +1,99 @@
+// The routine board under Jest, and fingers that report to it as each platform's gesture handler does.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { PointerType, State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { openApp, pass, press } from './app';
+import { isIos } from './device';
+import { storedTasks } from './routines';
+
+export const routineTasks = [
+  ...storedTasks('cleo', ['Wash', 'Dress']),
+  ...storedTasks('dev', ['Eat']),
+];
+export const AT_START = ['Wash, Cleo', 'Dress, Cleo', 'Eat, Dev'];
+export const VIEW_HEIGHT = 600;
+
+/** A scroll view takes a finger that has moved this far up or down. */
+const SCROLL_SLOP = isIos ? 10 : 8;
+
+export const scrollView = () => screen.getByTestId('routine-board');
+export const task = (name) => screen.getByRole('checkbox', { name });
+export const cards = () => screen.queryAllByTestId('routine-task');
+export const shownTasks = () => cards().map(({ props }) => props.accessibilityLabel);
+export const gestureHandlers = () => getByGestureTestId('board-touches').handlers;
+
+export async function openBoard({ stored, ...options } = {}) {
+  await openApp({ stored: { routineTasks, ...stored }, ...options });
+  await press('Routines', 'tab');
+  const layout = { width: Dimensions.get('window').width, height: VIEW_HEIGHT };
+  fireEvent(scrollView(), 'layout', { nativeEvent: { layout } });
+  await pass();
+}
+
+/** The animated style of the card that holds a control. */
+export function motionOf(control) {
+  let view = control;
+  while (!view.props.jestAnimatedStyle) view = view.parent;
+  return getAnimatedStyle(view);
+}
+
+/** A point on a card, found by where the board has put it. */
+export function pointOn(control, right = 0, down = 0) {
+  const [{ translateX }, { translateY }] = motionOf(control).transform;
+  return { x: translateX + 40 + right, y: translateY + 30 + down };
+}
+
+/** Fingers are numbered in the order in which they land. */
+export function newHand() {
+  const fingers = new Map();
+  let count = 0;
+  let state = State.BEGAN;
+  const finish = () => (state = State.BEGAN);
+  const manager = { activate: () => (state = State.ACTIVE), end: finish, fail: finish };
+
+  /** iOS reports the fingers of one instant together, Android one by one. */
+  async function report(handler, touches, change) {
+    await act(async () => {
+      for (const changedTouches of isIos ? [touches] : touches.map((touch) => [touch])) {
+        changedTouches.forEach(change);
+        const event = { state, pointerType: PointerType.TOUCH, numberOfTouches: fingers.size };
+        gestureHandlers()[handler]({ ...event, changedTouches }, manager);
+      }
+    });
+    await pass(20);
+  }
+  const track = (touch) => fingers.set(touch.id, touch);
+  const forget = ({ id }) => fingers.delete(id);
+
+  const hand = {
+    hasScrolled: false,
+    down: (...points) =>
+      report(
+        'onTouchesDown',
+        points.map((point) => ({ ...point, id: count++, startY: point.y })),
+        track,
+      ),
+    async move(point, id = count - 1) {
+      if (!fingers.has(id)) return;
+      const touch = { ...fingers.get(id), ...point };
+      await report('onTouchesMove', [touch], track);
+      const canScroll = state !== State.ACTIVE && scrollView().props.scrollEnabled;
+      hand.hasScrolled = canScroll && Math.abs(touch.y - touch.startY) > SCROLL_SLOP;
+      if (hand.hasScrolled) await hand.cancel();
+    },
+    /** Lifts one finger, or all. */
+    async up(id) {
+      const lifted = [...fingers.values()].filter((touch) => touch.id === (id ?? touch.id));
+      if (lifted.length > 0) await report('onTouchesUp', lifted, forget);
+      await pass(400);
+    },
+    async cancel() {
+      await report('onTouchesCancelled', [...fingers.values()], forget);
+      finish();
+      await pass(400);
+    },
+  };
+  return hand;
+}
