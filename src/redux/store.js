@@ -7,6 +7,7 @@ import { recordsReducer } from './records';
 import { keepCalendarsOfDeletedMembers } from './slices/calendar/calendarLinks';
 import { finishLapsedDeletes } from './slices/shopping/itemDeleting';
 import { keepListsRead } from './slices/shopping/shoppingReading';
+import { untickMovedTasks } from './slices/routines/routineTicks';
 import accessSlice from './slices/access/accessSlice';
 import routinesSlice from './slices/routines/routinesSlice';
 import calendarSlice from './slices/calendar/calendarSlice';
@@ -39,6 +40,7 @@ const LISTENERS = [
   widenEachNewDay,
   keepCalendarsOfDeletedMembers,
   keepListsRead,
+  untickMovedTasks,
   finishLapsedDeletes,
   keepMealCalendar,
   keepFamilyInStep,

@@ -14,37 +14,36 @@ const isNear = (a, b) => Math.abs(a.x - b.x) <= REACH && Math.abs(a.y - b.y) <= 
  */
 const TapGuard = ({ children }) => {
   // A second tap can arrive before the first one's state is rendered.
-  const lastTap = useRef(null);
-  const timer = useRef(null);
-  const [covered, setCovered] = useState(null);
+  const recent = useRef(new Map());
+  const [covered, setCovered] = useState([]);
 
   const admitTap = useCallback((tap) => {
-    function guard(spot) {
-      lastTap.current = spot;
-      setCovered(spot);
-    }
-
+    const taps = recent.current;
     const isByKeyOrScreenReader = !tap.x && !tap.y;
     if (isByKeyOrScreenReader) return true;
-    if (lastTap.current && isNear(lastTap.current, tap)) return false;
-    clearTimeout(timer.current);
-    guard(tap.repeatable ? null : tap);
+    if ([...taps.values()].some((other) => isNear(other, tap))) return false;
+    if (tap.repeatable) return true;
     // Unlike a clock, a timer waits its turn behind a second tap that a busy app has yet to hear.
-    timer.current = setTimeout(() => guard(null), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => {
+      taps.delete(timer);
+      setCovered([...taps.values()]);
+    }, DOUBLE_TAP_MS);
+    setCovered([...taps.set(timer, tap).values()]);
     return true;
   }, []);
 
-  useEffect(() => () => clearTimeout(timer.current), []);
+  useEffect(() => () => [...recent.current.keys()].forEach(clearTimeout), []);
 
   return (
     <TapGuardContext value={admitTap}>
       {children}
-      {covered && (
+      {covered.map(({ x, y }) => (
         <View
+          key={`${x} ${y}`}
           collapsable={false}
-          style={[styles.cover, { left: covered.x - REACH, top: covered.y - REACH }]}
+          style={[styles.cover, { left: x - REACH, top: y - REACH }]}
         />
-      )}
+      ))}
     </TapGuardContext>
   );
 };
