@@ -39,7 +39,7 @@ const resolvingAs = (platform, files) => ({
 /** The browser's globals that a phone has too. The network's are left out: the app uses none. */
 const PHONE_GLOBALS = [
   ...['setTimeout', 'clearTimeout', 'requestAnimationFrame', 'cancelAnimationFrame'],
-  ...['AbortController', 'atob', 'btoa', 'TextDecoder', 'TextEncoder'],
+  ...['AbortController', 'atob', 'btoa', 'performance', 'TextDecoder', 'TextEncoder'],
 ];
 
 const BROWSER_GLOBALS = Object.keys(globals.browser)

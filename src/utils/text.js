@@ -20,8 +20,6 @@ export const counted = (count, noun, plural = `${noun}s`) =>
 export const listed = (names) =>
   names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
 
-export const initialOf = (name) => ([...name][0] ?? '').toUpperCase();
-
 export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** The message for a text that is longer than `limit` characters, if it is. */
