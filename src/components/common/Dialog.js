@@ -1,10 +1,9 @@
 import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme';
 import Button from './Button';
 import Label from './Label';
 import Overlay from './Overlay';
-import Row from './Row';
 import ScrollArea from './ScrollArea';
 
 /** The question of `useAsk`. */
@@ -17,12 +16,12 @@ const Dialog = ({ title, message, choices, cancelLabel = 'Cancel', onAnswer }) =
           {title}
         </Label>
         {message && <Label>{message}</Label>}
-        <Row wrap style={styles.buttons}>
-          <Button label={cancelLabel} onPress={cancel} />
+        <View style={choices.length > 1 ? styles.stacked : styles.sideBySide}>
           {choices.map(({ label, value = true, kind = 'primary' }) => (
             <Button key={label} label={label} kind={kind} onPress={() => onAnswer(value)} />
           ))}
-        </Row>
+          <Button label={cancelLabel} onPress={cancel} />
+        </View>
       </ScrollArea>
     </Overlay>
   );
@@ -31,7 +30,8 @@ const Dialog = ({ title, message, choices, cancelLabel = 'Cancel', onAnswer }) =
 const styles = StyleSheet.create({
   panel: { maxWidth: 440 },
   content: { padding: SPACE.xl },
-  buttons: { justifyContent: 'flex-end' },
+  sideBySide: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: SPACE.s },
+  stacked: { gap: SPACE.s },
 });
 
 export default Dialog;

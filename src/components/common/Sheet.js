@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH, SPACE } from '../../config/theme';
 import { themedStyles, useIsTablet } from '../../hooks/useTheme';
@@ -15,12 +15,14 @@ import { FaultyFieldsContext, useProblemScroll } from './useProblemScroll';
 /**
  * The frame of a modal screen. `action` holds the main button's props; it and the `error` stay in
  * view above the keyboard. With `scrolls={false}` the child is a list that scrolls by itself.
+ * A `footer` stays in view below what scrolls.
  */
 const Sheet = ({
   title,
   action,
   error,
   errorAction,
+  footer,
   scrolls = true,
   fitsContent = scrolls,
   children,
@@ -60,6 +62,7 @@ const Sheet = ({
       ) : (
         children
       )}
+      {footer && <View style={{ paddingBottom: inset }}>{footer}</View>}
       <Toast inset={inset} />
     </Overlay>
   );
