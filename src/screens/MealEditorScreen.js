@@ -4,6 +4,7 @@ import Button from '../components/common/Button';
 import CheckRow from '../components/common/CheckRow';
 import Icon from '../components/common/Icon';
 import ListArea from '../components/common/ListArea';
+import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
 import AddIngredientsButton from '../components/meals/AddIngredientsButton';
@@ -52,13 +53,20 @@ const MealEditorScreen = ({ route, navigation }) => {
         onChangeText={type}
         onSubmitEditing={save}
       />
-      {recipes.length > 0 && (
-        <>
-          <Button icon="book-outline" label="Show recipe" disabled={!recipe} onPress={showRecipe} />
-          <AddIngredientsButton recipe={recipe} />
-        </>
-      )}
-      {meal && <Button kind="warning" icon="trash-outline" label="Clear meal" onPress={clear} />}
+      <Row wrap>
+        {meal && <Button kind="warning" icon="trash-outline" label="Clear meal" onPress={clear} />}
+        {recipes.length > 0 && (
+          <>
+            <Button
+              icon="book-outline"
+              label="Show recipe"
+              disabled={!recipe}
+              onPress={showRecipe}
+            />
+            <AddIngredientsButton recipe={recipe} />
+          </>
+        )}
+      </Row>
     </>
   );
 

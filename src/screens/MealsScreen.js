@@ -44,7 +44,12 @@ const MealsScreen = () => {
   );
 
   return (
-    <Page title={`Meals, ${formatWeek(week, today, 'MMM')}`} actions={actions} {...pageProps}>
+    <Page
+      pinsTitle
+      title={`Meals, ${formatWeek(week, today, 'MMM')}`}
+      actions={actions}
+      {...pageProps}
+    >
       <MealCalendarNotice />
       {days.map((date, index) => (
         <MealDay

@@ -4,7 +4,7 @@ import { SPACE } from '../../config/theme';
 import { useIsTabShown } from '../../hooks/useIsTabShown';
 
 /**
- * Scrolls a page of `days` just far enough to show today, when its tab opens and on a new day.
+ * Scrolls a page of `days` so that it shows today, when its tab opens and on a new day.
  * Turning the week or planning a meal leaves the page where it is.
  */
 export function useTodayInView(days, today) {
@@ -17,8 +17,8 @@ export function useTodayInView(days, today) {
   const reveal = useEffectEvent((date) => {
     const day = layouts[days.indexOf(date)];
     if (!day) return;
-    const y = Math.min(day.y, day.y + day.height + SPACE.l - pageHeight);
-    ref.current.scrollTo({ y: Math.max(0, y), animated: false });
+    const showsFromTop = day.y + day.height <= pageHeight;
+    ref.current.scrollTo({ y: showsFromTop ? 0 : day.y - SPACE.l, animated: false });
   });
 
   useEffect(() => {
