@@ -104,11 +104,12 @@ test('Delete all removes the checked items alone, from the built-in store in one
   const checked = ['Jam', 'Oats', 'Rice'].map((title) => reminder(title, { completed: true }));
   await openKitchen('Shopping', { reminders: [reminder('Milk'), ...checked] });
   await press('Delete all');
-  AsyncStorage.setItem.mockClear();
+  const write = jest.spyOn(AsyncStorage, 'setItem');
   await press('Delete');
   expect(held()).toEqual([reminder('Milk')]);
   expect(screen.getAllByRole('checkbox')).toEqual([box('Milk')]);
-  expect(AsyncStorage.setItem).toHaveBeenCalledTimes(isIos ? 0 : 1);
+  expect(write).toHaveBeenCalledTimes(isIos ? 0 : 1);
+  write.mockRestore();
 });
 
 test('only Reminders needs a permission, and revoking it keeps the link', async () => {

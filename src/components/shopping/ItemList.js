@@ -30,16 +30,18 @@ const DeleteChecked = () => {
   return <Button kind="plain" label="Delete all" onPress={remove} />;
 };
 
-const drawLine = ({ item: { key, heading } }) =>
-  heading ? (
+const keyOf = (line) => line.heading ?? line;
+
+const drawLine = ({ item: line }) =>
+  line.heading ? (
     <Row wrap spread style={styles.heading}>
       <Label heading={2} tone="quiet">
-        {capitalised(heading)}
+        {capitalised(line.heading)}
       </Label>
-      {heading === CHECKED_OFF && <DeleteChecked />}
+      {line.heading === CHECKED_OFF && <DeleteChecked />}
     </Row>
   ) : (
-    <ItemRow id={key} />
+    <ItemRow id={line} />
   );
 
 /** A list's items by category, under a `header` that scrolls with them. */
@@ -49,6 +51,7 @@ const ItemList = ({ listId, header, style }) => {
   return (
     <ListArea
       data={lines}
+      keyExtractor={keyOf}
       renderItem={drawLine}
       style={style}
       header={

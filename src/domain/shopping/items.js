@@ -86,7 +86,7 @@ export const inListOrder = (a, b) =>
   byCategory(a, b) || compareText(a.plainTitle, b.plainTitle) || compareText(a.id, b.id);
 
 /**
- * The lines of a list, from its sorted items: `{ key, heading }` or, for an item, `{ key }`.
+ * The lines of a list, from its sorted items: a `{ heading }`, or an item's id.
  * Checked items come last, except those in `justCheckedIds`, which stay where the finger left them.
  */
 export function linesOf(items, justCheckedIds) {
@@ -95,8 +95,5 @@ export function linesOf(items, justCheckedIds) {
   );
   return [...CATEGORIES, CHECKED_OFF]
     .filter((heading) => groups.has(heading))
-    .flatMap((heading) => [
-      { key: heading, heading },
-      ...groups.get(heading).map((item) => ({ key: item.id })),
-    ]);
+    .flatMap((heading) => [{ heading }, ...groups.get(heading).map((item) => item.id)]);
 }

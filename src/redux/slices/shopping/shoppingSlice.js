@@ -118,13 +118,13 @@ export const selectItems = createSelector(
   [
     (state) => state.shopping.items,
     (state) => state.shopping.unsaved,
-    records.deletedItems.selectByKey,
+    records.deletedItems.selectAll,
   ],
   (items, unsaved, deleted) =>
     unsaved
       .map((change) => change.item)
       .reduce(withItem, items)
-      .filter((item) => !deleted[item.id]),
+      .filter((item) => !deleted.some(({ id }) => id === item.id)),
   // A save that went as shown then changes nothing.
   BY_CONTENT,
 );
