@@ -35,7 +35,7 @@ const LinkedCalendars = () => {
       {doubtful.map((calendar) => (
         <Notice
           key={calendar.id}
-          message={`A link now leads to “${calendar.title}”, which is not the calendar that was linked. Show it, or untick it below.`}
+          message={`A link now leads to “${calendar.title}”, which may not be the calendar that was linked. Show it, or untick it below.`}
           action={{ label: 'Show it', onPress: () => dispatch(confirmCalendar(calendar)) }}
         />
       ))}

@@ -149,14 +149,14 @@ export const deleteCalendar = (id) => async (dispatch) => {
 
 /** A member's calendars stay shown, as Everyone's, when any device deletes that member. */
 export function keepCalendarsOfDeletedMembers({ dispatch }, listen) {
-  const { selectByKey } = records.members;
   listen({
-    predicate: (action, state, previous) => selectByKey(state) !== selectByKey(previous),
+    predicate: (action, state, previous) => state.records.members !== previous.records.members,
     effect(action, { getState, getOriginalState }) {
       const before = getOriginalState();
-      selectMembers(before)
-        .filter((member) => selectByKey(getState())[member.id]?.deleted)
-        .flatMap((member) => member.calendarIds)
+      records.members
+        .selectWithDeleted(getState())
+        .filter((member) => member.deleted)
+        .flatMap(({ id }) => records.members.selectOne(before, id)?.calendarIds ?? [])
         .filter((id) => !selectIsUnticked(before, id))
         .forEach((id) => dispatch(showCalendar(id)));
     },
