@@ -1,5 +1,6 @@
 import Page from '../components/common/Page';
 import SampleSettings from '../components/sample/SampleSettings';
+import DataSettings from '../components/records/DataSettings';
 import AssistantSettings from '../components/settings/AssistantSettings';
 import DisplaySettings from '../components/settings/DisplaySettings';
 import FamilySettings from '../components/settings/FamilySettings';
@@ -17,6 +18,7 @@ const SettingsScreen = () => {
       <DisplaySettings />
       <HubSettings />
       <AssistantSettings />
+      <DataSettings />
     </Page>
   );
 };
