@@ -1,7 +1,7 @@
-const fs = require('node:fs');
 const { invitationText, recipes } = require('../test/invitations');
 const { button, expect, openApp, openTab, test } = require('./support/app');
 const { expectAccessible } = require('./support/axe');
+const { download, upload } = require('./support/files');
 const { storedRecords } = require('./support/storage');
 
 async function openFamily(page) {
@@ -10,25 +10,12 @@ async function openFamily(page) {
 }
 
 async function invite(page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Invite').tap(),
-  ]);
-  expect(download.suggestedFilename()).toBe('family-invitation.fccinvite');
-  return fs.readFileSync(await download.path(), 'utf8');
+  const { name, text } = await download(button(page, 'Invite'));
+  expect(name).toBe('family-invitation.fccinvite');
+  return text;
 }
 
-async function pick(page, label, text) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, label).tap(),
-  ]);
-  await chooser.setFiles({
-    name: 'copy (1).txt',
-    mimeType: 'text/plain',
-    buffer: Buffer.from(text),
-  });
-}
+const pick = (page, label, text) => upload(button(page, label), text);
 
 test('sharing: one profile invites, another accepts and answers', async ({ page, browser }) => {
   await openApp(page, '/today', { stored: { recipes: recipes(2) } });
@@ -77,4 +64,23 @@ test('sharing: a real family takes the sample’s place, after a wrong file', as
   await openTab(page, 'Settings');
   await expect(page.getByRole('button', { name: 'Family, The Rivers · 2 members' })).toBeVisible();
   await expect(button(page, 'Clear the sample family')).toHaveCount(0);
+
+  await openFamily(page);
+  await button(page, 'Delete the copy').tap();
+  await button(page, 'Delete').tap();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(/sample|Groceries/i);
+});
+
+test('sharing: a sample that is kept counts as a real family', async ({ page }) => {
+  await openApp(page, '/', { stored: null });
+  await button(page, 'Try a sample family').tap();
+  await openTab(page, 'Settings');
+  await button(page, 'Keep as our own').tap();
+  await expect(button(page, 'Clear the sample family')).toHaveCount(0);
+  await openFamily(page);
+  await pick(page, 'Open an invitation', await invite(page));
+  await expect(button(page, 'Accept')).toBeVisible();
+  await expect(page.getByText(/made-up/)).toHaveCount(0);
 });

@@ -15,6 +15,16 @@ const recipe = (index, fields) => ({
 
 const recipes = (count, fields) => Array.from({ length: count }, (_, at) => recipe(at, fields));
 
+/** The plan's record for dinner on that day of June 2027. */
+const dinner = (day, text, fields) => ({
+  id: `2027-06-${day}:dinner`,
+  date: `2027-06-${day}`,
+  slot: 'dinner',
+  text,
+  updatedAt,
+  ...fields,
+});
+
 const RIVERS = {
   family: [{ id: familyId, name: 'The Rivers', shareStatus: 'shared', updatedAt }],
   members: [
@@ -35,4 +45,4 @@ const invitationText = (records, fields) =>
     ...fields,
   });
 
-module.exports = { RIVERS, invitationText, recipe, recipes };
+module.exports = { RIVERS, dinner, invitationText, recipe, recipes };

@@ -11,4 +11,19 @@ const fillStorage = (page, recordsByType) =>
 const storedRecords = (page, type) =>
   page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.records ?? [], `fcc/${type}`);
 
-module.exports = { fillStorage, storedRecords };
+/** Pads the browser's storage until only that many characters are free. */
+const leaveRoomFor = (page, characters) =>
+  page.evaluate((free) => {
+    let length = 0;
+    for (let step = 2 ** 23; step >= 1; step /= 2) {
+      try {
+        localStorage.setItem('padding', 'x'.repeat(length + step));
+        length += step;
+      } catch (error) {
+        if (error.name !== 'QuotaExceededError') throw error;
+      }
+    }
+    localStorage.setItem('padding', 'x'.repeat(length - free));
+  }, characters);
+
+module.exports = { fillStorage, leaveRoomFor, storedRecords };

@@ -1,6 +1,8 @@
 // Files that leave as a download or come in. One that comes in has `size` and `text()`.
 import { MINUTE } from '../utils/days';
 
+export const HAS_SHARE_SHEET = false;
+
 const element = (tag, properties) => Object.assign(document.createElement(tag), properties);
 
 export async function shareFile({ name, mimeType }, text) {

@@ -5,7 +5,10 @@ import { device, isIos } from '../../test/device';
 import { disk } from '../../test/disk';
 import { files } from '../../test/files';
 import { FAMILY, storedEvent } from '../../test/household';
-import { invitationText, recipe, recipes } from '../../test/invitations';
+import { dinner, invitationText, recipe, recipes } from '../../test/invitations';
+import { recordsIn } from '../../test/released';
+import releasedBrowser from '../../test/released/browser.json';
+import releasedReplaced from '../../test/released/replaced.json';
 
 const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const names = () =>
@@ -136,7 +139,7 @@ test('sharing: an invitation that is too large to read or to store changes nothi
   await pick(invitationText().padEnd(5_000_001));
   shows(/at most 5 MB/);
 
-  const others = recipes(40, { steps }).map((one) => ({ ...one, id: `other-${one.id}` }));
+  const others = recipes(40, { steps }).map((one) => ({ ...one, id: `other-${one.id}`, name: "Flan" }));
   files.offer(invitationText({ recipes: others }));
   await press('Choose another file');
   await press('Accept');
@@ -171,4 +174,96 @@ test('sharing: syncing starts after a warning, shows no events, and stops cleanl
   await press('Stop');
   expect(device.events).toEqual([]);
   expect(disk.records('recipes')).toHaveLength(300);
+});
+
+async function accept(text, way) {
+  await pick(text);
+  await press(way, 'radio');
+  await press('Accept');
+}
+
+async function reopenFamily() {
+  await finishJoining();
+  await press('Settings', 'tab');
+  await press(/^Family/);
+}
+
+test.each(['Merge', 'Replace'])(
+  'sharing: undoing a %s brings back the plan and its events',
+  async (way) => {
+    const later = { updatedAt: '2027-06-10T00:00:00.000Z' };
+    const titles = () => device.events.map(({ title }) => title).sort();
+    const family = [{ ...FAMILY.family[0], mealCalendarId: 'home' }];
+    await openFamily({ stored: { family, mealPlan: [dinner(16, 'Soup')] } });
+    await accept(
+      invitationText({ mealPlan: [dinner(16, 'Fish', later), dinner(17, 'Rice', later)] }),
+      way,
+    );
+    await reopenFamily();
+    expect(titles()).toEqual(['Fish', 'Rice']);
+
+    await press(`Undo the ${way.toLowerCase()}`);
+    await press('Go back');
+    expect(disk.records('mealPlan')).toMatchObject([dinner(16, 'Soup')]);
+    expect(titles()).toEqual(['Soup']);
+  },
+);
+
+test('sharing: a clash is named before the merge', async () => {
+  await openFamily({ stored: { mealPlan: [dinner(17, 'Pie', { updatedAt: '2027-01-01' })] } });
+  await pick(invitationText({ mealPlan: [dinner(17, 'Rice')] }));
+  shows(/Thursday 17 June, dinner: Rice replaces Pie/);
+});
+
+test('sharing: a second invitation asks before the first family’s copy goes', async () => {
+  await openFamily();
+  await accept(invitationText(), 'Replace');
+  await reopenFamily();
+  await accept(invitationText({ family: [{ id: 'woods', name: 'The Woods' }] }), 'Replace');
+  shows('Delete the copy of The Testers?');
+  await press('Cancel');
+  expect(disk.records('replacedFamily')).toMatchObject([{ name: 'The Testers' }]);
+
+  await press('Accept');
+  await press('Delete and continue');
+  expect(disk.records('replacedFamily')).toMatchObject([{ name: 'The Rivers' }]);
+  expect([...disk.values.values()].join()).not.toMatch('Testers');
+});
+
+test('sharing: deleting the copy leaves nothing of the replaced family', async () => {
+  await openFamily();
+  await accept(invitationText(), 'Replace');
+  await reopenFamily();
+  await press('Delete the copy');
+  await press('Delete');
+  expect([...disk.values.values()].join()).not.toMatch(/Testers|Cleo/);
+});
+
+test('sharing: without room for the copy, a replace is refused', async () => {
+  await openFamily({ stored: { recipes: [recipe(7, { steps: 'x'.repeat(2000) })] } });
+  const before = new Map(disk.values);
+  disk.capacity = disk.used() + 100;
+  await accept(invitationText(), 'Replace');
+  shows('The disk is full. Nothing was changed.');
+  expect(disk.values).toEqual(before);
+});
+
+test('sharing: a replace made by version 1.0.0 can be undone', async () => {
+  await openFamily({ stored: recordsIn(releasedReplaced) });
+  await press('Undo the replace');
+  await press('Go back');
+  const { family, members, recipes, routineTasks, favorites, mealPlan } =
+    recordsIn(releasedBrowser);
+  for (const [type, records] of Object.entries({
+    family,
+    members,
+    recipes,
+    routineTasks,
+    favorites,
+  })) {
+    expect(disk.records(type)).toEqual(records);
+  }
+  expect(disk.records('mealPlan')).toMatchObject(
+    mealPlan.map(({ calendarEventId, ...meal }) => meal),
+  );
 });

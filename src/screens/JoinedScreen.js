@@ -5,12 +5,13 @@ import Button from '../components/common/Button';
 import Label from '../components/common/Label';
 import AccessStep from '../components/onboarding/AccessStep';
 import StartCard from '../components/onboarding/StartCard';
+import UndoChangeButton from '../components/records/UndoChangeButton';
 import SyncChoice from '../components/sharing/SyncChoice';
-import UndoReplaceButton from '../components/sharing/UndoReplaceButton';
 import { useAttempt } from '../hooks/useFeedback';
 import { isBuiltIn, selectAccess } from '../redux/slices/access/accessSlice';
 import { selectFamily } from '../redux/slices/family/family';
 import { finishJoining, provideCalendar } from '../redux/slices/sharing/invitations';
+import { selectSharing } from '../redux/slices/sharing/sharingSlice';
 
 const stepsFor = (state) => [
   ...[
@@ -21,11 +22,12 @@ const stepsFor = (state) => [
   ...(isBuiltIn('event') ? [] : [{ title: 'Keep in step', Choice: SyncChoice }]),
 ];
 
-/** What an invitation cannot bring: this device's permissions and calendars. */
+/** What an invitation or a saved copy cannot bring: this device's permissions and calendars. */
 const JoinedScreen = () => {
   const dispatch = useDispatch();
   const attempt = useAttempt();
   const familyName = useSelector((state) => selectFamily(state)?.name);
+  const { isRestored } = useSelector(selectSharing);
   const store = useStore();
   const [steps] = useState(() => stepsFor(store.getState()));
   const [index, setIndex] = useState(0);
@@ -43,7 +45,11 @@ const JoinedScreen = () => {
       progress={`Step ${index + 1} of ${steps.length}`}
       onBack={index > 0 ? () => setIndex(index - 1) : undefined}
     >
-      {index === 0 && <Label bold>You have joined {familyName}.</Label>}
+      {index === 0 && (
+        <Label bold>
+          You have {isRestored ? 'restored' : 'joined'} {familyName}.
+        </Label>
+      )}
       {kind ? (
         <AccessStep key={kind} kind={kind} onDone={next} />
       ) : (
@@ -52,7 +58,7 @@ const JoinedScreen = () => {
           <Button kind="primary" label={isLast ? 'Finish' : 'Continue'} onPress={next} />
         </>
       )}
-      {index === 0 && <UndoReplaceButton />}
+      {index === 0 && <UndoChangeButton />}
     </StartCard>
   );
 };

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Linking } from 'react-native';
 import { openApp, press, restartApp, setAppState, type } from '../../test/app';
 import { device, isIos } from '../../test/device';
 import { disk } from '../../test/disk';
@@ -92,4 +92,23 @@ test.each([
   type('Family name', name);
   await press('Continue');
   expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test('Android’s Back leads to the step before, and leaves the app only from the first', async () => {
+  const handlers = new Set();
+  const listening = jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((name, handler) => {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    });
+  const isHandled = () => act(async () => [...handlers].reverse().some((handler) => handler()));
+
+  await reachPermissions();
+  expect(await isHandled()).toBe(true);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya');
+  expect(await isHandled()).toBe(true);
+  expect(screen.getByText('Welcome')).toBeOnTheScreen();
+  expect(await isHandled()).toBe(false);
+  listening.mockRestore();
 });

@@ -76,7 +76,8 @@ export const recover = () => exclusively(() => rollBack().then(dropSnapshots));
 async function planWrite(type, records) {
   const before = await openValue(type);
   const unreadable = before.rows.filter((row) => !row.record);
-  const rows = [...records.map((record) => toRow(type, record)), ...unreadable];
+  const byKey = new Map(records.map((record) => toRow(type, record)).map((row) => [row.key, row]));
+  const rows = [...byKey.values(), ...unreadable];
   return { type, before, value: nextValue(type, before, rows) };
 }
 

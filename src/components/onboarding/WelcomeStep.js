@@ -7,11 +7,14 @@ import Label from '../common/Label';
 import Notice from '../common/Notice';
 import Row from '../common/Row';
 import FamilyNameForm from '../family/FamilyNameForm';
-import JoinFamilyButton from '../sharing/JoinFamilyButton';
+import { usePickCopy } from '../records/usePickCopy';
+import { usePickInvitation } from '../sharing/useSharing';
 
 const WelcomeStep = ({ answers, onDone }) => {
   const dispatch = useDispatch();
   const { submit, isBusy, error } = useSubmit();
+  const pickInvitation = usePickInvitation();
+  const pickCopy = usePickCopy();
   return (
     <>
       <Label tone="quiet">
@@ -25,7 +28,8 @@ const WelcomeStep = ({ answers, onDone }) => {
       />
       {error && <Notice message={error.message} />}
       <Row wrap style={styles.others}>
-        <JoinFamilyButton />
+        <Button kind="plain" label="Join a family" onPress={pickInvitation} />
+        <Button kind="plain" label="Restore a copy" onPress={pickCopy} />
         {Platform.OS === 'web' && (
           <Button
             kind="plain"

@@ -5,21 +5,30 @@ import { describeProblem } from '../../api/storage';
 import { SPACE } from '../../config/theme';
 import {
   saveRequested,
+  selectIsFull,
   selectReadProblems,
   selectSaveError,
 } from '../../redux/records/storageSlice';
+import Button from '../common/Button';
 import Notice from '../common/Notice';
+import { useMakeRoom } from './useMakeRoom';
 
 /** Tells of a failed save, or else of the first thing that could not be read. */
 const StorageNotices = () => {
   const dispatch = useDispatch();
   const saveError = useSelector(selectSaveError);
+  const isFull = useSelector(selectIsFull);
+  const makeRoom = useMakeRoom();
   const problems = useSelector(selectReadProblems);
   const [dismissed, setDismissed] = useState([]);
   const retry = { label: 'Try again', onPress: () => dispatch(saveRequested()) };
 
   if (saveError) {
-    return <Notice message={`Not saved. ${saveError}`} action={retry} style={styles.notice} />;
+    return (
+      <Notice message={`Not saved. ${saveError}`} action={retry} style={styles.notice}>
+        {isFull && <Button {...makeRoom} />}
+      </Notice>
+    );
   }
 
   const type = Object.keys(problems).find((one) => !dismissed.includes(one));

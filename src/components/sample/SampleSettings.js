@@ -1,14 +1,19 @@
 import { useSelector } from 'react-redux';
 import { useAsk, useAttempt } from '../../hooks/useFeedback';
-import { clearSampleFamily, selectIsSample } from '../../redux/slices/sample/sampleFamily';
+import {
+  clearSampleFamily,
+  keepSampleFamily,
+  selectIsSample,
+} from '../../redux/slices/sample/sampleFamily';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Label from '../common/Label';
+import Row from '../common/Row';
 
 const CONFIRMATION = {
   title: 'Clear the sample family?',
   message:
-    'This erases everything that the app keeps in this browser, also what you added yourself.',
+    'This erases everything that the app keeps on this device, also what you added yourself.',
   choices: [{ label: 'Clear everything', kind: 'danger' }],
 };
 
@@ -23,8 +28,14 @@ const SampleSettings = () => {
 
   return (
     <Card title="Sample family">
-      <Label tone="quiet">These people are made up. Clear them to set up your own family.</Label>
-      <Button kind="warning" label="Clear the sample family" onPress={clear} />
+      <Label tone="quiet">
+        This family began as a sample. Clear it to set up your own, or keep it if you have made it
+        yours.
+      </Label>
+      <Row wrap>
+        <Button kind="warning" label="Clear the sample family" onPress={clear} />
+        <Button label="Keep as our own" onPress={() => attempt(keepSampleFamily())} />
+      </Row>
     </Card>
   );
 };

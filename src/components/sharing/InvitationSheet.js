@@ -1,68 +1,66 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { bySortIndex, namesOf } from '../../domain/family/members';
-import { describeContents } from '../../domain/sharing/invitation';
-import { findNamesakes, isSameFamily, isSample, waysToJoin } from '../../domain/sharing/joining';
-import { living } from '../../domain/sharing/sharedData';
-import { useToast } from '../../hooks/useFeedback';
-import { useSubmit } from '../../hooks/useSubmit';
-import { selectFamily } from '../../redux/slices/family/family';
+import { useSelector } from 'react-redux';
+import { familyOf, isSameFamily } from '../../domain/records/everything';
+import { describeContents } from '../../domain/records/familyFiles';
+import { isSample } from '../../domain/sample/records';
+import { dropsSample, findNamesakes, waysToJoin } from '../../domain/sharing/joining';
 import { acceptInvitation } from '../../redux/slices/sharing/invitations';
-import { selectHeld, selectSharing } from '../../redux/slices/sharing/sharingSlice';
+import { selectHeld } from '../../redux/slices/sharing/sharingSlice';
 import { toggled } from '../../utils/collections';
 import { capitalised, listed } from '../../utils/text';
-import Card from '../common/Card';
 import CheckRow from '../common/CheckRow';
 import ChoiceField from '../common/ChoiceField';
 import Field from '../common/Field';
 import Label from '../common/Label';
 import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
+import FamilyCard from '../records/FamilyCard';
+import { useWholeChange } from '../records/useWholeChange';
+import Overwrites from './Overwrites';
+
+const DONE = { merge: 'The invitation was merged.', replace: 'The family was replaced.' };
 
 function explain(way, held) {
-  if (way === 'replace') return 'What is on this device makes way. You can undo that afterwards.';
+  if (way === 'replace') return 'What is on this device makes way.';
   return isSample(held)
     ? 'The made-up sample people, routines and meals become part of the real family.'
-    : 'Both are kept. Where both changed the same thing, the later change wins.';
+    : 'The two are combined. Where both changed the same thing, the later change wins.';
+}
+
+function explainCalendars(way, held, invited) {
+  if (dropsSample(held, invited, way)) {
+    return 'The sample’s calendar and lists are removed, with anything that you added to them.';
+  }
+  const meals = familyOf(held)?.mealCalendarId
+    ? ' The invitation’s meals go into your meal calendar.'
+    : '';
+  return `Your own events and shopping lists stay where they are.${meals}`;
 }
 
 /** Shows what an invitation holds and what accepting it does, before anything changes. */
 const InvitationSheet = ({ invitation }) => {
   const { data } = invitation;
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const toast = useToast();
-  const { submit, error } = useSubmit();
+  const { confirm, isBusy, error } = useWholeChange();
   const held = useSelector(selectHeld);
-  const ownName = useSelector(selectFamily)?.name;
-  const { isJoining } = useSelector(selectSharing);
   const [chosenWay, setChosenWay] = useState(null);
   const [separateIds, setSeparateIds] = useState([]);
 
   const ways = waysToJoin(held, data);
   const way = ways.includes(chosenWay) ? chosenWay : ways[0];
   const pairs = findNamesakes(held, data, way);
+  const namesakes = pairs.filter(({ own }) => !separateIds.includes(own.id));
   const isOwnFamily = isSameFamily(held, data);
-  const members = living(data.members).sort(bySortIndex);
+  const ownName = familyOf(held)?.name;
   const ownContents = listed(describeContents(held));
-
-  const accept = () =>
-    submit(() => {
-      const namesakes = pairs.filter(({ own }) => !separateIds.includes(own.id));
-      dispatch(acceptInvitation(invitation, { way, namesakes }));
-      // Joining another family leads on to its first steps, which closes every sheet.
-      if (!isOwnFamily && !isJoining) return;
-      toast(way === 'merge' ? 'The invitation was merged.' : 'The family was replaced.');
-      navigation.goBack();
-    });
+  const accept = () => confirm(acceptInvitation(invitation, { way, namesakes }), DONE[way]);
 
   return (
-    <Sheet title="Invitation" action={{ label: 'Accept', onPress: accept }} error={error}>
-      <Card title={data.family[0].name}>
-        {members.length > 0 && <Label>{namesOf(members)}</Label>}
-        <Label tone="quiet">{listed(describeContents(data)) || 'No members yet'}</Label>
-      </Card>
+    <Sheet
+      title="Invitation"
+      action={{ label: 'Accept', disabled: isBusy, onPress: accept }}
+      error={error}
+    >
+      <FamilyCard records={data} />
       {isSample(data) && <Notice message="This is the made-up sample family." />}
       {ways.length > 1 && (
         <ChoiceField
@@ -70,7 +68,7 @@ const InvitationSheet = ({ invitation }) => {
           options={ways.map((value) => ({ value, label: capitalised(value) }))}
           value={way}
           onChange={setChosenWay}
-          hint={explain(way, held)}
+          hint={`${explain(way, held)} You can undo that afterwards.`}
         />
       )}
       {ways.length === 1 && ownName && (
@@ -91,8 +89,9 @@ const InvitationSheet = ({ invitation }) => {
           ))}
         </Field>
       )}
+      {way === 'merge' && <Overwrites held={held} invited={data} namesakes={namesakes} />}
       <Label size="small" tone="quiet">
-        Nothing changes until you accept. Your own events and shopping lists stay where they are.
+        Nothing changes until you accept. {explainCalendars(way, held, data)}
       </Label>
     </Sheet>
   );

@@ -5,28 +5,21 @@ import { useDispatch } from 'react-redux';
 import { pickFile, watchOpenedFiles } from '../../api/files';
 import { readInvitationFile } from '../../redux/slices/sharing/invitations';
 import { syncRequested } from '../../redux/slices/sharing/sharingSlice';
+import { showFile } from '../records/showFile';
 
-/** Shows what is in a file, or why it cannot be accepted. `getFile` gives null for no file. */
-async function showInvitation(navigation, getFile) {
-  try {
-    const file = await getFile();
-    if (file) navigation.navigate('InviteAccept', { invitation: await readInvitationFile(file) });
-  } catch (error) {
-    navigation.navigate('InviteAccept', { problem: error.message });
-  }
-}
+const AS_INVITATION = { sheet: 'InviteAccept', read: readInvitationFile };
 
 /** A function that lets the user pick an invitation file. */
 export function usePickInvitation() {
   const navigation = useNavigation();
-  return () => showInvitation(navigation, pickFile);
+  return () => showFile(navigation, AS_INVITATION, pickFile);
 }
 
 /** Shows each file that the app is opened with, once there is a `navigation`. */
 export function useOpenedInvitations(navigation) {
   useEffect(() => {
     if (!navigation) return undefined;
-    return watchOpenedFiles((getFile) => showInvitation(navigation, getFile));
+    return watchOpenedFiles((getFile) => showFile(navigation, AS_INVITATION, getFile));
   }, [navigation]);
 }
 

@@ -1,15 +1,11 @@
 // What accepting an invitation does to the records that a device holds.
-import { findByName } from '../family/members';
-import { SAMPLE_FAMILY } from '../sample/family';
-import { tombstoneOf } from '../records/stamps';
+import { findByName, memberAliases } from '../family/members';
+import { familyOf, isSameFamily, singleOf, withEventsOwed } from '../records/everything';
+import { editRecord, tombstoneOf } from '../records/stamps';
+import { isSample, withoutSampleCollections } from '../sample/records';
 import { mergeData } from './merge';
 import { bySharedType, living, SHARED_TYPES, sharedPart, withLocalFields } from './sharedData';
-
-const familyIdOf = (data) => data.family.at(-1)?.id;
-
-export const isSameFamily = (held, invited) => familyIdOf(held) === familyIdOf(invited);
-
-export const isSample = (data) => familyIdOf(data) === SAMPLE_FAMILY.id;
+import { findTwins } from './twins';
 
 /** Onboarding leaves a family with one member, and an invitation adds only participants. */
 const holdsOnlyOnboarding = (held) =>
@@ -42,31 +38,81 @@ export function findNamesakes(held, invited, way) {
     .filter((pair) => pair.invited);
 }
 
-/**
- * What a device takes into another family. Its deletions stay behind, since a cleared meal would
- * clear the other family's. Only those that lead from a member's former id come along.
- */
-function broughtAlong(own, invited, way) {
-  const familyId = familyIdOf(invited);
+/** The tombstones that lead from members' former ids to their present ones. */
+function formerMembers(own, invited, { namesakes, now }) {
   const invitedIds = new Set(invited.members.map(({ id }) => id));
-  const aliases = own.members.filter((one) => one.mergedInto && !invitedIds.has(one.id));
-  const contents = bySharedType((type) =>
-    way === 'replace' || type === 'family' || type === 'participants'
-      ? []
-      : living(own[type]).map((record) => (record.familyId ? { ...record, familyId } : record)),
-  );
-  return mergeData(contents, { members: aliases });
+  return [
+    ...own.members.filter((one) => one.mergedInto && !invitedIds.has(one.id)),
+    ...namesakes.map((pair) => ({ ...tombstoneOf(pair.own, now), mergedInto: pair.invited.id })),
+  ];
 }
 
-/** The records after accepting. The `namesakes` each become one member, the invitation's. */
-export function joinFamily(held, invited, { way, namesakes, now }) {
-  if (dropsSample(held, invited, way)) return withLocalFields(invited, mergeData());
+function twinsOf(own, invited, choices) {
+  if (choices.way === 'replace' || isSameFamily(own, invited)) return new Map();
+  const members = [...invited.members, ...formerMembers(own, invited, choices)];
+  return findTwins(own, invited, memberAliases(members));
+}
+
+/**
+ * What a merge takes into another family: what that one does not have already. Neither family's
+ * deletions count against the other, so this one's stay behind, and that one's are outdated.
+ */
+function broughtAlong(own, invited, choices) {
+  const twins = twinsOf(own, invited, choices);
+  const moved = (record) => ({
+    ...record,
+    ...(record.familyId && { familyId: familyOf(invited).id }),
+    ...(twins.has(record.recipeId) && { recipeId: twins.get(record.recipeId) }),
+  });
+  return bySharedType((type) => {
+    if (type === 'family' || type === 'participants') return [];
+    const deleted = invited[type].filter((record) => record.deleted && !record.mergedInto);
+    const tombstones = new Map(deleted.map((record) => [record.id, record]));
+    const outliving = (record) =>
+      tombstones.has(record.id)
+        ? editRecord(type, tombstones.get(record.id), record, choices.now)
+        : record;
+    return living(own[type])
+      .filter(({ id }) => !twins.has(id))
+      .map(moved)
+      .map(outliving);
+  });
+}
+
+function keptOf(own, invited, choices) {
+  if (choices.way === 'replace') return {};
+  return isSameFamily(own, invited) ? own : broughtAlong(own, invited, choices);
+}
+
+/**
+ * The shared records after accepting. `choices` has the `way`, the time `now`, and the `namesakes`
+ * that each become one member, the invitation's.
+ */
+export function joinFamily(held, invited, choices) {
+  if (dropsSample(held, invited, choices.way)) return withLocalFields(invited, mergeData());
   const own = sharedPart(held);
-  const kept =
-    way === 'merge' && isSameFamily(held, invited) ? own : broughtAlong(own, invited, way);
-  const members = namesakes.map((pair) => ({
-    ...tombstoneOf(pair.own, now),
-    mergedInto: pair.invited.id,
-  }));
-  return withLocalFields(mergeData(invited, kept, { members }), held);
+  const members = formerMembers(own, invited, choices);
+  return withLocalFields(mergeData(invited, keptOf(own, invited, choices), { members }), held);
+}
+
+/** A task that both families had stays done. */
+function ticksOnTwins({ routineCompletions: ticks }, twins) {
+  if (!ticks.some(({ taskId }) => twins.has(taskId))) return {};
+  const moved = (tick) => ({ ...tick, taskId: twins.get(tick.taskId) ?? tick.taskId });
+  return { routineCompletions: ticks.map(moved) };
+}
+
+/** All the records that accepting writes, given everything that the device holds. */
+export function joinedRecords(held, invited, choices) {
+  const joined = joinFamily(held, invited, choices);
+  const firstSteps = isSameFamily(held, invited) ? {} : { isJoining: true, isRestored: false };
+  return {
+    ...joined,
+    mealPlan: withEventsOwed(held.mealPlan, joined.mealPlan),
+    sharing: [{ ...singleOf(held, 'sharing'), ...firstSteps }],
+    // Unchanged, but Undo needs the links as they were before the first steps.
+    settings: held.settings,
+    ...ticksOnTwins(held, twinsOf(held, invited, choices)),
+    ...(dropsSample(held, invited, choices.way) && withoutSampleCollections(held)),
+  };
 }

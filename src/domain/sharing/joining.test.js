@@ -1,9 +1,11 @@
 import { FAMILY } from '../../../test/household';
-import { invitationText } from '../../../test/invitations';
+import { dinner, invitationText, recipe } from '../../../test/invitations';
 import { readRecord } from '../records/recordTypes';
 import { SAMPLE_FAMILY, SAMPLE_MEMBERS } from '../sample/family';
 import { readInvitation } from './invitation';
-import { findNamesakes, joinFamily, waysToJoin } from './joining';
+import { findNamesakes, joinedRecords, joinFamily, waysToJoin } from './joining';
+import { mergeData } from './merge';
+import { describeOverwrites } from './overwrites';
 import { bySharedType, living, sharedPart } from './sharedData';
 
 const holding = (stored) =>
@@ -57,4 +59,84 @@ test('sharing: two families that accept each other’s invitations keep their na
   expect(living(members).filter(({ name }) => /^ana$/i.test(name))).toMatchObject([
     { calendarIds: ['ana-calendar'] },
   ]);
+});
+
+const LATER = { updatedAt: '2027-06-10T00:00:00.000Z' };
+const invitedWith = (records) => readInvitation(invitationText(records)).data;
+const overwrites = (held, invited) =>
+  describeOverwrites(held, invited, join(held, invited, 'merge'), false);
+
+test('sharing: another family’s deletion clears nothing here, also when it is heard again', () => {
+  const held = holding({ ...FAMILY, mealPlan: [dinner(16, 'Soup')] });
+  const invited = invitedWith({ mealPlan: [{ id: dinner(16).id, deleted: true, ...LATER }] });
+  const merged = join(held, invited, 'merge');
+  expect(living(mergeData(sharedPart(merged), invited).mealPlan)).toMatchObject([{ text: 'Soup' }]);
+});
+
+test('sharing: a merge with another family names the clashing meals and the hours', () => {
+  const held = holding({
+    ...FAMILY,
+    family: [{ ...FAMILY.family[0], wakeStart: '05:00', dimAfterSec: 600 }],
+    mealPlan: [dinner(17, 'Pie'), dinner(18, 'Stew', LATER), dinner(19, 'Pizza')],
+  });
+  const mealPlan = [dinner(17, 'Rice', LATER), dinner(18, 'Fish'), dinner(19, 'pizza', LATER)];
+  expect(overwrites(held, invitedWith({ mealPlan }))).toEqual([
+    'The family name changes from The Testers to The Rivers',
+    'Waking hours change from 5:00 – 22:00 to 6:30 – 22:00',
+    'The dim delay changes from 10 min to 2 min',
+    'Thursday 17 June, dinner: Rice replaces Pie',
+    'Friday 18 June, dinner: Stew replaces Fish',
+  ]);
+});
+
+test('sharing: a merge within a family names what the later edits overwrite', () => {
+  const held = holding(
+    invitedWith({
+      recipes: [1, 2, 3, 4].map((at) => recipe(at, { name: `No. ${at}` })),
+      mealPlan: [dinner(16, 'Soup')],
+    }),
+  );
+  const [first, second, third, fourth] = held.recipes;
+  const invited = invitedWith({
+    recipes: [
+      { ...first, name: 'Flan', ...LATER },
+      { ...second, steps: 'Fry', ...LATER },
+      { id: third.id, deleted: true, ...LATER },
+      fourth,
+    ],
+    mealPlan: [{ id: dinner(16).id, deleted: true, ...LATER }],
+  });
+  expect(overwrites(held, invited)).toEqual([
+    'The recipe No. 1 becomes Flan',
+    'The recipe No. 2 is changed',
+    'The recipe No. 3 is deleted',
+    'Wednesday 16 June, dinner: Soup is cleared',
+  ]);
+});
+
+test('sharing: what both families have is kept once, with its meals and ticks', () => {
+  const brushing = (id, ownerId, title) => ({ id, ownerId, title });
+  const held = {
+    ...holding({
+      ...FAMILY,
+      routineTasks: [
+        brushing('own', 'ana', 'brush  teeth'),
+        brushing('bens', 'ben', 'Brush teeth'),
+      ],
+      recipes: [recipe(1, { name: 'toast' }), recipe(2, { name: 'Toast', steps: 'Add cheese' })],
+      mealPlan: [dinner(16, 'toast', { recipeId: 'recipe-1' })],
+    }),
+    routineCompletions: [{ taskId: 'own', date: '2027-06-15' }],
+  };
+  const invited = invitedWith({
+    routineTasks: [brushing('theirs', 'r-ana', 'Brush teeth')],
+    recipes: [recipe(3, { name: 'Toast' })],
+  });
+  const namesakes = findNamesakes(held, invited, 'merge');
+  expect(joinedRecords(held, invited, { way: 'merge', namesakes, now: 0 })).toMatchObject({
+    routineTasks: [{ id: 'theirs' }, { id: 'bens' }],
+    recipes: [{ id: 'recipe-3' }, { id: 'recipe-2' }],
+    mealPlan: [{ recipeId: 'recipe-3' }],
+    routineCompletions: [{ taskId: 'theirs' }],
+  });
 });

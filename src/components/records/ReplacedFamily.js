@@ -1,14 +1,14 @@
-import { useDispatch, useSelector } from 'react-redux';
-import { useAsk } from '../../hooks/useFeedback';
-import { forgetReplacedFamily, selectReplacedFamily } from '../../redux/slices/sharing/invitations';
+import { useSelector } from 'react-redux';
+import { useAsk, useAttempt } from '../../hooks/useFeedback';
+import { forgetReplacedFamily, selectReplacedFamily } from '../../redux/slices/records/undo';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Label from '../common/Label';
 import Row from '../common/Row';
-import UndoReplaceButton from './UndoReplaceButton';
+import UndoChangeButton from './UndoChangeButton';
 
 const ReplacedFamily = () => {
-  const dispatch = useDispatch();
+  const attempt = useAttempt();
   const ask = useAsk();
   const replaced = useSelector(selectReplacedFamily);
   if (!replaced) return null;
@@ -16,17 +16,19 @@ const ReplacedFamily = () => {
   async function forget() {
     const isSure = await ask({
       title: `Delete the copy of ${replaced.name}?`,
-      message: 'The replace can then no longer be undone.',
+      message: `The ${replaced.way} can then no longer be undone.`,
       choices: [{ label: 'Delete', kind: 'danger' }],
     });
-    if (isSure) dispatch(forgetReplacedFamily());
+    if (isSure) attempt(forgetReplacedFamily());
   }
 
   return (
-    <Card title="Replaced family">
-      <Label tone="quiet">An invitation replaced {replaced.name}. This device keeps a copy.</Label>
+    <Card title="Earlier family">
+      <Label tone="quiet">
+        This device keeps a copy of {replaced.name} from before the {replaced.way}.
+      </Label>
       <Row wrap>
-        <UndoReplaceButton />
+        <UndoChangeButton />
         <Button kind="warning" label="Delete the copy" onPress={forget} />
       </Row>
     </Card>

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { HAS_SHARE_SHEET } from '../../api/files';
+import { describeOld, recordsBefore, suggestedDay } from '../../domain/records/clearing';
+import { useAsk, useToast } from '../../hooks/useFeedback';
+import { useSubmit } from '../../hooks/useSubmit';
+import { readEverything } from '../../redux/records/everything';
+import { selectToday } from '../../redux/slices/clock/clockSlice';
+import { clearBefore, saveCopy } from '../../redux/slices/records/copies';
+import { listed } from '../../utils/text';
+
+const WAS_IT_SAVED = {
+  title: 'Did you save the copy?',
+  message: 'The app cannot tell whether the file was saved or sent.',
+  choices: [{ label: 'Yes, clear', kind: 'danger' }],
+};
+
+/** The `day` before which everything is cleared, what is that `old` in words, and how to `clear`. */
+export function useClearing() {
+  const { dispatch, getState } = useStore();
+  const navigation = useNavigation();
+  const ask = useAsk();
+  const toast = useToast();
+  const today = useSelector(selectToday);
+  const { submit, isBusy, error } = useSubmit();
+  const [everything, setEverything] = useState(null);
+  const [readError, setReadError] = useState(null);
+  const [chosenDay, setDay] = useState(null);
+
+  useEffect(() => {
+    readEverything(getState()).then(setEverything, setReadError);
+  }, [getState]);
+
+  const { day, old } = useMemo(() => {
+    if (!everything) return { day: today, old: null };
+    const day = chosenDay ?? suggestedDay(everything, today);
+    return { day, old: listed(describeOld(recordsBefore(day, everything, today))) };
+  }, [chosenDay, everything, today]);
+  const problem = day > today ? 'Choose today or an earlier date.' : undefined;
+
+  const clear = () =>
+    submit(async () => {
+      const copied = await dispatch(saveCopy());
+      if (HAS_SHARE_SHEET && !(await ask(WAS_IT_SAVED))) return;
+      await dispatch(clearBefore(day, copied));
+      toast(`Cleared ${old}.`);
+      navigation.goBack();
+    });
+
+  const canClear = Boolean(old) && !problem && !isBusy;
+  return { day, setDay, problem, old, canClear, clear, error: error ?? readError };
+}

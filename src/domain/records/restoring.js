@@ -1,0 +1,67 @@
+// What a saved copy becomes on this device, where its links may lead to other calendars and lists.
+import { linkedCalendarIds } from '../calendar/calendarLinks';
+import { mergeData } from '../sharing/merge';
+import { living } from '../sharing/sharedData';
+import { familyOf, isSameFamily, singleOf, withEventsOwed } from './everything';
+
+/** The copy with only the links that `keepsCalendar(id)` and `keepsList(id)` allow. */
+function withLinks(copy, keepsCalendar, keepsList) {
+  const settings = singleOf(copy, 'settings');
+  const family = familyOf(copy);
+  return {
+    ...copy,
+    family: [keepsCalendar(family.mealCalendarId) ? family : { ...family, mealCalendarId: null }],
+    members: copy.members.map((member) =>
+      member.deleted
+        ? member
+        : { ...member, calendarIds: member.calendarIds.filter(keepsCalendar) },
+    ),
+    settings: [
+      {
+        ...settings,
+        linkedCalendarIds: settings.linkedCalendarIds.filter(keepsCalendar),
+        linkedListIds: settings.linkedListIds.filter(keepsList),
+      },
+    ],
+  };
+}
+
+const linksOf = (records) =>
+  linkedCalendarIds(singleOf(records, 'settings'), living(records.members), familyOf(records));
+
+/** A link that was not confirmed here gets no identity, so it is not read until it is. */
+function awaitingConfirmation(records, held) {
+  const settings = singleOf(records, 'settings');
+  const { knownCalendars: confirmed, formerMealCalendars } = singleOf(held, 'settings');
+  const identityFor = (id) =>
+    (confirmed[id] === settings.knownCalendars[id] && confirmed[id]) || null;
+  const knownCalendars = Object.fromEntries(linksOf(records).map((id) => [id, identityFor(id)]));
+  return {
+    ...records,
+    settings: [{ ...settings, knownCalendars, formerMealCalendars }],
+    mealPlan: withEventsOwed(held.mealPlan, records.mealPlan),
+  };
+}
+
+/** The records that restore a copy. `isBuiltIn(kind)` says which store this device uses. */
+export function restoredRecords(held, copy, isBuiltIn) {
+  const isInCopy = (id) => copy.calendars.some((calendar) => calendar.id === id);
+  const isLinkedHere = (id) => singleOf(held, 'settings').linkedListIds.includes(id);
+  const linked = withLinks(
+    copy,
+    (id) => isInCopy(id) === isBuiltIn('event'),
+    isBuiltIn('reminder') ? isInCopy : isLinkedHere,
+  );
+  const records = isBuiltIn('event') ? linked : awaitingConfirmation(linked, held);
+
+  const links = linksOf(records);
+  const { knownCalendars } = singleOf(records, 'settings');
+  const isJoining = links.length === 0 || links.some((id) => knownCalendars[id] === null);
+  const staying = isSameFamily(held, copy) ? held.participants : [];
+  return {
+    ...records,
+    participants: mergeData({ participants: [...copy.participants, ...staying] }).participants,
+    sharing: [{ ...singleOf(held, 'sharing'), isJoining, isRestored: true }],
+    deletedItems: [],
+  };
+}

@@ -1,0 +1,56 @@
+// The way back from a whole change: a "merge", a "replace", a "restore" or the "sample".
+import { bySharedType } from '../sharing/sharedData';
+import { resumeSharing } from '../sharing/syncChannel';
+import { familyOf, singleOf, withEventsOwed } from './everything';
+import { readRecord } from './recordTypes';
+
+/** The app makes records of these types by itself, so they alone are not worth going back to. */
+const SET_UP_TYPES = ['settings', 'sharing', 'calendars'];
+
+/** The whole change that writes these records, with an Undo if they take the place of anything. */
+export function undoable(way, held, records) {
+  const isWorthKeeping = (type) => !SET_UP_TYPES.includes(type) && held[type].length > 0;
+  if (!Object.keys(records).some(isWorthKeeping)) return { records };
+  return { records, undo: { way, name: familyOf(held)?.name ?? 'The earlier family' } };
+}
+
+export const cameByInvitation = ({ way }) => way === 'merge' || way === 'replace';
+
+/** Version 1.0.0 kept the replaced records and links inside `replacedFamily`, with no snapshot. */
+export const recordsKeptInline = ({ records, links }, held) => ({
+  ...bySharedType((type) => (records[type] ?? []).flatMap((one) => readRecord(type, one) ?? [])),
+  settings: [{ ...singleOf(held, 'settings'), ...links }],
+});
+
+/** An invitation changes only the links among the settings, so the others stay as they are now. */
+function settingsWithLinksOf(kept, held) {
+  const { linkedCalendarIds, untickedCalendarIds, linkedListIds, knownCalendars } = singleOf(
+    kept,
+    'settings',
+  );
+  const links = { linkedCalendarIds, untickedCalendarIds, linkedListIds, knownCalendars };
+  return [{ ...singleOf(held, 'settings'), ...links }];
+}
+
+/** The built-in calendars and lists that went with the sample return beside those made since. */
+function builtInWithRemovedOf(kept, held) {
+  const isGone = (id) => !held.calendars.some((calendar) => calendar.id === id);
+  const entries = (type) => [...held[type], ...kept[type].filter((one) => isGone(one.calendarId))];
+  return {
+    calendars: [...held.calendars, ...kept.calendars.filter(({ id }) => isGone(id))],
+    events: entries('events'),
+    reminders: entries('reminders'),
+  };
+}
+
+/** The records that lead back from what is `held` to what was `kept` before the last change. */
+export const undoneRecords = (held, kept) => ({
+  ...kept,
+  ...(cameByInvitation(held.replacedFamily[0]) && {
+    settings: settingsWithLinksOf(kept, held),
+    ...(kept.calendars && builtInWithRemovedOf(kept, held)),
+  }),
+  mealPlan: withEventsOwed(held.mealPlan, kept.mealPlan),
+  sharing: [resumeSharing(singleOf(held, 'sharing'), singleOf(kept, 'sharing'))],
+  replacedFamily: [],
+});

@@ -1,0 +1,92 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openApp, pass, press, restartApp } from '../../test/app';
+import { device, isIos } from '../../test/device';
+import { disk } from '../../test/disk';
+import { files } from '../../test/files';
+import { FAMILY, storedEvent } from '../../test/household';
+import { dinner } from '../../test/invitations';
+import { KITCHEN, reminder } from '../../test/kitchen';
+import { readDeviceId } from '../api/thisDevice';
+
+const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+
+async function saveCopy(stored) {
+  await openApp({ stored });
+  await press('Settings', 'tab');
+  await press('Save a copy');
+  return files.shared.at(-1);
+}
+
+async function restore(text) {
+  files.offer(text);
+  await press('Restore a copy');
+  await press('Restore');
+}
+
+test('a copy has neither the sync id nor the channel', async () => {
+  const channel = { familyId: 'family', calendarId: 'home', identity: '/Home' };
+  const copy = await saveCopy({ sharing: [{ channel }] });
+  expect(disk.records('participants')).toMatchObject([{ id: readDeviceId() }]);
+  expect(copy).not.toContain(readDeviceId());
+  expect(copy).not.toContain('channel');
+});
+
+test('on another phone, no calendar is read or written until its link is confirmed', async () => {
+  const builtIn = { calendars: KITCHEN.calendars.slice(-1), reminders: [reminder('Milk')] };
+  const copy = await saveCopy({
+    ...KITCHEN,
+    calendars: [],
+    mealPlan: [dinner(16, 'Soup')],
+    ...(!isIos && builtIn),
+  });
+  screen.unmount();
+  disk.reset();
+  device.reset();
+  const events = [storedEvent('Layoffs', '2027-06-15T10:00', '2027-06-15T11:00')];
+  await openApp({ stored: null, events });
+  await restore(copy);
+
+  shows('You have restored The Testers.');
+  expect(disk.records('members')).toEqual(FAMILY.members);
+  expect(disk.records('settings')[0].linkedListIds).toEqual(isIos ? [] : ['groceries']);
+  expect(
+    device.calls.filter(([name]) => /listEvents|createEvent|listReminders/.test(name)),
+  ).toEqual([]);
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Show it' })[0]);
+  await pass();
+  expect(device.events.map(({ title }) => title)).toEqual(['Layoffs', 'Soup']);
+});
+
+test('on the same phone a restore keeps the confirmed links, and can be undone', async () => {
+  const copy = await saveCopy();
+  await press('Dark', 'radio');
+  await restore(copy);
+  expect(screen.getByRole('radio', { name: 'Dark' })).not.toBeChecked();
+  expect(disk.records('settings')[0].knownCalendars).toMatchObject({ home: '/Home' });
+
+  await press('Undo the restore');
+  await press('Go back');
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+test('a damaged or oversized copy changes nothing', async () => {
+  const copy = await saveCopy();
+  const before = new Map(disk.values);
+  files.offer(copy.slice(0, -9));
+  await press('Restore a copy');
+  shows(/cut short/);
+  files.offer(copy.padEnd(20_000_001));
+  await press('Choose another file');
+  shows(/at most 20 MB/);
+  expect(disk.values).toEqual(before);
+});
+
+test('a family that cannot be read is restored from a copy', async () => {
+  const copy = await saveCopy();
+  disk.values.set('fcc/family', 'rubble');
+  await restartApp();
+  await restore(copy);
+  shows('The Testers');
+  expect(screen.queryByText(/could not be/)).toBeNull();
+});
