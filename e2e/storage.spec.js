@@ -14,9 +14,7 @@ test('two tabs that save in the same instant keep both changes', async ({ page, 
   for (const tab of Object.values(tabs)) await tab.goto('/shopping');
 
   for (const round of rounds) {
-    const stars = Object.entries(tabs).map(([title, tab]) =>
-      button(tab, `Star ${title} ${round}`),
-    );
+    const stars = Object.entries(tabs).map(([title, tab]) => button(tab, `Star ${title} ${round}`));
     for (const star of stars) await expect(star).toBeVisible();
     const instant = Date.now() + 600;
     const clickAt = (element, time) => {

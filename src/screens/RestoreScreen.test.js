@@ -7,6 +7,7 @@ import { FAMILY, storedEvent } from '../../test/household';
 import { dinner } from '../../test/invitations';
 import { KITCHEN, reminder } from '../../test/kitchen';
 import { readDeviceId } from '../api/thisDevice';
+import { MINUTE } from '../utils/days';
 
 const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
@@ -54,7 +55,7 @@ test('on another phone, no calendar is read or written until its link is confirm
   ).toEqual([]);
 
   fireEvent.press(screen.getAllByRole('button', { name: 'Show it' })[0]);
-  await pass();
+  await pass(MINUTE);
   expect(device.events.map(({ title }) => title)).toEqual(['Layoffs', 'Soup']);
 });
 

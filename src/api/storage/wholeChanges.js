@@ -61,9 +61,10 @@ async function dropSnapshots() {
   const value = await openValue('replacedFamily');
   if (value.problem) return;
   const kept = recordsIn(value)[0]?.snapshot;
+  const keptKeys = kept?.types.map((type) => snapshotKey(kept, type)) ?? [];
   for (const key of await AsyncStorage.getAllKeys()) {
-    const [name, id] = key.split(SNAPSHOT_INFIX);
-    if (name.startsWith(KEY_PREFIX) && id && id !== kept?.id) await AsyncStorage.removeItem(key);
+    const isSnapshot = key.startsWith(KEY_PREFIX) && key.includes(SNAPSHOT_INFIX);
+    if (isSnapshot && !keptKeys.includes(key)) await AsyncStorage.removeItem(key);
   }
 }
 
