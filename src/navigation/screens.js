@@ -8,6 +8,7 @@ import FamilyScreen from '../screens/FamilyScreen';
 import InviteAcceptScreen from '../screens/InviteAcceptScreen';
 import ItemEditorScreen from '../screens/ItemEditorScreen';
 import ListEditorScreen from '../screens/ListEditorScreen';
+import MakeRoomScreen from '../screens/MakeRoomScreen';
 import MealEditorScreen from '../screens/MealEditorScreen';
 import MealsScreen from '../screens/MealsScreen';
 import MemberEditorScreen from '../screens/MemberEditorScreen';
@@ -16,6 +17,7 @@ import PasteNoteScreen from '../screens/PasteNoteScreen';
 import RecipeEditorScreen from '../screens/RecipeEditorScreen';
 import RecipeScreen from '../screens/RecipeScreen';
 import RecipesScreen from '../screens/RecipesScreen';
+import RestoreScreen from '../screens/RestoreScreen';
 import RoutinesScreen from '../screens/RoutinesScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import ShoppingListsScreen from '../screens/ShoppingListsScreen';
@@ -47,6 +49,7 @@ export const SHEETS = {
   InviteAccept: () => InviteAcceptScreen,
   ItemEditor: () => ItemEditorScreen,
   ListEditor: () => ListEditorScreen,
+  MakeRoom: () => MakeRoomScreen,
   MealEditor: () => MealEditorScreen,
   MemberEditor: () => MemberEditorScreen,
   Month: () => MonthScreen,
@@ -54,6 +57,7 @@ export const SHEETS = {
   Recipe: () => RecipeScreen,
   RecipeEditor: () => RecipeEditorScreen,
   Recipes: () => RecipesScreen,
+  Restore: () => RestoreScreen,
   ShoppingLists: () => ShoppingListsScreen,
   StarterChecklist: () => StarterChecklistScreen,
   Summary: () => SummaryScreen,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH, SPACE } from '../../config/theme';
 import { themedStyles, useIsTablet } from '../../hooks/useTheme';
+import { useMakeRoomFor } from '../records/useMakeRoom';
 import Button from './Button';
 import Label from './Label';
 import Notice from './Notice';
@@ -31,6 +32,7 @@ const Sheet = ({
   const { goBack } = useNavigation();
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
+  const makeRoom = useMakeRoomFor(error);
   const inset = isTablet ? 0 : bottom;
   const { scrollRef, faultyFields, noteAttempt } = useProblemScroll();
 
@@ -54,7 +56,9 @@ const Sheet = ({
         </Label>
         {action && <Button kind="primary" style={styles.action} {...action} onPress={act} />}
       </Row>
-      {error && <Notice message={error.message} action={errorAction} style={styles.error} />}
+      {error && (
+        <Notice message={error.message} action={errorAction ?? makeRoom} style={styles.error} />
+      )}
       {scrolls ? (
         <ScrollArea ref={scrollRef} contentStyle={{ paddingBottom: SPACE.l + inset }}>
           <FaultyFieldsContext value={faultyFields}>{children}</FaultyFieldsContext>
