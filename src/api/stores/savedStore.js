@@ -1,5 +1,4 @@
 import { toBuiltInFields } from '../../domain/calendar/storedEvents';
-import { BUILT_IN_TYPES } from '../../domain/records/recordTypes';
 import { describeProblem, readRecords, writeRecords } from '../storage';
 import { createBuiltInStore } from './builtInStore';
 import { plainStore } from './plainStore';
@@ -30,9 +29,3 @@ export const SAVED_STORE = {
   ...plainStore(api, TRAITS, toBuiltInFields),
   deleteReminders: api.deleteReminders,
 };
-
-export async function eraseBuiltInStore() {
-  for (const type of Object.keys(BUILT_IN_TYPES)) {
-    await writeRecords(type, new Map((await read(type)).map(({ id }) => [id, null])));
-  }
-}
