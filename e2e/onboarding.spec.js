@@ -19,7 +19,7 @@ test('check 1: onboarding with one member leads to an empty Today', async ({ pag
 });
 
 test('the sample family fills today, and clearing it leads back to the start', async ({ page }) => {
-  await openApp(page, '/', { stored: null });
+  await openApp(page, '/', { stored: null, now: '2027-06-16T09:00:00+01:00' });
   await button(page, 'Try a sample family').tap();
   await expect(
     page.getByRole('button', { name: /^Maya: Dentist, 10:00 – 11:00, conflict/ }),
