@@ -7,8 +7,8 @@ import Card from '../common/Card';
 import Label from '../common/Label';
 import Notice from '../common/Notice';
 import Row from '../common/Row';
+import ReplacedFamily from '../records/ReplacedFamily';
 import Participants from './Participants';
-import ReplacedFamily from './ReplacedFamily';
 import SyncChoice from './SyncChoice';
 
 const SharingSection = () => {
