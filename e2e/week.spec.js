@@ -2,7 +2,7 @@ const { storedEvent } = require('../test/household');
 const { PHONE, button, expect, openApp, openTab, test } = require('./support/app');
 const { centreOf, fingerOn } = require('./support/finger');
 const { storedRecords } = require('./support/storage');
-const { blocks, slotPoint } = require('./support/week');
+const { blocks, rails, slotPoint } = require('./support/week');
 
 const event = (title, day, start, end, fields) =>
   storedEvent(title, `2027-06-${day}T${start}+01:00`, `2027-06-${day}T${end}+01:00`, fields);
@@ -13,47 +13,90 @@ const CALL = event('Call', 15, '10:30', '11:30');
 const openWeek = (page, ...events) => openApp(page, '/week', { stored: { events } });
 const title = (page) => page.getByRole('heading', { level: 1 });
 
-test('check 2: two overlapping events sit side by side, each with a badge', async ({ page }) => {
+test('a tap in a member’s column starts their event at that time', async ({ page }) => {
   await openWeek(page);
   const { x, y } = await slotPoint(page, 'Cleo', 10.2);
   await page.touchscreen.tap(x, y);
   await expect(page.getByLabel('Start time')).toHaveValue('10:00');
   await expect(page.getByRole('checkbox', { name: 'Cleo', exact: true })).toBeChecked();
-  await page.getByLabel('Title').fill('Dentist');
-  await button(page, 'Save').tap();
-  const alone = await blocks(page, 'Dentist').boundingBox();
-
-  await button(page, 'Add event').tap();
-  await page.getByLabel('Title').fill('Piano');
-  await page.getByLabel('Start time').fill('10:30');
-  await expect(page.getByLabel('End time')).toHaveValue('11:30');
-  await page.getByRole('checkbox', { name: 'Cleo', exact: true }).tap();
-  await expect(
-    page.getByText('Clashes with Dentist (Cleo, Tue 15 Jun, 10:00 – 11:00).'),
-  ).toBeVisible();
-  await button(page, 'Save').tap();
-
-  await expect(blocks(page).getByTestId('conflict-badge')).toHaveCount(2);
-  const [first, second] = [
-    await blocks(page, 'Dentist').boundingBox(),
-    await blocks(page, 'Piano').boundingBox(),
-  ];
-  expect(Math.abs(first.width - alone.width / 2)).toBeLessThan(1);
-  expect(second.x).toBeGreaterThanOrEqual(first.x + first.width);
-  expect(second.x + second.width).toBeCloseTo(alone.x + alone.width, 0);
-  expect(await storedRecords(page, 'events')).toHaveLength(2);
 });
 
-test('check 3: moving one event clear of the other removes both badges', async ({ page }) => {
-  await openWeek(page, DENTIST, CALL);
-  await expect(button(page, '1 conflict')).toBeVisible();
-  await blocks(page, 'Call').tap();
-  await page.getByLabel('Start time').fill('11:00');
-  await button(page, 'Save').tap();
+for (const [form, viewport, bars] of [
+  ['a wide day', { width: 1180, height: 820 }, blocks],
+  ['a captioned day', { width: 820, height: 1180 }, rails],
+]) {
+  test.describe(`on ${form}`, () => {
+    test.use({ viewport });
 
-  await expect(blocks(page, 'Call')).toHaveAccessibleName('Call, Tue 15 Jun, 11:00 – 12:00, Ana');
-  await expect(page.getByTestId('conflict-badge')).toHaveCount(0);
-  await expect(button(page, '1 conflict')).toHaveCount(0);
+    test('check 2: two overlapping events sit side by side, each with a badge', async ({
+      page,
+    }) => {
+      async function draftForCleo(name, start) {
+        await button(page, 'Add event').tap();
+        await page.getByLabel('Title').fill(name);
+        await page.getByLabel('Start time').fill(start);
+        await page.getByRole('checkbox', { name: 'Cleo', exact: true }).tap();
+      }
+      const cleos = { calendarId: 'home', notes: '[family: cleo]' };
+      await openWeek(page, event('Gym', 15, '14:00', '15:00', cleos));
+      await draftForCleo('Dentist', '10:00');
+      await button(page, 'Save').tap();
+      await draftForCleo('Piano', '10:30');
+      await expect(page.getByLabel('End time')).toHaveValue('11:30');
+      await expect(
+        page.getByText('Clashes with Dentist (Cleo, Tue 15 Jun, 10:00 – 11:00).'),
+      ).toBeVisible();
+      await button(page, 'Save').tap();
+
+      await expect(blocks(page).getByTestId('conflict-badge')).toHaveCount(2);
+      const [first, second, alone] = await Promise.all(
+        ['Dentist', 'Piano', 'Gym'].map((name) => bars(page, name).boundingBox()),
+      );
+      expect(Math.abs(first.width - alone.width / 2)).toBeLessThan(1);
+      expect(second.x).toBeGreaterThanOrEqual(first.x + first.width);
+      expect(second.x + second.width).toBeCloseTo(alone.x + alone.width, 0);
+      expect(await storedRecords(page, 'events')).toHaveLength(3);
+    });
+
+    test('check 3: moving one event clear of the other removes both badges', async ({ page }) => {
+      await openWeek(page, DENTIST, CALL);
+      await expect(button(page, '1 conflict')).toBeVisible();
+      await blocks(page, 'Call').tap();
+      await page.getByLabel('Start time').fill('11:00');
+      await button(page, 'Save').tap();
+
+      await expect(blocks(page, 'Call')).toHaveAccessibleName(
+        'Call, Tue 15 Jun, 11:00 – 12:00, Ana',
+      );
+      await expect(page.getByTestId('conflict-badge')).toHaveCount(0);
+      await expect(button(page, '1 conflict')).toHaveCount(0);
+    });
+  });
+}
+
+test('the hours stay where they were when the week’s first day changes', async ({ page }) => {
+  await openWeek(page, event('Shift', 15, '04:00', '12:00'), event('Late', 15, '21:00', '22:00'));
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'Sunday' }).tap();
+  await openTab(page, 'Week');
+  await expect(title(page)).toHaveText('13 – 19 June');
+  await expect(blocks(page, 'Shift').getByText('Shift')).toBeInViewport({ ratio: 0.99 });
+  await expect(blocks(page, 'Late')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a week with more rows of banners still shows 06:00 to 22:00', async ({ page }) => {
+  const banners = [...'ABC'].map((name) =>
+    storedEvent(name, '2027-06-22', '2027-06-23', { allDay: true }),
+  );
+  await openWeek(
+    page,
+    ...banners,
+    event('Early', 22, '06:00', '07:00'),
+    event('Late', 22, '21:30', '22:00'),
+  );
+  await button(page, 'Next week').tap();
+  await expect(blocks(page, 'Late')).toBeInViewport({ ratio: 0.95 });
+  await expect(blocks(page, 'Early')).toBeInViewport({ ratio: 0.95 });
 });
 
 test('06:00 to 22:00 is in view, and a hint leads to what lies outside', async ({ page }) => {
@@ -97,13 +140,14 @@ for (const [name, viewport] of Object.entries({
     await openWeek(page, DENTIST, event('Later', 22, '10:00', '11:00'));
     const finger = await fingerOn(page);
     const start = await centreOf(blocks(page, 'Dentist'));
+    const monday = await button(page, 'Monday 14 June').boundingBox();
     const from = { x: viewport.width * 0.9, y: 500 };
 
     await finger.swipe(from, { x: viewport.width * 0.3, y: 510 });
     await expect(title(page)).toHaveText(/21 – 27 Jun/);
     await expect
-      .poll(async () => (await centreOf(blocks(page, 'Later'))).x)
-      .toBeCloseTo(start.x, 0);
+      .poll(async () => (await button(page, 'Monday 21 June').boundingBox()).x)
+      .toBeCloseTo(monday.x, 0);
     await expect(blocks(page)).toHaveCount(1);
 
     await finger.swipe(from, { ...from, y: 420 });

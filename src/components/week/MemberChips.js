@@ -4,9 +4,9 @@ import { RADIUS, SPACE, TEXT_SIZES, TOUCH_SIZE } from '../../config/theme';
 import { sum } from '../../domain/week/boxes';
 import { textWidth } from '../../domain/week/fitText';
 import { useInitials } from '../../hooks/useInitials';
-import { useTheme } from '../../hooks/useTheme';
+import { useIsTablet, useTheme } from '../../hooks/useTheme';
 import { selectMembers } from '../../redux/slices/family/family';
-import { memberChosen, selectChosenMember } from '../../redux/slices/week/weekSlice';
+import { dayWidened, memberChosen, selectChosenMember } from '../../redux/slices/week/weekSlice';
 import { inkOf, lineOf, tintOf } from '../../utils/color';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
@@ -30,12 +30,19 @@ export function chipsWidth(members, fontScale, { size, padding } = SNUG) {
 const MemberChips = ({ room }) => {
   const dispatch = useDispatch();
   const theme = useTheme();
+  const isTablet = useIsTablet();
   const { fontScale } = useWindowDimensions();
   const members = useSelector(selectMembers);
   const chosen = useSelector(selectChosenMember);
   const initialsOf = useInitials();
   const named = [ROOMY, SNUG].find((look) => chipsWidth(members, fontScale, look) <= room);
   const { size, padding } = named ?? SNUG;
+
+  function choose(memberId) {
+    dispatch(memberChosen(memberId));
+    // One member's week needs no wide day, except on a phone, which keeps its own.
+    if (isTablet) dispatch(dayWidened(null));
+  }
 
   return (
     <View style={styles.chips}>
@@ -53,7 +60,7 @@ const MemberChips = ({ room }) => {
             role="checkbox"
             aria-label={`Only ${member.name}`}
             aria-checked={isChosen}
-            onPress={() => dispatch(memberChosen(isChosen ? null : member.id))}
+            onPress={() => choose(isChosen ? null : member.id)}
             style={[styles.chip, look]}
           >
             <Label bold size={size} style={{ color }}>

@@ -20,6 +20,9 @@ const WISHES = [
 ];
 const INITIAL_WIDTH = 18;
 
+/** How far a badge may stand above its block to keep clear of the title. */
+const BADGE_RISES = [6, BADGE_SIZE - 3, BADGE_SIZE - 1];
+
 function wishedWidth({ person, clusters }, { block, isNamed }, view) {
   const { textScale } = view;
   const head = isNamed
@@ -53,7 +56,7 @@ const everything = (tiles) =>
 
 /** On one of the block's corners, where it hides no word. */
 function withBadge(block, tiles, dayWidth) {
-  const corners = [block.top - BADGE_SIZE / 2, block.top - BADGE_SIZE + 1, bottomOf(block) - 8]
+  const corners = [...BADGE_RISES.map((rise) => block.top - rise), bottomOf(block) - BADGE_SIZE / 2]
     .flatMap((top) => [rightOf(block) - BADGE_SIZE, block.left].map((left) => ({ left, top })))
     .map((corner) => ({ ...corner, width: BADGE_SIZE, height: BADGE_SIZE }));
   const frame = { left: 0, top: 0, width: dayWidth, height: Infinity };
