@@ -1,5 +1,6 @@
 // An ordinary write changes only the records that it names, on top of what the key holds at that
 // moment, so it never undoes another tab or drops what it cannot read.
+import { byteLength } from '../../utils/text';
 import { createWriteLog } from './tabs';
 import { enqueue, nextValue, openValue, recordsIn, toRow, writeValue } from './values';
 import { hasPendingChange, keyToRead } from './wholeChanges';
@@ -34,6 +35,8 @@ function applyChanges(type, rows, changes) {
   return next;
 }
 
+const bytesOf = (due) => byteLength(JSON.stringify(due.map((changes) => [...changes.values()])));
+
 /**
  * Saves a Map of changes by record key: null removes the record, and `{ record, fields }` sets
  * those fields, or adds the whole record if it is not stored.
@@ -46,7 +49,11 @@ export const writeRecords = (type, changes) =>
     if (await hasPendingChange()) throw new Error('An unfinished change is being taken back.');
 
     const rows = due.reduce((held, next) => applyChanges(type, held, next), before.rows);
-    await writeValue(type, before, nextValue(type, before, rows, writeLog.sign(before.writers)));
+    const value = nextValue(type, before, rows, {
+      writers: writeLog.sign(before.writers),
+      bytesAtMost: (before.bytesAtMost ?? Infinity) + bytesOf(due),
+    });
+    await writeValue(type, before, value);
     writeLog.add(type, changes);
   });
 

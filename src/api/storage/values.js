@@ -48,8 +48,16 @@ export async function openValue(type, key = storageKey(type)) {
 export const writeText = (key, text) =>
   AsyncStorage.setItem(key, text).catch((error) => Promise.reject(explained(error)));
 
-/** The value with these rows that is to follow `before`. Throws if it may not be written. */
-export function nextValue(type, before, rows, writers = before.writers) {
+/**
+ * The value with these rows that is to follow `before`. Throws if it may not be written. Counting
+ * a long text's bytes is slow, and is spared while `bytesAtMost` is within the limit.
+ */
+export function nextValue(
+  type,
+  before,
+  rows,
+  { writers = before.writers, bytesAtMost = Infinity } = {},
+) {
   const { label } = RECORD_TYPES[type];
   if (before.problem === 'newer') {
     throw new Error(`A newer version of the app saved the ${label}. Update the app.`);
@@ -57,11 +65,12 @@ export function nextValue(type, before, rows, writers = before.writers) {
   const records = rows.map((row) => row.stored);
   const text = JSON.stringify({ v: FORMAT_VERSION, records, writers });
   const isGrowing = text.length > (before.text?.length ?? 0);
-  if (isGrowing && byteLength(text) > LIMITS.storedBytes) {
+  const bytes = bytesAtMost <= LIMITS.storedBytes ? bytesAtMost : byteLength(text);
+  if (isGrowing && bytes > LIMITS.storedBytes) {
     const megabytes = LIMITS.storedBytes / 1e6;
     throw new StorageFullError(`The ${label} would pass the limit of ${megabytes} MB.`);
   }
-  return { text, rows, writers };
+  return { text, rows, writers, bytesAtMost: bytes };
 }
 
 export async function writeValue(type, before, value) {

@@ -11,6 +11,7 @@ import {
 } from '../../redux/records/storageSlice';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
+import Row from '../common/Row';
 import { useMakeRoom } from './useMakeRoom';
 
 /** Tells of a failed save, or else of the first thing that could not be read. */
@@ -25,8 +26,11 @@ const StorageNotices = () => {
 
   if (saveError) {
     return (
-      <Notice message={`Not saved. ${saveError}`} action={retry} style={styles.notice}>
-        {isFull && <Button {...makeRoom} />}
+      <Notice message={`Not saved. ${saveError}`} style={styles.notice}>
+        <Row wrap>
+          <Button {...retry} />
+          {isFull && <Button {...makeRoom} />}
+        </Row>
       </Notice>
     );
   }

@@ -100,6 +100,17 @@ test('a key is not written past its limit', async () => {
   expect(disk.records('recipes')).toEqual([]);
 });
 
+test('a key that grows save by save stops at its limit', async () => {
+  const store = await openStore();
+  for (let id = 0; id < 16; id++) {
+    await dispatched(
+      store,
+      records.recipes.saved({ id: `${id}`, name: 'Big', steps: 'é'.repeat(49_900) }),
+    );
+  }
+  expect(disk.records('recipes')).toHaveLength(15);
+});
+
 test('a failed save is shown, and retried by itself', async () => {
   await openApp();
   await press('Settings', 'tab');
