@@ -93,7 +93,8 @@ export function readFamilyFile(kind, text, { types, readOne }) {
   for (const type of types) {
     records[type] = type in file.records ? readList(kind, type, file.records[type], readOne) : [];
   }
-  if (living(records.family).length !== 1) throw damaged(kind, 'it must hold exactly one family');
+  records.family = living(records.family);
+  if (records.family.length !== 1) throw damaged(kind, 'it must hold exactly one family');
   return { ...file, records };
 }
 

@@ -53,8 +53,11 @@ export function sampleRecords({ weekStart, today, now }) {
   );
 }
 
-/** They are known by their titles, because version 1.0.0 gave them random ids. */
 function sampleCollectionIds(calendars) {
+  const ids = [CALENDAR, ...LISTS].map(({ id }) => id);
+  if (calendars.some(({ id }) => ids.includes(id))) return ids;
+
+  // Version 1.0.0 gave them random ids, so its sample is known by the titles.
   const [calendar, ...lists] = [CALENDAR, ...LISTS].map(({ title, entityType }) =>
     calendars.find((one) => one.title === title && one.entityType === entityType),
   );
