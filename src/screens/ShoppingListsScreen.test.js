@@ -51,3 +51,11 @@ onBuiltInStore('a built-in list is deleted with its items, after a question', as
   expect(disk.records('settings')).toMatchObject([{ linkedListIds: [] }]);
   expect(screen.queryByRole('checkbox', { name: 'Groceries' })).toBeNull();
 });
+
+onBuiltInStore('Undo says why an item of a deleted list does not come back', async () => {
+  await press('Close');
+  for (const name of ['Edit Milk', 'Delete item', 'Lists', EDIT, 'Delete list', 'Delete', 'Undo']) {
+    await press(name);
+  }
+  expect(screen.getByText(/^“Milk” cannot be shown again/)).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import {
   deleteFailed,
   itemsDeleted,
   selectHasListed,
+  selectItem,
   shoppingReadRequested,
 } from './shoppingSlice';
 
@@ -18,9 +19,10 @@ const { saved, removed, selectAll, selectOne } = records.deletedItems;
 export const deleteItem = ({ id, listId }) => saved({ id, listId });
 
 export const undoDelete = (item) => (dispatch, getState) => {
-  // Another browser tab finishes the delete when it starts.
-  if (!selectOne(getState(), item.id)) throw new Error(`“${item.title}” is deleted for good.`);
   dispatch(removed(item.id));
+  if (!selectItem(getState(), item.id)) {
+    throw new Error(`“${item.title}” cannot be shown again: it or its list has gone since.`);
+  }
 };
 
 const deleteFromList = (listId, isUnwanted) => async (dispatch) => {
