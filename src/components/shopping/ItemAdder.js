@@ -8,6 +8,7 @@ import Button from '../common/Button';
 import Field from '../common/Field';
 import Row from '../common/Row';
 import TextField from '../common/TextField';
+import { useMakeRoomFor } from '../records/useMakeRoom';
 import CategoryField from './CategoryField';
 
 const BLANK = { title: '', category: null };
@@ -17,6 +18,8 @@ const ItemAdder = ({ listId }) => {
   const dispatch = useDispatch();
   const [draft, setDraft] = useState(BLANK);
   const [problem, setProblem] = useState();
+  const [failure, setFailure] = useState(null);
+  const makeRoom = useMakeRoomFor(problem && failure);
   const { title } = draft;
   const isValid = !itemTitleProblem(title);
   const suggested = useSelector((state) => isValid && selectSuggestedCategory(state, title));
@@ -29,12 +32,14 @@ const ItemAdder = ({ listId }) => {
 
   async function add() {
     setProblem(itemTitleProblem(title));
+    setFailure(null);
     if (!isValid) return;
     setDraft(BLANK);
     try {
       await dispatch(addItem(listId, { title, category }));
     } catch (error) {
       setProblem(`“${tidy(title)}” was not added. ${error.message}`);
+      setFailure(error);
       setDraft((next) => (next.title === '' ? draft : next));
     }
   }
@@ -56,6 +61,7 @@ const ItemAdder = ({ listId }) => {
           <Button kind="primary" label="Add" onPress={add} />
         </Row>
       </Field>
+      {makeRoom && <Button {...makeRoom} />}
       {isValid && (
         <CategoryField value={category} onChange={(one) => setDraft({ title, category: one })} />
       )}
