@@ -125,6 +125,10 @@ export async function goOnline(phones, { alter, rounds = 3 } = {}) {
   }
 }
 
+/** Ids decide which phone carries what, so fixed ones make every run alike. */
+const fixDeviceId = ({ files }, index) =>
+  files.texts.set(`${files.api.Paths.cache}/device-id`, `phone-000${index}`);
+
 /** The first phone has the test family and invites the others. All then sync, and are in step. */
 export async function formFamily(phones, stored) {
   jest.useFakeTimers({
@@ -133,9 +137,11 @@ export async function formFamily(phones, stored) {
   });
   const [host, ...guests] = phones;
   await host.install({ ...FAMILY, ...stored });
+  fixDeviceId(host, 0);
   await host.run(host.invite());
   for (const guest of guests) {
     await guest.install();
+    fixDeviceId(guest, phones.indexOf(guest));
     const file = new guest.files.api.File(guest.files.offer(host.files.shared[0]));
     const invitation = await guest.readInvitationFile(file);
     await guest.run(guest.acceptInvitation(invitation, { way: 'replace', namesakes: [] }));
