@@ -11,14 +11,15 @@ import Tile from './Tile';
  * position, the views of the week that the page held before are reused.
  */
 const DayBody = ({ placed: { agenda, column, rails, tiles }, view }) => {
-  const day = { agenda, dayName: formatShortDay(agenda.day), view };
+  const { day, start, end } = agenda;
+  const date = { day, start, end, name: formatShortDay(day) };
   return (
     <View style={[styles.day, { left: column.left + DAY_INSET, width: column.width - DAY_INSET }]}>
       {tiles.map((tile, position) => (
-        <Tile key={position} tile={tile} {...day} />
+        <Tile key={position} tile={tile} date={date} view={view} />
       ))}
       {rails.map((rail, position) => (
-        <Rail key={position} rail={rail} {...day} />
+        <Rail key={position} rail={rail} date={date} view={view} />
       ))}
       {agenda.isToday && <NowLine tiles={tiles} minuteHeight={view.minuteHeight} />}
     </View>

@@ -25,7 +25,7 @@ function dateIn({ width, isWide }, weekday, number, textScale) {
 const LaneHead = ({ lane: { person, left, width }, view }) => {
   const fontSize = GRID_TEXT.note[0] * view.textScale;
   const fits = (text) => textWidth(text, fontSize) <= width;
-  const { ink: color, line: borderColor } = view.palette.get(person.id);
+  const { ink: color, line: borderColor } = view.palette[person.id];
   return (
     <GridText
       style={[styles.head, { left: left + 1, width: width - 1, fontSize, color, borderColor }]}

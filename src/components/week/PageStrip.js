@@ -1,14 +1,19 @@
 import { memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Inert from '../common/Inert';
 import { PagesContext } from './Pages';
+import { useTabStops } from './useTabStops';
 
 const PageBox = memo(function PageBox({ number, isShown, week, view, width, Page }) {
   return (
-    <Inert when={!isShown} style={[styles.page, { left: number * width, width }]}>
+    <View
+      ref={useTabStops(isShown)}
+      collapsable={false}
+      aria-hidden={!isShown || undefined}
+      style={[styles.page, { left: number * width, width }]}
+    >
       <Page week={week} view={view} />
-    </Inert>
+    </View>
   );
 });
 

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeOnDay } from '../../domain/week/spoken';
+import { isSame } from '../../utils/collections';
 import { boxStyle } from './boxStyle';
 import ConflictBadge from './ConflictBadge';
 
@@ -7,15 +9,15 @@ const SPOKEN = { accessible: true, role: 'img' };
 const SILENT = { 'aria-hidden': true };
 
 /** A thin bar that says who and when. It is read out only on a slim day, which has no captions. */
-const Rail = ({ rail, agenda, dayName, view }) => (
+const Rail = ({ rail, date, view }) => (
   <View
     testID="event-block"
-    aria-label={describeOnDay(rail.piece.event, agenda, dayName, view)}
+    aria-label={describeOnDay(rail.piece.event, date, view)}
     {...(rail.isSpoken ? SPOKEN : SILENT)}
     style={[
       styles.rail,
       rail.badge && styles.raised,
-      { ...boxStyle(rail), backgroundColor: view.palette.get(rail.person.id).line },
+      { ...boxStyle(rail), backgroundColor: view.palette[rail.person.id].line },
     ]}
   >
     {rail.badge && <ConflictBadge style={[styles.badge, boxStyle(rail.badge, rail)]} />}
@@ -28,4 +30,4 @@ const styles = StyleSheet.create({
   badge: { position: 'absolute' },
 });
 
-export default Rail;
+export default memo(Rail, isSame);

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FONTS, RADIUS } from '../../config/theme';
+import { isSame } from '../../utils/collections';
 import { glyphOf, ICON_FONT } from '../common/iconFont';
 import Tap from '../common/Tap';
 import { boxStyle } from './boxStyle';
@@ -11,8 +13,8 @@ import { TILE_KINDS } from './tileKinds';
 const UNSPOKEN = { 'aria-hidden': true, tabIndex: -1 };
 
 /** Draws a tile of `domain/week`: a block, a caption, a meal or a count. */
-const Tile = ({ tile, agenda, dayName, view }) => {
-  const { testID, label, open, colors } = TILE_KINDS[tile.kind](tile, agenda, dayName, view);
+const Tile = ({ tile, date, view }) => {
+  const { testID, label, open, colors } = TILE_KINDS[tile.kind](tile, date, view);
   return (
     <Tap
       testID={testID}
@@ -29,7 +31,7 @@ const Tile = ({ tile, agenda, dayName, view }) => {
       {tile.texts.map((text, index) => (
         <GridText
           key={index}
-          numberOfLines={text.lines}
+          numberOfLines={text.isWhole ? undefined : text.lines}
           style={[
             styles.part,
             styles[text.role],
@@ -57,4 +59,4 @@ const styles = StyleSheet.create({
   count: { textAlign: 'center' },
 });
 
-export default Tile;
+export default memo(Tile, isSame);

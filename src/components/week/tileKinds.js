@@ -1,7 +1,7 @@
 import { describeCount, describeMeal, describeOnDay } from '../../domain/week/spoken';
 
-const eventParts = ({ piece: { event } }, agenda, dayName, view) => ({
-  label: describeOnDay(event, agenda, dayName, view),
+const eventParts = ({ piece: { event } }, date, view) => ({
+  label: describeOnDay(event, date, view),
   open: () => view.actions.openEvent(event),
 });
 
@@ -13,31 +13,31 @@ export const countColors = (hasConflict, { colors }) =>
 
 /** For each kind of tile: its `testID`, its spoken `label`, how to `open` it and its `colors`. */
 export const TILE_KINDS = {
-  block(tile, agenda, dayName, view) {
-    const { fill, tint, ink } = view.palette.get(tile.person.id);
+  block(tile, date, view) {
+    const { fill, tint, ink } = view.palette[tile.person.id];
     return {
-      ...eventParts(tile, agenda, dayName, view),
+      ...eventParts(tile, date, view),
       testID: 'event-block',
       colors: { ground: fill, text: view.theme.colors.onFill, tail: tint, onTail: ink },
     };
   },
-  caption(tile, agenda, dayName, view) {
-    const { tint, ink } = view.palette.get(tile.person.id);
+  caption(tile, date, view) {
+    const { tint, ink } = view.palette[tile.person.id];
     return {
-      ...eventParts(tile, agenda, dayName, view),
+      ...eventParts(tile, date, view),
       testID: 'event-caption',
       colors: { ground: tint, text: view.theme.colors.text, note: ink },
     };
   },
-  meal: ({ piece: { meal } }, { day }, dayName, { theme, hour12, actions }) => ({
+  meal: ({ piece: { meal } }, { day, name }, { theme, hour12, actions }) => ({
     testID: 'meal-slot',
-    label: describeMeal(meal, dayName, hour12),
+    label: describeMeal(meal, name, hour12),
     open: () => actions.openMeal(day, meal.slot),
     colors: { ground: theme.colors.meal, text: theme.colors.text },
   }),
-  count: ({ pieces, hasConflict }, { day }, dayName, { theme, actions }) => ({
+  count: ({ pieces, hasConflict }, { day, name }, { theme, actions }) => ({
     testID: 'more-events',
-    label: describeCount(`+${pieces.length} more`, dayName, hasConflict),
+    label: describeCount(`+${pieces.length} more`, name, hasConflict),
     open: () => actions.openDay(day),
     colors: countColors(hasConflict, theme),
   }),

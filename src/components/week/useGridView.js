@@ -28,7 +28,7 @@ const selectChoices = (state) => ({
 });
 
 const paletteOf = (people, theme) =>
-  new Map(
+  Object.fromEntries(
     people.map(({ id, color }) => [
       id,
       {

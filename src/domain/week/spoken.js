@@ -4,8 +4,9 @@ import { describeEvent, timesOnDay } from '../calendar/eventText';
 import { namesOf, peopleOf } from '../family/members';
 import { slotById } from '../meals/plan';
 
-export const describeOnDay = (event, agenda, dayName, { members, hour12 }) =>
-  describeEvent(event, dayName, timesOnDay(event, agenda, hour12), ...whoAndWhere(event, members));
+/** `date` is a day's `name`, `start` and `end`. */
+export const describeOnDay = (event, date, { members, hour12 }) =>
+  describeEvent(event, date.name, timesOnDay(event, date, hour12), ...whoAndWhere(event, members));
 
 export const whoAndWhere = (event, members) =>
   [namesOf(peopleOf(event.memberIds, members)), event.location].filter(Boolean);
