@@ -15,14 +15,14 @@ export const selectEntries = createSelector(
   },
 );
 
+const selectWritableIds = createSelector(
+  selectShownCalendars,
+  (calendars) => new Set(calendars.filter((one) => one.isWritable).map((one) => one.id)),
+);
+
 const selectLinks = createSelector(
-  [selectOwners, selectMemberAliases, records.eventTags.selectByKey, selectShownCalendars],
-  (owners, aliases, tags, calendars) => ({
-    owners,
-    aliases,
-    tags,
-    writableIds: new Set(calendars.filter((one) => one.isWritable).map((one) => one.id)),
-  }),
+  [selectOwners, selectMemberAliases, records.eventTags.selectByKey, selectWritableIds],
+  (owners, aliases, tags, writableIds) => ({ owners, aliases, tags, writableIds }),
 );
 
 /** The family's events by start. */
