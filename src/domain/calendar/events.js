@@ -18,9 +18,8 @@ const PRIVATE_TEXTS = { title: 'Private', notes: '', location: '' };
 export const entryKey = ({ calendarId, id, start }) => `${calendarId}|${id}|${start}`;
 
 /** The marker outranks this device's tag, except where the marker cannot be changed. */
-export function namedMemberIds(entry, marker, tags, isWritable) {
+export function namedMemberIds(entry, marker, tag, isWritable) {
   const marked = markedMemberIds(marker);
-  const tag = tags[entry.id];
   const isOwnTag = tag && (tag.calendarId ?? entry.calendarId) === entry.calendarId;
   const tagged = isOwnTag ? tag.memberIds : null;
   return isWritable ? (marked ?? tagged) : (tagged ?? marked);
@@ -30,11 +29,11 @@ export function namedMemberIds(entry, marker, tags, isWritable) {
 const asOneLine = (location) => location.split('\n').map(tidy).filter(Boolean).join(', ');
 
 /** The reading that `uniteCopies` takes, or null for a meal or a carrier. */
-function readEntry(entry, { owners, aliases, tags, writableIds }) {
+function readEntry(entry, tag, { owners, aliases, writableIds }) {
   const marker = splitMarker(entry.notes);
   if (marker.name !== null && marker.name !== 'family') return null;
   const isWritable = writableIds.has(entry.calendarId);
-  const namedIds = (namedMemberIds(entry, marker, tags, isWritable) ?? [])
+  const namedIds = (namedMemberIds(entry, marker, tag, isWritable) ?? [])
     .map((id) => aliases.get(id))
     .filter(Boolean);
   const texts = {
@@ -67,16 +66,18 @@ function readEntry(entry, { owners, aliases, tags, writableIds }) {
 }
 
 // An unchanged entry gives the very same event again, so one edit does not remake thousands.
-const readerFor = weakMapMemoize((links) => weakMapMemoize((entry) => readEntry(entry, links)));
+const readerFor = weakMapMemoize((owners, aliases, writableIds) =>
+  weakMapMemoize((tag, entry) => readEntry(entry, tag, { owners, aliases, writableIds })),
+);
 
 /**
- * The family's events, from entries sorted by start. Meals and carriers are left out.
- * `links` has `owners` by calendar, member `aliases`, local `tags` and the `writableIds`.
+ * The family's events, from entries sorted by start. Meals and carriers are left out. It takes the
+ * `owners` by calendar, the members' `aliases`, this device's `tags` and the `writableIds`.
  */
-export function deriveEvents(entries, links) {
-  const read = readerFor(links);
-  // The memoizer must not see the index and the list that `map` passes along.
-  return flagConflicts(uniteCopies(entries.map((entry) => read(entry)).filter(Boolean)));
+export function deriveEvents(entries, { owners, aliases, tags, writableIds }) {
+  const read = readerFor(owners, aliases, writableIds);
+  const readings = entries.map((entry) => read(tags[entry.id], entry)).filter(Boolean);
+  return flagConflicts(uniteCopies(readings));
 }
 
 /** `{ day, start, end, events }` for `count` days from `day` on. */

@@ -116,7 +116,10 @@ test('notes in HTML show as their text, and a location as one line', () => {
 test('unchanged entries give the very same events, united and conflicting ones too', () => {
   const entries = ['a1', 'a2', 'a1', 'free'].map((calendarId, at) => entryOf({ calendarId }, at));
   const before = deriveEvents(entries, LINKS);
-  const [, ...after] = deriveEvents([entryOf({ start: 1, end: 2 }, 9), ...entries], LINKS);
+  const [, ...after] = deriveEvents([entryOf({ start: 1, end: 2 }, 9), ...entries], {
+    ...LINKS,
+    tags: { e9: { memberIds: ['b'] } },
+  });
   expect(after.map((event) => before.indexOf(event))).toEqual([0, 1]);
 });
 
