@@ -36,7 +36,7 @@ test('a term’s lesson is entered once, then skipped, moved, changed and ended 
   await page.getByLabel('Repeat until').fill('2027-07-22');
   await expect(
     page.getByText('Clashes with Piano on 3 of 6 dates, first on 1 July.'),
-  ).toBeVisible();
+  ).toBeInViewport({ ratio: 1 });
   await expectAccessible(page, 'the Repeat row');
   await button(page, 'Save').tap();
   await expect(lesson('Thu 17 Jun')).toBeVisible();

@@ -235,6 +235,16 @@ describe('an event in two calendars', () => {
     expect(device.events).toEqual(left);
   });
 
+  test('warns before notes that the editor did not show are replaced', async () => {
+    const noted = [dentist({ notes: 'Floss' }), { ...events[1], notes: 'Park\n[family: ana]' }];
+    await openEditor(/^Dentist/, { events: noted });
+    type('Notes', 'Floss twice');
+    await save();
+    expectText(/They differ in their notes, which this replaces/);
+    await answer('Only in Ana’s calendar');
+    expect(sentUpdates()).toEqual([{ notes: 'Floss twice' }]);
+  });
+
   test('says which copy is read-only', async () => {
     const readOnly = calendar('ben-calendar', 'School', { allowsModifications: false });
     await openAndMove({ calendars: [...CALENDARS.slice(0, 2), readOnly] });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { RADIUS, SPACE, TOUCH_SIZE } from '../../config/theme';
+import { RADIUS, TOUCH_SIZE } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { selectWeekStartsOn } from '../../redux/slices/settings/settings';
 import { toggled } from '../../utils/collections';
@@ -42,10 +42,9 @@ const WeekdaysField = ({ label, weekdays, onChange, children, ...field }) => {
 
 const useStyles = themedStyles(({ colors, shadow }) =>
   StyleSheet.create({
-    days: { gap: SPACE.xs },
+    days: { justifyContent: 'space-between', columnGap: 0 },
     day: {
-      flexGrow: 1,
-      minWidth: TOUCH_SIZE,
+      minWidth: '13.5%',
       minHeight: TOUCH_SIZE,
       alignItems: 'center',
       justifyContent: 'center',

@@ -1,12 +1,29 @@
 // Before an event is changed or deleted, the user says in which calendars, and how far along its
 // series. An `option` is `{ copy, calendarName, scopes }`, where `scopes` are those that are safe.
 import { listed } from '../../utils/text';
-import { otherWeekdaysNote } from './editingRights';
+import { announcedScope, otherWeekdaysNote } from './editingRights';
 
 const SCOPE_LABELS = { this: 'This event', following: 'This and following', all: 'All events' };
 
-export const SAVING = { verb: 'Change', kind: 'primary', needsConfirming: false };
-export const DELETING = {
+/** The editor shows one copy's notes and location, so saving to all could replace others unseen. */
+function overwriteWarning(event, edited) {
+  const differing = ['location', 'notes'].filter(
+    (name) =>
+      edited.includes(name) &&
+      event.copies?.some((copy) => copy[name] && copy[name] !== event[name]),
+  );
+  return differing.length > 0 && `They differ in their ${listed(differing)}, which this replaces.`;
+}
+
+/** The job of saving the `edited` fields. A scope that the editor has announced is not asked for. */
+export const savingJob = (event, rights, edited) => ({
+  verb: 'Change',
+  kind: 'primary',
+  effect: overwriteWarning(event, edited),
+  announcedScope: announcedScope(event, rights),
+});
+
+export const DELETING_JOB = {
   verb: 'Delete',
   kind: 'danger',
   needsConfirming: true,
@@ -44,8 +61,8 @@ const scopeQuestion = ({ copy, scopes }) => ({
 });
 
 /**
- * Puts the questions that a job, SAVING or DELETING, needs to `ask`. Resolves with the chosen
- * options, each with its `scope`, or with null if the user cancels. None is chosen if none is safe.
+ * Asks the questions that a job needs. Resolves with the chosen options, each with its `scope`; with
+ * none if the job is safe in none; or with null if the user cancels.
  */
 export async function chooseTargets(job, event, options, ask) {
   const put = ({ notes = [], choices }) =>

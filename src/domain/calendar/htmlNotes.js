@@ -5,10 +5,15 @@ const BLOCKS = 'p|div|li|ul|ol|tr|table|h[1-6]|blockquote|pre|hr';
 const INLINE =
   'a|b|i|u|s|em|strong|strike|span|font|small|sub|sup|code|center|img|wbr|td|th|tbody|thead|o:p|html|html-blob|body|meta';
 
-const tagsOf = (names) => `</?(?:${names})(?:\\s+[\\w:-]+\\s*=[^<>]*|\\s*/?)>`;
+const TAG_END = '(?:\\s+[\\w:-]+\\s*=[^<>]*|\\s*/?)>';
+
+const tagsOf = (names) => `</?(?:${names})${TAG_END}`;
 
 const SIGN_OF_HTML = new RegExp(`${tagsOf('br')}|</(?:${BLOCKS}|${INLINE})>`, 'i');
-const UNSEEN = /<!--[^]*?(?:-->|$)|<!doctype[^<>]*>|<(head|style|script)\b[^]*?(?:<\/\1>|$)/gi;
+const UNSEEN = new RegExp(
+  `<!--[^]*?(?:-->|$)|<!doctype[^<>]*>|<(head|style|script)${TAG_END}[^]*?(?:</\\1>|$)`,
+  'gi',
+);
 const LINK = /<a\s[^<>]*?href="(http[^"<>]*)"[^<>]*>([^<>]*)<\/a>/gi;
 const LINE_BREAK = new RegExp(`${tagsOf('br')}\\r?\\n?`, 'gi');
 const BLOCK_EDGES = new RegExp(`(?:${tagsOf(BLOCKS)}\\s*)+`, 'gi');

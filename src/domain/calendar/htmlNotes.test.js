@@ -12,6 +12,7 @@ test.each([
     '<html><head><style>p {}</style></head><body><!-- x --><p>Hi<o:p></o:p></p></body></html>',
     'Hi',
   ],
+  ['Ask <head teacher><br>by Friday', 'Ask <head teacher>\nby Friday'],
   ['<table><tr><td>Room</td><td>4</td></tr></table>', 'Room 4'],
   ['<p>Kit <TBC>, ask <a@example.com></p>', 'Kit <TBC>, ask <a@example.com>'],
 ])('%j reads as %j', (html, text) => {

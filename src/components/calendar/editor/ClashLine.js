@@ -1,5 +1,7 @@
 import { memo, useEffect, useMemo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { SPACE } from '../../../config/theme';
 import { datesWithClashes, rangeToCheck } from '../../../domain/calendar/clashes';
 import { describeClashes, describeSeriesClashes } from '../../../domain/calendar/eventText';
 import { firstYearOf } from '../../../domain/calendar/repeatForm';
@@ -28,13 +30,24 @@ const ClashLine = ({ draft, event }) => {
   }, [start, end, dispatch]);
 
   const dates = datesWithClashes(year.dates, draft.memberIds, events, event);
-  if (dates.every(({ clashes }) => clashes.length === 0)) return null;
-  if (dates.length === 1) {
-    return <Notice message={describeClashes(dates[0].clashes, draft.memberIds, members, hour12)} />;
-  }
-  // Until every date has been read, the count would be too low.
-  return hasRead ? <Notice message={describeSeriesClashes({ ...year, dates }, today)} /> : null;
+  const isSeries = dates.length > 1;
+  // Until every date of a series has been read, its count would be too low.
+  if ((isSeries && !hasRead) || dates.every(({ clashes }) => clashes.length === 0)) return null;
+  const message = isSeries
+    ? describeSeriesClashes({ ...year, dates }, today)
+    : describeClashes(dates[0].clashes, draft.memberIds, members, hour12);
+  // Under large text the message scrolls, so that it leaves room for the form.
+  return (
+    <ScrollView style={styles.place}>
+      <Notice message={message} style={styles.notice} />
+    </ScrollView>
+  );
 };
+
+const styles = StyleSheet.create({
+  place: { flexGrow: 0, flexShrink: 0, maxHeight: 160 },
+  notice: { marginHorizontal: SPACE.l, marginVertical: SPACE.m },
+});
 
 // A year of dates is not looked through again for each letter of the title.
 export default memo(ClashLine, isSame);

@@ -1,28 +1,31 @@
-import { clashDraftOf } from '../../../domain/calendar/clashes';
 import Button from '../../common/Button';
 import Row from '../../common/Row';
 import TextField from '../../common/TextField';
 import CalendarField from './CalendarField';
-import ClashLine from './ClashLine';
 import { FavoriteToggle } from './EventFavorites';
 import MembersField from './MembersField';
 import RepeatField from './RepeatField';
+import TimeFields from './TimeFields';
 
-/** The editor's fields below the title and the times. */
+/** The editor's fields below the title. */
 const EventDetails = ({ event, form, rights, isDraft, onDelete }) => {
-  const { values, problems, memberIds, choose } = form;
+  const { values, problems, choose } = form;
   const showsWords = !event?.isPrivate;
   return (
     <>
+      <TimeFields
+        form={values}
+        problem={problems.end}
+        highlighted={isDraft}
+        disabled={!rights.times}
+        onChange={choose}
+      />
       <RepeatField form={form} event={event} isLocked={!rights.rule} highlighted={isDraft} />
       <MembersField
         memberIds={values.memberIds}
         lockedIds={form.lockedIds}
         onChange={(ids) => choose({ memberIds: ids })}
       />
-      {memberIds.length > 0 && !values.allDay && (
-        <ClashLine draft={clashDraftOf(values, form.original, memberIds)} event={event} />
-      )}
       {showsWords && (
         <TextField
           label="Location"

@@ -1,14 +1,16 @@
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { GoneError } from '../../../api/collections';
+import { clashDraftOf } from '../../../domain/calendar/clashes';
 import { rightsFor } from '../../../redux/slices/calendar/eventEditing';
 import { selectAssistantOn } from '../../../redux/slices/settings/settings';
 import Sheet from '../../common/Sheet';
 import TextField from '../../common/TextField';
+import ClashLine from './ClashLine';
 import EditingLimits from './EditingLimits';
 import EventDetails from './EventDetails';
 import { FavoritePicker } from './EventFavorites';
 import SentenceField from './SentenceField';
-import TimeFields from './TimeFields';
 import { useDrafts } from './useDrafts';
 import { useEventForm } from './useEventForm';
 import { useEventWrites } from './useEventWrites';
@@ -16,14 +18,17 @@ import { useEventWrites } from './useEventWrites';
 /** Edits an existing `event`, or a new one in `slot`. */
 const EventEditor = ({ event, slot, isOverToday }) => {
   const hasAssistant = useSelector(selectAssistantOn);
+  // The sheet opens with its first fields, and the rest is drawn while it fades in.
+  const hasOpened = useDeferredValue(true, false);
   const rights = rightsFor(event);
   const form = useEventForm(event, slot);
   const drafts = useDrafts(form);
   const writes = useEventWrites({ event, form, rights, isOverToday });
-  const { values, problems, choose } = form;
+  const { values, problems, memberIds, choose } = form;
   const { isDraft } = drafts;
   // The form does not hold a private event's words, so it cannot take that one's place.
   const canSaveAsNew = form.error instanceof GoneError && Boolean(event) && !event.isPrivate;
+  const canClash = hasOpened && memberIds.length > 0 && !values.allDay;
 
   const save = () => (drafts.hasWaitingSentence() ? drafts.fillFromSentence() : writes.save());
 
@@ -35,6 +40,12 @@ const EventEditor = ({ event, slot, isOverToday }) => {
         disabled: form.isBusy,
         onPress: save,
       }}
+      fitsContent={false}
+      footer={
+        canClash && (
+          <ClashLine draft={clashDraftOf(values, form.original, memberIds)} event={event} />
+        )
+      }
       error={form.error}
       errorAction={
         canSaveAsNew ? { label: 'Save as a new event', onPress: writes.saveAsNew } : undefined
@@ -60,20 +71,15 @@ const EventEditor = ({ event, slot, isOverToday }) => {
         onChangeText={(title) => choose({ title })}
         onSubmitEditing={save}
       />
-      <TimeFields
-        form={values}
-        problem={problems.end}
-        highlighted={isDraft}
-        disabled={!rights.times}
-        onChange={choose}
-      />
-      <EventDetails
-        event={event}
-        form={form}
-        rights={rights}
-        isDraft={isDraft}
-        onDelete={writes.remove}
-      />
+      {hasOpened && (
+        <EventDetails
+          event={event}
+          form={form}
+          rights={rights}
+          isDraft={isDraft}
+          onDelete={writes.remove}
+        />
+      )}
     </Sheet>
   );
 };

@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { repeatOf, REPEATS, ruleFor, usualLastDay } from '../../../domain/calendar/repeatForm';
-import { themedStyles } from '../../../hooks/useTheme';
-import Card from '../../common/Card';
 import ChoiceField from '../../common/ChoiceField';
 import MomentInput from '../../common/MomentInput';
 import Row from '../../common/Row';
@@ -16,11 +14,10 @@ const ENDINGS = [
 
 /** How often a form's event repeats, on which days, and until when. */
 const RepeatChoices = ({ form, onChange }) => {
-  const styles = useStyles();
   const { rule } = form;
   const setUntil = (until) => onChange({ ...rule, until });
   return (
-    <Card style={styles.panel}>
+    <>
       <ChoiceField
         label="How often"
         options={HOW_OFTEN}
@@ -48,16 +45,13 @@ const RepeatChoices = ({ form, onChange }) => {
           )}
         </Row>
       )}
-    </Card>
+    </>
   );
 };
 
-const useStyles = themedStyles(({ colors }) =>
-  StyleSheet.create({
-    panel: { borderWidth: 1, borderColor: colors.line, boxShadow: 'none' },
-    ending: { alignItems: 'flex-end' },
-    endings: { flexShrink: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  ending: { alignItems: 'flex-end' },
+  endings: { flexShrink: 1 },
+});
 
 export default RepeatChoices;

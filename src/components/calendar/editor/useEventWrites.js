@@ -1,12 +1,11 @@
 import { useRef } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { copiesOf } from '../../../domain/calendar/copies';
-import { announcedScope } from '../../../domain/calendar/editingRights';
 import {
   chooseTargets,
-  DELETING,
+  DELETING_JOB,
   REPEAT_ELSEWHERE,
-  SAVING,
+  savingJob,
 } from '../../../domain/calendar/eventQuestions';
 import { onFirstDay } from '../../../domain/calendar/repeatForm';
 import { useAsk, useAttempt } from '../../../hooks/useFeedback';
@@ -78,7 +77,7 @@ export function useEventWrites({ event, form, rights, isOverToday }) {
   async function saveChanges() {
     if (!form.check()) return;
     const edit = { form: form.values, original: form.original };
-    const job = { ...SAVING, announcedScope: announcedScope(event, rights) };
+    const job = savingJob(event, rights, Object.keys(form.changes));
     const targets = await askForTargets(job, (copy) => scopesToSave(store.getState(), copy, edit));
     if (!targets) return;
     form.finishWith(async () => {
@@ -94,7 +93,7 @@ export function useEventWrites({ event, form, rights, isOverToday }) {
   }
 
   async function remove() {
-    const targets = await askForTargets(DELETING, scopesToDelete);
+    const targets = await askForTargets(DELETING_JOB, scopesToDelete);
     if (!targets) return;
     form.finishWith(() => writeEach(targets, ({ copy, scope }) => deleteEvent(copy, scope)));
   }
