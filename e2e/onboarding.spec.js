@@ -22,7 +22,7 @@ test('the sample family fills today, and clearing it leads back to the start', a
   await openApp(page, '/', { stored: null, now: '2027-06-16T09:00:00+01:00' });
   await button(page, 'Try a sample family').tap();
   await expect(
-    page.getByRole('button', { name: /^Maya: Dentist, 10:00 – 11:00, conflict/ }),
+    page.getByRole('button', { name: /^Maya: Dentist, 10:00 – 11:00, High Street, conflict/ }),
   ).toBeVisible();
 
   await openTab(page, 'Settings');
