@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { dayOf } from '../../../utils/days';
-import { refreshTimeZone } from '../../../utils/timeZone';
+import { refreshTimeZone } from '../../../utils/zones';
 
 function readClock() {
   refreshTimeZone();
