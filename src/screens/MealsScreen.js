@@ -5,13 +5,9 @@ import Page from '../components/common/Page';
 import MealCalendarNotice from '../components/meals/MealCalendarNotice';
 import MealDay from '../components/meals/MealDay';
 import { useTodayInView } from '../components/meals/useTodayInView';
+import WeekArrows from '../components/week/WeekArrows';
 import { selectToday } from '../redux/slices/clock/clockSlice';
-import {
-  returnedToToday,
-  selectShownWeek,
-  selectThisWeek,
-  turnWeek,
-} from '../redux/slices/week/weekSlice';
+import { returnedToToday, selectShownWeek, selectThisWeek } from '../redux/slices/week/weekSlice';
 import { daysFrom } from '../utils/days';
 import { formatWeek } from '../utils/format';
 
@@ -25,20 +21,9 @@ const MealsScreen = () => {
   const days = daysFrom(week, 7);
   const { pageProps, noteDayLayout } = useTodayInView(days, today);
 
-  const turnButton = (label, icon, count) => (
-    <Button
-      iconOnly
-      repeatable
-      icon={icon}
-      label={label}
-      onPress={() => dispatch(turnWeek(count))}
-    />
-  );
-
   const actions = (
     <>
-      {turnButton('Previous week', 'chevron-back', -1)}
-      {turnButton('Next week', 'chevron-forward', 1)}
+      <WeekArrows />
       <Button icon="book-outline" label="Recipes" onPress={() => navigate('Recipes')} />
     </>
   );
