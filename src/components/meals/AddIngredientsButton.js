@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { describeAdded } from '../../domain/shopping/items';
 import { useAsk, useToast } from '../../hooks/useFeedback';
@@ -33,7 +34,7 @@ const AddIngredientsButton = ({ recipe }) => {
   }
 
   return (
-    <Field problem={error?.message}>
+    <Field problem={error?.message} style={styles.field}>
       <Button
         icon="cart-outline"
         label="Add ingredients to shopping"
@@ -43,5 +44,7 @@ const AddIngredientsButton = ({ recipe }) => {
     </Field>
   );
 };
+
+const styles = StyleSheet.create({ field: { maxWidth: '100%' } });
 
 export default AddIngredientsButton;

@@ -18,8 +18,7 @@ const ItemAdder = ({ listId }) => {
   const dispatch = useDispatch();
   const [draft, setDraft] = useState(BLANK);
   const [problem, setProblem] = useState();
-  const [failure, setFailure] = useState(null);
-  const makeRoom = useMakeRoomFor(problem && failure);
+  const makeRoom = useMakeRoomFor(problem?.cause);
   const { title } = draft;
   const isValid = !itemTitleProblem(title);
   const suggested = useSelector((state) => isValid && selectSuggestedCategory(state, title));
@@ -31,22 +30,20 @@ const ItemAdder = ({ listId }) => {
   }
 
   async function add() {
-    setProblem(itemTitleProblem(title));
-    setFailure(null);
+    setProblem({ message: itemTitleProblem(title) });
     if (!isValid) return;
     setDraft(BLANK);
     try {
       await dispatch(addItem(listId, { title, category }));
     } catch (error) {
-      setProblem(`“${tidy(title)}” was not added. ${error.message}`);
-      setFailure(error);
+      setProblem({ message: `“${tidy(title)}” was not added. ${error.message}`, cause: error });
       setDraft((next) => (next.title === '' ? draft : next));
     }
   }
 
   return (
     <>
-      <Field problem={problem}>
+      <Field problem={problem?.message}>
         <Row>
           <TextField
             hideLabel

@@ -1,7 +1,7 @@
 import { reminders } from '../../../api/reminders';
-import { freeName } from '../../../domain/calendar/collectionNames';
 import { toItem } from '../../../domain/shopping/items';
 import { toggled, without } from '../../../utils/collections';
+import { tidy } from '../../../utils/text';
 import { checkAccess } from '../access/accessSlice';
 import { settingsChanged } from '../settings/settings';
 import { listChosen, listsRead, selectLinkedListIds, shoppingReadRequested } from './shoppingSlice';
@@ -20,8 +20,7 @@ export const toggleListLink = (id) => (dispatch, getState) =>
 
 /** Creates a list in the store, links it and shows it. Resolves with its id. */
 export const createList = (title) => async (dispatch) => {
-  const name = freeName(title, await reminders.listCollections());
-  const { id } = await reminders.createCollection(name);
+  const { id } = await reminders.createCollection(tidy(title));
   dispatch(toggleListLink(id));
   dispatch(listChosen(id));
   return id;
