@@ -21,3 +21,6 @@ export const LIST_ROW = {
   paddingY: 6,
   lineHeights: { title: 21, note: 17 },
 };
+
+/** The weeks that are kept drawn, counted from the one on screen. People mostly page forwards. */
+export const WEEKS_DRAWN = [-1, 0, 1, 2];

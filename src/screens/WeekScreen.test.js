@@ -117,21 +117,23 @@ test('a swipe turns the week, a short drag does not, and Today leads back', asyn
 });
 
 test('a turn reads only the week that comes into reach, and keeps the others', async () => {
-  const far = storedEvent('Far', '2027-07-05T10:00', '2027-07-05T11:00');
-  const across = storedEvent('Across', '2027-07-04T23:00', '2027-07-05T01:00');
+  const far = storedEvent('Far', '2027-07-12T10:00', '2027-07-12T11:00');
+  const across = storedEvent('Across', '2027-07-11T23:00', '2027-07-12T01:00');
   await showWeek({ events: [DENTIST, far, across] });
   const readEntries = jest.spyOn(calendar, 'readEntries');
   await press('Next week');
   await pass();
   expect(readEntries.mock.calls.map(([, ranges]) => ranges)).toEqual([
-    [rangeOfDays('2027-07-05', 7)],
+    [rangeOfDays('2027-07-12', 7)],
   ]);
   readEntries.mockRestore();
 
   for (const [turn, titles] of [
+    ['Next', []],
     ['Next', ['Across']],
     ['Next', ['Across', 'Far']],
     ['Previous', ['Across']],
+    ['Previous', []],
     ['Previous', []],
     ['Previous', ['Dentist']],
   ]) {

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DAY_INSET } from '../../domain/week/placeDay';
 import { formatShortDay } from '../../utils/format';
@@ -12,7 +12,7 @@ import Tile from './Tile';
  */
 const DayBody = ({ placed: { agenda, column, rails, tiles }, view }) => {
   const { day, start, end } = agenda;
-  const date = { day, start, end, name: formatShortDay(day) };
+  const date = useMemo(() => ({ day, start, end, name: formatShortDay(day) }), [day, start, end]);
   return (
     <View style={[styles.day, { left: column.left + DAY_INSET, width: column.width - DAY_INSET }]}>
       {tiles.map((tile, position) => (

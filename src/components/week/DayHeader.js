@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GRID_TEXT } from '../../config/week';
 import { widenedByTap } from '../../domain/week/columns';
 import { textWidth } from '../../domain/week/fitText';
+import { isSame } from '../../utils/collections';
 import { formatDay } from '../../utils/format';
 import Tap from '../common/Tap';
 import GridText from './GridText';
@@ -36,13 +37,13 @@ const LaneHead = ({ lane: { person, left, width }, view }) => {
 };
 
 /** A day's date, and on a wide day the heads of its columns. A tap widens the day, or goes back. */
-const DayHeader = ({ placed: { agenda, column, lanes }, index, leavesRoomForHeads, view }) => {
+const DayHeader = ({ day, isToday, column, lanes, index, leavesRoomForHeads, view }) => {
   const { theme, textScale, actions } = view;
   const { left, width, isWide } = column;
-  const fullDate = formatDay(agenda.day);
+  const fullDate = formatDay(day);
   const [weekday, number] = fullDate.split(' ');
   const [date, fontSize] = dateIn(column, weekday, number, textScale);
-  const color = agenda.isToday ? theme.colors.accent : theme.colors.text;
+  const color = isToday ? theme.colors.accent : theme.colors.text;
   const box = {
     left,
     width,
@@ -52,15 +53,15 @@ const DayHeader = ({ placed: { agenda, column, lanes }, index, leavesRoomForHead
   };
   return (
     <Tap
-      aria-label={agenda.isToday ? `${fullDate}, today` : fullDate}
+      aria-label={isToday ? `${fullDate}, today` : fullDate}
       aria-expanded={isWide}
       onPress={() => actions.widenDay(widenedByTap(index, isWide, view))}
       style={[styles.header, box]}
     >
       <GridText style={[styles.date, { fontSize, color }]}>{date}</GridText>
-      {isWide &&
-        leavesRoomForHeads &&
-        lanes.map((lane) => <LaneHead key={lane.person.id} lane={lane} view={view} />)}
+      {lanes.map((lane) => (
+        <LaneHead key={lane.person.id} lane={lane} view={view} />
+      ))}
     </Tap>
   );
 };
@@ -71,4 +72,4 @@ const styles = StyleSheet.create({
   head: { position: 'absolute', bottom: 0, borderBottomWidth: 3, textAlign: 'center' },
 });
 
-export default memo(DayHeader);
+export default memo(DayHeader, isSame);

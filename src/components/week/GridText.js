@@ -7,7 +7,7 @@ const GridText = ({ style, ...props }) => (
 );
 
 const styles = StyleSheet.create({
-  text: { fontFamily: FONTS.bold, includeFontPadding: false, userSelect: 'none' },
+  text: { fontFamily: FONTS.bold, includeFontPadding: false },
 });
 
 export default GridText;

@@ -5,6 +5,7 @@ import { RADIUS } from '../../config/theme';
 import { covers } from '../../domain/week/boxes';
 import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
 import { selectNow } from '../../redux/slices/clock/clockSlice';
+import { selectIsAwayFromToday } from '../../redux/slices/week/weekSlice';
 import { minutesOf } from '../../utils/days';
 import { useHubState } from '../hub/useHubState';
 
@@ -23,7 +24,8 @@ const NowLine = ({ tiles, minuteHeight }) => {
   const styles = useStyles();
   const top = minutesOf(useSelector(selectNow)) * minuteHeight;
   const { isNight } = useHubState();
-  const isStill = useReducedMotion() || isNight;
+  const isOffScreen = useSelector(selectIsAwayFromToday);
+  const isStill = useReducedMotion() || isNight || isOffScreen;
   const line = { left: 0, top: top - 1, width: Infinity, height: 2 };
   const crossesWords = tiles.some(({ texts }) => texts.some((text) => covers(line, text)));
   return (

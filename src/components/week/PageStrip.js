@@ -8,6 +8,7 @@ const PageBox = memo(function PageBox({ number, isShown, week, view, width, Page
   return (
     <View
       ref={useTabStops(isShown)}
+      testID="week-page"
       collapsable={false}
       aria-hidden={!isShown || undefined}
       style={[styles.page, { left: number * width, width }]}

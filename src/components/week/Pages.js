@@ -7,11 +7,12 @@ import {
   useState,
 } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { WEEKS_DRAWN } from '../../config/week';
 import { weekReached } from '../../redux/slices/calendar/calendarSlice';
 import { selectShownWeek } from '../../redux/slices/week/weekSlice';
 import { daysBetween, shiftDay } from '../../utils/days';
 
-const SLOTS = 3;
+const SLOTS = WEEKS_DRAWN.length;
 
 const slotOf = (number) => ((number % SLOTS) + SLOTS) % SLOTS;
 
@@ -39,7 +40,7 @@ const Pages = ({ view, onShow, children }) => {
     if (settledWeek) dispatch(weekReached());
   }, [settledWeek, dispatch]);
 
-  const neighbours = (settled ? [-1, 0, 1] : [])
+  const neighbours = (settled ? WEEKS_DRAWN : [])
     .map((step) => settled.shown + step)
     .filter((number) => slotOf(number) !== slotOf(shown));
   const pages = [shown, ...neighbours]

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RADIUS, SPACE } from '../../config/theme';
@@ -7,6 +6,7 @@ import { selectCalendarError, selectHasRead } from '../../redux/slices/calendar/
 import { selectShownAgenda } from '../../redux/slices/week/weekSelectors';
 import { selectIsList } from '../../redux/slices/week/weekSlice';
 import Label from '../common/Label';
+import { useSize } from './useSize';
 import WeekGrid from './WeekGrid';
 import WeekList from './WeekList';
 
@@ -27,17 +27,11 @@ const UnreadNote = () => {
 const WeekBoard = () => {
   const styles = useStyles();
   const isList = useSelector(selectIsList);
-  const [size, setSize] = useState(null);
+  const { size, ...measured } = useSize();
   const Week = isList ? WeekList : WeekGrid;
 
-  function measure({ nativeEvent: { layout } }) {
-    const { width, height } = layout;
-    // A hidden tab can measure as nothing.
-    if (width > 0 && (width !== size?.width || height !== size?.height)) setSize({ width, height });
-  }
-
   return (
-    <View testID="week-board" onLayout={measure} style={[styles.board, !isList && styles.card]}>
+    <View testID="week-board" {...measured} style={[styles.board, !isList && styles.card]}>
       {size && <Week size={size} />}
       <UnreadNote />
     </View>

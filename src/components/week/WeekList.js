@@ -7,7 +7,11 @@ import { selectCalendarError, selectHasRead } from '../../redux/slices/calendar/
 import { selectToday } from '../../redux/slices/clock/clockSlice';
 import { selectMembers } from '../../redux/slices/family/family';
 import { selectDaysOfWeek } from '../../redux/slices/week/weekSelectors';
-import { selectChosenMember, selectWeekResets } from '../../redux/slices/week/weekSlice';
+import {
+  selectChosenMember,
+  selectShownWeek,
+  selectWeekResets,
+} from '../../redux/slices/week/weekSlice';
 import DayCardPart, { CARD_PADDING } from './DayCardPart';
 import PageStrip from './PageStrip';
 import { useWeekActions } from './useWeekActions';
@@ -17,6 +21,7 @@ const layoutOf = (rows, index) => ({ index, offset: rows[index].top, length: row
 
 const Rows = ({ agendas, isRead, view }) => {
   const isSound = useSelector(selectCalendarError) === null;
+  const isShown = useSelector((state) => selectShownWeek(state) === agendas[0].day);
   const rows = useMemo(() => rowsOfWeek(agendas, view), [agendas, view]);
   const [firstIndex] = useState(() => openingIndex(rows, view.height));
   return (
@@ -31,7 +36,7 @@ const Rows = ({ agendas, isRead, view }) => {
       getItemLayout={layoutOf}
       initialScrollIndex={Math.min(firstIndex, rows.length - 1)}
       initialNumToRender={Math.ceil(view.height / TOUCH_SIZE) + 1}
-      windowSize={7}
+      windowSize={isShown ? 7 : 1}
       style={styles.scroller}
       contentContainerStyle={styles.cards}
     />

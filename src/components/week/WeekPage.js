@@ -11,10 +11,13 @@ const Head = ({ week, view }) => {
   const hasHeads = view.hasColumns && !view.chosen && columns.some((column) => column.isWide);
   return (
     <>
-      {days.map((placed, index) => (
+      {days.map(({ agenda, column, lanes }, index) => (
         <DayHeader
           key={index}
-          placed={placed}
+          day={agenda.day}
+          isToday={agenda.isToday}
+          column={column}
+          lanes={hasHeads && column.isWide ? lanes : []}
           index={index}
           leavesRoomForHeads={hasHeads}
           view={view}

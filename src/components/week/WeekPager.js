@@ -12,12 +12,14 @@ const WeekPager = ({ view, children }) => {
   return (
     <Pages view={view} onShow={showPage}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View collapsable={false} style={styles.pager}>
           {children({ position, width: view.pageWidth })}
         </View>
       </GestureDetector>
     </Pages>
   );
 };
+
+const styles = StyleSheet.create({ pager: { position: 'absolute', inset: 0, userSelect: 'none' } });
 
 export default WeekPager;
