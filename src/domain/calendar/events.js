@@ -61,6 +61,7 @@ function readEntry(entry, tag, { owners, aliases, writableIds }) {
     memberIds: unique([...(owners.get(entry.calendarId) ?? []), ...namedIds]),
     copies: null,
     conflict: false,
+    doubleBookedIds: null,
   };
   return { event, title: tidy(texts.title).toLowerCase(), notes: texts.notes.trim() };
 }
