@@ -14,7 +14,7 @@ export const comparable = (text) =>
 
 /** "1 event", "2 events". */
 export const counted = (count, noun, plural = `${noun}s`) =>
-  `${count.toLocaleString('en')} ${count === 1 ? noun : plural}`;
+  `${count < 1000 ? count : count.toLocaleString('en')} ${count === 1 ? noun : plural}`;
 
 /** "A", "A and B", "A, B and C". */
 export const listed = (names) =>

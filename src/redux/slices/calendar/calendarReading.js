@@ -1,6 +1,7 @@
 // The stores announce no changes, so the calendar is read again whenever it may have changed.
 import { createSelector, isAnyOf } from '@reduxjs/toolkit';
 import { calendar } from '../../../api/calendar';
+import { WEEKS_DRAWN } from '../../../config/week';
 import { rememberIdentities } from '../../../domain/calendar/calendarLinks';
 import { coalesced, createQueue } from '../../../utils/async';
 import { isSame, unique } from '../../../utils/collections';
@@ -31,12 +32,12 @@ import {
 import { selectShownWeek, selectThisWeek } from '../week/weekSlice';
 
 /** The neighbours are drawn ahead, and theirs are read ahead so that they are drawn only once. */
-const WEEKS_AROUND = 2;
+const WEEKS_READ = [WEEKS_DRAWN[0] - 1, ...WEEKS_DRAWN, WEEKS_DRAWN.at(-1) + 1];
 
 /** The weeks around the one on screen, and this and next week for Today and the summary, and a draft's. */
 function wantedRanges(state) {
-  const around = Array.from({ length: 2 * WEEKS_AROUND + 1 }, (_, index) =>
-    rangeOfDays(shiftDay(selectShownWeek(state), 7 * (index - WEEKS_AROUND)), 7),
+  const around = WEEKS_READ.map((step) =>
+    rangeOfDays(shiftDay(selectShownWeek(state), 7 * step), 7),
   );
   return [...around, rangeOfDays(selectThisWeek(state), 14), state.calendar.draftRange].filter(
     Boolean,
