@@ -5,9 +5,13 @@ import { splitNote } from './groceries/splitNote';
 
 export { categoryOf };
 
-/** The items of a pasted note, in order, as `{ title, category }`. Throws if it is too long. */
+/** A pasted note's items, in order, as `{ title, category, isDone }`. Throws if it is too long. */
 export function categorizeItems(text) {
   const problem = lengthProblem('A note', text, LIMITS.longText);
   if (problem) throw new Error(problem);
-  return splitNote(text).map((title) => ({ title, category: categoryOf(title) }));
+  return splitNote(text).map(({ title, aisle, isDone }) => ({
+    title,
+    category: categoryOf(title, aisle),
+    isDone,
+  }));
 }

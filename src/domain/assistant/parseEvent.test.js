@@ -15,7 +15,7 @@ const DAYS = table(`
   haircut this Friday => haircut | 11 Jun before 12 Jun
   haircut next Friday => haircut | 18 Jun before 19 Jun
   haircut Monday next week => haircut | 14 Jun before 15 Jun
-  haircut next week => haircut | 16 Jun before 17 Jun
+  panto Christmas Eve 2pm => panto | 24 Dec 14:00-15:00
   haircut a week on Friday => haircut | 18 Jun before 19 Jun
   jabs in 3 days => jabs | 12 Jun before 13 Jun
   jabs in two weeks at 9am => jabs | 23 Jun 9:00-10:00
@@ -71,6 +71,9 @@ const TIMES = table(`
   dinner Friday at 8 => dinner | 11 Jun 20:00-21:00
   party Sat 10pm-1am => party | 12 Jun 22:00-13 Jun 1:00
   taxi Friday night at 1am => taxi | 12 Jun 1:00-2:00
+  piano fri10am => piano | 11 Jun 10:00-11:00
+  piano Friday 3;30 => piano | 11 Jun 15:30-16:30
+  piano Friday at 3 30 => piano | 11 Jun 15:30-16:30
   shift Friday 8-8 => shift | 11 Jun 8:00-20:00
   work Friday 7-3 => work | 11 Jun 7:00-15:00
   night shift Friday 8-8 => night shift | 11 Jun 20:00-12 Jun 8:00
@@ -98,6 +101,7 @@ const TITLES = table(`
   buy sun cream Friday => buy sun cream | 11 Jun before 12 Jun
   update sat nav tomorrow => update sat nav | 10 Jun before 11 Jun
   Sunday lunch at 1 => Sunday lunch | 13 Jun 13:00-14:00
+  can you add a haircut Friday => haircut | 11 Jun before 12 Jun
   coffee morning Friday 10am => coffee morning | 11 Jun 10:00-11:00
   dentist, Friday, 3pm, bring forms => dentist, bring forms | 11 Jun 15:00-16:00
   🎂 CAFÉ TRIP (FRIDAY\u00a04–5PM) => 🎂 CAFÉ TRIP | 11 Jun 16:00-17:00
@@ -110,6 +114,8 @@ const NAMES = table(`
   Max has judo Friday => judo | 11 Jun before 12 Jun | Max
   pick up Max at 3 => pick up Max | 9 Jun 15:00-16:00 | Max
   Max's 7th birthday June 14 => Max's 7th birthday | 14 Jun before 15 Jun | Max
+  ring Harry's mum Friday => ring Harry's mum | 11 Jun before 12 Jun
+  bus Friday for Max's trip => bus for Max's trip | 11 Jun before 12 Jun | Max
   Dad away Friday => Dad away | 11 Jun before 12 Jun | Dad
   May ballet Friday 4pm => ballet | 11 Jun 16:00-17:00 | May
   ballet May 4-5pm => ballet | 9 Jun 16:00-17:00 | May
@@ -133,10 +139,12 @@ const REPEATS = table(`
   Swim Thursday 4pm until March => Swim | 10 Jun 16:00-17:00 | weekly Thu until 31 Mar 2028
   swim Thursday 4pm for 6 weeks => swim | 10 Jun 16:00-17:00 | weekly Thu until 21 Jul
   swim Thursdays 4pm from September => swim | 2 Sep 16:00-17:00 | weekly Thu
+  flute Monday's 4.30 starts 21 June => flute | 21 Jun 16:30-17:30 | weekly Mon
   swim Thursdays in July 4pm => swim | 1 Jul 16:00-17:00 | weekly Thu until 31 Jul
   swim Thursdays 4pm 6 Sep to 17 Dec => swim | 9 Sep 16:00-17:00 | weekly Thu until 17 Dec
   tablets every night at 8 for 5 days => tablets | 9 Jun 20:00-21:00 | daily until 13 Jun
   camp 2-6 August 9-3 daily => camp | 2 Aug 9:00-15:00 | daily until 6 Aug
+  camp 2-6 August 9-3 => camp | 2 Aug 9:00-15:00 | daily until 6 Aug
   camp every day next week => camp | 14 Jun before 15 Jun | daily until 20 Jun
   rent 1st of every month => rent | 1 Jul before 2 Jul | monthly
   Gran's birthday every Aug 30 => Gran's birthday | 30 Aug before 31 Aug | yearly
@@ -166,6 +174,8 @@ test.each([
   'dentist Friday 3pm 5pm',
   'dentist Friday morning 4pm',
   'dentist Friday 4-5pm for 2 hours',
+  'Dad away next week',
+  'school Mon-Fri 9-3',
   'dentist next month 3pm',
   'dentist Firday 3pm',
   'camp 16-14 June',
@@ -209,7 +219,11 @@ test.each([
   'swim Thursday until 20 July',
   'swim every Thursday 4pm until 31 June',
   'swim every Monday 4pm until 11 June',
-  'swim every Thursday 4pm x6',
+  'swim Thursday 4pm x6',
+  'swim Thursday 4pm this term',
+  'swim every Thursday from Easter',
+  'rent montly 1 July',
+  'Dad away Friday 6pm until 20 July',
   'taxi every Friday midnight',
 ])('refuses the repeat in "%s"', (text) => {
   expect(parse(text)).toBeNull();

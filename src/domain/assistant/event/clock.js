@@ -19,7 +19,7 @@ const SPOKEN_MINUTES = {
 const OFFSET = '(?:(?:a )?quarter|half|twenty[- ]five|twenty|ten|five)';
 // With digits, "10 to 4" is a range; so is "from ten to four".
 const SPOKEN = `(?:(?:${OFFSET}|\\d\\d?)[ -](?:past|after)|(?<!from )(?:${OFFSET}|2[05]) to|half)[ -]${HOUR}`;
-const DIGITS = `\\d{1,2}(?:[.:]\\d\\d(?::00)?|h\\d\\d| [0-5]\\d(?= ?${MERIDIEM}${END})(?<=[05]))|\\d{3,4}`;
+const DIGITS = `\\d{1,2}(?:[.:]\\d\\d(?::00)?|h\\d\\d| [0-5]\\d(?= ?${MERIDIEM}${END})(?<=[05])|(?<=at \\d\\d?) (?:15|30|45))|\\d{3,4}`;
 const SUFFIX = `(?: ?o'? ?clock)?(?: ?${MERIDIEM}|(?<=\\d)[ap]|(?<=\\d\\d[.:]?\\d\\d) ?(?:hrs|h))?(?:[ -]?ish)?`;
 
 /** One time of day, in any spelling. It captures nothing. */

@@ -49,7 +49,7 @@ export const dayOfMonthClue = (date) =>
 export const weekdayClue = (weekday) =>
   clueOf(RANK.weekday, (from) => shiftDay(from, (weekday - getDay(parseISO(from)) + 7) % 7));
 
-/** A stretch of days that a weekday can narrow down. Alone, it means `day`. */
+/** A stretch of days that a weekday can narrow down. Alone, it means `day`, if it has one. */
 const periodClue = (notBefore, lastDay, day) => ({
   rank: RANK.period,
   notBefore,

@@ -1,5 +1,6 @@
+import { anyOf } from '../../../utils/patterns';
 import { END, MARK, take } from './sentence';
-import { anyOf, MERIDIEM, MONTH, NOT_AN_HOUR, ORDINAL } from './words';
+import { MERIDIEM, MONTH, NOT_AN_HOUR, ORDINAL } from './words';
 
 const LABEL = anyOf(`years? yrs? grades? room rm level stage ages? aged under pages? chapters? unit
   gate platform terminal number no\\.? flat apt size table ward route episode part round version`);

@@ -1,17 +1,19 @@
 // Whatever the readers leave becomes the title. If part of it still looks like a date, a time or a
 // repeat, then the sentence says more about when than was understood.
+import { anyOf } from '../../../utils/patterns';
 import { RANK } from './clues';
 import { NAMED_DAY } from './keepTitleWords';
 import { isMisspeltDay, isMisspeltMonth } from './misspellings';
 import { contains, END, fold, MARK, START, TAKEN } from './sentence';
 import {
-  anyOf,
   COUNT,
   DATE_NUMBER,
+  DAY_PART,
   MONTH,
   NUMBER_START,
   NUMBER_WORD,
   ORDINAL,
+  ORDINAL_WORD,
   RANKED_THING,
   UNTIL,
 } from './words';
@@ -20,48 +22,78 @@ const DAY = `${MARK.day}+`;
 const TIME = `${MARK.time}+`;
 const WHEN = `[${MARK.day}${MARK.time}]+`;
 const UNIT = `${anyOf('day night week wk weekend fortnight month year term')}s?`;
-const NUMBER = `(?<!\\b(?:for|of) )${NUMBER_START}(?:\\d[\\d.:/-]*|${NUMBER_WORD})`;
+const NUMBER = anyOf(`(?<!\\b(?:for|of)_)${NUMBER_START}(?:\\d[\\d.:/-]*|${NUMBER_WORD})`);
 
-const REPEAT =
-  anyOf(`every(?:day)? each_(?:other_|${COUNT}_)?${UNIT} alternat(?:e|ing) weekdays? weeknights?
-  (?:bi-?)?(?:week|month)ly daily yearly quarterly repeat(?:s|ing) recurring school_(?:days|nights)
-  (?:once|twice|times|\\d_?x|x_?\\d)_(?:an?_|per_)${UNIT} per_${UNIT} term[-_]?time`);
+const REPEAT = [
+  anyOf(`every(?:day)? alternat(?:e|ing) weekdays? weeknights? (?:bi-?)?(?:week|month)ly daily
+    yearly quarterly repeat(?:s|ing) recurring school_(?:days|nights) term[-_]?time`),
+  `(?:each|per) (?:other |${COUNT} )?${UNIT}`,
+  `(?:once|twice|times|\\d ?x|x ?\\d) an? ${UNIT}`,
+  `(?:annual|repeat|this term)\\W*$|again ${DAY}`,
+  `${WHEN},? (?:x ?\\d+|${COUNT} (?:weeks|times))`,
+];
+
 // Limits to a repeat that a rule cannot hold.
-const REPEAT_LIMIT =
-  anyOf(`except excl(?:uding)? apart but not unless only during skip(?:ping)? most some
-  untill? till? through ending ends start(?:s|ing) term holidays (?:in|over|this|all|for)_(?:the_)?(?:summer|winter|spring|autumn|fall|season)
-  (?:${COUNT}|this|next|odd|even|other)_(?:more_)?(?:${UNIT}|times|sessions|lessons|classes) x_?\\d+ \\d+_?x
-  (?:day|end|start|beginning|middle|first|last)_${DAY} week_[ab]`);
+const REPEAT_LIMIT = [
+  anyOf('except excl(?:uding)? apart but not unless only during skip(?:ping)? most some'),
+  anyOf('through ending ends term holidays easter christmas 20\\d\\d week_[ab]'),
+  `start(?:s|ing)(?! (?:on |at )?(?:the )?${TAKEN})`,
+  `(?:in|over|this|all|for) (?:the )?${anyOf('summer winter spring autumn fall season')}`,
+  `(?:${COUNT}|this|next|odd|even|other) (?:more )?(?:${UNIT}|times|sessions|lessons|classes)`,
+  'x ?\\d+|\\d+ ?x',
+  // "Last day of every month".
+  `[a-z]+ of ${DAY}`,
+  // Weekdays by their initials.
+  'mwf|tth|(?:m|tu?|w)[/-](?:w|th?|f)',
+];
 
 // Words that change the meaning of the day or time beside them.
-const MODIFIER =
-  anyOf(`${UNIT}_(?:before|after|from|of|following|commencing|beginning)_(?:the_)?${DAY}
-  (?:after|w/c|following|last|next|first|second|third|fourth|other|\\d${ORDINAL})_(?:the_)?${DAY}
-  (?:or|not|except|instead_of)_(?:on_|at_|the_|maybe_)?${WHEN} ${WHEN},?_or
-  ${DAY}_(?:before|after)(?!_(?:school|nursery|work|breakfast|lunch|tea|dinner|bed|${TIME}))
-  ${UNIT}_(?:ago|later|earlier)
-  (?:hours?|mins?|minutes)_(?:before|after|to|past)_${TIME}
-  (?:moved?|changed?|rescheduled?|postponed?|swap(?:ped)?)_(?:.*_)?from_${WHEN}
-  ${TIME}_(?:[ecmp][sd]?t|gmt|utc|bst|ces?t|eastern|central|pacific|(?:uk|us|their)_time)`);
-// A number that belongs to no word: "Friday at 3 30", "12 3pm".
-const STRAY_NUMBER = `${WHEN},? ${NUMBER}(?=$|[,.]| ${TAKEN})|${NUMBER}[ -]+${TIME}|${WHEN}[-/:.]\\d+`;
+const MODIFIER = [
+  `${UNIT} (?:before|after|from|of|following|commencing|beginning) (?:the )?${DAY}`,
+  `(?:after|w/c|following|last|next|other|${ORDINAL_WORD}|\\d${ORDINAL}) (?:the )?${DAY}`,
+  `(?:or|not|except|instead of) (?:on |at |the |maybe )?${WHEN}|${WHEN},? or`,
+  `${DAY} (?:before|after)(?! (?:school|nursery|work|breakfast|lunch|tea|dinner|bed|${TIME}))`,
+  `${DAY} fortnight|${UNIT} (?:ago|later|earlier)`,
+  `(?:hours?|mins?|minutes) (?:before|after|to|past) ${TIME}`,
+  `(?:moved?|changed?|rescheduled?|postponed?|swap(?:ped)?) (?:.* )?from ${WHEN}`,
+  `${TIME} (?:[ecmp][sd]?t|gmt|utc|bst|ces?t|eastern|central|pacific|(?:uk|us|their) time)`,
+];
+
+// A number that belongs to no word: "Friday at 3 20", "12 3pm".
+const STRAY_NUMBER = [
+  `${WHEN},? ${NUMBER}(?=$|[,.]| ${TAKEN})`,
+  `${NUMBER}[ -]+${TIME}|${WHEN}[-/:.]\\d+`,
+];
+
+// An end that no reader could place: "until half term".
+const UNREAD_END = [
+  `(?:untill?|till?) \\w+|for (?:a few|several) ${UNIT}`,
+  '(?:all|for the(?: rest of the)?) (?:week|weekend|month|term|summer|year)',
+];
 
 // With no time read, these may be one.
-const UNREAD_TIME = `${NUMBER} (?:on )?${TAKEN}|${DAY},? ${NUMBER}|(?:at|${UNTIL}) ${NUMBER}|${NUMBER_START}\\d\\d?(?:[-:.;]\\d\\d?[a-z]*| ?[ap][mn]\\w?)`;
+const UNREAD_TIME = [
+  `${NUMBER} (?:(?:on )?${TAKEN}|${DAY_PART})`,
+  `(?:${DAY},?|at|${UNTIL}) ${NUMBER}`,
+  `${NUMBER_START}\\d\\d?(?:[-:.]\\d\\d?[a-z]*| ?[ap]m\\w?|[ap]n)`,
+];
+
 // With no full date read, these may say which week or month is meant.
-const UNREAD_PERIOD = anyOf(`(?<!\\b(?:for|about)_)(?:next|last)_(?:week|month|year|term)
-  (?:in|of|early|mid|late|next|to|through)_${MONTH} (?:in|during|over)_(?:the_)?(?:half[-_]term|holidays)
-  ${DAY},?_(?!may)${MONTH}`);
+const UNREAD_PERIOD = [
+  '(?<!\\b(?:for|about) )(?:next|last) (?:week|month|year|term)',
+  `(?:in|of|early|mid|late|next|to|through) ${MONTH}|${DAY},? (?!may)${MONTH}`,
+  '(?:in|during|over) (?:the )?(?:half[- ]term|holidays)',
+];
+
 // With no day read, these may be one.
-const UNREAD_DAY =
-  anyOf(`this_(?:week|month|year|term) next end_of_(?:the_)?(?:week|month|term) weekend
-  some_?(?:time|day) soon (?:christmas|xmas)_(?:day|eve) boxing_day new_year'?s_(?:day|eve)
-  (?:mother|father|valentine)'?s_day bank_holiday half[-_]term (?:first|last)_day
-  (?:on|at|after|before)_(?:christmas|xmas|easter|halloween|thanksgiving|\\S+_birthday)`);
-const UNREAD_DATE = `\\d\\d?${ORDINAL}(?! ${RANKED_THING})|(?!may|mar)${MONTH}|in (?:\\S+ ){1,3}${UNIT}`;
-// An end that no reader could place: "until Christmas".
-const UNREAD_END = anyOf(`(?:untill?|till?)_\\w+ for_(?:a_few|several)_${UNIT}
-  (?:all|for_the(?:_rest_of_the)?)_(?:week|weekend|month|term|summer|year)`);
+const UNREAD_DAY = [
+  anyOf('mond wedn frid satu sund next weekend some_?(?:time|day) soon (?:first|last)_day'),
+  `(?:this|end of(?: the)?) ${UNIT}|in (?:\\S+ ){1,3}${UNIT}`,
+  anyOf(`(?:christmas|xmas|new_year'?s)_(?:day|eve) (?:mother|father|valentine)'?s_day boxing_day
+    bank_holiday half[-_]term`),
+  '(?:on|at|after|before) (?:christmas|xmas|easter|halloween|thanksgiving|\\S+ birthday)',
+  `\\d\\d?${ORDINAL}(?! ${RANKED_THING})|(?<!with )(?!may|mar)${MONTH}(?!')`,
+];
 
 const BESIDE_DATE = new RegExp(
   `(?<=${START}${DATE_NUMBER} (?:of )?)[a-z]+|[a-z]+(?= ${DATE_NUMBER}${END}(?![.:-]\\d))`,
@@ -90,13 +122,13 @@ export function hasLeftovers({ rest, folded }, said, members) {
   const hasDate = clues.some((clue) => clue.rank === RANK.date);
   const hasTime = said.times.length > 0;
   const nameless = withoutNames(rest, members);
+  const shows = (patterns, text = rest) => contains(text, patterns.join('|'));
   return (
-    [REPEAT, MODIFIER, STRAY_NUMBER, UNREAD_END].some((pattern) => contains(rest, pattern)) ||
-    (repeats && contains(rest, REPEAT_LIMIT)) ||
-    (!hasTime && contains(rest, UNREAD_TIME)) ||
-    (!hasDate && contains(rest, UNREAD_PERIOD)) ||
-    (!hasDay && contains(nameless, `${UNREAD_DAY}|${UNREAD_DATE}`)) ||
-    (!hasDay && contains(folded, NAMED_DAY)) ||
+    shows([...REPEAT, ...MODIFIER, ...STRAY_NUMBER, ...UNREAD_END]) ||
+    (repeats && shows(REPEAT_LIMIT)) ||
+    (!hasTime && shows(UNREAD_TIME)) ||
+    (!hasDate && shows(UNREAD_PERIOD)) ||
+    (!hasDay && (shows(UNREAD_DAY, nameless) || contains(folded, NAMED_DAY))) ||
     hasMisspelling(nameless, folded)
   );
 }

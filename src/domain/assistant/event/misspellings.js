@@ -14,7 +14,9 @@ function isWithin(limit, a, b) {
 }
 
 // Ordinary words that are a slip away from a day or a month.
-const REAL_WORDS = new Set('sundae sundry sturdy frida match toady weakly ever evert'.split(' '));
+const REAL_WORDS = new Set(
+  'sundae sundry sturdy frida match toady weakly ever month months mostly fortnight'.split(' '),
+);
 
 const misspells = (names) => (word) =>
   !REAL_WORDS.has(word) &&
@@ -23,7 +25,7 @@ const misspells = (names) => (word) =>
 
 export const isMisspeltDay = misspells(
   `monday tuesday wednesday thursday friday saturday sunday today tonight tomorrow every weekly
-  weekend weekends weekday weekdays`.split(/\s+/),
+  fortnightly monthly weekend weekends weekday weekdays`.split(/\s+/),
 );
 
 export const isMisspeltMonth = misspells(

@@ -88,7 +88,7 @@ function readDaysOfMonth(sentence, today) {
     // The 14 of "14-16 June" and of "Mon 14 to Wed 16 June".
     `(?<!\\bat )(?!\\d+ (?:un)?til)${DATE}(?=${JOIN}(?:the )?(?:${WEEKDAY} )?${MARK.day})`,
     `(?<=\\b(?:the|on|${WEEKDAY},?) )${ordinal}(?! ${RANKED_THING}${END})`,
-    `(?<!'s )${ordinal}(?=$|[,.]|${JOIN}| (?:at|from|between|around|for|with|in|all|@|\\d|${MARK.day}|${WEEKDAY}${END}))`,
+    `(?<!'s )${ordinal}(?=$|[,.]|${JOIN}| (?:at|from|between|around|for|with|in|all|@|\\d|(?:of )?${MARK.day}|${WEEKDAY}${END}))`,
     `(?<=\\b(?:on|${WEEKDAY}) the )(${ORDINAL_WORD})(?=$|[,.]| (?:at |from |\\d|${MARK.day}))`,
     `(?<=\\b${WEEKDAY} )(1[3-9]|2\\d|3[01])${NOT_HOURS}(?=$|,| at | \\d)`,
   ];
@@ -99,10 +99,27 @@ function readDaysOfMonth(sentence, today) {
   ];
 }
 
-/** Clues from dates with digits: "2027-06-14", "3/4", "Sept 3rd", "the 14th". */
+const FIXED_DAYS = [
+  ['(?:christmas|xmas) eve', 12, 24],
+  ['(?:christmas|xmas) day|(?<=til |till )(?:christmas|xmas)', 12, 25],
+  ['boxing day', 12, 26],
+  ["new year'?s eve", 12, 31],
+  ["new year'?s day", 1, 1],
+];
+
+/** Before another word, as in "Christmas Eve boxes", the name belongs to the title. */
+const readFixedDays = (sentence) =>
+  FIXED_DAYS.flatMap(([name, month, date]) =>
+    take(sentence, MARK.day, `(?<!^|for )(?:${name})(?! (?!at |from )[a-z])`, () =>
+      dateClue(month, date),
+    ),
+  );
+
+/** Clues from dates: "2027-06-14", "3/4", "Sept 3rd", "Boxing Day", "the 14th". */
 export const readDates = (sentence, { today, dayFirst, members }) => [
   ...readNumericDates(sentence, dayFirst),
   ...readMonthNames(sentence, members),
+  ...readFixedDays(sentence),
   ...readDaysOfMonth(sentence, today),
 ];
 

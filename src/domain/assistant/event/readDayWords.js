@@ -1,7 +1,8 @@
 import { shiftDay, weekStartOf } from '../../../utils/days';
+import { anyOf } from '../../../utils/patterns';
 import { dayClue, shiftMonth, weekClue, weekdayClue } from './clues';
 import { contains, END, MARK, take } from './sentence';
-import { anyOf, COUNT, DAY_PART, numberOf, TONIGHT, UNTIL, WEEKDAY, weekdayOf } from './words';
+import { COUNT, DAY_PART, numberOf, TONIGHT, UNTIL, WEEKDAY, weekdayOf } from './words';
 
 const SATURDAY = 6;
 const TOMORROW = anyOf('tomm?orr?ow tmrw? tmw tomo tomoz tomm 2moro 2morrow');
@@ -45,12 +46,12 @@ function rulesFor({ today, weekStartsOn }) {
       (count, countFromNow) => inDays(numberOf(count ?? countFromNow)),
     ],
     [`in (${COUNT}) months?(?:'? time)?`, (count) => dayClue(shiftMonth(today, numberOf(count)))],
-    [`(?:the )?week after next`, () => inWeeks(2)],
+    [`(?:the )?week after next`, () => weekClue(weekStartIn(2))],
     [
       'all (?:of )?next week',
       () => ({ ...dayClue(weekStartIn(1)), last: dayClue(shiftDay(weekStartIn(1), 6)) }),
     ],
-    ['next (?:week|wk)', () => inWeeks(1)],
+    ['next (?:week|wk)', () => weekClue(weekStartIn(1))],
     ['(?:(next)|this|(?:at|over|on) the) weekend', weekend],
     [
       `(?:next|nxt) (${WEEKDAY})|(${WEEKDAY}) (after next)`,

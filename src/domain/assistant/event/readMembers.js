@@ -1,10 +1,12 @@
+import { anyOf } from '../../../utils/patterns';
 import { tidy } from '../../../utils/text';
 import { cover, END, fold, MARK, START, TAKEN } from './sentence';
-import { anyOf } from './words';
 
 // Where a name is an ordinary word: "we will be late", "May half term", "St James".
 const NOT_BEFORE = anyOf('i we you he she it they st saint aunt auntie aunty uncle');
 const NOT_AFTER = anyOf('be have need not half[-_]term bank_holiday');
+// "Harry's mum" is not ours.
+const PARENT = anyOf('m[uo]m(?:my)? dad(?:dy)?');
 
 const LIST_SIGN = /^(?:, ?| ?[&+/] ?|,? and | )$/;
 const BREAK = `(?:${TAKEN}|[,:;()-])`;
@@ -18,9 +20,9 @@ const NEEDS_SUBJECT = anyOf(`to at in on and & is are was will needs? away off o
   birthday b-?day turns? go(?:es|ing)? tak(?:es|ing) pick(?:s|ing) drop(?:s|ping) collect(?:s|ing)
   driv(?:es|ing) gets? comes? flies leaves arrives starts works plays visits meets sees`);
 // And after these: "pick up Zoe", "lunch with Mum".
-const NEEDS_OBJECT = anyOf(`with w/ to from and & of at on in by re about without up off
-  collect fetch get take drop pick call ring phone text meet see visit help drive bring wake ask tell remind feed bath
-  pickup (?:present|gift|card|cake|flowers|party|wait)s?_for`);
+const NEEDS_OBJECT = anyOf(`with w/ to from and & of at on in by re about without up off collect
+  fetch get take drop pick call ring phone text meet see visit help drive bring wake ask tell remind
+  feed bath pickup (?:present|gift|card|cake|flowers|party|wait)s?_for`);
 
 const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
@@ -37,7 +39,7 @@ function spellingsOf(members) {
 function findMentions(text, members) {
   const mentions = [];
   for (const { id, name } of spellingsOf(members)) {
-    const pattern = `${START}(?<!\\b${NOT_BEFORE} )${escaped(name)}('s?|s)?${END}(?! ${NOT_AFTER}${END})`;
+    const pattern = `${START}(?<!\\b${NOT_BEFORE} |'s (?=${PARENT}${END}))${escaped(name)}('s?|s)?${END}(?! ${NOT_AFTER}${END})`;
     for (const { 0: words, 1: ending, index: from } of text.matchAll(new RegExp(pattern, 'g'))) {
       const to = from + words.length;
       const isFree = mentions.every((other) => to <= other.from || from >= other.to);
@@ -65,6 +67,7 @@ function removablePart(text, { from, to, isOwner }) {
   if (new RegExp(`${START}${NEEDS_OBJECT} $`).test(before)) return undefined;
   if (isLast && !isOwner) return [before.endsWith(' for ') ? from - 4 : from, to];
   if (!ENDS_AT_BREAK.test(before) || isLast) return undefined;
+  if (isOwner && before.endsWith(' for ')) return undefined;
   if (new RegExp(`^ ${isOwner ? NEEDS_OWNER : NEEDS_SUBJECT}${END}`).test(after)) return undefined;
   return [from, to + (/^ (?:has|have)(?: got)?(?: an?| to)?(?= )/.exec(after)?.[0].length ?? 0)];
 }

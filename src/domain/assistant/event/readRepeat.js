@@ -1,14 +1,17 @@
 import { unique } from '../../../utils/collections';
+import { anyOf } from '../../../utils/patterns';
 import { SUNDAY_THING } from './readDayWords';
 import { contains, END, MARK, take } from './sentence';
-import { anyOf, DATE_NUMBER, DAY_PART, MONTH, RANGE_SIGN, WEEKDAY, weekdayOf } from './words';
+import { DATE_NUMBER, DAY_PART, MONTH, RANGE_SIGN, WEEKDAY, weekdayOf } from './words';
 
 const EVERY = anyOf('every each');
 const EVERY_OTHER = anyOf('every_other alternate alternating');
-const WORKING_WEEK = 'week ?day';
+const WORKING_WEEK = 'week ?day|m-f';
 const DAY = `(?:${WEEKDAY}|${WORKING_WEEK}|weekend)(?:'?s)?${END}`;
 const DAYS = `${DAY}(?:\\.?(?:,? (?:and |& )?|,| ?[&+/] ?|${RANGE_SIGN})(?:every )?${DAY})*`;
 const PLURAL = '[a-z]*(?:days|ends)';
+// "Monday's" is a plural too, where no word follows that it could own.
+const AFTER_STRAY_APOSTROPHE = "(?<='s)(?! (?!at |from )[a-z])";
 
 /** The days of "Mon, Wed-Fri" or "weekends", from 1 for Monday. */
 function weekdaysOf(text) {
@@ -23,7 +26,7 @@ function weekdaysOf(text) {
   return unique(weekdays).sort();
 }
 
-const every = (unit) => `(?:of )?(?:${EVERY}|once a) ${unit}`;
+const every = (unit) => `(?:${EVERY}|once a) ${unit}`;
 
 const FREQUENCIES = [
   [`${EVERY} ?day|daily|nightly|${EVERY}(?= ${DAY_PART})`, 'daily'],
@@ -50,8 +53,8 @@ const readFrequencies = (sentence) =>
     })),
   );
 
-// These weekdays say when a repeat starts or ends.
-const NOT_A_BOUND = `(?<!\\b${anyOf('from start(?:s|ing)?(?:_on)? beginning until till? to this next')} )`;
+// After these, a weekday says when a repeat starts or ends.
+const BOUND_LEAD = anyOf('from start(?:s|ing)?(?:_on)? beginning until till? to this next');
 
 /**
  * Takes the words of a repeat, and lists what each phrase says: a `frequency` with its `interval`,
@@ -63,9 +66,12 @@ export function readRepeat(sentence, { isRepeatImplied }) {
   const days = take(
     sentence,
     MARK.day,
-    `${NOT_A_BOUND}(?!${SUNDAY_THING})(${DAYS})(?=( ${DAY_PART}s${END})|)`,
-    (text, pluralPart) =>
-      (repeats || pluralPart || contains(text, PLURAL)) && { weekdays: weekdaysOf(text) },
+    `(?<!\\b${BOUND_LEAD} )(?!${SUNDAY_THING})(${DAYS})` +
+      `(?=( ${DAY_PART}s${END}|${AFTER_STRAY_APOSTROPHE})|)`,
+    (text, pluralSign) =>
+      (repeats || pluralSign !== undefined || contains(text, PLURAL)) && {
+        weekdays: weekdaysOf(text),
+      },
   );
   return [...frequencies, ...days];
 }

@@ -1,12 +1,13 @@
+import { anyOf } from '../../../utils/patterns';
 import { CLOCK, isPlainNumber, readingsOf } from './clock';
 import { PART_OF_TODAY } from './readDayWords';
 import { contains, END, MARK, take, TAKEN } from './sentence';
-import { anyOf, DAY_PART, HOURS, MINUTES, NUMBER_START, RANGE_SIGN, TONIGHT, UNTIL } from './words';
+import { DAY_PART, HOURS, MINUTES, NUMBER_START, RANGE_SIGN, TONIGHT, UNTIL } from './words';
 
 const UNIT = anyOf(`${HOURS} ${MINUTES} days? nights? weeks? months? years? yrs? k km miles? kg
   pounds? quid dollars? euros? each people kids children guests players`);
 const TIME = `${NUMBER_START}(${CLOCK})(?![.:/]\\d|%|(?<![a-z.])[ -]${UNIT}${END})`;
-const LEAD = `(?:\\b${anyOf('at around about approx by from starts? starting')} |@ ?)`;
+const LEAD = `(?:\\b${anyOf('at around about approx by before from starts? starting')} |@ ?)`;
 const END_LEAD = `${anyOf("until untill '?till? ends? ending finish(?:es|ing)?")}(?: at)?`;
 const AFTER_DAY = `${MARK.day}[ ,${MARK.other}]{1,16}`;
 const CLAUSE_END = `(?=$|[,.!;)]| (?:${TAKEN}|(?:on|at|in|with|for|from|starting|untill?|till?)${END}))`;
@@ -80,7 +81,7 @@ export function readDayPart(sentence) {
  * `endReadings`, and "until 6" has only those.
  */
 export function readTimes(sentence) {
-  take(sentence, MARK.other, '(?<=[\\dm] )(?:onwards?|sharp)');
+  take(sentence, MARK.other, '(?<=[\\dm] )(?:onwards?|sharp|start$)');
   const ranges = readRanges(sentence);
   const ends = take(
     sentence,

@@ -1,17 +1,18 @@
+import { anyOf } from '../../../utils/patterns';
 import { readDates, readMonths } from './readDates';
 import { readDayWords, readDoubtfulDays } from './readDayWords';
 import { readDelay, readDuration, readLength } from './readLengths';
 import { readRepeat } from './readRepeat';
 import { readDayPart, readTimes } from './readTimes';
-import { contains, cover, MARK, take } from './sentence';
-import { anyOf, UNTIL } from './words';
+import { cover, MARK, take } from './sentence';
+import { UNTIL } from './words';
 
 const DAY_AHEAD = `(?=(?:[ ${MARK.time}]|\\b(?:the|on)\\b)*${MARK.day})`;
 const DAY_JOIN = new RegExp(
   `(${MARK.day}(?:[ ,${MARK.time}${MARK.other}]|\\bat\\b)*)(-|${UNTIL}|and|&)${DAY_AHEAD}`,
 );
 const LAST_DAY_LEAD = new RegExp(`(^| )(${anyOf("untill? '?till? through thru")})${DAY_AHEAD}`);
-const FROM = `${anyOf('from start(?:s|ing)? beginning')} ${MARK.day}`;
+const FROM = `${anyOf('from start(?:s|ing)? beginning')}(?= (?:on )?${MARK.day})`;
 
 /** Divides the clues at the word between a first and a last day, and takes that word. */
 function readSpan(sentence, all) {
@@ -49,9 +50,10 @@ export function readWhen(sentence, context) {
   const times = readTimes(sentence);
   const isTimed = times.length > 0 || delay !== undefined;
   const duration = isTimed ? readDuration(sentence) : undefined;
-  const saysFrom = contains(sentence.rest, FROM);
+  const span = readSpan(sentence, clues);
+  const saysFrom = repeat.length > 0 && take(sentence, MARK.other, FROM).length > 0;
   return {
-    ...readSpan(sentence, clues),
+    ...span,
     saysFrom,
     repeat,
     delay,

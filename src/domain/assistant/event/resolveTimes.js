@@ -1,8 +1,9 @@
 import { DAY_MINUTES } from '../../../utils/days';
+import { anyOf } from '../../../utils/patterns';
 import { NOON } from './clock';
 import { contains } from './sentence';
 import { certainFrom, isDoubtful } from './titleHours';
-import { anyOf, TONIGHT } from './words';
+import { TONIGHT } from './words';
 
 const MORNING = anyOf('morning morn am');
 const NIGHT = `(?:night|late|${TONIGHT})`;

@@ -8,13 +8,17 @@ import {
   minutesOf,
   shiftDay,
 } from '../../../utils/days';
+import { anyOf } from '../../../utils/patterns';
+import { RANK } from './clues';
 import { resolveDays } from './resolveDays';
 import { resolveRepeat } from './resolveRepeat';
 import { resolveLastTime, resolveTimes } from './resolveTimes';
+import { contains, fold } from './sentence';
 
 const USUAL_MINUTES = 60;
 // Over fewer days, "Friday 6pm until 27 June" could as well be one trip.
 const SHORTEST_IMPLIED_REPEAT = 14;
+const STAY = anyOf('away holiday vacation trip stay(?:s|ing)? visiting closed');
 
 const dateAt = (day, minutes) => new Date(instantOf(day, minutes));
 
@@ -57,6 +61,14 @@ function endOnFirstDay(day, clock, { times, duration }) {
   return agrees ? dateAt(day, clock.end) : undefined;
 }
 
+/** "26-30 July 9-3" keeps those hours on each day. A bare "Mon-Fri" may as well mean every week. */
+function isHeldDaily({ clues, lastClues, times }, { first, last }, clock) {
+  const count = daysBetween(first, last) + 1;
+  const isDated = [...clues, ...lastClues].some((clue) => clue.rank !== RANK.weekday);
+  const saysHours = times.length === 1 && clock.end <= DAY_MINUTES;
+  return saysHours && count > 1 && count <= (isDated ? 7 : 2);
+}
+
 function atTime(said, context) {
   const { clues, lastClues, times, dayPart } = said;
   const { now, today, title } = context;
@@ -75,6 +87,13 @@ function atTime(said, context) {
   const leavesRule = rule && rule.frequency !== 'daily' && dayOf(start) !== first;
   const hasOnlyAnEnd = !rule && clues.length === 0 && lastClues.length > 0 && times.length < 2;
   if (isSkippedByClocks || leavesRule || hasOnlyAnEnd) return null;
+  if (isHeldDaily(said, days, clock)) {
+    return timed(start, endOnFirstDay(first, clock, said), {
+      frequency: 'daily',
+      interval: 1,
+      until: last,
+    });
+  }
   const end = last === first ? endOnFirstDay(first, clock, said) : endOnLastDay(last, said);
   return timed(start, end, rule);
 }
@@ -88,5 +107,6 @@ export function resolveWhen(said, context) {
   const when = said.times.length > 0 ? atTime(said, context) : allDay(said, context);
   if (!when || !context.isRepeatImplied) return when;
   const saysEnd = said.lasts || (said.lastClues.length > 0 && !said.isDashed);
-  return saysEnd && !when.allDay && isLongRepeat(when) ? when : null;
+  const isOneStay = when.allDay || contains(fold(context.title), STAY);
+  return saysEnd && !isOneStay && isLongRepeat(when) ? when : null;
 }

@@ -9,8 +9,8 @@ const WORD_CHARACTER = '[a-z0-9\\u00df-\\u1fff\\u3040-\\ud7ff]';
 export const START = `(?<!${WORD_CHARACTER})`;
 export const END = `(?!${WORD_CHARACTER})`;
 
-// Invisible characters, and the T that joins an ISO date to its time.
-const NOT_A_WORD = /[\x00-\x1f\u200b]|(?<=\d-\d\d)t(?=\d\d:)/gi;
+// Invisible characters, the T that joins an ISO date to its time, and the join in "sat10am".
+const WORD_BREAK = /[\x00-\x1f\u200b]|(?<=\d-\d\d)t(?=\d\d:)|(?<=[a-z]{3})(?=\d[\d.:]{0,4}[ap]m)/gi;
 
 export const hasWord = (text) => new RegExp(WORD_CHARACTER, 'i').test(text);
 
@@ -19,6 +19,7 @@ export const fold = (text) =>
   text
     .replace(/[‘’ʼ`´]/g, "'")
     .replace(/[‐-―−]/g, '-')
+    .replace(/(?<=\d);(?=\d\d)/g, ':')
     .replace(/[A-Z\u00c0-\u1fff]/g, (letter) => {
       const plain = comparable(letter);
       return plain.length === 1 ? plain : letter;
@@ -29,7 +30,7 @@ export const fold = (text) =>
  * marks cover what readers have taken, so that no word is read twice.
  */
 export function sentenceOf(text) {
-  const typed = tidy(text.replace(NOT_A_WORD, ' '));
+  const typed = tidy(text.replace(WORD_BREAK, ' '));
   const folded = fold(typed);
   return { typed, folded, rest: folded };
 }

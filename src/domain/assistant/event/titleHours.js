@@ -1,6 +1,6 @@
 // What a title says about an hour that has no am or pm.
+import { anyOf } from '../../../utils/patterns';
 import { contains, fold } from './sentence';
-import { anyOf } from './words';
 
 const HOUR = 60;
 
@@ -23,7 +23,9 @@ const CERTAIN = [
 // Events that are often held at the other end of the day, so that the usual reading is a guess.
 const OFTEN_LATE = anyOf(`cinema movies? film concert gig theat(?:re|er) babysit(?:ter|ting)? sitter
   sleepover quiz curry meal restaurant book_club disco party date bed`);
-const OFTEN_EARLY = anyOf('flight train taxi coach ferry airport shift gym run');
+const OFTEN_EARLY = anyOf(
+  'flight train taxi coach ferry airport drop[-_]?off leaves? departs shift gym run',
+);
 
 /** The words that name the event itself: "family dinner" of "Family dinner at Gran's". */
 function eventOf(title) {

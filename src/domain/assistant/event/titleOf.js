@@ -1,3 +1,4 @@
+import { anyOf } from '../../../utils/patterns';
 import { tidy } from '../../../utils/text';
 import { fold, hasWord } from './sentence';
 
@@ -6,8 +7,13 @@ const DANGLING = new Set(
   between before to`.split(/\s+/),
 );
 const SEPARATORS = ' ,;:-–—';
-const REQUEST =
-  /^(?:please )?(?:remind me (?:to|about)|remember to|don['’]?t forget(?: to)?|(?:we|i) have(?: an?| to)?) /i;
+// Words that are said to the calendar, before the title.
+const REQUEST = new RegExp(
+  `^(?:${anyOf(`please (?:can|could)_you (?:add|schedule|put_in)(?:_an?)? remind_me(?:_to|_about)?
+    reminder(?::|_to)? remember(?:_to)? don['’]?t_forget(?:_to)? (?:(?:we|i)_)?need_to
+    (?:we|i)(?:_have|['’]ve_got)(?:_an?|_to)? there(?:['’]s|_is)(?:_an?)?`)} )+`,
+  'i',
+);
 
 function trimmed(text, atStart, atEnd) {
   let [from, to] = [0, text.length];

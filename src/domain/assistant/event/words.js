@@ -1,14 +1,12 @@
 // Patterns that several readers share. They match folded text, and none of them captures.
+import { anyOf } from '../../../utils/patterns';
 import { END } from './sentence';
-
-/** A pattern for any one of the space-separated words; "_" stands for a space inside one. */
-export const anyOf = (words) => `(?:${words.trim().split(/\s+/).join('|').replace(/_/g, ' ')})`;
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const OTHER_NUMBERS = { a: 1, an: 1, 'a couple of': 2, fifteen: 15, twenty: 20, thirty: 30 };
 
 export const NUMBER_WORD = anyOf(NUMBER_WORDS.join(' '));
-export const COUNT = `(?:\\d{1,3}|${NUMBER_WORD}|${Object.keys(OTHER_NUMBERS).join('|')})`;
+export const COUNT = `(?:\\d{1,3}|${NUMBER_WORD}|${anyOf('an? a_couple_of fifteen twenty thirty')})`;
 
 export const numberOf = (word) =>
   OTHER_NUMBERS[word] ?? (NUMBER_WORDS.indexOf(word) + 1 || Number(word.replace(',', '.')));
@@ -21,11 +19,10 @@ export const monthOf = (word) =>
   'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ').indexOf(word.slice(0, 3)) + 1;
 
 export const WEEKDAY = anyOf(`sun(?:day)? mon(?:day)? tue(?:s|s?day)? wed(?:s|nesday|ensday|nsday)?
-  thu(?:r|rs|r?s?day)? fri(?:day)? sat(?:[ue]rday)?`);
+  wensday thu(?:r|rs|r?s?day)? thrs fri(?:day)? sat(?:[ue]rday)?`);
 
 /** 0 for Sunday. */
-export const weekdayOf = (word) =>
-  'sun mon tue wed thu fri sat'.split(' ').indexOf(word.slice(0, 3));
+export const weekdayOf = (word) => 'su mo tu we th fr sa'.split(' ').indexOf(word.slice(0, 2));
 
 export const TONIGHT = anyOf('tonight tonite 2nite');
 export const DAY_PART = anyOf('morning morn afternoon arvo evening eve night lunchtime');
@@ -34,7 +31,8 @@ const ORDINAL_WORDS = `first second third fourth fifth sixth seventh eighth nint
   twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth`.split(/\s+/);
 
 export const ORDINAL = '(?:st|nd|rd|th)';
-export const ORDINAL_WORD = `(?:twentieth|thirtieth|(?:(?:twenty|thirty)[- ]?)?(?:${ORDINAL_WORDS.join('|')}))`;
+export const ORDINAL_WORD = anyOf(`twentieth thirtieth
+  (?:(?:twenty|thirty)[-_]?)?${anyOf(ORDINAL_WORDS.join(' '))}`);
 
 /** A day of the month: "24", "24th" or "twenty-fourth". */
 export const DATE_NUMBER = `(?:\\d{1,2}${ORDINAL}?|${ORDINAL_WORD})`;

@@ -13,6 +13,7 @@ const GROUND = setOf('ground crushed');
 const MIX = setOf('mix');
 const FRESH = setOf('fresh');
 const FRESH_KINDS = { tuna: 'meat', sardine: 'meat', oregano: 'produce', pea: 'produce' };
+const BRACKETED_AMOUNT = /\(\d[^()]*\)/g;
 const PERISHABLE = ['produce', 'dairy', 'bakery', 'meat', 'frozen'];
 
 /**
@@ -31,9 +32,8 @@ function headOf(stems) {
   return { head, naming: stems.slice(0, from) };
 }
 
-/** The shopping category of one item; "other" if the word lists do not know it. */
-export function categoryOf(title) {
-  const stems = stemsOf(title);
+function categoryByName(title) {
+  const stems = stemsOf(title.replace(BRACKETED_AMOUNT, ''));
   const { head, naming } = headOf(stems);
   const category = head?.category ?? 'other';
   if (category === 'household') return category;
@@ -48,7 +48,19 @@ export function categoryOf(title) {
   if (isSaid(FROZEN)) return 'frozen';
   if (isSaid(PRESERVED) && category !== 'drinks') return 'pantry';
   if (isSaid(PACKED) && PERISHABLE.includes(category)) return 'pantry';
-  if (category === 'produce' && isSaid(GROUND)) return 'pantry';
+  // "Garlic, crushed" is bought whole.
+  if (category === 'produce' && naming.some((stem) => GROUND.has(stem))) return 'pantry';
   if (category === 'bakery' && isSaid(MIX)) return 'pantry';
   return (head && isSaid(FRESH) && FRESH_KINDS[stems[head.to - 1]]) || category;
+}
+
+/**
+ * The shopping category of one item; "other" if the word lists do not know it. The `aisle` that it
+ * was listed under places an unknown item, and says that food is frozen or preserved.
+ */
+export function categoryOf(title, aisle) {
+  const category = categoryByName(title);
+  const isKept =
+    (aisle === 'frozen' || aisle === 'pantry') && [...PERISHABLE, 'pantry'].includes(category);
+  return aisle && (category === 'other' || isKept) ? aisle : category;
 }

@@ -3,22 +3,23 @@
 export const FOOD_WORDS = {
   produce: `apple apricot artichoke arugula asparagus aubergine avo avocado banana basil beansprout
     beefsteak beet beetroot berry blackberry blackcurrant blueberry bok-choy braeburn bramley
-    broad-bean broccoli broccolini brussel butternut cabbage cantaloupe capsicum carrot cassava
-    cauli cauliflower cavolo-nero celeriac celery chard cherry chicory chile chilli chive cilantro
-    clementine cob coconut coleslaw collard coriander corn cos courgette cranberry cremini cress
-    crudite cucumber cutie daikon damson dill easy-peeler eggplant endive escarole fennel fig
-    fine-bean french-bean fruit galangal garlic garlic-clove gem ginger gooseberry granny-smith
-    grape grapefruit green-bean greens guacamole guava habanero herb honeycrisp honeydew iceberg
-    jalapeno jersey-royal jicama kabocha kale king-edward kiwi kohlrabi kumquat leek lemon
-    lemongrass lettuce lime little-gem lychee mandarin mangetout mango maris-piper marrow medjool
-    melon microgreen mint mooli mushroom nashi nectarine ogen okra onion orange pak-choi papaya
-    parsley parsnip passionfruit pawpaw pea-shoot peach pear pepper persimmon pineapple pink-lady
-    plantain plum poblano pomegranate pomegranate-seed pomelo portobello potato pumpkin quince
-    radicchio radish raspberry redcurrant rhubarb rocket romaine romanesco rosemary runner-bean
-    russet rutabaga sage salad samphire satsuma savoy scallion scotch-bonnet shallot shiitake slaw
-    snap-pea snow-pea sorrel spinach spring-mix sprout spud squash stir-fry strawberry string-bean
-    sugar-snap swede sweetcorn tangerine taro tarragon tempeh tenderstem thyme tofu tomatillo tomato
-    toms turnip veg vegetable veggie watercress watermelon yam yuca yukon-gold zucchini`,
+    broad-bean broccoli broccolini brocolli brussel butternut cabbage cantaloupe capsicum carrot
+    cassava cauli cauliflower cavolo-nero celeriac celery chard cherry chicory chile chili chilli
+    chive cilantro clementine cob coconut coleslaw collard coriander corn cos courgette cranberry
+    cremini cress crudite cucumber cutie daikon damson dill easy-peeler eggplant endive escarole
+    fennel fig fine-bean french-bean fruit galangal garlic garlic-clove gem ginger gooseberry
+    granny-smith grape grapefruit green-bean greens guacamole guava habanero herb honeycrisp
+    honeydew iceberg jalapeno jersey-royal jicama kabocha kale king-edward kiwi kohlrabi kumquat
+    leek lemon lemongrass lettuce lime little-gem lychee mandarin mangetout mango maris-piper marrow
+    medjool melon microgreen mint mooli mushroom nashi nectarine ogen okra onion orange pak-choi
+    papaya parsley parsnip passionfruit pawpaw pea-shoot peach pear pepper persimmon pineapple
+    pink-lady plantain plum poblano pomegranate pomegranate-seed pomelo portobello potato pumpkin
+    quince radicchio radish raspberry redcurrant rhubarb rocket romaine romanesco rosemary
+    runner-bean russet rutabaga sage salad samphire satsuma savoy scallion scotch-bonnet shallot
+    shiitake slaw snap-pea snow-pea sorrel spinach spring-mix sprout spud squash stir-fry strawberry
+    string-bean sugar-snap swede sweet-potato sweetcorn tangerine taro tarragon tempeh tenderstem
+    thyme tofu tomatillo tomato toms turnip veg vegetable veggie watercress watermelon yam yuca
+    yukon-gold zucchini`,
   dairy: `actimel activia alpro anchor asiago babybel boursin brie burrata butter buttermilk
     camembert cathedral-city cheddar cheese cheesestring chobani clotted colby comte cookie-dough
     cotija cravendale cream creamer creme-fraiche custard dairylea danone edam egg elmlea emmental
@@ -59,28 +60,28 @@ export const FOOD_WORDS = {
     dairy-milk dal date desiccated-coconut diced-tomato digestive dijon dip dolmio dorito dressing
     easter-egg energy-bar essence evaporated-milk extract fajita-kit farfalle farro fenugreek
     fettuccine fig-newton fig-roll five-spice flaxseed flour food-coloring food-colouring formula
-    froot-loops frosties frosting fruit-loops fruit-snack fudge fusilli garam-masala garbanzo
-    gelatin gelatine gherkin ginger-nut gnocchi goldfish graham granola gravy grits ground-pepper
-    gum gummy hamburger-helper haribo harissa hazelnut heinz hellmanns herbes-de-provence hershey
-    hobnob hoisin honey horseradish hula-hoop ice-cream-cone icing italian-herb jaffa-cake jam jello
-    jelly jelly-bean jerky ketchup kimchi kitkat korma lasagna lasagne lemon-curd lemon-juice lentil
-    lime-juice linguine liquorice lollipop lucky-charms m-and-ms mac-and-cheese mac-n-cheese
-    macadamia macaroni maltesers marinade marinara marmalade marmite mars-bar marshmallow marzipan
-    masa matzo mayo mayonnaise meal-kit meringue millet mincemeat mini-cheddar mirin miso mixed-herb
-    molasses monster-munch muesli mustard nacho nesquik nigella noodle nori nut nut-butter nutella
-    nutmeg oat oatcake oatmeal oil oil-spray olive oregano oreo orzo oxo panko paprika party-ring
-    passata pasta paste peanut peanut-butter peanut-butter-cup pearl-barley pecan penne pepper-flake
-    peppercorn pesto piccalilli pickle pine-nut pistachio polenta pom-bear pop-tart popcorn poppadom
-    porridge preserve pretzel pringles protein-bar prune pudding puree quavers quinoa raisin ramen
-    ranch ravioli ready-brek relish rice rice-cake rice-krispies rice-paper rich-tea rigatoni
-    risotto ritz ryvita saffron salad-cream salsa salt salt-and-pepper saltine sardine sauce
-    sauerkraut seasoning seaweed seed seed-butter semolina sesame shortbread shortening
-    shredded-wheat shreddies skittles smarties snack snickers soup soy spaghetti spaghetti-hoop spam
-    special-k spice split-pea sprinkle sriracha star-anise stevia stock stuffing suet sugar sultana
-    sumac sun-butter sundried-tomato sweetener syrup tabasco taco taco-kit tagliatelle tahini tamari
-    tapioca teriyaki tikka-masala toffee tortellini trail-mix treacle triscuit tuna turmeric twix
-    udon vanilla vermicelli vinaigrette vinegar wafer walkers walnut wasabi weetabix wheat-thin
-    white-pepper wine-gum worcestershire wotsits yeast`,
+    froot-loops frosties frosting fruit-and-fibre fruit-and-nut fruit-loops fruit-snack fudge
+    fusilli garam-masala garbanzo gelatin gelatine gherkin ginger-nut gnocchi goldfish graham
+    granola gravy grits ground-pepper gum gummy hamburger-helper haribo harissa hazelnut heinz
+    hellmanns herbes-de-provence hershey hobnob hoisin honey horseradish hula-hoop ice-cream-cone
+    icing italian-herb jaffa-cake jam jello jelly jelly-bean jerky ketchup kimchi kitkat korma
+    lasagna lasagne lemon-curd lemon-juice lentil lime-juice linguine liquorice lollipop
+    lucky-charms m-and-ms mac-and-cheese mac-n-cheese macadamia macaroni maltesers marinade marinara
+    marmalade marmite mars-bar marshmallow marzipan masa matzo mayo mayonnaise meal-kit meringue
+    millet mincemeat mini-cheddar mirin miso mixed-herb molasses monster-munch muesli mustard nacho
+    nesquik nigella noodle nori nut nut-butter nutella nutmeg oat oatcake oatmeal oil oil-spray
+    olive oregano oreo orzo oxo panko paprika party-ring passata pasta paste peanut peanut-butter
+    peanut-butter-cup pearl-barley pecan penne pepper-flake peppercorn pesto piccalilli pickle
+    pine-nut pistachio polenta pom-bear pop-tart popcorn poppadom porridge preserve pretzel pringles
+    protein-bar prune pudding puree quavers quinoa raisin ramen ranch ravioli ready-brek relish rice
+    rice-cake rice-krispies rice-paper rich-tea rigatoni risotto ritz ryvita saffron salad-cream
+    salsa salt salt-and-pepper saltine sardine sauce sauerkraut seasoning seaweed seed seed-butter
+    semolina sesame shortbread shortening shredded-wheat shreddies skittles smarties snack snickers
+    soup soy spaghetti spaghetti-hoop spam special-k spice split-pea sprinkle sriracha star-anise
+    stevia stock stuffing suet sugar sultana sumac sun-butter sundried-tomato sweetener syrup
+    tabasco taco taco-kit tagliatelle tahini tamari tapioca teriyaki tikka-masala toffee tortellini
+    trail-mix treacle triscuit tuna turmeric twix udon vanilla vermicelli vinaigrette vinegar wafer
+    walkers walnut wasabi weetabix wheat-thin white-pepper wine-gum worcestershire wotsits yeast`,
   frozen: `arctic-roll aunt-bessie bean-burger ben-and-jerry birds-eye burrito calippo choc-ice
     cool-whip corn-dog cornetto dipper dumpling edamame egg-roll eggo filo fish-and-chips
     fish-finger fish-stick french-fry fries fudgsicle garlic-knot gelato goujon gyoza haagen-dazs
@@ -114,5 +115,5 @@ export const WEAK_WORDS = {
   pantry: 'sweet treat flake bar mix',
   frozen: 'wedge',
   drinks: 'pop fizz',
-  household: 'bag tablet pod capsule liquid pad filter cup plate wash solution sack hair',
+  household: 'bag tablet pod capsule liquid pad filter cup plate wash solution sack hair bulb',
 };

@@ -1,19 +1,12 @@
 import { comparable } from '../../../utils/text';
+import { ignoringPlural } from '../../shopping/plurals';
 import { FOOD_WORDS, WEAK_WORDS } from './foodWords';
 import { OTHER_WORDS } from './otherWords';
 
 const LONGEST_PHRASE = 4;
 
 /** One form for a word's singular and plural, and for "brocoli" and "broccoli". */
-function stemOf(word) {
-  if (word.length < 4) return word;
-  return word
-    .replace(/(?<=[^su])s$/, '')
-    .replace(/(?<=loa|lea|hal)ve$/, 'f')
-    .replace(/(?<=ch|sh|x|ss|o)e$/, '')
-    .replace(/(?<=..)(?:ie|y)$/, 'i')
-    .replace(/([^aeiou])\1(?=..)/g, '$1');
-}
+const stemOf = (word) => ignoringPlural(word).replace(/([^aeiou])\1(?=..)/g, '$1');
 
 /** The stems of a text's words. A bracket, a comma, a colon or a spaced dash becomes ",". */
 export const stemsOf = (text) =>
@@ -57,4 +50,13 @@ export function phraseAt(stems, from) {
 export function isListed(text) {
   const stems = stemsOf(text);
   return phraseAt(stems, 0)?.to === stems.length;
+}
+
+/** Whether a listed item is named anywhere in the text. To be sure, a weak word is not enough. */
+export function namesItem(text, { isSure = false } = {}) {
+  const stems = stemsOf(text);
+  return stems.some((_, from) => {
+    const phrase = phraseAt(stems, from);
+    return phrase && !(isSure && phrase.isWeak);
+  });
 }

@@ -3,9 +3,9 @@ export const OTHER_WORDS = {
   household: `advil after-sun aftershave air-freshener aluminium aluminum andrex antacid
     antihistamine antiperspirant antiseptic antiseptic-cream ariel aspirin baby-oil baby-powder
     baking-paper balm band-aid bandage barrier-cream bath-salt battery beeswax-wrap benadryl bin-bag
-    bleach body-butter body-wash bounty broom brush bubble-bath bubble-wrap bulb calgon calpol
+    bleach body-butter body-wash bounty broom brush bubble-bath bubble-wrap calgon calpol
     candle cascade cat-food cat-treat cetirizine charcoal charmin cif claritin cleaner cleanser
-    cling-film cling-wrap clorox cloth coffee-filter colgate comfort conditioner contact-lens
+    cling-film cling-wrap clorox cloth coffee-filter colgate comb comfort conditioner contact-lens
     cotton-ball cotton-bud cotton-pad cotton-swab cotton-wool cough-drop cough-syrup cutlery dawn
     deodorant descaler detergent dettol diaper diaper-cream dish dishwasher dishwasher-salt
     disinfectant dog-biscuit dog-food dog-treat domestos downy drain dryer-sheet duracell duster
@@ -26,5 +26,5 @@ export const OTHER_WORDS = {
     weed-killer windex wipe ziploc ziplock zoflora`,
   // Things whose names hold the name of a food or a household item.
   other: `bird-seed birthday-card book card compost flower gift gift-wrap hot-water-bottle lunchbox
-    magazine newspaper present printer-paper stamp toy wrapping-paper`,
+    magazine newspaper present printer-paper stamp toy water-bottle wrapping-paper`,
 };

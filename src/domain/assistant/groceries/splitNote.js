@@ -1,41 +1,73 @@
-import { tidy } from '../../../utils/text';
-import { isListed } from './lookup';
+import { anyOf } from '../../../utils/patterns';
+import { NEXT_REQUEST, wantedIn, withoutTalk } from './chat';
+import { underHeadings } from './headings';
+import { splitAtAnd, splitAtSpaces } from './joinedItems';
+import { linesOf, readMarks } from './noteLines';
+import { ingredientLines, isRecipe, STARTS_WITH_AMOUNT } from './recipeLines';
+import { isBareAmount, isRemark, lacksItem, refersBack } from './remarks';
 
-const LINE_END = /[\n\r\v\f\u0085\u2028\u2029]/;
-// An item runs over brackets and decimal commas, up to a comma, a semicolon or a bullet.
-const ITEM = /(?:\([^()]*\)|\[[^[\]]*\]|\d,(?=\d)|[^,;•，])+/g;
-const MARKERS =
-  /^(?:[ *+>·‣⁃‐-―■-◿☐-☒✅✓-✘❌➔-➿→⬜\ufe0f\uf0a7\uf0b7-]|\[[ x✓✔]?\]|\([ x]?\)|\(?\d{1,3}[.)](?!\d)|\d{1,3} - |[a-z]\) )+/i;
-const HEADING =
-  /^(?:#+ )?(?:shopping(?: list)?|grocer(?:ies|y list)|to buy|produce|fruit(?: (?:and|&) veg)?|veg(?:etables)?|dairy|bakery|meat|pantry|frozen|drinks|household|other): ?/i;
-const QUANTITY =
-  /^(?:x ?\d+|\d[\d.,]* ?(?:x|k?g|m?l|lbs?|oz|pints?|lit(?:re|er)s?|gallons?|packs?|tins?|cans?|dozen))$/i;
-const CONTENT = /[^ .,:;_=~#!?()[\]"']/;
+const ABBREVIATION = anyOf('[a-z] oz lbs? tsp tbsp pkg? pt qt fl doz approx dr mr st');
+const BRACKETS = '\\([^()]*\\)|\\[[^[\\]]*\\]';
+// Neither a sentence nor a part ends within brackets, a number or an abbreviation.
+const SENTENCE = new RegExp(
+  `(?:${BRACKETS}|\\.(?=\\d)|\\.(?<=(?:^|[ \\d.])${ABBREVIATION}\\.)(?<!\\d[gl]\\.)|[^.!?…])+`,
+  'gi',
+);
+const PART = new RegExp(`(?:${BRACKETS}|\\d,(?=\\d)|[^,;•，|])+`, 'g');
+const CONTENT = /[^ :_=~#()[\]"']/;
 
-const withoutMarkers = (text) => text.replace(MARKERS, '').trim();
+const partsOf = (sentence) =>
+  (sentence.match(PART) ?? []).flatMap((part) => part.split(NEXT_REQUEST)).map(readMarks);
 
-/** "eggs and bread" closes a list with two items; "salt and pepper" is one. */
-function closingItems(text) {
-  const item = text.replace(/^(?:and|&) /i, '');
-  const parts = item.split(/ (?:and|&) /i);
-  const arePair = parts.length === 2 && parts.every(isListed) && !isListed(item);
-  return arePair ? parts : [item];
+/** Joins an amount on a line of its own to its item, on the side where the first one stands. */
+function withAmountsJoined(lines) {
+  const amounts = lines.map(({ text }) => isBareAmount(text) && text);
+  if (amounts.every(Boolean)) return lines;
+  const comeFirst = Boolean(amounts[0]);
+  return lines.flatMap((line, index) => {
+    if (amounts[index]) return [];
+    const amount = amounts[comeFirst ? index - 1 : index + 1];
+    if (!amount) return [line];
+    return [{ ...line, text: comeFirst ? `${amount} ${line.text}` : `${line.text}, ${amount}` }];
+  });
 }
 
-function itemsOf(line) {
-  const items = [];
-  for (const part of withoutMarkers(tidy(line)).replace(HEADING, '').match(ITEM) ?? []) {
-    const item = withoutMarkers(part);
-    // "milk, 2 pints" is one item.
-    if (items.length > 0 && QUANTITY.test(item)) items.push(`${items.pop()}, ${item}`);
-    else if (CONTENT.test(item)) items.push(item);
+/** Whether the text after a comma still belongs to the item with that title. */
+function continues(title, text, { isIngredient }) {
+  if (isIngredient && !STARTS_WITH_AMOUNT.test(text)) return true;
+  const isUnfinished = STARTS_WITH_AMOUNT.test(title) && !title.includes(', ') && lacksItem(title);
+  return isUnfinished || isRemark(text, title);
+}
+
+/** Adds a line's items to those of the lines before it. */
+function addItems(items, line) {
+  const countBefore = items.length;
+  for (const { text, isDone } of withoutTalk((line.text.match(SENTENCE) ?? []).map(partsOf))) {
+    const wanted = wantedIn(text);
+    if (!CONTENT.test(wanted)) continue;
+    const last = items.at(-1);
+    const isOnThisLine = items.length > countBefore;
+    if ((last && refersBack(text)) || (isOnThisLine && continues(last.title, text, line))) {
+      last.title += `, ${text}`;
+      continue;
+    }
+    const [first, ...others] = splitAtAnd(wanted);
+    for (const title of [first, ...others.map(wantedIn)].filter(Boolean)) {
+      items.push({ title, isDone: isDone || line.isDone, aisle: line.aisle });
+    }
   }
-  return items.length > 1 ? [...items.slice(0, -1), ...closingItems(items.at(-1))] : items;
 }
 
-/** The items of a pasted note, without bullets, checkboxes, numbering or aisle headings. */
-export const splitNote = (text) =>
-  text
-    .replace(/[\0\u200b\u200e\u200f\u2060]/g, '')
-    .split(LINE_END)
-    .flatMap(itemsOf);
+/**
+ * The items of a chat message, a checklist, a list under headings or a recipe, as `{ title, isDone,
+ * aisle }`. `aisle` is the category that an item's heading names, if any.
+ */
+export function splitNote(note) {
+  const lines = linesOf(note);
+  const itemLines = underHeadings(isRecipe(lines) ? ingredientLines(lines) : lines);
+  const items = [];
+  for (const line of withAmountsJoined(itemLines)) addItems(items, line);
+  // Only someone who typed no separator at all has separated by spaces.
+  if (items.length !== 1) return items;
+  return splitAtSpaces(items[0].title).map((title) => ({ ...items[0], title }));
+}
