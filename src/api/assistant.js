@@ -4,10 +4,11 @@ import { parseEvent } from '../domain/assistant/parseEvent';
 import { summarizeWeek } from '../domain/assistant/summarizeWeek';
 import { deviceSpeaksEnglish } from './locale';
 
+// Each call is wrapped, so that the rules are loaded by their first use and not by `isSupported`.
 export const assistant = {
   isSupported: deviceSpeaksEnglish,
-  parseEvent,
-  categorizeItems,
-  categoryOf,
-  summarizeWeek,
+  parseEvent: (...input) => parseEvent(...input),
+  categorizeItems: (...input) => categorizeItems(...input),
+  categoryOf: (...input) => categoryOf(...input),
+  summarizeWeek: (...input) => summarizeWeek(...input),
 };
