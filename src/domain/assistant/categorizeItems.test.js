@@ -84,6 +84,8 @@ test.each([
   ['2 lbs. boneless, skinless chicken', ['2 lbs. boneless, skinless chicken']],
   ['Running late. I’m making curry so we need naan', ['naan']],
   ['1 chilli, seeds removed\nsquash, 1 medium', ['1 chilli, seeds removed', 'squash, 1 medium']],
+  ['We’ve run out of jam\n👍', ['jam']],
+  ['could you pop to the shop for tea', ['tea']],
   [' \n', []],
 ])('splits %j', (text, titles) => {
   expect(titlesOf(text)).toEqual(titles);

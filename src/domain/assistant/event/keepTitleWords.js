@@ -8,9 +8,11 @@ const LABELLED_NUMBER =
   `${LABEL} \\d{1,3}(?:(?:[-/&]| and | & )\\d{1,3})?${END}${NOT_AN_HOUR}` +
   `(?!-\\d{1,2}(?:[.:]\\d| ?${MERIDIEM}${END})|/\\d| ${MONTH}${END}(?! \\d{1,2}${ORDINAL}?${END}${NOT_AN_HOUR}))`;
 
-const STREET = anyOf(`road rd street st avenue ave lane ln drive close way crescent place terrace
-  gardens square boulevard blvd`);
-const ADDRESS = `(?<![.:])\\d{1,4} (?!(?:at|on|in|to|for|${MERIDIEM}) )(?:[a-z]+ )?(?!(?:at|on|in|the) )[a-z]+ ${STREET}`;
+const STREET = anyOf(`road rd street avenue ave lane ln drive close way crescent place terrace
+  gardens square boulevard blvd st(?!\\.?_\\w+'s)`);
+const ADDRESS =
+  `(?<![.:])\\d{1,4}${NOT_AN_HOUR} (?!(?:at|on|in|to|for) )` +
+  `(?:[a-z]+ )?(?!(?:at|on|in|the) )[a-z]+ ${STREET}`;
 
 export const NAMED_DAY = anyOf(`(?:good|black)_friday ash_wednesday (?:shrove|pancake)_tuesday
   (?:easter|palm|mothering|remembrance)_sunday (?:easter|cyber)_monday`);

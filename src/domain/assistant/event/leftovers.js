@@ -82,7 +82,7 @@ const UNREAD_TIME = [
 const UNREAD_PERIOD = [
   '(?<!\\b(?:for|about) )(?:next|last) (?:week|month|year|term)',
   `(?:in|of|early|mid|late|next|to|through) ${MONTH}|${DAY},? (?!may)${MONTH}`,
-  '(?:in|during|over) (?:the )?(?:half[- ]term|holidays)',
+  '(?:in|during|over) (?:the )?(?:\\w+ )?(?:half[- ]term|holidays|hols)',
 ];
 
 // With no day read, these may be one.

@@ -19,6 +19,8 @@ const DATE = `${NUMBER_START}(${DATE_NUMBER})`;
 const YEAR = `(?:(?:, ?|[ -])(20\\d\\d)${END})?`;
 const JOIN = `(?:${RANGE_SIGN}| and | ?& ?)`;
 const NOT_HOURS = `${END}${NOT_AN_HOUR}(?!(?:-| to )\\d{1,2}(?!\\d)(?!${NOT_AN_HOUR}))`;
+const AFTER_A_DATE = anyOf(`at from between around for with in all @ \\d (?:of_)?${MARK.day}
+  ${WEEKDAY}${END}`);
 
 const deviceIsDayFirst = () => {
   const sample = new Intl.DateTimeFormat(undefined, {
@@ -61,7 +63,7 @@ function readMonthNames(sentence, members) {
   const monthThenDate = take(
     sentence,
     MARK.day,
-    `(${MONTH})\\.? ?(?:the )?(${DATE_NUMBER})${NOT_HOURS}` +
+    `(?<!\\bin (?=\\w+ \\d+-))(${MONTH})\\.? ?(?:the )?(${DATE_NUMBER})${NOT_HOURS}` +
       `(?=( ${RANKED_THING}${END})|)` +
       `(?:${RANGE_SIGN}(\\d{1,2})${ORDINAL}?${NOT_HOURS}(?!-\\d))?${YEAR}`,
     (month, date, rankedThing, lastDate, year) =>
@@ -88,7 +90,7 @@ function readDaysOfMonth(sentence, today) {
     // The 14 of "14-16 June" and of "Mon 14 to Wed 16 June".
     `(?<!\\bat )(?!\\d+ (?:un)?til)${DATE}(?=${JOIN}(?:the )?(?:${WEEKDAY} )?${MARK.day})`,
     `(?<=\\b(?:the|on|${WEEKDAY},?) )${ordinal}(?! ${RANKED_THING}${END})`,
-    `(?<!'s )${ordinal}(?=$|[,.]|${JOIN}| (?:at|from|between|around|for|with|in|all|@|\\d|(?:of )?${MARK.day}|${WEEKDAY}${END}))`,
+    `(?<!'s )${ordinal}(?=$|[,.]|${JOIN}| ${AFTER_A_DATE})`,
     `(?<=\\b(?:on|${WEEKDAY}) the )(${ORDINAL_WORD})(?=$|[,.]| (?:at |from |\\d|${MARK.day}))`,
     `(?<=\\b${WEEKDAY} )(1[3-9]|2\\d|3[01])${NOT_HOURS}(?=$|,| at | \\d)`,
   ];

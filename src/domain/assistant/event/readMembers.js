@@ -7,6 +7,7 @@ const NOT_BEFORE = anyOf('i we you he she it they st saint aunt auntie aunty unc
 const NOT_AFTER = anyOf('be have need not half[-_]term bank_holiday');
 // "Harry's mum" is not ours.
 const PARENT = anyOf('m[uo]m(?:my)? dad(?:dy)?');
+const NAME_START = `${START}(?<!\\b${NOT_BEFORE} |'s (?=${PARENT}${END}))`;
 
 const LIST_SIGN = /^(?:, ?| ?[&+/] ?|,? and | )$/;
 const BREAK = `(?:${TAKEN}|[,:;()-])`;
@@ -39,7 +40,7 @@ function spellingsOf(members) {
 function findMentions(text, members) {
   const mentions = [];
   for (const { id, name } of spellingsOf(members)) {
-    const pattern = `${START}(?<!\\b${NOT_BEFORE} |'s (?=${PARENT}${END}))${escaped(name)}('s?|s)?${END}(?! ${NOT_AFTER}${END})`;
+    const pattern = `${NAME_START}${escaped(name)}('s?|s)?${END}(?! ${NOT_AFTER}${END})`;
     for (const { 0: words, 1: ending, index: from } of text.matchAll(new RegExp(pattern, 'g'))) {
       const to = from + words.length;
       const isFree = mentions.every((other) => to <= other.from || from >= other.to);

@@ -8,9 +8,13 @@ const UNIT = anyOf(`${HOURS} ${MINUTES} days? nights? weeks? months? years? yrs?
   pounds? quid dollars? euros? each people kids children guests players`);
 const TIME = `${NUMBER_START}(${CLOCK})(?![.:/]\\d|%|(?<![a-z.])[ -]${UNIT}${END})`;
 const LEAD = `(?:\\b${anyOf('at around about approx by before from starts? starting')} |@ ?)`;
-const END_LEAD = `${anyOf("until untill '?till? ends? ending finish(?:es|ing)?")}(?: at)?`;
+// With no hour before it, "school finishes at 1" is an event at 1.
+const END_LEAD = anyOf(
+  "untill? '?till? (?<=(?:\\d|noon|at_\\w).*)(?:ends?|ending|finish(?:es|ing)?)",
+);
 const AFTER_DAY = `${MARK.day}[ ,${MARK.other}]{1,16}`;
-const CLAUSE_END = `(?=$|[,.!;)]| (?:${TAKEN}|(?:on|at|in|with|for|from|starting|untill?|till?)${END}))`;
+const CLAUSE_LEAD = anyOf('on at in with for from starting untill? till?');
+const CLAUSE_END = `(?=$|[,.!;)]| (?:${TAKEN}|${CLAUSE_LEAD}${END}))`;
 const PLURAL = `(?:[a-z]+ )?[a-z]+(?<!ic|[isu])s${END}`;
 
 const clockOf = (text) => ({ readings: readingsOf(text) });
@@ -86,7 +90,7 @@ export function readTimes(sentence) {
   const ends = take(
     sentence,
     MARK.other,
-    `(?:and )?${END_LEAD} ${TIME}(?!(?<=\\d) ${MARK.day})`,
+    `(?:and )?${END_LEAD} (?:at )?${TIME}(?!(?<=\\d) ${MARK.day})`,
     (text) => ({ endReadings: readingsOf(text) }),
   );
   const singles = readSingleTimes(sentence);

@@ -39,6 +39,9 @@ function readClues(sentence, context, repeat) {
 /**
  * Takes the words that say when, and gives what they said, which may not agree. The order matters:
  * each reader sees only what those before it have left.
+ *
+ * `clues` are about the first day and `lastClues` about the last. `lasts` is a length in days or
+ * more; `delay` and `duration` are in minutes.
  */
 export function readWhen(sentence, context) {
   const repeat = readRepeat(sentence, context);

@@ -55,8 +55,9 @@ function endOnLastDay(day, { times: [first, second], isList, lasts }) {
 
 function endOnFirstDay(day, clock, { times, duration }) {
   if (times[1]?.readings) return undefined;
-  if (clock.end === undefined)
+  if (clock.end === undefined) {
     return addMinutes(dateAt(day, clock.start), duration ?? USUAL_MINUTES);
+  }
   const agrees = duration === undefined || duration === clock.end - clock.start;
   return agrees ? dateAt(day, clock.end) : undefined;
 }
@@ -84,9 +85,10 @@ function atTime(said, context) {
   const { first, last, rule } = days;
   const start = dateAt(first, clock.start);
   const isSkippedByClocks = minutesOf(start) !== clock.start % DAY_MINUTES;
-  const leavesRule = rule && rule.frequency !== 'daily' && dayOf(start) !== first;
+  // "Every Friday at midnight" would start on a Saturday.
+  const missesItsRule = rule && rule.frequency !== 'daily' && dayOf(start) !== first;
   const hasOnlyAnEnd = !rule && clues.length === 0 && lastClues.length > 0 && times.length < 2;
-  if (isSkippedByClocks || leavesRule || hasOnlyAnEnd) return null;
+  if (isSkippedByClocks || missesItsRule || hasOnlyAnEnd) return null;
   if (isHeldDaily(said, days, clock)) {
     return timed(start, endOnFirstDay(first, clock, said), {
       frequency: 'daily',

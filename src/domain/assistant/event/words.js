@@ -58,4 +58,4 @@ export const MINUTES = '(?:minutes?|mins?)';
 export const NUMBER_START = '(?<![£$€#]|\\d[.:/])';
 
 /** After a number: it is not the hour of a time. */
-export const NOT_AN_HOUR = `(?![.:]\\d| ?(?:${MERIDIEM}|o'? ?clock)${END})`;
+export const NOT_AN_HOUR = `(?![.:]\\d| ?(?:${MERIDIEM}|noon|o'? ?clock)${END})`;

@@ -16,7 +16,7 @@ const WANTING = anyOf(`needs? wants? (?:would|i'd|we'd)_like do_with could_use a
 const LACKING = anyOf(`out_of (?:low|short)_on finished used_up the_last(?:_of)?
   (?:ate|eaten|drank)_all (?:there's|have|got)_no do_we_have have_we_got`);
 const GOING = anyOf('go nip pop stop run swing');
-const GOING_FOR = `${GOING} ${anyOf('to at by into out')}(?: \\S+){0,2}?(?: for|$)`;
+const GOING_FOR = `${GOING} (?:to|at|by|into|out(?! of))(?: \\S+){0,2}?(?: for|$)`;
 const CAN_YOU = `${anyOf('can could would will')} ${anyOf('you u we someone')}`;
 const ANY_FAVOUR = `(?:${CAN_YOU}(?: please| also| just)?|let's) (?!${GOING})[a-z]+(?: up| for)?`;
 const ASKING = `(?:${BUYING}|${WANTING}|${LACKING}|${GOING_FOR}|${ANY_FAVOUR})`;

@@ -1,58 +1,11 @@
-import { anyOf } from '../../../utils/patterns';
-import { tidy } from '../../../utils/text';
-import { MONTH } from '../event/words';
 import { categoryOf } from './categoryOf';
+import { aisleOf, isHeadingText } from './headingWords';
 import { isListed, namesItem } from './lookup';
 import { isBareAmount, isRemark } from './remarks';
 
-const AISLES = Object.entries({
-  produce: 'produce fruits? veg veggies vegetables greengrocers?',
-  dairy: 'dairy',
-  bakery: 'bakery bakers?',
-  meat: 'meats? butchers? poultry fishmongers?',
-  pantry: 'pantry (?:store_?)?cupboard tins tinned cans canned dry baking snacks spices condiments',
-  frozen: 'frozen freezer',
-  drinks: 'drinks beverages booze',
-  household: 'house(?:hold)? cleaning toiletries bathroom pharmacy chemist',
-  other: 'others? misc extras?',
-}).map(([category, words]) => ({ category, words: anyOf(words) }));
-
-// Other things that lists are sorted by: shops, days and meals.
-const TOPIC =
-  anyOf(`shop(?:ping)? grocer(?:y|ies) list to_(?:buy|get) needed fridge chilled deli baby pets?
-  tesco sainsburys? asda aldi lidl waitrose morrisons co-?op m&s iceland boots b&q costco walmart target
-  kroger trader_joes whole_foods woolies coles supermarket market hardware essentials urgent home garden kitchen kids school optional (?:un)?checked completed
-  (?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)? today tomorrow week(?:ly|end)? breakfast lunch(?:es)? dinners? party`);
-const FILLER = anyOf(
-  'my our the this next for from big packed fresh food foods goods items aisle section store run',
-);
-const HEADING_WORD = `(?:${AISLES.map(({ words }) => words).join('|')}|${TOPIC})`;
-const PHRASE = `(?:${FILLER} )*${HEADING_WORD}(?: (?:${FILLER}|${HEADING_WORD}))*`;
-// One side of "Dairy & eggs" or "Fish and meat" can be any word.
-const PAIR = `(?:\\w+ (?:and|&) )?${PHRASE}(?:(?: and | ?[&/+] ?)\\w+)?`;
-const HEADING_WORDS = new RegExp(`^(?:${PAIR}|(?:\\w+ ){1,3}list(?: for .*)?)$`);
-const LONGEST_HEADING = 60;
 const STYLED = /^#+ |^[*_=-]+ ?[^*_=]+[*_=]+$|^--.*--$|:$/;
 const LABELLED = /^([^:,]{1,40}?)(:| [-–—] ) ?(.+)/;
-
 const PURPOSE = /^(?:for [^,:]{1,30}|to serve)$/i;
-
-const DATE = new RegExp(`\\d\\S*(?: ${MONTH}\\b)?|\\b${MONTH} \\d\\S*`, 'g');
-
-/** A heading's words alone, without its date or its decoration. */
-const wordsOf = (text) =>
-  tidy(
-    text
-      .toLowerCase()
-      .replace(DATE, '')
-      .replace(/['’]/g, '')
-      .replace(/[^a-z&/+-]| -/g, ' '),
-  );
-
-const isHeadingText = (text) => text.length < LONGEST_HEADING && HEADING_WORDS.test(wordsOf(text));
-
-const aisleOf = (heading) =>
-  AISLES.findLast(({ words }) => new RegExp(`\\b${words}\\b`).test(wordsOf(heading)))?.category;
 
 const isCapitalised = ({ text }) => /^[A-Z]/.test(text);
 const isCapitals = ({ text }) => /[A-Z]{3}/.test(text) && !/[a-z\d]/.test(text);
@@ -102,10 +55,11 @@ function isHeading(lines, index, { heading, hasGroups }) {
 function splitLabel(text) {
   const [, label, sign, rest] = LABELLED.exec(text) ?? [];
   if (!label || isBareAmount(rest) || !/[a-z]/i.test(rest)) return { text };
-  const count = rest
+  const itemCount = rest
     .split(',')
     .filter((part) => namesItem(part) && !isRemark(part.trim(), label)).length;
-  const isLabel = isHeadingText(label) || count > (sign === ':' && !namesItem(label) ? 0 : 1);
+  const isSpeaker = sign === ':' && itemCount === 1 && !namesItem(label);
+  const isLabel = isHeadingText(label) || itemCount > 1 || isSpeaker;
   return isLabel ? { label, text: rest } : { text };
 }
 

@@ -11,7 +11,7 @@ const TITLE_CASE = /^[A-Z]\S* .*\b[A-Z]/;
 const DISH_WORD = anyOf(`^dressing ^sauce ^icing ^frosting salad soup stew casserole curry chill?i
   lasagn[ae] bolognese carbonara risotto pasta (?:tray)?bake crumble stir[-_]fry fajitas tacos
   recipe`);
-const DISH = new RegExp(`\\b${DISH_WORD}$`, 'i');
+const DISH = new RegExp(`\\b${DISH_WORD}(?:$| \\()`, 'i');
 
 const isAboutRecipe = ({ text }) => INGREDIENTS.test(text) || FACT.test(text);
 

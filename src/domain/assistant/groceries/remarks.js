@@ -6,11 +6,11 @@ import { isListed, namesItem } from './lookup';
 
 const PARTICIPLE = '[a-z]{2,20}[^e\\W]ed';
 const ADVERB = anyOf('finely roughly thinly thickly coarsely freshly lightly very extra');
-const QUALITY =
-  anyOf(`${PARTICIPLE} ${ADVERB} beaten torn ground optional large medium small big ripe
-  red green yellow black blue navy pink white brown whole semi organic fresh frozen cold soft plain mild mature lean greek
-  wholemeal any (?:bone|skin|seed)(?:less|[-_](?:in|on)) (?:full|low)[-_]fat [a-z]+[-_]free free[-_]range
-  room_temperature urgent(?:ly)? lots loads`);
+const QUALITY = anyOf(`${PARTICIPLE} ${ADVERB} beaten torn ground optional large medium small big
+  ripe red green yellow black blue navy pink white brown whole semi organic fresh frozen cold soft
+  plain mild mature lean greek wholemeal any (?:bone|skin|seed)(?:less|[-_](?:in|on))
+  (?:full|low)[-_]fat [a-z]+[-_]free free[-_]range room_temperature urgent(?:ly)? lots loads
+  non[-_]\\w+`);
 
 const pattern = (source) => new RegExp(source, 'i');
 const ONLY_QUALITIES = pattern(`^${QUALITY}(?:(?: and | or |[ /-])${QUALITY}){0,5}$`);

@@ -14,7 +14,8 @@ const SENTENCE = new RegExp(
   'gi',
 );
 const PART = new RegExp(`(?:${BRACKETS}|\\d,(?=\\d)|[^,;•，|])+`, 'g');
-const CONTENT = /[^ :_=~#()[\]"']/;
+// More than punctuation, a smiley or a thumbs-up.
+const CONTENT = /[^\ufe0f :_=~#()[\]"'😀-🙏👍❤]/u;
 
 const partsOf = (sentence) =>
   (sentence.match(PART) ?? []).flatMap((part) => part.split(NEXT_REQUEST)).map(readMarks);
