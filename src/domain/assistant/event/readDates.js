@@ -1,3 +1,4 @@
+import { anyOf } from '../../../utils/patterns';
 import { dateClue, dateInMonthOf, dayClue, dayOfMonthClue, monthClue, shiftMonth } from './clues';
 import { END, fold, MARK, take } from './sentence';
 import {
