@@ -9,6 +9,7 @@ export const deviceUsesHour12 = once(
       .includes('13'),
 );
 
+// Any of Intl's objects knows the locale, and a collator is by far the cheapest to make.
 export const deviceSpeaksEnglish = once(() =>
-  /^en\b/i.test(new Intl.DateTimeFormat().resolvedOptions().locale),
+  /^en\b/i.test(new Intl.Collator().resolvedOptions().locale),
 );
