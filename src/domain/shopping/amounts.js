@@ -1,8 +1,7 @@
 // Amounts as people write them beside an item: "2 pints of milk", "flour (500 g)", "eggs x6".
+import { anyOf } from '../../utils/patterns';
 import { tidy } from '../../utils/text';
 import { isPlural } from './plurals';
-
-const anyOf = (words) => `(?:${words.trim().split(/\s+/).join('|')})`;
 
 const UNIT = `${anyOf(`
   g gr gram gramme kg kilo kilogram ml cl dl l ltr litre liter millilitre milliliter

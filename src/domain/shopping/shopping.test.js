@@ -85,6 +85,13 @@ test.each([
   ['rice, milk, rice', ['☐ milk (Dairy · already listed)', '☑ rice (Pantry)']],
   ['100 g sugar\n50 g sugar', ['☑ sugar (Pantry · 100 g + 50 g)']],
   ['Nappies size 5', ['☑ Nappies size 5 (Household)']],
+  ['Frozen: berries, peas', ['☑ berries (Frozen)', '☑ peas (Frozen)']],
+  ['can you get milk', ['☐ milk (Dairy · already listed)']],
+  ['Dairy\nmilk', ['☐ milk (Dairy · already listed)']],
+  ['2 - 3 onions', ['☑ 2 - 3 onions (Produce)']],
+  ['apples, 6', ['☑ apples, 6 (Produce)']],
+  ['garlic bulb', ['☑ garlic bulb (Produce)']],
+  ['2 cloves garlic, minced', ['☑ 2 cloves garlic, minced (Produce)']],
   ['[x] coffee', ['☐ coffee (Drinks · done in the note)']],
   ['[x] rice\n[ ] rice', ['☑ rice (Pantry)', '☐ rice (Pantry · done in the note)']],
 ])('the note %p is previewed as %p', (note, rows) => {
