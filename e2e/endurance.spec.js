@@ -11,7 +11,7 @@ test.use({ launchOptions: { ...options, args: [...options.args, '--js-flags=--ji
 const DAYS = 30;
 const STEP_MINUTES = 60;
 
-/** Day 0 is 11 October 2027. London's clocks go back on day 20. */
+/** Day 0 is Monday 11 October 2027. London's clocks go back on day 20. */
 const dateOf = (day, hour = 12) => new Date(Date.UTC(2027, 9, 11 + day, hour));
 
 const nameOf = (day) =>
@@ -46,7 +46,15 @@ test('thirty days on the wall: the right date each morning, and nothing piles up
       storedEvent(`Event ${day} ${hour}`, dateOf(day, hour), dateOf(day, hour + 1)),
     ),
   );
-  const stored = { ...hubRecords(), events, routineTasks: storedTasks('cleo', ['Wash', 'Dress']) };
+  const walk = storedEvent('Walk', '2017-10-11T19:00+01:00', '2017-10-11T20:00+01:00', {
+    timeZone: 'Europe/London',
+    recurrenceRule: { frequency: 'daily' },
+  });
+  const routineTasks = [
+    ...storedTasks('cleo', ['Wash', 'Dress']),
+    ...storedTasks('dev', ['Pack bag'], { weekdays: [1, 2, 3, 4, 5] }),
+  ];
+  const stored = { ...hubRecords(), events: [...events, walk], routineTasks };
   await openApp(page, '/today', { now: dateOf(-1), stored });
   await page.evaluate(instrument);
   const session = await page.context().newCDPSession(page);
@@ -81,8 +89,14 @@ test('thirty days on the wall: the right date each morning, and nothing piles up
     await button(page, 'Wake the screen').tap();
     await openTab(page, 'Routines');
     await page.getByRole('checkbox', { name: 'Wash, Cleo', checked: false }).tap();
+    const isSchoolDay = day % 7 < 5;
+    await expect(page.getByRole('checkbox', { name: 'Pack bag' })).toHaveCount(isSchoolDay ? 1 : 0);
     await openTab(page, 'Week');
+    await expect(page.getByRole('button', { name: /^Walk, .*19:00 – 20:00/ })).toHaveCount(7);
     await expect(blocks(page, `Event ${day} 9,`)).toBeVisible();
+    for (const name of ['Show as a list', 'Show as a grid', /choose a week$/, 'Close']) {
+      await button(page, name).tap();
+    }
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await openTab(page, 'Today');
   }

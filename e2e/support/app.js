@@ -38,4 +38,12 @@ const button = (scope, name) => scope.getByRole('button', { name, exact: true })
 
 const openTab = (page, name) => page.getByRole('tab', { name }).tap();
 
-module.exports = { NOW, PHONE, button, expect, openApp, openTab, test };
+/** Waits until no sheet is fading in or out. */
+const fadesEnded = (page) =>
+  page.waitForFunction(() => {
+    const isOpaque = (view) =>
+      !view || (getComputedStyle(view).opacity === '1' && isOpaque(view.parentElement));
+    return [...document.querySelectorAll('[role=dialog]')].every(isOpaque);
+  });
+
+module.exports = { NOW, PHONE, button, expect, fadesEnded, openApp, openTab, test };

@@ -1,9 +1,16 @@
 // A walk through every screen and dialog of the sample family. A stop is `[name, ...steps]`, and a
 // step opens a tab, presses the button with a name, or is a function of the page.
-const { button, expect, openApp, openTab } = require('./app');
+const { button, expect, fadesEnded, openApp, openTab } = require('./app');
+const { download, upload } = require('./files');
 
 const tab = (name) => (page) => openTab(page, name);
+const choose = (name) => (page) => page.getByRole('radio', { name, exact: true }).tap();
 const fill = (label, text) => (page) => page.getByLabel(label, { exact: true }).last().fill(text);
+
+async function restoreOwnCopy(page) {
+  const { text } = await download(button(page, 'Save a copy'));
+  await upload(button(page, 'Restore a copy'), text);
+}
 
 const TOURS = {
   week: [
@@ -16,13 +23,16 @@ const TOURS = {
     ['delete dialog', 'Delete event'],
     ['summary', 'Cancel', 'Close', 'Close', 'This week'],
     ['faulty event', 'Close', 'Add event', 'Save'],
+    ['repeat row', /^Repeat,/, choose('Weekly'), choose('Until a date')],
+    ['series dialog', 'Close', 'Discard', 'Show as a list', /^Piano lesson/, 'Delete event'],
   ],
   kitchen: [
     ['Shopping', tab('Shopping')],
     ['item editor', /^Edit .*[Mm]ilk/],
     ['paste note', 'Close', 'Paste note', fill('Note', 'rice, 2 pears')],
     ['lists', 'Close', 'Discard', 'Lists'],
-    ['Meals', 'Close', tab('Meals')],
+    ['list editor', /^Rename or delete Groceries/],
+    ['Meals', 'Close', 'Close', tab('Meals')],
     ['meal editor', /^Dinner/],
     ['recipes', 'Close', 'Recipes'],
     ['recipe', /^Pancakes/],
@@ -34,8 +44,11 @@ const TOURS = {
     ['task editor', /^Add task/],
     ['starter checklist', 'Close', /starter checklist/i],
     ['Settings', 'Close', tab('Settings')],
-    ['calendars', /^Calendars/],
-    ['family', 'Close', /^Family/],
+    ['make room', 'Make room'],
+    ['restore', 'Close', restoreOwnCopy],
+    ['calendars', 'Close', /^Calendars/],
+    ['calendar editor', /^Rename or delete Sample/],
+    ['family', 'Close', 'Close', /^Family/],
     ['member editor', /^Zoe/],
     ['discard dialog', fill('Name', 'Zoë'), 'Close'],
   ],
@@ -55,7 +68,10 @@ async function take(page, step) {
 /** Calls `visit(name)` at each of the stops. */
 async function walk(page, stops, visit) {
   for (const [name, ...steps] of stops) {
-    for (const step of steps) await take(page, step);
+    for (const step of steps) {
+      await take(page, step);
+      await fadesEnded(page);
+    }
     await visit(name);
   }
 }
