@@ -12,6 +12,12 @@ import Confetti from './Confetti';
 import ProgressCount from './ProgressCount';
 import { useProgress } from './useProgress';
 
+const ONE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: PINNED_TEXT_SCALE,
+};
+
 /** Whether the last task was ticked just now, and not before the column was drawn or rearranged. */
 function useJustFinished(done, total) {
   const [last, setLast] = useState({ done, total, isFinish: false });
@@ -21,37 +27,40 @@ function useJustFinished(done, total) {
   return last.isFinish;
 }
 
-const ColumnHeader = ({ column, metrics }) => {
-  const { owner } = column;
-  const { avatar, nameHeight, cardWidth, isCompact, isWide } = metrics;
+// A tick redraws only these two.
+const Count = ({ column, ...text }) => <ProgressCount {...useProgress(column)} {...text} />;
+
+const Bar = ({ column, metrics }) => {
   const { done, total, color } = useProgress(column);
-  const isLarge = useIsTablet() && !isCompact;
   const isStill = useReducedMotion();
   const justFinished = useJustFinished(done, total);
+  return (
+    <>
+      <ProgressBar share={total && done / total} color={color} />
+      {justFinished && !isStill && (
+        <Confetti spread={metrics.cardWidth * 0.42} rise={metrics.nameHeight} />
+      )}
+    </>
+  );
+};
+
+const ColumnHeader = ({ column, metrics }) => {
+  const { owner } = column;
+  const { avatar, nameHeight, isCompact, isWide } = metrics;
+  const isTablet = useIsTablet();
+  const isLarge = isTablet && !isCompact;
   return (
     <View style={styles.header}>
       <Row style={[{ height: nameHeight }, isLarge && styles.large]}>
         <Avatar person={owner} icon={owner.icon} size={avatar} />
-        <View style={[styles.words, isWide && styles.oneLine]}>
-          <Label
-            heading={2}
-            size={isLarge ? 'title' : 'large'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-            style={styles.name}
-          >
+        <View style={[styles.words, (isWide || !isTablet) && styles.oneLine]}>
+          <Label {...ONE_LINE} heading={2} size={isLarge ? 'title' : 'large'} style={styles.name}>
             {owner.name}
           </Label>
-          <ProgressCount
-            {...{ done, total, color }}
-            size={isLarge ? 'large' : 'small'}
-            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-          />
+          <Count {...ONE_LINE} column={column} size={isLarge ? 'large' : 'small'} />
         </View>
       </Row>
-      <ProgressBar share={total && done / total} color={color} />
-      {justFinished && !isStill && <Confetti spread={cardWidth * 0.42} rise={nameHeight} />}
+      <Bar column={column} metrics={metrics} />
     </View>
   );
 };

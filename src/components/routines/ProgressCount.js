@@ -9,12 +9,12 @@ import Row from '../common/Row';
 const ProgressCount = ({ done, total, color, size, ...text }) => (
   <Row style={styles.count}>
     {isAllDone(done, total) && <Icon name="star" size={size === 'small' ? 14 : 18} color={color} />}
-    <Label bold size={size} style={{ color }} {...text}>
+    <Label bold size={size} style={[styles.text, { color }]} {...text}>
       {progressText(done, total)}
     </Label>
   </Row>
 );
 
-const styles = StyleSheet.create({ count: { gap: SPACE.xs } });
+const styles = StyleSheet.create({ count: { gap: SPACE.xs }, text: { flexShrink: 1 } });
 
 export default ProgressCount;

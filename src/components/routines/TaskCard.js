@@ -1,70 +1,59 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { RADIUS, SPACE } from '../../config/theme';
-import { describeDays } from '../../domain/routines/weekdays';
-import { themedStyles, useReducedMotion, useTheme } from '../../hooks/useTheme';
-import { selectIsDone } from '../../redux/slices/routines/routineSelectors';
-import { tintOf } from '../../utils/color';
+import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
 import Button from '../common/Button';
 import Row from '../common/Row';
-import Tap from '../common/Tap';
 import TaskDays from './TaskDays';
 import TaskFace from './TaskFace';
 
-/** Fingers are the board's gesture's. The Tap on a card serves keyboards and screen readers. */
+/** Fingers belong to the board's gesture. The face's own Tap serves keyboards and screen readers. */
 const keepFingersFromTap = () => true;
+
+/** The props that offer a screen reader these `{ label, run }`. */
+const spoken = (choices) => ({
+  accessibilityActions: choices.map(({ label }) => ({ name: label, label })),
+  onAccessibilityAction: ({ nativeEvent }) =>
+    choices.find(({ label }) => label === nativeEvent.actionName).run(),
+});
 
 /** A task to tick, or in Edit one to open, with its arrows. `actions` are `useTaskActions`. */
 const TaskCard = ({ task, owner, owners, index, isLast, isHeld, isEditing, metrics, actions }) => {
   const styles = useStyles();
-  const theme = useTheme();
   const isStill = useReducedMotion();
-  const isDone = useSelector((state) => selectIsDone(state, task.id)) && !isEditing;
-  const { cardWidth, cardHeight, faceWidth, faceHeight, hasArrowsBelow } = metrics;
+  const { cardWidth, cardHeight, hasArrowsBelow } = metrics;
 
+  const moveTo =
+    ({ id }, place) =>
+    () =>
+      actions.move(task.id, id, place);
   const steps = [
-    { way: 'up', isPossible: index > 0, run: () => actions.move(task.id, owner.id, index - 1) },
-    { way: 'down', isPossible: !isLast, run: () => actions.move(task.id, owner.id, index + 1) },
+    { way: 'up', label: 'Move up', isPossible: index > 0, run: moveTo(owner, index - 1) },
+    { way: 'down', label: 'Move down', isPossible: !isLast, run: moveTo(owner, index + 1) },
   ];
-  const spokenActions = [
-    ...steps.filter(({ isPossible }) => isPossible).map(({ way, run }) => [`Move ${way}`, run]),
+  const choices = [
+    ...steps.filter(({ isPossible }) => isPossible),
     ...owners
       .filter((other) => other !== owner)
-      .map(({ id, name }) => [`Move to ${name}`, () => actions.move(task.id, id, Infinity)]),
-    ['Edit', () => actions.edit(task.id)],
+      .map((other) => ({ label: `Move to ${other.name}`, run: moveTo(other, Infinity) })),
+    { label: 'Edit', run: () => actions.edit(task.id) },
   ];
-  const name = `${task.title}, ${owner.name}`;
 
   return (
     <View
       style={[
         styles.card,
         { width: cardWidth, height: cardHeight, flexDirection: hasArrowsBelow ? 'column' : 'row' },
-        isDone ? { backgroundColor: tintOf(owner.color, theme) } : styles.open,
         isHeld && styles.held,
         isHeld && !isStill && styles.tilted,
       ]}
     >
       <View onStartShouldSetResponderCapture={keepFingersFromTap}>
-        <Tap
-          {...(isEditing
-            ? { 'aria-label': `Edit ${name}${task.weekdays ? `, ${describeDays(task)}` : ''}` }
-            : {
-                'aria-label': name,
-                role: 'checkbox',
-                'aria-checked': isDone,
-                testID: 'routine-task',
-              })}
-          accessibilityActions={spokenActions.map(([label]) => ({ name: label, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            new Map(spokenActions).get(nativeEvent.actionName)()
-          }
+        <TaskFace
+          {...{ task, owner, isEditing, metrics }}
+          {...spoken(choices)}
           onPress={() => actions.tap(task.id)}
-          style={[styles.card, { width: faceWidth, height: faceHeight }]}
-        >
-          <TaskFace {...{ task, owner, isDone, isEditing, metrics }} />
-        </Tap>
+        />
       </View>
       {isEditing && (
         <Row style={[styles.tools, hasArrowsBelow && styles.toolsBelow]}>
@@ -88,8 +77,7 @@ const TaskCard = ({ task, owner, owners, index, isLast, isHeld, isEditing, metri
 
 const useStyles = themedStyles(({ colors, shadow, liftedShadow }) =>
   StyleSheet.create({
-    card: { borderRadius: RADIUS.card },
-    open: { backgroundColor: colors.raised, boxShadow: shadow },
+    card: { borderRadius: RADIUS.card, backgroundColor: colors.raised, boxShadow: shadow },
     held: { boxShadow: liftedShadow },
     tilted: { transform: [{ rotate: '-1.5deg' }, { scale: 1.04 }] },
     tools: { flex: 1, gap: 0 },

@@ -1,73 +1,94 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { RADIUS, SPACE, TEXT_SIZES } from '../../config/theme';
 import { fitTitle } from '../../domain/routines/fitTitle';
+import { describeDays } from '../../domain/routines/weekdays';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
-import { inkOf } from '../../utils/color';
+import { selectIsDone } from '../../redux/slices/routines/routineSelectors';
+import { inkOf, tintOf } from '../../utils/color';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
+import Tap from '../common/Tap';
 import Tick from '../common/Tick';
 import TaskDays from './TaskDays';
 import TaskPicture from './TaskPicture';
 
 const DAYS_HEIGHT = 16;
 
+function roleProps({ task, owner, isEditing, isDone }) {
+  const name = `${task.title}, ${owner.name}`;
+  return isEditing
+    ? { 'aria-label': task.weekdays ? `Edit ${name}, ${describeDays(task)}` : `Edit ${name}` }
+    : { 'aria-label': name, role: 'checkbox', 'aria-checked': isDone, testID: 'routine-task' };
+}
+
 /** A task's picture, title and tick. On a compact card the tick sits on the picture's corner. */
-const TaskFace = ({ task, owner, isDone, isEditing, metrics }) => {
+const TaskFace = ({ task, owner, isEditing, metrics, ...tap }) => {
   const styles = useStyles();
-  const color = inkOf(owner.color, useTheme());
-  const { isCompact, faceWidth, faceHeight, picture, scale } = metrics;
-  const gap = isCompact ? SPACE.s : SPACE.m;
+  const theme = useTheme();
+  const isDone = useSelector((state) => selectIsDone(state, task.id)) && !isEditing;
+  const { isCompact, isWide, faceWidth: width, faceHeight: height, picture, scale } = metrics;
   const hasTickBeside = !isEditing && !isCompact;
   const hasDays = isEditing && !metrics.hasArrowsBelow;
+  const gap = isCompact ? SPACE.s : SPACE.m;
+  const paddingRight = hasTickBeside ? gap : SPACE.xs;
+  const taken = picture + 2 * gap + (hasTickBeside ? metrics.tick + gap : 0) + paddingRight;
   const { lines, ...font } = fitTitle(task.title, {
-    width:
-      (faceWidth - picture - 2 * gap - (hasTickBeside ? metrics.tick + 2 * gap : SPACE.xs)) / scale,
-    height: faceHeight / scale - SPACE.s - (hasDays ? DAYS_HEIGHT : 0),
-    largest: metrics.isWide ? undefined : TEXT_SIZES[isCompact ? 'body' : 'large'],
+    width: (width - taken) / scale,
+    height: height / scale - SPACE.s - (hasDays ? DAYS_HEIGHT : 0),
+    largest: isWide ? undefined : TEXT_SIZES[isCompact ? 'body' : 'large'],
   });
-  const tick = <Tick isChecked={isDone} size={metrics.tick} color={color} />;
+
+  const tick = <Tick isChecked={isDone} size={metrics.tick} color={inkOf(owner.color, theme)} />;
+  const title = (
+    <Label
+      bold
+      tone={isDone ? 'quiet' : 'text'}
+      numberOfLines={lines}
+      style={[font, !hasDays && styles.words, isDone && styles.struck]}
+    >
+      {task.title}
+    </Label>
+  );
+  const corner = { left: gap + picture - 18, top: (height + picture) / 2 - 20 };
 
   return (
-    <View
-      style={[styles.face, { gap, paddingLeft: gap, paddingRight: hasTickBeside ? gap : SPACE.xs }]}
+    <Tap
+      {...roleProps({ task, owner, isEditing, isDone })}
+      {...tap}
+      style={[
+        styles.face,
+        { width, height, gap, paddingLeft: gap, paddingRight },
+        isDone && { backgroundColor: tintOf(owner.color, theme) },
+      ]}
     >
-      <View>
-        <TaskPicture icon={task.icon} color={owner.color} size={picture} />
-        {!hasTickBeside && (
-          <View style={[styles.corner, isEditing && styles.pencil]}>
-            {isEditing ? <Icon name="pencil" size={12} tone="onFill" /> : tick}
-          </View>
-        )}
-      </View>
-      <View style={styles.words}>
-        <Label
-          bold
-          tone={isDone ? 'quiet' : 'text'}
-          numberOfLines={lines}
-          style={[font, isDone && styles.struck]}
-        >
-          {task.title}
-        </Label>
-        {hasDays && <TaskDays task={task} numberOfLines={1} />}
-      </View>
-      {hasTickBeside && tick}
-    </View>
+      <TaskPicture icon={task.icon} color={owner.color} size={picture} />
+      {hasDays ? (
+        <View style={styles.words}>
+          {title}
+          <TaskDays task={task} numberOfLines={1} />
+        </View>
+      ) : (
+        title
+      )}
+      {hasTickBeside ? (
+        tick
+      ) : (
+        <View style={[styles.badge, corner, isEditing && styles.pencil]}>
+          {isEditing ? <Icon name="pencil" size={12} tone="onFill" /> : tick}
+        </View>
+      )}
+    </Tap>
   );
 };
 
 const useStyles = themedStyles(({ colors }) =>
   StyleSheet.create({
-    face: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+    face: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.card },
     words: { flex: 1 },
     struck: { textDecorationLine: 'line-through' },
-    corner: {
-      position: 'absolute',
-      right: -5,
-      bottom: -7,
-      borderRadius: RADIUS.round,
-      backgroundColor: colors.raised,
-    },
-    pencil: { right: -2, bottom: -2, padding: SPACE.xs, backgroundColor: colors.accentFill },
+    badge: { position: 'absolute', borderRadius: RADIUS.round, backgroundColor: colors.raised },
+    pencil: { padding: SPACE.xs, backgroundColor: colors.accentFill },
   }),
 );
 

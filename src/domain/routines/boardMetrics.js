@@ -14,7 +14,7 @@ export const PINNED_TEXT_SCALE = 1.4;
 const SIZES = {
   tablet: { padding: SPACE.l, avatar: 52, picture: 52, tick: 36, faceHeight: 76, cardGap: 10 },
   phone: { padding: SPACE.m, avatar: 32, picture: 48, tick: 32, faceHeight: 66, cardGap: 8 },
-  compact: { padding: SPACE.s, avatar: 44, picture: 44, tick: 24, faceHeight: 72, cardGap: 8 },
+  compact: { padding: SPACE.s, avatar: 38, picture: 44, tick: 24, faceHeight: 72, cardGap: 8 },
 };
 
 /** The sizes on a board of this `width`. Columns that do not fit `across` it go in further rows. */

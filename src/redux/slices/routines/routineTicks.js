@@ -1,5 +1,4 @@
 import { completionKey, expiredKeys } from '../../../domain/routines/completions';
-import { sampleRoutines } from '../../../domain/sample/routines';
 import { records } from '../../records';
 import { recordsLoaded } from '../../records/recordSlice';
 import { selectToday } from '../clock/clockSlice';
@@ -52,10 +51,3 @@ export function untickMovedTasks({ dispatch, getState }, listen) {
     },
   });
 }
-
-export const addSampleRoutines = () => (dispatch, getState) => {
-  const samples = sampleRoutines();
-  const done = samples.filter(({ isDone }) => isDone);
-  dispatch(records.routineTasks.saved(samples.map(({ task }) => task)));
-  dispatch(saved(done.map(({ task }) => completionOf(getState(), task))));
-};
