@@ -1,5 +1,6 @@
 const { childrenWith, numberedTitles, storedTasks } = require('../test/routines');
 const { PHONE, button, expect, openApp, test } = require('./support/app');
+const { expectAccessible } = require('./support/axe');
 const { fingerOn } = require('./support/finger');
 const { openBoard, scrollOf, task } = require('./support/routines');
 
@@ -50,6 +51,9 @@ for (const size of [PORTRAIT, PHONE]) {
       await expect(button(page, `Go to ${name}, 1 of 14`)).toBeInViewport({ ratio: 1 });
     }
     await expect(button(page, 'Go to Shared, Nothing today')).toBeInViewport({ ratio: 1 });
+ await expectAccessible(page, 'five children');
+ await button(page, 'Edit').tap();
+ await expectAccessible(page, 'five children in Edit');
   });
 }
 

@@ -45,6 +45,8 @@ export function pointOn(control, right = 0, down = 0) {
   return { x: translateX + 40 + right, y: translateY + 30 + down };
 }
 
+const inWindow = (touch) => ({ ...touch, absoluteX: touch.x, absoluteY: touch.y + 70 });
+
 /** Fingers are numbered in the order in which they land. */
 export function newHand() {
   const fingers = new Map();
@@ -59,7 +61,10 @@ export function newHand() {
       for (const changedTouches of isIos ? [touches] : touches.map((touch) => [touch])) {
         changedTouches.forEach(change);
         const event = { state, pointerType: PointerType.TOUCH, numberOfTouches: fingers.size };
-        gestureHandlers()[handler]({ ...event, changedTouches }, manager);
+        gestureHandlers()[handler](
+          { ...event, changedTouches: changedTouches.map(inWindow) },
+          manager,
+        );
       }
     });
     await pass(20);
@@ -84,10 +89,10 @@ export function newHand() {
       if (hand.hasScrolled) await hand.cancel();
     },
     /** Lifts one finger, or all. */
-    async up(id) {
+    async up({ id, settleMs = 400 } = {}) {
       const lifted = [...fingers.values()].filter((touch) => touch.id === (id ?? touch.id));
       if (lifted.length > 0) await report('onTouchesUp', lifted, forget);
-      await pass(400);
+      await pass(settleMs);
     },
     async cancel() {
       await report('onTouchesCancelled', [...fingers.values()], forget);

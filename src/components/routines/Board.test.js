@@ -75,7 +75,7 @@ test.each([
   await openBoard();
   const hand = await hold(place());
   await hand.down(on('Eat, Dev'));
-  await hand.up(1);
+  await hand.up({ id: 1 });
   expect(ticked()).toEqual(['Eat, Dev']);
   await hand.up();
 });
@@ -163,6 +163,26 @@ test('on a phone, a card held at the edge scrolls the board on to a sibling', as
   expect(
     screen.getByText(/^Moved “Task 1” to .* for Dev. It is there twice now/),
   ).toBeOnTheScreen();
+});
+
+test('a board that is replaced under a held card stops scrolling', async () => {
+  await openBoard({ size: PHONE, stored: LONG_LISTS });
+  const hand = await hold(on('Task 1, Cleo'));
+  await hand.move({ x: 100, y: VIEW_HEIGHT });
+  await press('Evening', 'radio');
+  scrollTo.mockClear();
+  await pass();
+  expect(scrollTo).not.toHaveBeenCalled();
+});
+
+test('two children who double-tap together tick once each', async () => {
+  await openBoard();
+  const hand = newHand();
+  for (const settleMs of [100, 400]) {
+    await hand.down(on('Wash, Cleo'), on('Eat, Dev'));
+    await hand.up({ settleMs });
+  }
+  expect(ticked()).toEqual(['Wash, Cleo', 'Eat, Dev']);
 });
 
 test('of 200 tasks, a phone mounts fewer than 20', async () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme';
 import { PINNED_TEXT_SCALE } from '../../domain/routines/boardMetrics';
@@ -27,26 +27,10 @@ function useJustFinished(done, total) {
   return last.isFinish;
 }
 
-// A tick redraws only these two.
-const Count = ({ column, ...text }) => <ProgressCount {...useProgress(column)} {...text} />;
-
-const Bar = ({ column, metrics }) => {
-  const { done, total, color } = useProgress(column);
-  const isStill = useReducedMotion();
+const Header = memo(function Header({ owner, done, total, color, metrics }) {
+  const { avatar, nameHeight, cardWidth, isCompact, isWide } = metrics;
   const justFinished = useJustFinished(done, total);
-  return (
-    <>
-      <ProgressBar share={total && done / total} color={color} />
-      {justFinished && !isStill && (
-        <Confetti spread={metrics.cardWidth * 0.42} rise={metrics.nameHeight} />
-      )}
-    </>
-  );
-};
-
-const ColumnHeader = ({ column, metrics }) => {
-  const { owner } = column;
-  const { avatar, nameHeight, isCompact, isWide } = metrics;
+  const isStill = useReducedMotion();
   const isTablet = useIsTablet();
   const isLarge = isTablet && !isCompact;
   return (
@@ -57,13 +41,21 @@ const ColumnHeader = ({ column, metrics }) => {
           <Label {...ONE_LINE} heading={2} size={isLarge ? 'title' : 'large'} style={styles.name}>
             {owner.name}
           </Label>
-          <Count {...ONE_LINE} column={column} size={isLarge ? 'large' : 'small'} />
+          <ProgressCount
+            {...{ ...ONE_LINE, done, total, color }}
+            size={isLarge ? 'large' : 'small'}
+          />
         </View>
       </Row>
-      <Bar column={column} metrics={metrics} />
+      <ProgressBar share={total && done / total} color={color} />
+      {justFinished && !isStill && <Confetti spread={cardWidth * 0.42} rise={nameHeight} />}
     </View>
   );
-};
+});
+
+const ColumnHeader = ({ column, metrics }) => (
+  <Header owner={column.owner} metrics={metrics} {...useProgress(column)} />
+);
 
 const styles = StyleSheet.create({
   header: { flex: 1, justifyContent: 'space-between' },

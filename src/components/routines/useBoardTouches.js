@@ -1,5 +1,5 @@
 // Feeds the touch rules on the UI thread. React hears only of a tap, a lift and a drop.
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { scrollTo, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { scrolledByEdge } from '../../domain/routines/carrying';
@@ -8,6 +8,7 @@ import { boardGesture } from './boardGesture';
 
 /** After a stall the board scrolls on from where it was, and does not leap. */
 const LONGEST_FRAME_MS = 48;
+const PRESS_CHECK_MS = 60;
 
 function connect({ touches, isWatching, motion, scrollRef, onOutcome }) {
   const { board, scrolled, show } = motion;
@@ -31,30 +32,31 @@ function connect({ touches, isWatching, motion, scrollRef, onOutcome }) {
     scrollTo(scrollRef, 0, offset, false);
   }
 
-  /** Runs each frame while a finger is on a card. */
-  function watchFrames(manager) {
+  /** Tells the rules that time passes while a finger is on a card: each frame, once it is held. */
+  function watchTime(manager) {
     'worklet';
     if (isWatching.get()) return;
     isWatching.set(true);
     let last = { now: performance.now() };
-    function onFrame() {
-      send('frame');
+    function check() {
+      send('time');
       const [now, holder] = [performance.now(), holderOf(touches.get())];
       // An active gesture keeps the scroll view from taking the fingers.
       if (holder && !last.holder) manager.activate();
       if (holder) scrollAtEdge(holder, now - last.now);
       last = { now, holder };
       isWatching.set(touches.get().fingers.length > 0);
-      if (isWatching.get()) requestAnimationFrame(onFrame);
+      if (holder) requestAnimationFrame(check);
+      else if (isWatching.get()) setTimeout(check, PRESS_CHECK_MS);
     }
-    requestAnimationFrame(onFrame);
+    setTimeout(check, PRESS_CHECK_MS);
   }
 
   const gesture = boardGesture({
     onDown(finger, manager) {
       'worklet';
       send('down', finger);
-      watchFrames(manager);
+      watchTime(manager);
     },
     onMove(finger) {
       'worklet';
@@ -95,5 +97,7 @@ export function useBoardTouches({ motion, scrollRef, onOutcome }) {
     () => connect({ touches, isWatching, motion, scrollRef, onOutcome }),
     [touches, isWatching, motion, scrollRef, onOutcome],
   );
+  // A board that is replaced under a finger never hears it lift.
+  useEffect(() => () => touches.set(NO_TOUCHES), [touches]);
   return { touches, gesture, onScroll: useAnimatedScrollHandler(noteScroll) };
 }

@@ -74,7 +74,7 @@ function afterMove(touches, event) {
   return isScroll ? without(fingers, finger.id) : lifted(fingers, finger.id, 'carrying');
 }
 
-function afterFrame(touches, { now }, { layout }) {
+function afterTime(touches, { now }, { layout }) {
   'worklet';
   const fingers = touches.fingers.filter(({ taskId }) => slotOf(taskId, layout));
   const still = fingers.find(({ liftsAt }) => now >= liftsAt);
@@ -83,7 +83,7 @@ function afterFrame(touches, { now }, { layout }) {
 
 /**
  * The touches after an event at the time `now`: a finger's "down", "move" or "end", each with its
- * `id` and the point that it is `at`; a "scroll" of the view; or the passing of a "frame".
+ * `id` and the point that it is `at`; a "scroll" of the view; or the passing of "time".
  */
 export function touchesAfter(touches, event, view) {
   'worklet';
@@ -92,8 +92,8 @@ export function touchesAfter(touches, event, view) {
       return { ...touches, fingers: afterDown(touches, event, view) };
     case 'move':
       return { ...touches, fingers: afterMove(touches, event) };
-    case 'frame':
-      return { ...touches, fingers: afterFrame(touches, event, view) };
+    case 'time':
+      return { ...touches, fingers: afterTime(touches, event, view) };
     case 'end':
       return { ...touches, fingers: without(touches.fingers, event.id) };
     case 'scroll': {

@@ -29,7 +29,7 @@ function newBoard(scrolled = 0) {
     move: (id, at) => send('move', { id, at }),
     wait(ms) {
       now += ms;
-      send('frame');
+      send('time');
     },
     letGo(id) {
       const outcome = outcomeOf(touches, id, view);
