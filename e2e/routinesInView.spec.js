@@ -51,9 +51,9 @@ for (const size of [PORTRAIT, PHONE]) {
       await expect(button(page, `Go to ${name}, 1 of 14`)).toBeInViewport({ ratio: 1 });
     }
     await expect(button(page, 'Go to Shared, Nothing today')).toBeInViewport({ ratio: 1 });
- await expectAccessible(page, 'five children');
- await button(page, 'Edit').tap();
- await expectAccessible(page, 'five children in Edit');
+    await expectAccessible(page, 'five children');
+    await button(page, 'Edit').tap();
+    await expectAccessible(page, 'five children in Edit');
   });
 }
 

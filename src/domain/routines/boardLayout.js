@@ -1,6 +1,7 @@
 // Where everything on the board is, by arithmetic alone, so that a drag needs nothing measured.
 // An `order` holds a list of task ids per column, a slot is `{ column, index }`, and a spot is a
 // card's top left corner. A worklet can only call those that are defined above it.
+import { TOUCH_SIZE } from '../../config/theme';
 
 /** Under a header, room for the first card's shadow. */
 const CARDS_INSET = 4;
@@ -26,8 +27,10 @@ export function layOut(order, metrics, { viewHeight, fills }) {
     top += height;
   }
   const last = rows.at(-1);
-  if (fills && (rows.length === 1 || top > viewHeight))
-    last.height = Math.max(last.height, viewHeight);
+  const isSingle = rows.length === 1;
+  // The blank part of the last slot is no reason to scroll.
+  const needed = last.height - (isSingle ? pitch - TOUCH_SIZE : 0);
+  if (fills && (isSingle || top > viewHeight) && needed <= viewHeight) last.height = viewHeight;
   return { order, metrics, rows, viewHeight, height: last.top + last.height };
 }
 

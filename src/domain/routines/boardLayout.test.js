@@ -53,6 +53,13 @@ test.each([
   },
 );
 
+test('six tasks fit a tablet without scrolling, and seven do not', () => {
+  const heightFor = (ids) =>
+    layOut([[...ids], []], metricsFor(1180, 2), { viewHeight: 690, fills: true }).height;
+  expect(heightFor('abcdef')).toBe(690);
+  expect(heightFor('abcdefg')).toBeGreaterThan(690);
+});
+
 test('a long title takes smaller text before it is cut', () => {
   const fit = (title, width) => fitTitle(title, { width, height: 64 });
   expect(fit('Brush teeth', 200)).toMatchObject({ fontSize: 20 });
