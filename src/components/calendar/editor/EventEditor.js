@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { GoneError } from '../../../api/collections';
 import { clashDraftOf } from '../../../domain/calendar/clashes';
@@ -18,8 +17,6 @@ import { useEventWrites } from './useEventWrites';
 /** Edits an existing `event`, or a new one in `slot`. */
 const EventEditor = ({ event, slot, isOverToday }) => {
   const hasAssistant = useSelector(selectAssistantOn);
-  // The sheet opens with its first fields, and the rest is drawn while it fades in.
-  const hasOpened = useDeferredValue(true, false);
   const rights = rightsFor(event);
   const form = useEventForm(event, slot);
   const drafts = useDrafts(form);
@@ -28,7 +25,7 @@ const EventEditor = ({ event, slot, isOverToday }) => {
   const { isDraft } = drafts;
   // The form does not hold a private event's words, so it cannot take that one's place.
   const canSaveAsNew = form.error instanceof GoneError && Boolean(event) && !event.isPrivate;
-  const canClash = hasOpened && memberIds.length > 0 && !values.allDay;
+  const canClash = memberIds.length > 0 && !values.allDay;
 
   const save = () => (drafts.hasWaitingSentence() ? drafts.fillFromSentence() : writes.save());
 
@@ -71,7 +68,6 @@ const EventEditor = ({ event, slot, isOverToday }) => {
         onChangeText={(title) => choose({ title })}
         onSubmitEditing={save}
       />
-      {hasOpened && (
         <EventDetails
           event={event}
           form={form}
@@ -79,7 +75,6 @@ const EventEditor = ({ event, slot, isOverToday }) => {
           isDraft={isDraft}
           onDelete={writes.remove}
         />
-      )}
     </Sheet>
   );
 };
