@@ -76,6 +76,28 @@ test('a term’s lesson is entered once, then skipped, moved, changed and ended 
   }
 });
 
+test('a series that was changed from a later date on is still one series', async ({ page }) => {
+  const swim = storedEvent('Swim', '2027-06-17T16:00+01:00', '2027-06-17T17:00+01:00', {
+    ...CLEOS,
+    recurrenceRule: { frequency: 'weekly' },
+  });
+  const piano = storedEvent('Piano', '2027-07-01T17:00+01:00', '2027-07-01T17:30+01:00', CLEOS);
+  await openApp(page, '/week', { stored: { events: [swim, piano] } });
+  await button(page, 'Next week').tap();
+  await blocks(page, 'Swim, Thu 24 Jun').tap();
+  await page.getByLabel('Title').fill('Dive');
+  await answer(page, 'Save', 'This and following');
+
+  await button(page, 'Previous week').tap();
+  await blocks(page, 'Swim, Thu 17 Jun').tap();
+  await expect(repeatRow(page)).toHaveAccessibleName('Repeat, Every Thursday');
+  await page.getByLabel('Start time').fill('16:30');
+  await expect(page.getByText(/^Clashes with Piano on 1 of 53 dates/)).toBeVisible();
+  await answer(page, 'Save', 'This and following');
+  await button(page, 'Next week').tap();
+  await expect(blocks(page, 'Dive, Thu 24 Jun, 16:30')).toBeVisible();
+});
+
 test('a series saved from Today can be shown, and keeps its time over a clock change', async ({
   page,
 }) => {

@@ -37,6 +37,9 @@ function withCountAsDate(event) {
   };
 }
 
+/** On a device, the parts of a split series know nothing of each other. */
+const unlinked = ({ nextId, ...event }) => event;
+
 /**
  * `platform` is "ios" or "android". Tests fill and inspect `calendars`, `events` and `reminders`,
  * which are records of the built-in store. An event can also have a `reply` ("accepted" or
@@ -67,7 +70,7 @@ export function createStandIn(platform) {
   standIn.reset();
 
   const store = createBuiltInStore({
-    read: async (type) => (type === 'events' ? standIn.events.map(withCountAsDate) : standIn[type]),
+    read: async (type) => (type === 'events' ? standIn.events.map(withCountAsDate).map(unlinked) : standIn[type]),
     async write(type, changes) {
       for (const [id, change] of changes) {
         const old = standIn[type].find((record) => record.id === id);

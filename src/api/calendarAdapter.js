@@ -50,11 +50,12 @@ export function createCalendarAdapter(store) {
     ...collections,
     readEntries,
 
-    /** All the entries or an error, for a caller that would write what seems to be missing. */
+    /** Fails rather than leave out a meal or a carrier, which the caller would then write again. */
     async listEntries(calendarIds, ranges) {
       const { entries, failures } = await readEntries(calendarIds, ranges);
-      if (failures.length === 0) return entries;
-      const [{ error, isWhole }] = failures;
+      const failure = failures.find(({ isWhole, isOwn }) => isWhole || isOwn);
+      if (!failure) return entries;
+      const { error, isWhole } = failure;
       if (isWhole) throw error;
       throw new Error(`An event could not be read. ${error.message}`, { cause: error });
     },

@@ -47,6 +47,17 @@ function changesOf({ text, hours }, entry) {
   return { ...text, start, end, allDay: false };
 }
 
+/** The editor sends only times that changed. How a split series takes notes has its own test. */
+function asInEditor(edit, entry) {
+  const { start, end } = changesOf(edit, entry);
+  const { notes, ...otherTexts } = edit.text;
+  return {
+    ...edit,
+    hours: start === entry.start && end === entry.end ? null : edit.hours,
+    text: entry.seriesId ? otherTexts : edit.text,
+  };
+}
+
 const linesOf = (entries) =>
   entries
     .map(({ start, end, allDay, title, notes, location }) =>
@@ -55,11 +66,15 @@ const linesOf = (entries) =>
     .sort();
 
 describe.each(CALENDAR_STORES)('the $name store', ({ adapter, fill, list, stored }) => {
-  async function checkEdit(edit, read) {
+  async function checkEdit(wish, read) {
     const before = await read();
     if (before.length === 0) return;
-    const target = before[edit.pick % before.length];
+    const target = before[wish.pick % before.length];
+    const edit = asInEditor(wish, target);
     const scope = target.repeats ? edit.scope : 'this';
+    // Only the built-in store knows the parts of a split series as one.
+    const origins = new Map(stored().map(({ id, origin }) => [id, origin]));
+    const seriesOf = ({ id }) => (adapter.traits.isBuiltIn ? origins.get(id) : id);
     const [{ reason }] = await Promise.allSettled([
       edit.isDelete
         ? adapter.deleteEntry(target, scope)
@@ -77,7 +92,7 @@ describe.each(CALENDAR_STORES)('the $name store', ({ adapter, fill, list, stored
     const isReached = (entry) =>
       scope === 'this'
         ? entry === target
-        : entry.id === target.id && (scope === 'all' || isFromTarget(entry));
+        : seriesOf(entry) === seriesOf(target) && (scope === 'all' || isFromTarget(entry));
     const edited = (entry) => (edit.isDelete ? [] : { ...entry, ...changesOf(edit, entry) });
     const expected = before.flatMap((entry) => (isReached(entry) ? edited(entry) : entry));
     // Whether an occurrence that was changed by itself takes a later change is each store's choice.
@@ -101,6 +116,7 @@ describe.each(CALENDAR_STORES)('the $name store', ({ adapter, fill, list, stored
             storedEvent(`event ${index}`, `${day}T10:00`, `${day}T11:00`, {
               ...UNTOUCHED,
               ...fields,
+              origin: index,
             });
           fill(events.map(toStored));
           expect(await list(day)).toMatchObject(events.map(({ recurrenceRule, ...text }) => text));

@@ -124,8 +124,9 @@ describe.each(CALENDAR_STORES)('the $name store', ({ adapter, fill, list, stored
       await create(TERM);
       await remove('2027-10-14', 'this');
       const moved = await change('2027-10-21', timesOn('2027-10-22', '09:00', '10:00'), 'this');
+      expect(await on('2027-10-22')).toEqual(moved);
       const changed = await change('2027-10-28', later('2027-10-28'), 'following');
-      expect([await on('2027-10-22'), await on('2027-10-28')]).toEqual([moved, changed]);
+      expect(await on('2027-10-28')).toEqual(changed);
       await remove('2027-11-11', 'following');
 
       const entries = await autumn();

@@ -1,7 +1,8 @@
 // A calendar and reminders store of the app's own, in the shapes of expo-calendar's object API.
-import { nanoid } from '@reduxjs/toolkit';
+import { nanoid, weakMapMemoize } from '@reduxjs/toolkit';
 import { eventsIn } from '../../domain/calendar/series';
-import { changeFrom, changeOne, endAt } from '../../domain/calendar/seriesEdits';
+import { changeOne } from '../../domain/calendar/seriesEdits';
+import { changeFollowing, deleteFollowing, fieldsOfWhole, partsFrom } from '../../domain/calendar/seriesParts';
 import { changedFields } from '../../utils/collections';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true, expires: 'never' };
@@ -12,41 +13,55 @@ export function createBuiltInStore(tables) {
   const remove = (type, records) =>
     tables.write(type, new Map(records.map(({ id }) => [id, null])));
 
-  /** Puts `records` in the place of `old` in one write, so that it cannot be left half done. */
-  function replace(type, old, records) {
-    const toChange = (record) => [record.id, { record, fields: changedFields(old, record) }];
-    return tables.write(type, new Map([[old.id, null], ...records.map(toChange)]));
+  /** Puts `records` in the place of `former` in one write, so that it cannot be left half done. */
+  function replace(type, former, records) {
+    const toChange = (record) => {
+      const old = former.find(({ id }) => id === record.id) ?? {};
+      return [record.id, { record, fields: changedFields(old, record) }];
+    };
+    const removals = former.map(({ id }) => [id, null]);
+    return tables.write(type, new Map([...removals, ...records.map(toChange)]));
   }
 
   const withMethods = (type) => (record) => ({
     ...record,
-    update: (fields) => replace(type, record, [{ ...record, ...fields }]),
+    update: (fields) => replace(type, [record], [{ ...record, ...fields }]),
     delete: () => remove(type, [record]),
   });
 
-  function toOccurrence(series, event) {
-    const save = (records) => replace('events', series, records);
+  function toOccurrence(parts, event) {
+    const [series] = parts;
     const day = event.seriesDay;
     const thisOne = {
-      update: (fields) => save(changeOne(series, day, fields)),
-      delete: () => save(changeOne(series, day, null)),
+      update: (fields) => replace('events', [series], changeOne(series, day, fields)),
+      delete: () => replace('events', [series], changeOne(series, day, null)),
       getOccurrenceSync: ({ futureEvents }) => (futureEvents ? andFollowing() : thisOne),
       ...event,
     };
     const andFollowing = () => ({
       ...event,
       async update(fields) {
-        const records = changeFrom(series, day, fields, nanoid());
-        await save(records);
-        this.id = records.at(-1).id;
+        const newId = nanoid();
+        const records = changeFollowing(parts, day, fields, newId);
+        await replace('events', parts, records);
+        if (records.some(({ id }) => id === newId)) this.id = newId;
       },
-      delete: () => save(endAt(series, day)),
+      delete: () => replace('events', parts, deleteFollowing(parts, day)),
     });
     return thisOne;
   }
 
-  const toEvent = ({ record, event }) =>
-    record.recurrenceRule ? toOccurrence(record, event) : withMethods('events')(record);
+  async function listEvents(calendar, range) {
+    const records = await tables.read('events');
+    const own = records.filter(({ calendarId }) => calendarId === calendar.id);
+    const partsOf = weakMapMemoize((record) => partsFrom(record, records));
+    const wholeOf = weakMapMemoize(fieldsOfWhole);
+    return eventsIn(own, range).map(({ record, event }) => {
+      if (!record.recurrenceRule) return withMethods('events')(record);
+      const parts = partsOf(record);
+      return toOccurrence(parts, parts.length > 1 ? { ...event, ...wholeOf(parts) } : event);
+    });
+  }
 
   async function create(type, details) {
     const record = { ...details, id: nanoid() };
@@ -65,8 +80,7 @@ export function createBuiltInStore(tables) {
       await remove(type, await list(type, calendar));
       await remove('calendars', [calendar]);
     },
-    listEvents: async (start, end) =>
-      eventsIn(await list('events', calendar), { start: +start, end: +end }).map(toEvent),
+    listEvents: (start, end) => listEvents(calendar, { start: +start, end: +end }),
     listReminders: async () => (await list('reminders', calendar)).map(withMethods('reminders')),
     createEvent: (details) =>
       create('events', { ...details, calendarId: calendar.id }).then(withMethods('events')),

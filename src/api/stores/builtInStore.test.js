@@ -58,6 +58,65 @@ test('the rest of a series can move to another calendar', async () => {
   expect(stored().map(({ calendarId }) => calendarId)).toEqual(['a', 'b']);
 });
 
+test('giving up one of two weekdays does not move its skipped dates to the other', async () => {
+  const { rule } = await on('2027-06-15');
+  await change('2027-06-15', { rule: { ...rule, weekdays: [2, 4] } }, 'following');
+  await remove('2027-06-29');
+  await change('2027-06-15', { rule: { ...rule, weekdays: [4] } }, 'following');
+  expect(await shown()).toContain('Swim 1 Jul 10:00-11:00');
+});
+
+describe('a series that was changed from 29 June on', () => {
+  const endOn = async (until) => {
+    const { rule } = await on('2027-06-15');
+    await change('2027-06-15', { rule: { ...rule, until } }, 'following');
+  };
+
+  beforeEach(() => {
+    const changes = { title: 'Dive', notes: 'Goggles', ...timesOn('2027-06-29', '16:00', '17:00') };
+    return change('2027-06-29', changes, 'following');
+  });
+
+  test('is deleted to its end from an earlier date', async () => {
+    await change('2027-07-06', { calendarId: 'b' }, 'following');
+    await remove('2027-06-22', 'following');
+    expect(await shown()).toEqual(['Swim 15 Jun 10:00-11:00']);
+    expect(stored()).toHaveLength(1);
+  });
+
+  test('keeps what comes before an occurrence that was put off past the change', async () => {
+    await change('2027-06-22', timesOn('2027-06-30', '09:00', '10:00'));
+    await remove('2027-06-30', 'following');
+    expect(await shown()).toEqual(['Swim 15 Jun 10:00-11:00', 'Dive 29 Jun 16:00-17:00']);
+  });
+
+  test('takes a new member to its end, and keeps the later title, notes and time', async () => {
+    await change('2027-06-22', { notes: '[family: cleo]' }, 'following');
+    expect((await on('2027-07-06')).notes).toBe('Goggles\n[family: cleo]');
+    expect(await shown()).toContain('Dive 6 Jul 16:00-17:00');
+  });
+
+  test('takes a new day and time to its end, and keeps the later title and skips', async () => {
+    await remove('2027-06-29');
+    await change('2027-06-22', timesOn('2027-06-23', '08:00', '09:00'), 'following');
+    expect(await shown()).toEqual([
+      'Swim 15 Jun 10:00-11:00',
+      'Swim 23 Jun 08:00-09:00',
+      'Dive 7 Jul 08:00-09:00',
+    ]);
+  });
+
+  test('names its real end at an earlier date, where it can be changed', async () => {
+    expect((await on('2027-06-15')).rule.until).toBeNull();
+    await remove('2027-07-06', 'following');
+    expect((await on('2027-06-15')).rule.until).toBe('2027-07-05');
+    await endOn('2027-07-06');
+    expect((await shown()).slice(2)).toEqual(['Dive 29 Jun 16:00-17:00', 'Dive 6 Jul 16:00-17:00']);
+    await endOn('2027-06-20');
+    expect(await shown()).toEqual(['Swim 15 Jun 10:00-11:00']);
+  });
+});
+
 test.each([
   { recurrenceRule: { frequency: 'hourly' } },
   { recurrenceRule: { frequency: 'daily', interval: -1 } },

@@ -27,8 +27,21 @@ test('a read that was asked for first is answered first, however slow', async ()
   expect(answered).toEqual(['first', 'second']);
 });
 
-test('a listing that writes will rely on fails rather than leave anything out', async () => {
-  fill([eventInA('Fine'), eventInA('Broken', { lacksDate: true })]);
+test('an unreadable event of the family’s does not hold up meals or syncing', async () => {
+  fill([eventInA('Fine'), eventInA('Broken', { lacksDate: true, notes: '[family: ana]' })]);
+  expect(await list()).toMatchObject([{ title: 'Fine' }]);
+});
+
+test('a fortnightly rule that depends on the day when weeks begin is never rewritten', async () => {
+  const daysOfTheWeek = [{ dayOfTheWeek: 1 }, { dayOfTheWeek: 3 }];
+  fill([eventInA('Club', { recurrenceRule: { frequency: 'weekly', interval: 2, daysOfTheWeek } })]);
+  const [club] = await list();
+  const rule = { ...club.rule, until: '2027-12-01' };
+  await expect(adapter.updateEntry(club, () => ({ rule }), 'following')).rejects.toThrow('calendar app');
+});
+
+test('a listing fails rather than leave out a meal, which would be written twice', async () => {
+  fill([eventInA('Soup', { lacksDate: true, notes: '[meal: 2027-06-15 dinner]' })]);
   await expect(list()).rejects.toThrow('An event could not be read. Its date is not valid.');
   device.refuses = (name) => name === 'listEvents';
   await expect(list()).rejects.toThrow('refused listEvents');

@@ -1,5 +1,6 @@
 import { ALL_DAY_ENCODINGS } from '../../domain/calendar/allDay';
-import { toFields } from '../../domain/calendar/storedEvents';
+import { readEntry, toFields } from '../../domain/calendar/storedEvents';
+import { asCustom } from '../../domain/calendar/storedRules';
 import { inScope, orUndo, plainStore } from './plainStore';
 
 const TRAITS = {
@@ -21,6 +22,18 @@ function toIosFields(changes) {
   const daysOfTheWeek = changes.rule.weekdays.map((day) => ({ dayOfTheWeek: day, weekNumber: 0 }));
   return { ...fields, recurrenceRule: { ...fields.recurrenceRule, daysOfTheWeek } };
 }
+
+/**
+ * Which Sundays such a rule means depends on the day when its weeks begin. expo-calendar neither
+ * reads nor writes that, so writing the rule again could move them all by a week.
+ */
+const dependsOnWeekStart = (rule) =>
+  rule?.interval > 1 && rule.weekdays?.length > 1 && rule.weekdays.includes(7);
+
+const entryReader = async (calendar) => (event) => {
+  const entry = readEntry(event, calendar.id, ALL_DAY_ENCODINGS.local);
+  return dependsOnWeekStart(entry.rule) ? { ...entry, rule: asCustom(entry.rule) } : entry;
+};
 
 async function updateEvent(found, changes, scope) {
   const event = inScope(found.event, scope);
@@ -54,6 +67,7 @@ const isICloud = ({ type, name }) =>
 /** The iOS calendar and Reminders, through `api`, which is expo-calendar. */
 export const iosStore = (api) => ({
   ...plainStore(api, TRAITS, toIosFields),
+  entryReader,
   updateEvent,
   invitationOf,
   openInCalendarApp: ({ event }) => event.editInCalendar(null),

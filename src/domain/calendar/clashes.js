@@ -30,7 +30,7 @@ const sharesCopy = (a, b, isSameCopy) =>
   copiesOf(a).some((one) => copiesOf(b).some((other) => isSameCopy(one, other)));
 
 const isSameOccurrence = (a, b) => a.key === b.key;
-const isSameSeries = (a, b) => a.id === b.id && a.calendarId === b.calendarId;
+const isSameSeries = (a, b) => a.seriesId === b.seriesId && a.calendarId === b.calendarId;
 
 /** Each of a draft's dates with its `clashes`. What the draft replaces of `edited` is no clash. */
 export function datesWithClashes(dates, memberIds, events, edited) {

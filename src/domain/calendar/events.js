@@ -8,7 +8,7 @@ import { tidy } from '../../utils/text';
 import { flagConflicts } from './conflicts';
 import { uniteCopies } from './copies';
 import { isHtml, textOfHtml } from './htmlNotes';
-import { markedMemberIds, splitMarker } from './markers';
+import { isMealOrCarrier, markedMemberIds, splitMarker } from './markers';
 
 export const UNTITLED = 'Untitled';
 
@@ -31,7 +31,7 @@ const asOneLine = (location) => location.split('\n').map(tidy).filter(Boolean).j
 /** The reading that `uniteCopies` takes, or null for a meal or a carrier. */
 function readEntry(entry, tag, { owners, aliases, writableIds }) {
   const marker = splitMarker(entry.notes);
-  if (marker.name !== null && marker.name !== 'family') return null;
+  if (isMealOrCarrier(marker)) return null;
   const isWritable = writableIds.has(entry.calendarId);
   const namedIds = (namedMemberIds(entry, marker, tag, isWritable) ?? [])
     .map((id) => aliases.get(id))
@@ -54,6 +54,7 @@ function readEntry(entry, tag, { owners, aliases, writableIds }) {
     allDay: entry.allDay,
     repeats: entry.repeats,
     rule: entry.rule,
+    seriesId: entry.seriesId ?? entry.id,
     isDetached: entry.isDetached,
     isPrivate: entry.isPrivate,
     isWritable,

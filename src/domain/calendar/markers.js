@@ -30,6 +30,8 @@ export function splitMarker(notes) {
   return { text: notes, name: null, value: '' };
 }
 
+export const isMealOrCarrier = ({ name }) => name === 'meal' || name === 'sync';
+
 export const joinMarker = (text, name, value) => `${text}${text && '\n'}[${name}: ${value}]`;
 
 /** The ids in a family marker, or null if the notes have none. */

@@ -2,7 +2,7 @@
 // days are counted in its `timeZone`. `exceptions` maps such a day to the fields in which that
 // occurrence differs, or to null if it is skipped.
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { DAY_MINUTES, MINUTE } from '../../utils/days';
+import { DAY_MINUTES, MINUTE, shiftDay } from '../../utils/days';
 import { touches } from '../../utils/intervals';
 import { utcDayOf, wallClock } from '../../utils/zones';
 import { ruleDays } from './recurrence';
@@ -61,7 +61,14 @@ export function scheduleOf(series, clock = wallClock(zoneOf(series))) {
 
   const hasDay = (day) => namedDays(day, day).length > 0;
 
-  return { firstDay, rule, startOn, hasDay, occurrenceOn, occurrencesIn };
+  /** The last day that the rule's end allows, if it has one. */
+  function lastDay() {
+    if (!endDate) return undefined;
+    const day = dayAt(Date.parse(endDate));
+    return startOn(day) <= Date.parse(endDate) ? day : shiftDay(day, -1);
+  }
+
+  return { firstDay, lastDay, rule, startOn, namedDays, hasDay, occurrenceOn, occurrencesIn };
 }
 
 /** `{ record, event }` for each single event and each occurrence that touches the range. */

@@ -1,6 +1,7 @@
 // Between a store's events, in expo-calendar's field names, and the app's plain entries:
 // `{ key, id, calendarId, title, notes, location, start, end, allDay, isPrivate, repeats,
-// isDetached, rule }`. A detached entry is an occurrence that was changed by itself; it has no rule.
+// isDetached, rule, seriesId }`. A detached entry is an occurrence that was changed by itself; it
+// has no rule. Where one series has several ids, `seriesId` names the one that stands for it.
 import { toLatinDigits } from '../../utils/digits';
 import { deviceZone } from '../../utils/zones';
 import { ALL_DAY_ENCODINGS } from './allDay';
@@ -40,6 +41,7 @@ export function readEntry(event, calendarId, encoding) {
     end: times.end,
     allDay: times.allDay,
     isPrivate: accessLevel === 'private' || accessLevel === 'confidential',
+    seriesId: event.originalId ?? event.lastPartId ?? null,
     repeats: isDetached || Boolean(recurrenceRule),
     isDetached,
     rule: recurrenceRule && !isDetached ? readRule(recurrenceRule, times, encoding) : null,
@@ -50,10 +52,11 @@ export function readEntry(event, calendarId, encoding) {
 export function writtenEntry(details) {
   const { id, calendarId, start, end, allDay = false } = details;
   const { title = '', notes = '', location = '', isPrivate = false } = details;
-  const { isDetached = false, rule = null } = details;
+  const { isDetached = false, rule = null, seriesId = null } = details;
   return {
     key: entryKey(details),
     ...{ id, calendarId, title, notes, location, start, end, allDay, isPrivate, isDetached },
+    seriesId,
     repeats: isDetached || rule !== null,
     rule: isDetached ? null : rule,
   };

@@ -215,6 +215,7 @@ export const BUILT_IN_TYPES = {
     recurrenceRule: [ifGiven(recurrenceRule)],
     timeZone: [ifGiven(isZone)],
     exceptions: [optional(exceptions)],
+    nextId: [optional(text)],
   }),
   reminders: local('shopping lists', {
     id: [text],
