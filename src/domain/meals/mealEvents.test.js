@@ -14,7 +14,7 @@ const planned = (text, second) =>
       deleted: text === null,
       updatedAt: new Date(second * 1000).toISOString(),
     },
-    {},
+    new Map(),
   );
 
 const eventsOf = (entries) => mealEventsById(entries).get(ID) ?? [];
@@ -85,7 +85,7 @@ test('a later star does not put a recipe’s old name back on its event', () => 
   const mealAfter = (edit, now) =>
     toPlannedMeal(
       { id: ID, slot: 'dinner', recipeId: 'soup', updatedAt: soup.updatedAt },
-      { soup: editRecord('recipes', soup, edit, now) },
+      new Map([['soup', editRecord('recipes', soup, edit, now)]]),
     );
   const events = eventsOf([mealEventDetails(mealAfter({ name: 'Broth' }, 2000), 'a')]);
   expect(reconcile(mealAfter({ favorite: true }, 3000), events)).toEqual({

@@ -40,7 +40,7 @@ function namingOf(recipe) {
 
 /** The meal that a plan's record stands for. A cleared slot has no `title`. */
 export function toPlannedMeal(record, recipesById) {
-  const recipe = recipesById[record.recipeId];
+  const recipe = recipesById.get(record.recipeId);
   const { name, namedAt } = namingOf(recipe);
   return {
     id: record.id,

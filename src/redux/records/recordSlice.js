@@ -72,7 +72,16 @@ export function createRecordSlice(type) {
     return record?.deleted ? undefined : record;
   };
 
-  return { reducer, saved, removed, selectByKey, selectWithDeleted, selectAll, selectOne };
+  return {
+    reducer,
+    saved,
+    removed,
+    selectMap,
+    selectByKey,
+    selectWithDeleted,
+    selectAll,
+    selectOne,
+  };
 }
 
 /** What `writeRecords` must change to get from one state of a type's slice to another. */

@@ -31,7 +31,7 @@ const selectDueMeals = (state) =>
   records.mealPlan
     .selectWithDeleted(state)
     .filter(isDue(selectToday(state), selectSettings(state).mealCalendarChosenAt))
-    .map((record) => toPlannedMeal(record, records.recipes.selectByKey(state)))
+    .map((record) => toPlannedMeal(record, records.recipes.selectMap(state)))
     .map((meal) => ({ ...meal, isPast: meal.date < selectToday(state) }));
 
 /** Carries out what `reconcile` decided. Resolves with the slot's entry, if it has one. */

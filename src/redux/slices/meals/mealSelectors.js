@@ -18,13 +18,14 @@ const selectMealEntries = createSelector(
 );
 
 const MEAL_SOURCES = [
-  records.mealPlan.selectByKey,
-  records.recipes.selectByKey,
+  records.mealPlan.selectMap,
+  records.recipes.selectMap,
   createSelector(selectMealEntries, mealEventsById),
 ];
 
 function findMeal(id, plan, recipes, events) {
-  const meal = latestMeal(plan[id] && toPlannedMeal(plan[id], recipes), events.get(id));
+  const record = plan.get(id);
+  const meal = latestMeal(record && toPlannedMeal(record, recipes), events.get(id));
   return meal?.title ? meal : undefined;
 }
 

@@ -7,10 +7,10 @@ import { clockTicked } from '../clock/clockSlice';
 import { selectReceivingId, updateMealCalendar } from './mealCalendar';
 import { forgetEvents } from './mealsSlice';
 
-const { selectAll, selectByKey } = records.mealPlan;
+const { selectAll, selectMap } = records.mealPlan;
 
 const selectWhatToWrite = createSelector(
-  [selectByKey, records.recipes.selectByKey, selectReceivingId, selectCalendars, selectSaveError],
+  [selectMap, records.recipes.selectMap, selectReceivingId, selectCalendars, selectSaveError],
   (...parts) => parts,
 );
 
@@ -19,8 +19,8 @@ export function keepMealCalendar({ dispatch }, listen) {
   listen({
     actionCreator: recordsReplaced,
     effect(action, { getState, getOriginalState }) {
-      const before = selectByKey(getOriginalState());
-      const isNew = ({ id, updatedAt }) => before[id]?.updatedAt !== updatedAt;
+      const before = selectMap(getOriginalState());
+      const isNew = ({ id, updatedAt }) => before.get(id)?.updatedAt !== updatedAt;
       dispatch(forgetEvents(selectAll(getState()).filter(isNew)));
     },
   });
