@@ -50,6 +50,8 @@ test('an event that does not fit is saved once the old ones are copied and clear
   await expectAccessible(page);
   const { text } = await download(button(page, 'Save a copy and clear'));
   expect(JSON.parse(text).records.events).toHaveLength(count);
+  expect(await storedRecords(page, 'events')).toHaveLength(count);
+  await button(page, 'Yes, clear').tap();
   await button(page, 'Save').tap();
   await expect.poll(() => storedRecords(page, 'events')).toMatchObject([{ title: 'Dentist' }]);
 });

@@ -3,8 +3,6 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 
-export const HAS_SHARE_SHEET = true;
-
 /** Resolves alike whether the user sends the file or cancels. */
 export function shareFile({ name, mimeType, UTI }, text) {
   const file = new File(Paths.cache, name);

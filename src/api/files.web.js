@@ -1,10 +1,9 @@
 // Files that leave as a download or come in. One that comes in has `size` and `text()`.
 import { MINUTE } from '../utils/days';
 
-export const HAS_SHARE_SHEET = false;
-
 const element = (tag, properties) => Object.assign(document.createElement(tag), properties);
 
+/** Resolves alike whether the browser saves the file, blocks it or is told to cancel. */
 export async function shareFile({ name, mimeType }, text) {
   const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   element('a', { href, download: name }).click();

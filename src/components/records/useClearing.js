@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { HAS_SHARE_SHEET } from '../../api/files';
 import { describeOld, recordsBefore, suggestedDay } from '../../domain/records/clearing';
 import { useAsk, useToast } from '../../hooks/useFeedback';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -16,7 +15,7 @@ const WAS_IT_SAVED = {
   choices: [{ label: 'Yes, clear', kind: 'danger' }],
 };
 
-/** The `day` before which everything is cleared, what is that `old` in words, and how to `clear`. */
+/** The form that makes room. `old` says in words what is older than the chosen `day`. */
 export function useClearing() {
   const { dispatch, getState } = useStore();
   const navigation = useNavigation();
@@ -42,7 +41,7 @@ export function useClearing() {
   const clear = () =>
     submit(async () => {
       const copied = await dispatch(saveCopy());
-      if (HAS_SHARE_SHEET && !(await ask(WAS_IT_SAVED))) return;
+      if (!(await ask(WAS_IT_SAVED))) return;
       await dispatch(clearBefore(day, copied));
       toast(`Cleared ${old}.`);
       navigation.goBack();
