@@ -43,6 +43,15 @@ function awaitingConfirmation(records, held) {
   };
 }
 
+/** Android numbers events on each device anew, so a copy's number may be another event's here. */
+function tagsFor(held, copy) {
+  const isNumbered = ({ eventId }) => /^\d+$/.test(eventId);
+  return [
+    ...copy.eventTags.filter((tag) => !isNumbered(tag)),
+    ...held.eventTags.filter(isNumbered),
+  ];
+}
+
 /** The records that restore a copy. `isBuiltIn(kind)` says which store this device uses. */
 export function restoredRecords(held, copy, isBuiltIn) {
   const isInCopy = (id) => copy.calendars.some((calendar) => calendar.id === id);
@@ -62,6 +71,7 @@ export function restoredRecords(held, copy, isBuiltIn) {
     ...records,
     participants: mergeData({ participants: [...copy.participants, ...staying] }).participants,
     sharing: [{ ...singleOf(held, 'sharing'), isJoining, isRestored: true }],
+    eventTags: tagsFor(held, copy),
     deletedItems: [],
   };
 }
