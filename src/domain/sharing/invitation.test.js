@@ -49,3 +49,8 @@ test('sharing: any text survives an invitation', () => {
   invitation.data.recipes[0].steps = steps;
   expect(readInvitation(writeInvitation(invitation))).toEqual(invitation);
 });
+
+test('sharing: a task that version 1.0.0 saved with an invisible title does not spoil the file', () => {
+  const routineTasks = [{ id: 'blank', title: '\u200b' }];
+  expect(readInvitation(invitationText({ routineTasks })).data).toMatchObject({ routineTasks });
+});

@@ -2,7 +2,7 @@
 // without the fields that mean something on one device only.
 import { LIMITS } from '../../config/limits';
 import { unique } from '../../utils/collections';
-import { byteLength, lineProblem } from '../../utils/text';
+import { byteLength, lengthProblem, tidy } from '../../utils/text';
 import { memberAliases } from '../family/members';
 import { FAMILY_TYPES, FORMAT_VERSION, readRecord } from '../records/recordTypes';
 import { withoutDeletedContent } from '../records/stampsByPart';
@@ -51,7 +51,8 @@ export function withLocalFields(data, held) {
   return { ...restored, members: withOwnCalendars(restored.members, held.members) };
 }
 
-const isShortLine = (text, limit) => !lineProblem('', text, limit);
+/** Less strict than the editors: version 1.0.0 saved names that have only invisible characters. */
+const isShortLine = (text, limit) => text.trim() !== '' && !lengthProblem('', tidy(text), limit);
 
 /** What the editors ensure on this device, and other code relies on. */
 const IS_SOUND = {
