@@ -31,6 +31,7 @@ function loadModules(flavour) {
       ...require('../src/redux/slices/meals/mealSelectors'),
       ...require('../src/redux/slices/meals/mealsSlice'),
       ...require('../src/redux/slices/meals/recipes'),
+      ...require('../src/redux/slices/sample/sampleFamily'),
       ...require('../src/redux/slices/sharing/invitations'),
       ...require('../src/redux/slices/sharing/sharingSlice'),
       ...require('../src/redux/records/storageSlice'),

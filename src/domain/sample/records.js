@@ -22,7 +22,9 @@ const placedIn =
   ({ id }) =>
   (details, index) => ({ ...details, id: `${id}-${index}`, calendarId: id });
 
-export const emptied = (held) => Object.fromEntries(Object.keys(held).map((type) => [type, []]));
+/** The sharing settings stay, so that this device's carriers can still be found and removed. */
+export const emptied = ({ sharing, ...held }) =>
+  Object.fromEntries(Object.keys(held).map((type) => [type, []]));
 
 export function sampleRecords({ weekStart, today, now }) {
   const routines = sampleRoutines();

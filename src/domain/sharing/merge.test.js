@@ -66,6 +66,26 @@ describe.each([
       expect(join(join(a, b), b)).toEqual(join(a, b));
     }));
 
+  test('brings devices level in any order, though each drops deleted content as it saves', () => {
+    const save = (...versions) =>
+      withLocalFields(mergeData({ [type]: versions }), mergeData())[type][0];
+    const sendings = fc.array(fc.tuple(fc.nat(2), fc.nat(2)), { maxLength: 6 });
+    const round = [
+      [0, 1],
+      [1, 2],
+      [2, 0],
+    ];
+    const law = (versions, first) => {
+      const held = versions.map((one) => save(one));
+      for (const [from, to] of [...first, ...round, ...round, ...round]) {
+        held[to] = save(held[to], held[from]);
+      }
+      expect(held).toEqual([held[0], held[0], held[0]]);
+      expect(held[0].deleted).toBe(join(...versions).deleted);
+    };
+    fc.assert(fc.property(fc.tuple(version, version, version), sendings, law), { numRuns: 300 });
+  });
+
   test('leaves a device nothing to learn from what it has saved', () =>
     holds((a, b) => {
       const saved = withLocalFields(mergeData({ [type]: [a, b] }), mergeData());

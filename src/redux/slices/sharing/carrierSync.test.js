@@ -1,6 +1,7 @@
 import { calendar } from '../../../../test/household';
 import { recipes, invitationText } from '../../../../test/invitations';
 import { asHtml, createPhone, deliver, formFamily, goOnline, wait } from '../../../../test/phones';
+import { SAMPLE_FAMILY } from '../../../domain/sample/family';
 import { readInvitation } from '../../../domain/sharing/invitation';
 import { describeParticipant } from '../../../domain/sharing/participants';
 import { DAY_MINUTES, MINUTE } from '../../../utils/days';
@@ -185,15 +186,35 @@ test('sharing: a phone whose cache was cleared is still the same phone', async (
   expect(ben.device.events.map(({ origin }) => origin)).toEqual([idOf(ana)]);
 });
 
+async function restoreBackup(from, to) {
+  await to.install();
+  [to.disk.values, to.files.texts] = [new Map(from.disk.values), new Map(from.files.texts)];
+  clearCache(to);
+  to.device.calendars = from.device.calendars;
+  to.device.events = from.device.events;
+}
+
+test('sharing: a restored phone that edits first also gets its own id, and keeps the edit', async () => {
+  await formFamily([ana]);
+  await restoreBackup(ana, wall);
+  await wall.restart();
+  await wall.rename('ben', 'Benny');
+  for (let round = 0; round < 3; round++) {
+    await wait([wall]);
+    ana.device.events = wall.device.events;
+    await wait([ana], 60);
+    wall.device.events = ana.device.events;
+  }
+  expect(idOf(wall)).not.toBe(idOf(ana));
+  expect(ana.find('members', 'ben').name).toBe('Benny');
+  expect(wall.saved()).toEqual(ana.saved());
+});
+
 test.each(['before', 'after'])(
   'sharing: a restored phone takes a new id if the original writes %s the restore',
   async (when) => {
     await formFamily([ana, ben]);
-    await wall.install();
-    [wall.disk.values, wall.files.texts] = [new Map(ana.disk.values), new Map(ana.files.texts)];
-    clearCache(wall);
-    wall.device.calendars = ana.device.calendars;
-    wall.device.events = ana.device.events;
+    await restoreBackup(ana, wall);
     const anasId = idOf(ana);
 
     if (when === 'after') await wall.restart();
@@ -259,6 +280,13 @@ test('sharing: joining another family stops syncing, and nothing crosses over', 
   expect(ben.saved().members.map(({ id }) => id)).toEqual(['r-ana', 'r-kit']);
   expect(ana.saved().recipes).toEqual([]);
   expect(silenceOf(ben)).toMatch(/different family.*Invite/);
+});
+
+test('sharing: clearing the sample family takes its carriers out of the calendar', async () => {
+  await formFamily([ana], { family: [SAMPLE_FAMILY] });
+  expect(ana.device.events).toHaveLength(1);
+  await ana.run(ana.clearSampleFamily());
+  expect(ana.device.events).toEqual([]);
 });
 
 test('sharing: a service that keeps damaging notes is reported and tried only hourly', async () => {
