@@ -148,7 +148,7 @@ export function entryChanges(entry, edit, { aliases, tags }) {
   }
   if (isChanged('notes', 'memberIds')) {
     const marker = splitMarker(entry.notes);
-    const storedIds = namedMemberIds(entry, marker, tags[entry.id], true);
+    const storedIds = namedMemberIds(entry, marker, tags.get(entry.id), true);
     changes.notes = notesWithMembers(
       isChanged('notes') ? form.notes : marker.text,
       isChanged('memberIds') ? changedMemberIds(storedIds, edit, aliases) : storedIds,

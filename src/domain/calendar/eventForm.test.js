@@ -80,7 +80,7 @@ test('a change of members is made to each copy’s own, so none gains another co
     ['b', 'b'],
     ['c', 'c'],
   ]);
-  const changed = (notes) => entryChanges({ notes }, edit, { aliases, tags: {} });
+  const changed = (notes) => entryChanges({ notes }, edit, { aliases, tags: new Map() });
   expect(changed('[family: old-a, who]')).toEqual({ notes: '[family: c, who]' });
   expect(changed('Hat\n[family: b]')).toEqual({ notes: 'Hat\n[family: c, b]' });
 });

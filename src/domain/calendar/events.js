@@ -78,7 +78,7 @@ const readerFor = weakMapMemoize((owners, aliases, writableIds) =>
  */
 export function deriveEvents(entries, { owners, aliases, tags, writableIds }) {
   const read = readerFor(owners, aliases, writableIds);
-  const readings = entries.map((entry) => read(tags[entry.id], entry)).filter(Boolean);
+  const readings = entries.map((entry) => read(tags.get(entry.id), entry)).filter(Boolean);
   return flagConflicts(uniteCopies(readings));
 }
 

@@ -16,7 +16,7 @@ const LINKS = {
   ]),
   aliases: memberAliases(MEMBERS),
   writableIds: new Set(['free', 'a1', 'a2', 'b1']),
-  tags: {},
+  tags: new Map(),
 };
 
 function entryOf(fields, index) {
@@ -34,7 +34,8 @@ function entryOf(fields, index) {
   return { ...entry, key: entryKey(entry) };
 }
 
-const derive = (entries, tags = {}) => deriveEvents(entries.map(entryOf), { ...LINKS, tags });
+const derive = (entries, tags = new Map()) =>
+  deriveEvents(entries.map(entryOf), { ...LINKS, tags });
 
 test('members come from the calendar’s link and the marker; unknown ones are ignored', () => {
   expect(derive([{ calendarId: 'a1', notes: '[family: old, gone, who]' }])).toMatchObject([
@@ -43,7 +44,7 @@ test('members come from the calendar’s link and the marker; unknown ones are i
 });
 
 test('the marker outranks the tag, except on a read-only event', () => {
-  const tags = { e0: { memberIds: ['b'] } };
+  const tags = new Map([['e0', { memberIds: ['b'] }]]);
   expect(derive([{}], tags)[0].memberIds).toEqual(['b']);
   expect(derive([{ notes: '[family: ]' }], tags)[0].memberIds).toEqual([]);
   expect(derive([{ notes: '[family: a]', calendarId: 'school' }], tags)[0].memberIds).toEqual([
@@ -52,7 +53,7 @@ test('the marker outranks the tag, except on a read-only event', () => {
 });
 
 test('a tag does not follow its id into another calendar', () => {
-  expect(derive([{}], { e0: { calendarId: 'other', memberIds: ['b'] } })[0].memberIds).toEqual([]);
+  expect(derive([{}], new Map([['e0', { calendarId: 'other', memberIds: ['b'] }]]))[0].memberIds).toEqual([]);
 });
 
 test('copies in two calendars are one event that does not conflict with itself', () => {
@@ -118,7 +119,7 @@ test('unchanged entries give the very same events, united and conflicting ones t
   const before = deriveEvents(entries, LINKS);
   const [, ...after] = deriveEvents([entryOf({ start: 1, end: 2 }, 9), ...entries], {
     ...LINKS,
-    tags: { e9: { memberIds: ['b'] } },
+    tags: new Map([['e9', { memberIds: ['b'] }]]),
   });
   expect(after.map((event) => before.indexOf(event))).toEqual([0, 1]);
 });

@@ -26,10 +26,14 @@ const isUnticked = (settings, id) =>
 /** An unticked calendar is not read or written, even if it is a member's or takes the meals. */
 export const selectIsUnticked = (state, id) => isUnticked(selectSettings(state), id);
 
-export const selectLinkedIds = createSelector(
+export const selectLinkedOrUntickedIds = createSelector(
   [selectSettings, selectMembers, selectFamily],
-  (settings, members, family) =>
-    linkedCalendarIds(settings, members, family).filter((id) => !isUnticked(settings, id)),
+  linkedCalendarIds,
+);
+
+export const selectLinkedIds = createSelector(
+  [selectSettings, selectLinkedOrUntickedIds],
+  (settings, ids) => ids.filter((id) => !isUnticked(settings, id)),
   BY_CONTENT,
 );
 

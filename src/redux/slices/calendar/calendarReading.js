@@ -8,7 +8,12 @@ import { isSame, unique } from '../../../utils/collections';
 import { rangeOfDays, shiftDay } from '../../../utils/days';
 import { joined } from '../../../utils/intervals';
 import { checkAccess, selectAccess } from '../access/accessSlice';
-import { listCalendars, selectLinkedIds, selectShownCalendars } from './calendarLinks';
+import {
+  listCalendars,
+  selectLinkedIds,
+  selectLinkedOrUntickedIds,
+  selectShownCalendars,
+} from './calendarLinks';
 import {
   calendarReadFailed,
   calendarReadRequested,
@@ -49,7 +54,7 @@ const rememberCalendars = (calendars) => (dispatch, getState) => {
   // While stored links are out of reach, what is remembered of them would be dropped.
   if (Object.values(selectReadProblems(state)).some(isOutOfReach)) return;
   const known = selectSettings(state).knownCalendars;
-  const knownCalendars = rememberIdentities(known, selectLinkedIds(state), calendars);
+  const knownCalendars = rememberIdentities(known, selectLinkedOrUntickedIds(state), calendars);
   if (!isSame(known, knownCalendars)) dispatch(settingsChanged({ knownCalendars }));
 };
 

@@ -20,7 +20,7 @@ export const canSaveSeries = (form) => canRepeat(form, calendar.traits);
 
 const memberLinks = (state) => ({
   aliases: selectMemberAliases(state),
-  tags: records.eventTags.selectByKey(state),
+  tags: records.eventTags.selectMap(state),
 });
 
 /** The scopes in which an edit can be saved to one copy. A read-only one takes only members. */
@@ -60,7 +60,7 @@ export const updateEvent = (copy, edit, scope) =>
   readingOnFailure(async (dispatch, getState) => {
     const links = memberLinks(getState());
     if (!copy.isWritable) {
-      const storedIds = links.tags[copy.id]?.memberIds ?? copy.namedIds;
+      const storedIds = links.tags.get(copy.id)?.memberIds ?? copy.namedIds;
       dispatch(saveTag(copy, changedMemberIds(storedIds, edit, links.aliases)));
       return copy;
     }

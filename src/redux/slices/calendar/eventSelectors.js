@@ -21,7 +21,7 @@ const selectWritableIds = createSelector(
 );
 
 const selectLinks = createSelector(
-  [selectOwners, selectMemberAliases, records.eventTags.selectByKey, selectWritableIds],
+  [selectOwners, selectMemberAliases, records.eventTags.selectMap, selectWritableIds],
   (owners, aliases, tags, writableIds) => ({ owners, aliases, tags, writableIds }),
 );
 
