@@ -10,16 +10,13 @@ import GridText from './GridText';
 
 const HEADS_HEIGHT = 19;
 
-/** The date as `[text, size]`, in as many letters as the column has room for. */
+/** The date as `[text, size]`. The longest date decides, so that days of one width look alike. */
 function dateIn({ width, isWide }, weekday, number, textScale) {
-  const wordings = [
-    [`${weekday} ${number}`, 18],
-    [`${weekday.slice(0, 3)} ${number}`, 16],
-  ].slice(isWide ? 0 : 1);
-  const [text, size] =
-    wordings.find(([one, at]) => textWidth(one, at * textScale) < width - 4) ?? [];
-  if (text) return [text, size * textScale];
-  return [`${weekday.slice(0, 2)}\n${number}`, Math.min(12 * textScale, width / 2)];
+  const fits = (longest, size) => textWidth(longest, size * textScale) < width - 4;
+  if (isWide && fits('Wednesday 28', 18)) return [`${weekday} ${number}`, 18 * textScale];
+  if (fits('Wed 28', 16)) return [`${weekday.slice(0, 3)} ${number}`, 16 * textScale];
+  const letters = fits('Wed', 12) ? 3 : 2;
+  return [`${weekday.slice(0, letters)}\n${number}`, Math.min(12 * textScale, width / 2)];
 }
 
 /** A member's name over their column, or their initial where that has no room. */

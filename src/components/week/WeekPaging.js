@@ -8,7 +8,6 @@ import {
   returnedToToday,
   selectIsAwayFromToday,
   selectShownWeek,
-  turnWeek,
 } from '../../redux/slices/week/weekSlice';
 import { formatWeek } from '../../utils/format';
 import { counted } from '../../utils/text';
@@ -16,6 +15,7 @@ import Button from '../common/Button';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
+import WeekArrows from './WeekArrows';
 
 const Dates = ({ isRoomy }) => {
   const { navigate } = useNavigation();
@@ -67,27 +67,14 @@ const BackToToday = ({ isRoomy }) => {
 };
 
 /** The toolbar's parts that follow the week. Each subscribes by itself, so that a turn redraws only those. */
-const WeekPaging = ({ isRoomy }) => {
-  const dispatch = useDispatch();
-  const arrow = (icon, label, count) => (
-    <Button
-      iconOnly
-      repeatable
-      icon={icon}
-      label={label}
-      onPress={() => dispatch(turnWeek(count))}
-    />
-  );
-  return (
-    <>
-      {arrow('chevron-back', 'Previous week', -1)}
-      {arrow('chevron-forward', 'Next week', 1)}
-      <Dates isRoomy={isRoomy} />
-      <ConflictCount isRoomy={isRoomy} />
-      <BackToToday isRoomy={isRoomy} />
-    </>
-  );
-};
+const WeekPaging = ({ isRoomy }) => (
+  <>
+    <WeekArrows />
+    <Dates isRoomy={isRoomy} />
+    <ConflictCount isRoomy={isRoomy} />
+    <BackToToday isRoomy={isRoomy} />
+  </>
+);
 
 const styles = StyleSheet.create({
   dates: {

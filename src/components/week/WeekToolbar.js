@@ -25,7 +25,7 @@ const ListSwitch = () => {
   return (
     <Button
       iconOnly
-      icon={isList ? 'calendar-outline' : 'list'}
+      icon={isList ? 'grid-outline' : 'list'}
       label={isList ? 'Show as a grid' : 'Show as a list'}
       onPress={() => dispatch(settingsChanged({ weekAsList: !isList }))}
     />

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { addToGroup } from '../../utils/collections';
-import { byStart, clustersOf, overlaps } from '../../utils/intervals';
+import { byStart, clustersOf, overlaps, spanOf, touches } from '../../utils/intervals';
 
 /**
  * Who is double-booked with what: `{ memberId, events }` for each run of a member's timed events
@@ -21,12 +21,10 @@ export function listConflicts(events) {
     .sort((a, b) => a.events[0].start - b.events[0].start);
 }
 
-// An event that is flagged as before stays the very same, so its day is not drawn again.
-const flagged = weakMapMemoize((event, ...doubleBookedIds) => ({
-  ...event,
-  conflict: true,
-  doubleBookedIds,
-}));
+const flagged = (event, doubleBookedIds) => ({ ...event, conflict: true, doubleBookedIds });
+
+// The usual case. Such an event stays the very same object, which makes an unchanged day quick to tell.
+const flaggedForAll = weakMapMemoize((event) => flagged(event, event.memberIds));
 
 /** The events, with `conflict` and `doubleBookedIds` on each that overlaps another of a member's. */
 export function flagConflicts(events) {
@@ -36,8 +34,18 @@ export function flagConflicts(events) {
   }
   return events.map((event) => {
     const ids = idsByEvent.get(event);
-    return ids ? flagged(event, ...ids) : event;
+    if (!ids) return event;
+    return ids.length === event.memberIds.length ? flaggedForAll(event) : flagged(event, ids);
   });
+}
+
+/** Of flagged events, the conflicts that touch an interval, with what they overlap beyond its edges. */
+export function conflictsWithin(events, range) {
+  const flaggedWithin = (interval) => events.filter((event) => event.conflict && touches(event, interval));
+  const reach = spanOf([range, ...flaggedWithin(range)].sort(byStart));
+  return listConflicts(flaggedWithin(reach)).filter((conflict) =>
+    conflict.events.some((event) => touches(event, range)),
+  );
 }
 
 /** Whether an event double-books this person, or without one anybody. */

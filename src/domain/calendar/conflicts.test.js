@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { clashesOf, conflictsFor, flagConflicts, listConflicts } from './conflicts';
+import { touches } from '../../utils/intervals';
+import { clashesOf, conflictsFor, conflictsWithin, flagConflicts, listConflicts } from './conflicts';
 
 const anyEvents = fc.array(
   fc
@@ -43,6 +44,19 @@ test('a draft clashes with just the events that it would conflict with', () => {
         others.filter((other) => conflictBySpec(draft, other)),
       );
     }),
+  );
+});
+
+test('an interval has as many conflicts as touch it, wherever their other events lie', () => {
+  const range = { start: 15, end: 25 };
+  fc.assert(
+    fc.property(anyEvents, (events) => {
+      const touching = listConflicts(events).filter((conflict) =>
+        conflict.events.some((event) => touches(event, range)),
+      );
+      expect(conflictsWithin(flagConflicts(events), range)).toHaveLength(touching.length);
+    }),
+    { numRuns: 1000 },
   );
 });
 

@@ -66,7 +66,7 @@ const THIS_WEEK = [
   [[FRI], 'Class assembly', '09:00-09:30', [MAYA, LEO]],
   [[FRI], 'Playdate with Oscar', '15:30-17:00', [LEO]],
   [[SAT], 'Amelia’s birthday party', '14:00-16:00', [ZOE], 'Ice rink'],
-  [[SUN], 'Visit Gran', '14:00-16:30', []],
+  [[SUN], 'Bike ride', '14:00-16:30', []],
 ];
 
 const NEXT_WEEK = [

@@ -31,7 +31,7 @@ export function placeBars(lanes, view, isDrawn = () => true) {
     for (const cluster of lane.clusters) {
       const share = lane.width / cluster.length;
       cluster.forEach((piece, position) => {
-        if (isDrawn(piece, share)) bars.push(barOf(piece, lane, share, position, view));
+        if (isDrawn(piece)) bars.push(barOf(piece, lane, share, position, view));
       });
     }
   }

@@ -2,6 +2,7 @@
 import { BADGE_SIZE } from '../../config/week';
 import { conflictsFor } from '../calendar/conflicts';
 import { leadOf } from './bars';
+import { fitText } from './fitText';
 import {
   around,
   fitNote,
@@ -16,6 +17,7 @@ import {
 
 const MOST_TITLE_LINES = 5;
 const ICON_SIZE = 11;
+const SLIM_COUNT_SIZES = [14, 11, 8];
 
 /** The time and the members: by name if there is room, and otherwise in short. */
 function noteOf(event, agenda, { width, isTight }, view) {
@@ -65,9 +67,11 @@ export function mealTile(piece, width, view) {
 
 /** "+N", for the pieces that there is no room to name. */
 export function countTile(pieces, width, view) {
-  const room = { width: textRoomIn(width), mostLines: 1 };
-  const worded = fitTitle(`+${pieces.length} more`, room, view);
-  const [text] = inColumn([worded.isWhole ? worded : fitNote(`+${pieces.length}`, room, view)]);
+  const room = { width, mostLines: 1 };
+  const count = `+${pieces.length}`;
+  const worded = fitTitle(`${count} more`, room, view);
+  // A slim day does not grow with the text size, so neither does its count.
+  const [text] = inColumn([worded.isWhole ? worded : fitText(count, room, SLIM_COUNT_SIZES)]);
   return {
     ...around([{ ...text, role: 'count', left: 0, width }]),
     kind: 'count',

@@ -5,7 +5,8 @@ import { firstFree, sum } from './boxes';
 import { countTile } from './captionTiles';
 import { moveTile } from './tiles';
 
-const THINNEST_RAIL = 0.6;
+/** More rails than this in a slim day would be a smear. */
+const MOST_SLIM_EVENTS = 24;
 
 /** The points that a lane would like: an empty one shrinks, and a clash widens its own. */
 const wantedWidth = ({ depth }) => (depth === 0 ? 2 : 3 + 4 * Math.min(depth, 3));
@@ -14,19 +15,17 @@ export const wantedRailsWidth = (lanes) => sum(lanes.map(wantedWidth));
 
 export const spreadRails = (lanes, width) => spreadLanes(lanes, lanes.map(wantedWidth), width);
 
-/** A slim day: rails and badges only. Events whose rails would be too thin to see are counted. */
+/** A slim day: rails and badges only, or nothing but a count if it is crowded. */
 export function placeSlim({ pieces, lanes: unplaced, width }, view) {
   const lanes = spreadRails(unplaced, width);
-  const bars = placeBars(lanes, view, (piece, share) => share >= THINNEST_RAIL);
-  const drawn = new Set(bars.map((bar) => bar.piece));
-  const counted = pieces.filter((piece) => !drawn.has(piece));
-  const middle = counted[Math.floor(counted.length / 2)];
-  const tiles = middle
-    ? [moveTile(countTile(counted, width, view), 0, middle.start * view.minuteHeight)]
-    : [];
+  if (pieces.length > MOST_SLIM_EVENTS) {
+    const middle = pieces[Math.floor(pieces.length / 2)];
+    const count = moveTile(countTile(pieces, width, view), 0, middle.start * view.minuteHeight);
+    return { form: 'slim', lanes, rails: [], tiles: [count] };
+  }
 
   // Badges at the same height would hide each other, so one stands for them all.
-  const taken = [...tiles];
+  const taken = [];
   const frame = { left: 0, top: 0, width, height: DAY_MINUTES * view.minuteHeight };
   function badgeOf(bar) {
     const left = Math.max(0, Math.min(bar.left - BADGE_SIZE / 2, width - BADGE_SIZE));
@@ -36,10 +35,10 @@ export function placeSlim({ pieces, lanes: unplaced, width }, view) {
     return badge;
   }
 
-  const rails = bars.map((bar) => ({
+  const rails = placeBars(lanes, view).map((bar, _, bars) => ({
     ...bar,
     isSpoken: isFirstOfEvent(bar, bars),
     badge: bar.hasConflict ? badgeOf(bar) : undefined,
   }));
-  return { form: 'slim', lanes, rails, tiles };
+  return { form: 'slim', lanes, rails, tiles: [] };
 }

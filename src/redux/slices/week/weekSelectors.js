@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { listConflicts } from '../../../domain/calendar/conflicts';
+import { conflictsWithin } from '../../../domain/calendar/conflicts';
 import { agendaOf } from '../../../domain/calendar/events';
 import { layoutBanners } from '../../../domain/week/banners';
 import { daysFrom } from '../../../utils/days';
@@ -40,19 +40,11 @@ export const selectBanners = perDate((week) =>
   createSelector([weekAgendaSelector(week), selectChosenMember], layoutBanners, BY_CONTENT),
 );
 
-// Of all weeks at once, since a conflict can reach across a week's edge.
-const selectConflicts = createSelector(selectEvents, (events) =>
-  listConflicts(events.filter((event) => event.conflict)),
-);
-
 const selectConflictsOfWeek = perDate((week) =>
   createSelector(
-    [selectConflicts, weekAgendaSelector(week), selectChosenMember],
-    (conflicts, range, chosen) =>
-      conflicts.filter(
-        ({ memberId, events }) =>
-          (!chosen || chosen.id === memberId) && events.some((event) => touches(event, range)),
-      ),
+    [selectEvents, weekAgendaSelector(week), selectChosenMember],
+    (events, range, chosen) =>
+      conflictsWithin(events, range).filter(({ memberId }) => !chosen || chosen.id === memberId),
   ),
 );
 
