@@ -86,6 +86,8 @@ test.each([
   ['1 chilli, seeds removed\nsquash, 1 medium', ['1 chilli, seeds removed', 'squash, 1 medium']],
   ['We’ve run out of jam\n👍', ['jam']],
   ['could you pop to the shop for tea', ['tea']],
+  ['tea\ncream, double\njam', ['tea', 'cream, double', 'jam']],
+  ['Bread\n500g mince\n1kg leeks\n200g feta', ['Bread', '500g mince', '1kg leeks', '200g feta']],
   [' \n', []],
 ])('splits %j', (text, titles) => {
   expect(titlesOf(text)).toEqual(titles);

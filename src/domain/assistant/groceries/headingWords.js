@@ -11,7 +11,7 @@ const AISLES = Object.entries({
   pantry: 'pantry (?:store_?)?cupboard tins tinned cans canned dry baking snacks spices condiments',
   frozen: 'frozen freezer',
   drinks: 'drinks beverages booze',
-  household: 'house(?:hold)? cleaning toiletries bathroom pharmacy chemist',
+  household: 'house(?:hold)? cleaning laundry toiletries bathroom pharmacy chemist',
   other: 'others? misc extras?',
 }).map(([category, words]) => ({ category, words: anyOf(words) }));
 

@@ -11,7 +11,8 @@ const LONGEST_RUN = 40;
 // Products that are named after what is in them: "cheese and onion crisps".
 const FLAVOURED = new Set(
   stemsOf(`crisps chips pizza soup squash juice smoothie pie pasty quiche sauce sausages tortellini
-    ravioli stuffing dip dressing yogurt yoghurt cookies bagels chocolate bars tea vinegar cake`),
+    ravioli stuffing dip dressing yogurt yoghurt cookies bagels chocolate bars tea vinegar cake
+    pringles crackers porridge muffins pasta`),
 );
 const NO_FLAVOUR = new Set(stemsOf('milk bread butter pasta rice coffee wine beer'));
 

@@ -8,7 +8,7 @@ const LINK = /https?:\/\/\S+/g;
 // What a chat app puts before a copied message: "[16/06/2027, 09:12] Sam: ".
 const SENDER = /^(?:\[[\d/.:, apm-]{4,25}\]|[\d/.]{6,10},? [\d: apm]{4,11} -) [^:]{1,40}: /i;
 const SYMBOL = /[ *+>·•‣⁃‐-―■-◿☐-☒✅✓-✘❌➔-➿→⬜\ufe0f\uf0a7\uf0b7-]/.source;
-const CHECKBOX = /\[ ?[x✓✔]? ?\]|\([ x]?\)|x (?=[a-z]{2})/.source;
+const CHECKBOX = /\[ ?[x✓✔]? ?\]|\([ x]?\)|[xo] (?=[a-z]{2})/.source;
 const NUMBERING = /\(?\d{1,3}[.)](?!\d)|\d{1,3} - (?!\d)|[a-z]\) /.source;
 const BULLET = new RegExp(`^(?:${SYMBOL}|${CHECKBOX}|${NUMBERING})+`, 'i');
 const TICK = /[✓✔✅☑☒]|[[(] ?x|^x /i;

@@ -3,8 +3,8 @@ export const OTHER_WORDS = {
   household: `advil after-sun aftershave air-freshener aluminium aluminum andrex antacid
     antihistamine antiperspirant antiseptic antiseptic-cream ariel aspirin baby-oil baby-powder
     baking-paper balm band-aid bandage barrier-cream bath-salt battery beeswax-wrap benadryl bin-bag
-    bleach body-butter body-wash bounty broom brush bubble-bath bubble-wrap calgon calpol
-    candle cascade cat-food cat-treat cetirizine charcoal charmin cif claritin cleaner cleanser
+    bleach body-butter body-wash bounty broom brush bubble-bath bubble-wrap calgon calpol candle
+    cascade cat-biscuit cat-food cat-treat cetirizine charcoal charmin cif claritin cleaner cleanser
     cling-film cling-wrap clorox cloth coffee-filter colgate comb comfort conditioner contact-lens
     cotton-ball cotton-bud cotton-pad cotton-swab cotton-wool cough-drop cough-syrup cutlery dawn
     deodorant descaler detergent dettol diaper diaper-cream dish dishwasher dishwasher-salt

@@ -7,9 +7,10 @@ const STEPS = /^[#\s]*(?:method|instructions|directions|steps)(?:\W*$|:)/i;
 const SPOONFUL = /[\d¼-¾] ?(?:tsp|tbsp|teaspoon|tablespoon|cup|clove)s?\b/i;
 const WEIGHED = /^[\d./]+ ?(?:k?g|ml|oz|lbs?)\b|^\d[^,]*, (?:[a-z]+ly )?[a-z]+ed\b/i;
 export const STARTS_WITH_AMOUNT = /^[\d¼-¾⅐-⅞]/;
+const BAKING = /flour|sugar|oats/i;
 const TITLE_CASE = /^[A-Z]\S* .*\b[A-Z]/;
 const DISH_WORD = anyOf(`^dressing ^sauce ^icing ^frosting salad soup stew casserole curry chill?i
-  lasagn[ae] bolognese carbonara risotto pasta (?:tray)?bake crumble stir[-_]fry fajitas tacos
+  lasagn[ae] bolognese carbonara risotto \\w+_pasta (?:tray)?bake crumble stir[-_]fry fajitas tacos
   recipe`);
 const DISH = new RegExp(`\\b${DISH_WORD}(?:$| \\()`, 'i');
 
@@ -30,7 +31,9 @@ function isName({ text, hasBullet, isAfterGap }, index, lines) {
   if (index === 0 && lines.slice(1, 3).some(isAboutRecipe)) return true;
   if (!STARTS_WITH_AMOUNT.test(next.text) || text.includes(',')) return false;
   // "Olive oil" is an ingredient, though it has no amount.
-  const isDish = DISH.test(text) || ['bakery', 'other'].includes(categoryOf(text));
+  const category = categoryOf(text);
+  const isBaked = category === 'bakery' && lines.some((line) => BAKING.test(line.text));
+  const isDish = DISH.test(text) || isBaked || category === 'other';
   return (index === 0 || isAfterGap) && (isDish || next.isAfterGap || TITLE_CASE.test(text));
 }
 

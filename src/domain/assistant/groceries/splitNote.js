@@ -2,6 +2,7 @@ import { anyOf } from '../../../utils/patterns';
 import { NEXT_REQUEST, wantedIn, withoutTalk } from './chat';
 import { underHeadings } from './headings';
 import { splitAtAnd, splitAtSpaces } from './joinedItems';
+import { namesItem } from './lookup';
 import { linesOf, readMarks } from './noteLines';
 import { ingredientLines, isRecipe, STARTS_WITH_AMOUNT } from './recipeLines';
 import { isBareAmount, isRemark, lacksItem, refersBack } from './remarks';
@@ -33,22 +34,26 @@ function withAmountsJoined(lines) {
   });
 }
 
+const listsSeveral = ({ text }) =>
+  text.includes(',') && text.split(',').filter((part) => namesItem(part)).length > 1;
+
 /** Whether the text after a comma still belongs to the item with that title. */
-function continues(title, text, { isIngredient }) {
+function continues(title, text, { isIngredient }, hasOneItemALine) {
+  if (hasOneItemALine && !namesItem(text)) return true;
   if (isIngredient && !STARTS_WITH_AMOUNT.test(text)) return true;
   const isUnfinished = STARTS_WITH_AMOUNT.test(title) && !title.includes(', ') && lacksItem(title);
   return isUnfinished || isRemark(text, title);
 }
 
 /** Adds a line's items to those of the lines before it. */
-function addItems(items, line) {
+function addItems(items, line, hasOneItemALine) {
   const countBefore = items.length;
   for (const { text, isDone } of withoutTalk((line.text.match(SENTENCE) ?? []).map(partsOf))) {
     const wanted = wantedIn(text);
     if (!CONTENT.test(wanted)) continue;
     const last = items.at(-1);
     const isOnThisLine = items.length > countBefore;
-    if ((last && refersBack(text)) || (isOnThisLine && continues(last.title, text, line))) {
+    if ((last && refersBack(text)) || (isOnThisLine && continues(last.title, text, line, hasOneItemALine))) {
       last.title += `, ${text}`;
       continue;
     }
@@ -67,7 +72,8 @@ export function splitNote(note) {
   const lines = linesOf(note);
   const itemLines = underHeadings(isRecipe(lines) ? ingredientLines(lines) : lines);
   const items = [];
-  for (const line of withAmountsJoined(itemLines)) addItems(items, line);
+  const hasOneItemALine = itemLines.length > 2 && !itemLines.some(listsSeveral);
+  for (const line of withAmountsJoined(itemLines)) addItems(items, line, hasOneItemALine);
   // Only someone who typed no separator at all has separated by spaces.
   if (items.length !== 1) return items;
   return splitAtSpaces(items[0].title).map((title) => ({ ...items[0], title }));
