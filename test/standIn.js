@@ -70,7 +70,8 @@ export function createStandIn(platform) {
   standIn.reset();
 
   const store = createBuiltInStore({
-    read: async (type) => (type === 'events' ? standIn.events.map(withCountAsDate).map(unlinked) : standIn[type]),
+    read: async (type) =>
+      type === 'events' ? standIn.events.map(withCountAsDate).map(unlinked) : standIn[type],
     async write(type, changes) {
       for (const [id, change] of changes) {
         const old = standIn[type].find((record) => record.id === id);

@@ -46,7 +46,11 @@ export async function readCalendar(store, calendar, ranges) {
     for (const range of ranges) {
       const { found, unread } = await listAround(store, calendar, range);
       for (const { event, error } of unread) {
-        failures.push({ calendarId, error, isOwn: isMealOrCarrier(splitMarker(event.notes ?? '')) });
+        failures.push({
+          calendarId,
+          error,
+          isOwn: isMealOrCarrier(splitMarker(event.notes ?? '')),
+        });
       }
       for (const one of found.filter(({ entry }) => touches(entry, range))) {
         const { entry } = one;

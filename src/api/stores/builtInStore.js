@@ -2,7 +2,12 @@
 import { nanoid, weakMapMemoize } from '@reduxjs/toolkit';
 import { eventsIn } from '../../domain/calendar/series';
 import { changeOne } from '../../domain/calendar/seriesEdits';
-import { changeFollowing, deleteFollowing, fieldsOfWhole, partsFrom } from '../../domain/calendar/seriesParts';
+import {
+  changeFollowing,
+  deleteFollowing,
+  fieldsOfWhole,
+  partsFrom,
+} from '../../domain/calendar/seriesParts';
 import { changedFields } from '../../utils/collections';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true, expires: 'never' };

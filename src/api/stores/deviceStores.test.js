@@ -37,7 +37,9 @@ test('a fortnightly rule that depends on the day when weeks begin is never rewri
   fill([eventInA('Club', { recurrenceRule: { frequency: 'weekly', interval: 2, daysOfTheWeek } })]);
   const [club] = await list();
   const rule = { ...club.rule, until: '2027-12-01' };
-  await expect(adapter.updateEntry(club, () => ({ rule }), 'following')).rejects.toThrow('calendar app');
+  await expect(adapter.updateEntry(club, () => ({ rule }), 'following')).rejects.toThrow(
+    'calendar app',
+  );
 });
 
 test('a listing fails rather than leave out a meal, which would be written twice', async () => {

@@ -41,7 +41,8 @@ export function flagConflicts(events) {
 
 /** Of flagged events, the conflicts that touch an interval, with what they overlap beyond its edges. */
 export function conflictsWithin(events, range) {
-  const flaggedWithin = (interval) => events.filter((event) => event.conflict && touches(event, interval));
+  const flaggedWithin = (interval) =>
+    events.filter((event) => event.conflict && touches(event, interval));
   const reach = spanOf([range, ...flaggedWithin(range)].sort(byStart));
   return listConflicts(flaggedWithin(reach)).filter((conflict) =>
     conflict.events.some((event) => touches(event, range)),

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { touches } from '../../utils/intervals';
-import { clashesOf, conflictsFor, conflictsWithin, flagConflicts, listConflicts } from './conflicts';
+import {
+  clashesOf,
+  conflictsFor,
+  conflictsWithin,
+  flagConflicts,
+  listConflicts,
+} from './conflicts';
 
 const anyEvents = fc.array(
   fc

@@ -53,7 +53,9 @@ test('the marker outranks the tag, except on a read-only event', () => {
 });
 
 test('a tag does not follow its id into another calendar', () => {
-  expect(derive([{}], new Map([['e0', { calendarId: 'other', memberIds: ['b'] }]]))[0].memberIds).toEqual([]);
+  expect(
+    derive([{}], new Map([['e0', { calendarId: 'other', memberIds: ['b'] }]]))[0].memberIds,
+  ).toEqual([]);
 });
 
 test('copies in two calendars are one event that does not conflict with itself', () => {

@@ -68,13 +68,13 @@ const EventEditor = ({ event, slot, isOverToday }) => {
         onChangeText={(title) => choose({ title })}
         onSubmitEditing={save}
       />
-        <EventDetails
-          event={event}
-          form={form}
-          rights={rights}
-          isDraft={isDraft}
-          onDelete={writes.remove}
-        />
+      <EventDetails
+        event={event}
+        form={form}
+        rights={rights}
+        isDraft={isDraft}
+        onDelete={writes.remove}
+      />
     </Sheet>
   );
 };

@@ -53,7 +53,10 @@ function addItems(items, line, hasOneItemALine) {
     if (!CONTENT.test(wanted)) continue;
     const last = items.at(-1);
     const isOnThisLine = items.length > countBefore;
-    if ((last && refersBack(text)) || (isOnThisLine && continues(last.title, text, line, hasOneItemALine))) {
+    if (
+      (last && refersBack(text)) ||
+      (isOnThisLine && continues(last.title, text, line, hasOneItemALine))
+    ) {
       last.title += `, ${text}`;
       continue;
     }
