@@ -35,23 +35,38 @@ export const scoreSentences = (set) =>
 
 function labelledItem(label) {
   const [, tick, title, more, category] = /^(✓ )?(.+?)(…)? @(\w+)$/.exec(label);
-  return { words: wordsOf(title), mayGoOn: Boolean(more), isDone: Boolean(tick), category };
+  return { title, mayGoOn: Boolean(more), isDone: Boolean(tick), category };
 }
 
-function isSameItem({ title, isDone }, wanted) {
-  const words = wordsOf(title).slice(0, wanted.mayGoOn ? wanted.words.length : undefined);
-  return words.join() === wanted.words.join() && isDone === wanted.isDone;
+const withoutVagueAmount = (title) => title.replace(/^an? (few |couple of )?/, '');
+
+/** Each labelled item that was found, with whether it `isPlacedRightly`. */
+function findItems(got, wanted, asCompared = (title) => title) {
+  return wanted.flatMap((label) => {
+    const words = wordsOf(asCompared(label.title));
+    const item = got.find(({ title, isDone }) => {
+      const own = wordsOf(asCompared(title)).slice(0, label.mayGoOn ? words.length : undefined);
+      return own.join() === words.join() && isDone === label.isDone;
+    });
+    return item ? [{ ...item, isPlacedRightly: item.category === label.category }] : [];
+  });
 }
 
-/** Each note of a set as `{ text, got, isSplitRightly, found }`, where `found` pairs up items. */
+/**
+ * Each note of a set as `{ text, got, found, isSplitRightly, isExact }`. "A few sage leaves" and
+ * "sage leaves" are the same item, but not the same words.
+ */
 export const scoreNotes = (set) =>
   [...withoutComments(set).matchAll(/(.+?)\n=> ([^\n]+)\n+/gs)].map(([, text, labels]) => {
     const wanted = labels.split('; ').map(labelledItem);
     const got = categorizeItems(text);
-    const found = wanted.flatMap((label) => {
-      const item = got.find((one) => isSameItem(one, label));
-      return item ? [{ ...item, isPlacedRightly: item.category === label.category }] : [];
-    });
-    const isSplitRightly = got.length === wanted.length && found.length === wanted.length;
-    return { text, got, isSplitRightly, found };
+    const isAll = (items) => got.length === wanted.length && items.length === wanted.length;
+    const found = findItems(got, wanted, withoutVagueAmount);
+    return {
+      text,
+      got,
+      found,
+      isSplitRightly: isAll(found),
+      isExact: isAll(findItems(got, wanted)),
+    };
   });
