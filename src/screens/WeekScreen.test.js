@@ -180,11 +180,11 @@ describe('drawing', () => {
 test('a tap on empty ground starts an event on that day, at that half hour, for that member', async () => {
   const bens = { calendarId: 'ben-calendar' };
   await showWeek({ events: [storedEvent('Choir', '2027-06-18T19:00', '2027-06-18T20:00', bens)] });
-  const [block] = blocks('Choir');
-  let day = block.element.parent;
+  const [rail] = rails('Choir');
+  let day = rail.element.parent;
   while (StyleSheet.flatten(day.props.style)?.bottom !== 0) day = day.parent;
-  const locationX = StyleSheet.flatten(day.props.style).left + block.left + 1;
-  const locationY = (block.top / 19) * 16.7;
+  const locationX = StyleSheet.flatten(day.props.style).left + rail.left + 1;
+  const locationY = (rail.top / 19) * 16.7;
   const [ground] = screen.getAllByTestId('empty-slots', { includeHiddenElements: true });
   fireEvent.press(ground, { nativeEvent: { locationX, locationY } });
   await pass();

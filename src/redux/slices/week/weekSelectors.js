@@ -3,7 +3,6 @@ import { conflictsWithin } from '../../../domain/calendar/conflicts';
 import { agendaOf } from '../../../domain/calendar/events';
 import { layoutBanners } from '../../../domain/week/banners';
 import { daysFrom } from '../../../utils/days';
-import { touches } from '../../../utils/intervals';
 import { BY_CONTENT, perDate } from '../../memoize';
 import { selectAgenda, selectEvents } from '../calendar/eventSelectors';
 import { selectToday } from '../clock/clockSlice';
