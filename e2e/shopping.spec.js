@@ -87,7 +87,7 @@ test('a starred item is added again with one tap, and shows on Today', async ({ 
 test('a pasted note is previewed, and only what is confirmed is added', async ({ page }) => {
   await openList(page, [reminder('Milk')]);
   await button(page, 'Paste note').tap();
-  const note = `- milk\n- 2 lemons, rice\n${'x'.repeat(201)}`;
+  const note = `- milk\n- 2 lemons, rice\n${'y'.repeat(201)}`;
   await page.getByLabel('Note', { exact: true }).fill(note);
   await expect(box(page, 'milk, Dairy · already listed')).not.toBeChecked();
   await expect(page.getByRole('alert')).toContainText('at most 200 characters');

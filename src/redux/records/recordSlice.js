@@ -62,7 +62,6 @@ export function createRecordSlice(type) {
   }
 
   const selectMap = (state) => state.records[type];
-  const selectByKey = createSelector(selectMap, (records) => Object.fromEntries(records));
   const selectWithDeleted = createSelector(selectMap, (records) => [...records.values()]);
   const selectAll = createSelector(selectWithDeleted, (records) =>
     records.filter((record) => !record.deleted),
@@ -77,7 +76,6 @@ export function createRecordSlice(type) {
     saved,
     removed,
     selectMap,
-    selectByKey,
     selectWithDeleted,
     selectAll,
     selectOne,
