@@ -12,9 +12,6 @@ import StorageNotices from '../components/records/StorageNotices';
 import { useOpenedInvitations, useSyncOnLeaving } from '../components/sharing/useSharing';
 import { useReducedMotion, useTheme } from '../hooks/useTheme';
 import { selectStage } from '../redux/slices/onboarding/onboarding';
-import JoinedScreen from '../screens/JoinedScreen';
-import OnboardingScreen from '../screens/OnboardingScreen';
-import RecoveryScreen from '../screens/RecoveryScreen';
 import FamilyTabs from './FamilyTabs';
 import { linking } from './linking';
 import { SHEETS } from './screens';
@@ -26,9 +23,21 @@ const frameScreen = (props) => <StackFrame {...props} />;
 const frameWithToast = (props) => <StackFrame showsToast {...props} />;
 
 const FIRST_SCREENS = {
-  onboarding: { name: 'Onboarding', getComponent: () => OnboardingScreen, layout: frameWithToast },
-  recovery: { name: 'Recovery', getComponent: () => RecoveryScreen, layout: frameWithToast },
-  joining: { name: 'Joined', getComponent: () => JoinedScreen, layout: frameWithToast },
+  onboarding: {
+    name: 'Onboarding',
+    getComponent: () => require('../screens/OnboardingScreen').default,
+    layout: frameWithToast,
+  },
+  recovery: {
+    name: 'Recovery',
+    getComponent: () => require('../screens/RecoveryScreen').default,
+    layout: frameWithToast,
+  },
+  joining: {
+    name: 'Joined',
+    getComponent: () => require('../screens/JoinedScreen').default,
+    layout: frameWithToast,
+  },
   ready: { name: 'Tabs', getComponent: () => FamilyTabs },
 };
 

@@ -1,65 +1,53 @@
-// Each screen is named inside a function, so that its modules run only when it is first opened.
-import CalendarEditorScreen from '../screens/CalendarEditorScreen';
-import CalendarsScreen from '../screens/CalendarsScreen';
-import ConflictsScreen from '../screens/ConflictsScreen';
-import DayScreen from '../screens/DayScreen';
-import EventEditorScreen from '../screens/EventEditorScreen';
-import FamilyScreen from '../screens/FamilyScreen';
-import InviteAcceptScreen from '../screens/InviteAcceptScreen';
-import ItemEditorScreen from '../screens/ItemEditorScreen';
-import ListEditorScreen from '../screens/ListEditorScreen';
-import MakeRoomScreen from '../screens/MakeRoomScreen';
-import MealEditorScreen from '../screens/MealEditorScreen';
-import MealsScreen from '../screens/MealsScreen';
-import MemberEditorScreen from '../screens/MemberEditorScreen';
-import MonthScreen from '../screens/MonthScreen';
-import PasteNoteScreen from '../screens/PasteNoteScreen';
-import RecipeEditorScreen from '../screens/RecipeEditorScreen';
-import RecipeScreen from '../screens/RecipeScreen';
-import RecipesScreen from '../screens/RecipesScreen';
-import RestoreScreen from '../screens/RestoreScreen';
-import RoutinesScreen from '../screens/RoutinesScreen';
-import SettingsScreen from '../screens/SettingsScreen';
-import ShoppingListsScreen from '../screens/ShoppingListsScreen';
-import ShoppingScreen from '../screens/ShoppingScreen';
-import StarterChecklistScreen from '../screens/StarterChecklistScreen';
-import SummaryScreen from '../screens/SummaryScreen';
-import TaskEditorScreen from '../screens/TaskEditorScreen';
-import TodayScreen from '../screens/TodayScreen';
-import WeekScreen from '../screens/WeekScreen';
+// Each screen is required inside a function, so that its modules run only when it is first opened.
 
 /** An icon is named without "-outline", which it gets while its tab is not active. */
 export const TABS = [
-  { name: 'Today', icon: 'today', getComponent: () => TodayScreen },
-  { name: 'Week', icon: 'calendar', getComponent: () => WeekScreen },
-  { name: 'Shopping', icon: 'cart', getComponent: () => ShoppingScreen },
-  { name: 'Routines', icon: 'checkmark-circle', getComponent: () => RoutinesScreen },
-  { name: 'Meals', icon: 'restaurant', getComponent: () => MealsScreen },
-  { name: 'Settings', icon: 'settings', getComponent: () => SettingsScreen },
+  { name: 'Today', icon: 'today', getComponent: () => require('../screens/TodayScreen').default },
+  { name: 'Week', icon: 'calendar', getComponent: () => require('../screens/WeekScreen').default },
+  {
+    name: 'Shopping',
+    icon: 'cart',
+    getComponent: () => require('../screens/ShoppingScreen').default,
+  },
+  {
+    name: 'Routines',
+    icon: 'checkmark-circle',
+    getComponent: () => require('../screens/RoutinesScreen').default,
+  },
+  {
+    name: 'Meals',
+    icon: 'restaurant',
+    getComponent: () => require('../screens/MealsScreen').default,
+  },
+  {
+    name: 'Settings',
+    icon: 'settings',
+    getComponent: () => require('../screens/SettingsScreen').default,
+  },
 ];
 
 /** The modal screens, by route name. */
 export const SHEETS = {
-  CalendarEditor: () => CalendarEditorScreen,
-  Calendars: () => CalendarsScreen,
-  Conflicts: () => ConflictsScreen,
-  Day: () => DayScreen,
-  EventEditor: () => EventEditorScreen,
-  Family: () => FamilyScreen,
-  InviteAccept: () => InviteAcceptScreen,
-  ItemEditor: () => ItemEditorScreen,
-  ListEditor: () => ListEditorScreen,
-  MakeRoom: () => MakeRoomScreen,
-  MealEditor: () => MealEditorScreen,
-  MemberEditor: () => MemberEditorScreen,
-  Month: () => MonthScreen,
-  PasteNote: () => PasteNoteScreen,
-  Recipe: () => RecipeScreen,
-  RecipeEditor: () => RecipeEditorScreen,
-  Recipes: () => RecipesScreen,
-  Restore: () => RestoreScreen,
-  ShoppingLists: () => ShoppingListsScreen,
-  StarterChecklist: () => StarterChecklistScreen,
-  Summary: () => SummaryScreen,
-  TaskEditor: () => TaskEditorScreen,
+  CalendarEditor: () => require('../screens/CalendarEditorScreen').default,
+  Calendars: () => require('../screens/CalendarsScreen').default,
+  Conflicts: () => require('../screens/ConflictsScreen').default,
+  Day: () => require('../screens/DayScreen').default,
+  EventEditor: () => require('../screens/EventEditorScreen').default,
+  Family: () => require('../screens/FamilyScreen').default,
+  InviteAccept: () => require('../screens/InviteAcceptScreen').default,
+  ItemEditor: () => require('../screens/ItemEditorScreen').default,
+  ListEditor: () => require('../screens/ListEditorScreen').default,
+  MakeRoom: () => require('../screens/MakeRoomScreen').default,
+  MealEditor: () => require('../screens/MealEditorScreen').default,
+  MemberEditor: () => require('../screens/MemberEditorScreen').default,
+  Month: () => require('../screens/MonthScreen').default,
+  PasteNote: () => require('../screens/PasteNoteScreen').default,
+  Recipe: () => require('../screens/RecipeScreen').default,
+  RecipeEditor: () => require('../screens/RecipeEditorScreen').default,
+  Recipes: () => require('../screens/RecipesScreen').default,
+  Restore: () => require('../screens/RestoreScreen').default,
+  ShoppingLists: () => require('../screens/ShoppingListsScreen').default,
+  StarterChecklist: () => require('../screens/StarterChecklistScreen').default,
+  Summary: () => require('../screens/SummaryScreen').default,
+  TaskEditor: () => require('../screens/TaskEditorScreen').default,
 };

@@ -6,11 +6,13 @@ import MealsCard from '../components/today/MealsCard';
 import RoutineCard from '../components/today/RoutineCard';
 import ShoppingCard from '../components/today/ShoppingCard';
 import TodayHeader from '../components/today/TodayHeader';
+import { useWeekPreload } from '../components/today/useWeekPreload';
 import { SPACE } from '../config/theme';
 import { useIsTablet } from '../hooks/useTheme';
 
 const TodayScreen = () => {
   const isTablet = useIsTablet();
+  useWeekPreload();
   return (
     <ScrollArea>
       <TodayHeader />

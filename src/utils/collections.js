@@ -23,6 +23,7 @@ export const toggled = (items, item) =>
 export function isSame(a, b) {
   if (a === b) return true;
   if (!a || !b || typeof a !== 'object' || typeof b !== 'object') return false;
+  if (Array.isArray(a)) return a.length === b.length && a.every((item, at) => isSame(item, b[at]));
   const keys = Object.keys(a);
   return keys.length === Object.keys(b).length && keys.every((key) => isSame(a[key], b[key]));
 }

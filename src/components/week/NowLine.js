@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
@@ -19,18 +20,25 @@ const PULSE = {
   animationIterationCount: 'infinite',
 };
 
+/** It runs only where it can be seen. */
+const Pulse = () => {
+  const styles = useStyles();
+  const { isNight } = useHubState();
+  const isInFront = useIsFocused();
+  const isOffScreen = useSelector(selectIsAwayFromToday);
+  const isStill = useReducedMotion() || isNight || isOffScreen || !isInFront;
+  return isStill ? null : <Animated.View testID="now-pulse" style={[styles.halo, PULSE]} />;
+};
+
 /** The current time. Where it would strike through a word, it passes beneath the tiles. */
 const NowLine = ({ tiles, minuteHeight }) => {
   const styles = useStyles();
   const top = minutesOf(useSelector(selectNow)) * minuteHeight;
-  const { isNight } = useHubState();
-  const isOffScreen = useSelector(selectIsAwayFromToday);
-  const isStill = useReducedMotion() || isNight || isOffScreen;
   const line = { left: 0, top: top - 1, width: Infinity, height: 2 };
   const crossesWords = tiles.some(({ texts }) => texts.some((text) => covers(line, text)));
   return (
     <View testID="now-line" style={[styles.line, { top: line.top, zIndex: crossesWords ? -1 : 1 }]}>
-      {!isStill && <Animated.View testID="now-pulse" style={[styles.halo, PULSE]} />}
+      <Pulse />
       <View style={styles.dot} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RADIUS, SPACE } from '../../config/theme';
@@ -27,7 +28,9 @@ const UnreadNote = () => {
 const WeekBoard = () => {
   const styles = useStyles();
   const isList = useSelector(selectIsList);
-  const { size, ...measured } = useSize();
+  const { size: room, ...measured } = useSize();
+  // Deferred, the week is first drawn in slices, between which taps are answered.
+  const size = useDeferredValue(room);
   const Week = isList ? WeekList : WeekGrid;
 
   return (
