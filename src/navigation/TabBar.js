@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../components/common/Icon';
 import Label from '../components/common/Label';
@@ -6,36 +7,45 @@ import { SPACE } from '../config/theme';
 import { themedStyles, useIsTablet } from '../hooks/useTheme';
 import { TABS } from './screens';
 
-const TabBar = ({ state, navigation, insets }) => {
+const Tab = memo(function Tab({ name, icon, isActive, onOpen }) {
   const styles = useStyles();
   const isTablet = useIsTablet();
+  const tone = isActive ? 'accent' : 'quiet';
+  return (
+    <Tap
+      role="tab"
+      aria-label={name}
+      aria-selected={isActive}
+      onPress={() => onOpen(name)}
+      style={[styles.tab, isTablet && styles.wideTab]}
+    >
+      <Icon name={isActive ? icon : `${icon}-outline`} size={24} tone={tone} />
+      <Label
+        size={isTablet ? 'body' : 'caption'}
+        tone={tone}
+        bold={isActive}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {name}
+      </Label>
+    </Tap>
+  );
+});
+
+const TabBar = ({ state, navigation, insets }) => {
+  const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ name, icon }, index) => {
-        const isActive = index === state.index;
-        const tone = isActive ? 'accent' : 'quiet';
-        return (
-          <Tap
-            key={name}
-            role="tab"
-            aria-label={name}
-            aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isTablet && styles.wideTab]}
-          >
-            <Icon name={isActive ? icon : `${icon}-outline`} size={24} tone={tone} />
-            <Label
-              size={isTablet ? 'body' : 'caption'}
-              tone={tone}
-              bold={isActive}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {name}
-            </Label>
-          </Tap>
-        );
-      })}
+      {TABS.map(({ name, icon }, index) => (
+        <Tab
+          key={name}
+          name={name}
+          icon={icon}
+          isActive={index === state.index}
+          onOpen={navigation.navigate}
+        />
+      ))}
     </View>
   );
 };

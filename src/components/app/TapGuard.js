@@ -10,7 +10,8 @@ const isNear = (a, b) => Math.abs(a.x - b.x) <= REACH && Math.abs(a.y - b.y) <= 
 
 /**
  * Makes a double tap count once, whatever its first tap puts under the finger. Controls ask
- * through `useTapGuard`. Text inputs and the system's pickers cannot, so the spot is also covered.
+ * through `useTapGuard`. Text inputs and the system's pickers cannot, so the spot is also covered,
+ * unless the tap `opensNothing`.
  */
 const TapGuard = ({ children }) => {
   // A second tap can arrive before the first one's state is rendered.
@@ -23,12 +24,16 @@ const TapGuard = ({ children }) => {
     if (isByKeyOrScreenReader) return true;
     if ([...taps.values()].some((other) => isNear(other, tap))) return false;
     if (tap.repeatable) return true;
+    const cover = () => {
+      if (!tap.opensNothing) setCovered([...taps.values()].filter((one) => !one.opensNothing));
+    };
     // Unlike a clock, a timer waits its turn behind a second tap that a busy app has yet to hear.
     const timer = setTimeout(() => {
       taps.delete(timer);
-      setCovered([...taps.values()]);
+      cover();
     }, DOUBLE_TAP_MS);
-    setCovered([...taps.set(timer, tap).values()]);
+    taps.set(timer, tap);
+    cover();
     return true;
   }, []);
 

@@ -34,9 +34,9 @@ const Board = ({ section }) => {
   const onOutcome = useCallback(
     ({ type, taskId, slot }, point) => {
       if (type === 'drop') actions.move(taskId, owners[slot.column].id, slot.index);
-      else if (admitTap(point)) actions.tap(taskId);
+      else if (admitTap({ ...point, opensNothing: !isEditing })) actions.tap(taskId);
     },
-    [actions, admitTap, owners],
+    [actions, admitTap, isEditing, owners],
   );
 
   const scrollRef = useAnimatedRef();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme';
 import { useIsTablet } from '../../hooks/useTheme';
@@ -46,4 +47,4 @@ const styles = StyleSheet.create({
   mark: { position: 'absolute', top: -6, right: -6 },
 });
 
-export default EventChip;
+export default memo(EventChip);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { SECTIONS } from '../../config/routines';
@@ -17,7 +18,7 @@ import TodayCard from './TodayCard';
 /** More columns than this go two to a line, so that the cards below stay on screen. */
 const MOST_FULL_LINES = 4;
 
-const OwnerProgress = ({ owner, done, total, isHalf }) => {
+const OwnerProgress = memo(function OwnerProgress({ owner, done, total, isHalf }) {
   const color = inkOf(owner.color, useTheme());
   return (
     <Row style={isHalf ? styles.half : styles.full}>
@@ -33,7 +34,7 @@ const OwnerProgress = ({ owner, done, total, isHalf }) => {
       </View>
     </Row>
   );
-};
+});
 
 const RoutineCard = () => {
   const section = useSelector(selectCurrentSection);
