@@ -74,7 +74,7 @@ const useStyles = themedStyles(({ colors }) =>
     divided: { borderTopWidth: 1, borderColor: colors.line },
     person: { width: 176, gap: SPACE.m },
     name: { flex: 1, minWidth: 0 },
-    chips: { gap: SPACE.m },
+    chips: { alignItems: 'stretch', gap: SPACE.m },
   }),
 );
 

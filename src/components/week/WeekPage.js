@@ -11,13 +11,13 @@ const Head = ({ week, view }) => {
   const hasHeads = view.hasColumns && !view.chosen && columns.some((column) => column.isWide);
   return (
     <>
-      {days.map(({ agenda, column, lanes }, index) => (
+      {days.map(({ agenda, column, form, lanes }, index) => (
         <DayHeader
           key={index}
           day={agenda.day}
           isToday={agenda.isToday}
           column={column}
-          lanes={hasHeads && column.isWide ? lanes : []}
+          lanes={hasHeads && form === 'blocks' ? lanes : []}
           index={index}
           leavesRoomForHeads={hasHeads}
           view={view}
