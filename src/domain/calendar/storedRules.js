@@ -9,7 +9,7 @@ const OTHER_PARTS = ['daysOfTheMonth', 'daysOfTheYear', 'monthsOfTheYear', 'setP
 export const toStoredWeekdays = (weekdays) =>
   weekdays.map((weekday) => ({ dayOfTheWeek: (weekday % 7) + 1 }));
 
-export const fromStoredWeekday = ({ dayOfTheWeek }) => dayOfTheWeek - 1 || 7;
+const fromStoredWeekday = ({ dayOfTheWeek }) => dayOfTheWeek - 1 || 7;
 
 /** The endless rule with a stored one's frequency, interval and weekdays. `day` is one of its days. */
 export function patternOf({ frequency, interval, daysOfTheWeek }, day) {
