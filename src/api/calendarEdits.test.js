@@ -101,6 +101,16 @@ describe.each(CALENDAR_STORES)('the $name store', ({ adapter, fill, list, stored
     expect(linesOf(after.filter(isPromised))).toEqual(linesOf(expected.filter(isPromised)));
   }
 
+  test('an earlier time does not bring back a date that another app cut off', async () => {
+    const recurrenceRule = { frequency: 'daily', interval: 3, endDate: '2027-06-18T08:59:59.000Z' };
+    fill([
+      storedEvent('Swim', '2027-06-15T10:00', '2027-06-15T11:00', { ...UNTOUCHED, recurrenceRule }),
+    ]);
+    const read = () => list('2027-06-15', 7);
+    await checkEdit({ pick: 0, scope: 'following', text: {}, hours: [9, 11] }, read);
+    expect(await read()).toHaveLength(1);
+  });
+
   test('after any edits, what was asked for reads back, and the rest is as it was', () =>
     fc.assert(
       fc.asyncProperty(

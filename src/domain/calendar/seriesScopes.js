@@ -43,11 +43,18 @@ export function allowedScopes({ repeats, isDetached, rule }, traits) {
 const changesDays = (entry, { start, allDay }) =>
   start !== undefined && (dayOf(start) !== dayOf(entry.start) || allDay !== entry.allDay);
 
+/** A rule ends at an instant, so a new time can add a last date or drop one. */
+const movesAgainstEnd = (entry, { start }) =>
+  Boolean(entry.rule.until) && start !== undefined && start !== entry.start;
+
+const needsRuleWritten = (entry, changes) =>
+  changesDays(entry, changes) || movesAgainstEnd(entry, changes);
+
 /** The scopes in which all of these changes are safe. */
 export function scopesForChanges(entry, changes, traits) {
   const allowed = allowedScopes(entry, traits);
   const kinds = Object.keys(changes).map((name) => KIND_OF_FIELD[name] ?? 'text');
-  const needsCustomRuleChanged = entry.rule?.isCustom && changesDays(entry, changes);
+  const needsCustomRuleChanged = entry.rule?.isCustom && needsRuleWritten(entry, changes);
   return allowed.text.filter(
     (scope) =>
       kinds.every((kind) => allowed[kind].includes(scope)) &&
@@ -60,8 +67,7 @@ export function withRuleInStep(entry, changes, scope) {
   const { start, end, allDay, rule } = entry;
   if (changes.rule) return startingOnRule({ start, end, allDay, ...changes });
   const movesSeries = scope === 'following' && 'start' in changes && !('rule' in changes);
-  // Other apps end a rule at its last start, so a later time needs the end written again.
-  if (!movesSeries || rule.isCustom || !(rule.until || changesDays(entry, changes))) return changes;
+  if (!movesSeries || !needsRuleWritten(entry, changes)) return changes;
   const day = dayOf(changes.start);
   const until = rule.until && rule.until < day ? day : rule.until;
   return { ...changes, rule: { ...ruleAfterMove(rule, dayOf(start), day), until } };
