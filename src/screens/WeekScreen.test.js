@@ -205,6 +205,21 @@ test('the now-line pulses, except under reduced motion', async () => {
   expect(screen.queryByTestId('now-pulse')).toBeNull();
 });
 
+test('the Week is drawn ahead while Today is read, and pulses only once it is opened', async () => {
+  const hidden = { includeHiddenElements: true };
+  await openApp({ events: [DENTIST] });
+  expect(screen.queryByTestId('week-board', hidden)).toBeNull();
+  await pass(2000);
+  const layout = { width: 1156, height: 680 };
+  act(() => screen.getByTestId('week-board', hidden).props.onLayout({ nativeEvent: { layout } }));
+  await pass();
+  expect(screen.getByTestId('event-block', hidden)).toBeOnTheScreen();
+  expect(screen.queryByTestId('now-pulse', hidden)).toBeNull();
+  await press('Week', 'tab');
+  expect(blocks('Dentist')).toHaveLength(1);
+  expect(screen.getByTestId('now-pulse')).toBeOnTheScreen();
+});
+
 test('a slow store never shows the wrong week, nor an unread week as free', async () => {
   const far = storedEvent('Far', '2027-07-20T10:00', '2027-07-20T11:00');
   await showWeek({ events: [DENTIST, LATER, far] });
