@@ -30,6 +30,8 @@ const phone = (platform) => ({
 
 module.exports = {
   maxWorkers: '100%',
+  // Workers grow with each file, and a large one takes longer to exit than Jest will wait.
+  workerIdleMemoryLimit: '400MB',
   testTimeout: 60_000,
   projects: [
     {
