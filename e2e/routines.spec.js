@@ -231,7 +231,9 @@ test.describe('on a phone', () => {
     await expect(page.getByRole('heading', { name: 'Shared' })).toBeInViewport();
     await expect(button(page, 'Add task for Shared')).toBeInViewport();
     await expect(task(page, 'Task 20')).toBeVisible();
-    expect(Math.abs((await centreOf(task(page, 'Task 2'))).y - edge.y)).toBeLessThan(50);
+    await expect
+      .poll(async () => Math.abs((await centreOf(task(page, 'Task 2'))).y - edge.y))
+      .toBeLessThan(50);
     await finger.up();
 
     await expect(task(page, 'Task 2')).toHaveAccessibleName('Task 2, Shared');

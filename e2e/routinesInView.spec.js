@@ -44,10 +44,11 @@ for (const size of [PORTRAIT, PHONE]) {
     await page.setViewportSize(size);
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await openChildren(page, 5);
-    for (const name of ['Gus', 'Dev']) {
+    // Different rows, since two quick taps on one spot are a double tap.
+    for (const [name, title] of Object.entries({ Gus: 'Task 1', Dev: 'Task 2' })) {
       await button(page, `Go to ${name}, 0 of 14`).tap();
       await expect(task(page, `Task 1, ${name}`)).toBeInViewport({ ratio: 1 });
-      await task(page, `Task 1, ${name}`).tap();
+      await task(page, `${title}, ${name}`).tap();
       await expect(button(page, `Go to ${name}, 1 of 14`)).toBeInViewport({ ratio: 1 });
     }
     await expect(button(page, 'Go to Shared, Nothing today')).toBeInViewport({ ratio: 1 });

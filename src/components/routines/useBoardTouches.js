@@ -24,8 +24,10 @@ function connect({ touches, isWatching, motion, scrollRef, onOutcome }) {
     show(touches.get(), view());
   }
 
-  function scrollAtEdge(holder, elapsed) {
+  function scrollAtEdge(elapsed) {
     'worklet';
+    const holder = holderOf(touches.get());
+    if (!holder) return;
     const offset = scrolledByEdge(holder, view(), Math.min(elapsed, LONGEST_FRAME_MS));
     if (offset === scrolled.get()) return;
     scrolled.set(offset);
@@ -39,11 +41,13 @@ function connect({ touches, isWatching, motion, scrollRef, onOutcome }) {
     isWatching.set(true);
     let last = { now: performance.now() };
     function check() {
+      const now = performance.now();
+      // Scrolling comes first, or the card in hand would trail the finger by a frame.
+      scrollAtEdge(now - last.now);
       send('time');
-      const [now, holder] = [performance.now(), holderOf(touches.get())];
+      const holder = holderOf(touches.get());
       // An active gesture keeps the scroll view from taking the fingers.
       if (holder && !last.holder) manager.activate();
-      if (holder) scrollAtEdge(holder, now - last.now);
       last = { now, holder };
       isWatching.set(touches.get().fingers.length > 0);
       if (holder) requestAnimationFrame(check);
