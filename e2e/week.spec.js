@@ -13,6 +13,18 @@ const CALL = event('Call', 15, '10:30', '11:30');
 const openWeek = (page, ...events) => openApp(page, '/week', { stored: { events } });
 const title = (page) => page.getByRole('heading', { level: 1 });
 
+test('the week on screen does not wait for its neighbours to be drawn', async ({ page }) => {
+  await page.addInitScript(() => {
+    new MutationObserver(() => {
+      const pages = [...document.querySelectorAll('[data-testid="week-page"]')];
+      if (pages.length > 0) window.hadNeighbours ??= pages.some((one) => one.ariaHidden);
+    }).observe(document, { subtree: true, childList: true });
+  });
+  await openWeek(page, DENTIST);
+  await expect(page.locator('[data-testid="week-page"][aria-hidden]').first()).toBeAttached();
+  expect(await page.evaluate('window.hadNeighbours')).toBe(false);
+});
+
 test('a tap in a member’s column starts their event at that time', async ({ page }) => {
   await openWeek(page);
   const { x, y } = await slotPoint(page, 'Cleo', 10.2);

@@ -1,7 +1,9 @@
+import { useRoute } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RADIUS, SPACE } from '../../config/theme';
+import { useIsTabShown } from '../../hooks/useIsTabShown';
 import { themedStyles } from '../../hooks/useTheme';
 import { selectCalendarError, selectHasRead } from '../../redux/slices/calendar/calendarSlice';
 import { selectShownAgenda } from '../../redux/slices/week/weekSelectors';
@@ -29,8 +31,9 @@ const WeekBoard = () => {
   const styles = useStyles();
   const isList = useSelector(selectIsList);
   const { size: room, ...measured } = useSize();
-  // Deferred, the week is first drawn in slices, between which taps are answered.
-  const size = useDeferredValue(room);
+  // Behind another tab the weeks are drawn in slices, between which taps are answered.
+  const deferredRoom = useDeferredValue(room);
+  const size = useIsTabShown(useRoute()) ? room : deferredRoom;
   const Week = isList ? WeekList : WeekGrid;
 
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import HourGrid from './HourGrid';
 import PageStrip from './PageStrip';
@@ -24,4 +25,4 @@ const WeekGrid = ({ size }) => {
   );
 };
 
-export default WeekGrid;
+export default memo(WeekGrid);

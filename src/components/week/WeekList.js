@@ -76,4 +76,4 @@ const styles = StyleSheet.create({
   cards: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
 });
 
-export default WeekList;
+export default memo(WeekList);
