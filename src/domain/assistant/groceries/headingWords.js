@@ -13,7 +13,11 @@ const AISLES = Object.entries({
   drinks: 'drinks beverages booze',
   household: 'house(?:hold)? cleaning laundry toiletries bathroom pharmacy chemist',
   other: 'others? misc extras?',
-}).map(([category, words]) => ({ category, words: anyOf(words) }));
+}).map(([category, words]) => ({
+  category,
+  words: anyOf(words),
+  mention: new RegExp(`\\b${anyOf(words)}\\b`),
+}));
 
 const SHOP = anyOf(`tesco sainsburys? asda aldi lidl waitrose morrisons co-?op m&s iceland boots b&q
   costco walmart target kroger trader_joes whole_foods woolies coles supermarket market hardware`);
@@ -49,5 +53,7 @@ export const isHeadingText = (text) =>
   text.length < LONGEST_HEADING && HEADING_WORDS.test(wordsOf(text));
 
 /** The category that a heading names, if any. Of two, as in "Frozen veg", the later aisle wins. */
-export const aisleOf = (heading) =>
-  AISLES.findLast(({ words }) => new RegExp(`\\b${words}\\b`).test(wordsOf(heading)))?.category;
+export function aisleOf(heading) {
+  const words = wordsOf(heading);
+  return AISLES.findLast(({ mention }) => mention.test(words))?.category;
+}
