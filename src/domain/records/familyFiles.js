@@ -3,7 +3,8 @@
 import { LIMITS } from '../../config/limits';
 import { byteLength, capitalised, counted } from '../../utils/text';
 import { living } from '../sharing/sharedData';
-import { FORMAT_VERSION, isObject, RECORD_TYPES } from './recordTypes';
+import { isObject } from './fieldChecks';
+import { FORMAT_VERSION, RECORD_TYPES } from './recordTypes';
 
 export const INVITATION = {
   format: 'family-command-center-invitation',

@@ -4,32 +4,32 @@ import { MEAL_SLOTS } from '../../config/meals';
 import { EVERYONE_COLOR } from '../../config/theme';
 import { isZone } from '../../utils/zones';
 import { FREQUENCIES } from '../calendar/recurrence';
+import {
+  clockText,
+  day,
+  flag,
+  having,
+  ifGiven,
+  instant,
+  isObject,
+  listOf,
+  mapOf,
+  matching,
+  number,
+  oneOf,
+  optional,
+  orNull,
+  text,
+  whole,
+  within,
+} from './fieldChecks';
 
 export const FORMAT_VERSION = 1;
 
-export const isObject = (value) =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
-const text = (value) => typeof value === 'string';
-const flag = (value) => typeof value === 'boolean';
-const number = Number.isFinite;
-const matching = (pattern) => (value) => text(value) && pattern.test(value);
-const oneOf = (values) => (value) => values.includes(value);
-const orNull = (check) => (value) => value === null || check(value);
-const optional = (check) => (value) => value === undefined || check(value);
-const listOf = (check) => (value) => Array.isArray(value) && value.every(check);
-const mapOf = (check) => (value) => isObject(value) && Object.values(value).every(check);
-const within = (range) => (value) => number(value) && value >= range.min && value <= range.max;
-const instant = (value) => text(value) && !Number.isNaN(Date.parse(value));
-const day = (value) => matching(/^\d{4}-\d\d-\d\d$/)(value) && instant(value);
-const clockText = matching(/^([01]\d|2[0-3]):[0-5]\d$/);
 const ingredient = (value) => isObject(value) && text(value.name) && text(value.qty ?? '');
 const snapshot = (value) => isObject(value) && text(value.id) && listOf(text)(value.types);
 const channel = (value) =>
   isObject(value) && [value.familyId, value.calendarId, value.identity].every(text);
-const whole = (min, max) => (value) => Number.isInteger(value) && within({ min, max })(value);
-const having = (checks) => (value) =>
-  isObject(value) && Object.entries(checks).every(([name, check]) => check(value[name]));
-const ifGiven = (check) => optional(orNull(check));
 const recurrenceRule = having({
   frequency: oneOf(FREQUENCIES),
   interval: ifGiven(whole(1, 999)),

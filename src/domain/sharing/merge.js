@@ -2,7 +2,7 @@
 // total order and the highest wins, so the result does not depend on how often or in what order
 // data meets. For that, a deleted record keeps its content here; a device drops it when it saves.
 import { groupBy, isSame, unique } from '../../utils/collections';
-import { isObject } from '../records/recordTypes';
+import { isObject } from '../records/fieldChecks';
 import { fromParts, partsOf, readPart, withoutDeletedContent } from '../records/stampsByPart';
 import { bySharedType, SHARED_TYPES } from './sharedData';
 
