@@ -3,21 +3,17 @@ import { SORT_GAP } from '../family/members';
 import { SHARED, suggestIcon } from '../routines/tasks';
 import { SAMPLE_FAMILY, SAMPLE_MEMBERS } from './family';
 
-const [ZOE, LEO, LILY] = SAMPLE_MEMBERS.filter((member) => member.isChild).map(
-  (member) => member.id,
-);
+const [ZOE, LEO] = SAMPLE_MEMBERS.filter((member) => member.isChild).map((member) => member.id);
 
 /** Owner, section, how many are done, and titles. */
 const COLUMNS = [
   [ZOE, 'morning', 2, ['Wash face', 'Get dressed', 'Eat breakfast', 'Brush teeth', 'Pack bag']],
   [LEO, 'morning', 1, ['Get dressed', 'Eat breakfast', 'Brush teeth', 'Shoes on']],
-  [LILY, 'morning', 1, ['Get dressed', 'Eat breakfast', 'Brush hair', 'Coat on']],
   [SHARED.id, 'morning', 2, ['Feed the cat', 'Water plants']],
   [ZOE, 'evening', 2, ['Do homework', 'Piano practice', 'Shower', 'Brush teeth', 'Read in bed']],
   [LEO, 'evening', 1, ['Tidy toys', 'Bath time', 'Pyjamas on', 'Brush teeth', 'Story time']],
-  [LILY, 'evening', 3, ['Bath time', 'Pyjamas on', 'Brush teeth', 'Goodnight hug']],
   [SHARED.id, 'evening', 0, ['Set the table', 'Take the bins out']],
-].filter(([ownerId]) => ownerId);
+];
 
 const DAYS = { 'Pack bag': SCHOOL_DAYS, 'Shoes on': SCHOOL_DAYS, 'Do homework': SCHOOL_NIGHTS };
 
