@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { EVERYONE } from '../../domain/family/members';
+import { dayColumns } from '../../domain/week/columns';
 import { gridSizes } from '../../domain/week/gridSizes';
 import { useInitials } from '../../hooks/useInitials';
 import { useIsTablet, useTheme } from '../../hooks/useTheme';
@@ -52,9 +53,12 @@ export function useGridView(size) {
   return useMemo(() => {
     const { members, chosen, bannerRows } = choices;
     const everybody = [...members, EVERYONE];
+    const sizes = gridSizes(size, { isTablet, fontScale, bannerRows });
     return {
       ...choices,
-      ...gridSizes(size, { isTablet, fontScale, bannerRows }),
+      ...sizes,
+      columns: dayColumns(true, { ...choices, ...sizes }),
+      isTablet,
       theme,
       actions,
       initialsOf,
