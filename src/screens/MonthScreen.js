@@ -5,10 +5,11 @@ import Label from '../components/common/Label';
 import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
 import MonthGrid from '../components/week/MonthGrid';
-import { monthOf, shiftMonth, weeksOfMonth } from '../domain/week/month';
+import { monthOf, weeksOfMonth } from '../domain/week/month';
 import { selectToday } from '../redux/slices/clock/clockSlice';
 import { selectWeekStartsOn } from '../redux/slices/settings/settings';
 import { goToDay, selectShownWeek, selectWideDay } from '../redux/slices/week/weekSlice';
+import { shiftMonth } from '../utils/days';
 import { formatDay } from '../utils/format';
 
 /** A month at a time, from which a tap on any day goes to its week. */

@@ -1,7 +1,9 @@
 // A day is a local calendar date written "yyyy-MM-dd", so days sort and compare as text.
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
 export const MINUTE = 60_000;
@@ -23,6 +25,11 @@ export function minutesOf(instant) {
 }
 
 export const shiftDay = (day, count) => dayOf(addDays(midnightOf(day), count));
+
+export const shiftMonth = (day, count) => dayOf(addMonths(midnightOf(day), count));
+
+/** From 1 (Monday) to 7 (Sunday). */
+export const isoWeekdayOf = (day) => getISODay(midnightOf(day));
 
 export const daysBetween = (from, to) => differenceInCalendarDays(midnightOf(to), midnightOf(from));
 

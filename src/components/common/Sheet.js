@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH, SPACE } from '../../config/theme';
 import { themedStyles, useIsTablet } from '../../hooks/useTheme';
-import { useMakeRoomFor } from '../records/useMakeRoom';
+import { useMakeRoomFor } from '../../hooks/useMakeRoom';
 import Button from './Button';
 import Label from './Label';
 import Notice from './Notice';

@@ -10,7 +10,7 @@ import Label from '../common/Label';
 import Notice from '../common/Notice';
 import Row from '../common/Row';
 import ReplacedFamily from './ReplacedFamily';
-import { useMakeRoom } from './useMakeRoom';
+import { useMakeRoom } from '../../hooks/useMakeRoom';
 import { usePickCopy } from './usePickCopy';
 
 const DataSettings = () => {

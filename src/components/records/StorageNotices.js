@@ -12,7 +12,7 @@ import {
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import Row from '../common/Row';
-import { useMakeRoom } from './useMakeRoom';
+import { useMakeRoom } from '../../hooks/useMakeRoom';
 
 /** Tells of a failed save, or else of the first thing that could not be read. */
 const StorageNotices = () => {

@@ -8,7 +8,7 @@ import Button from '../common/Button';
 import Field from '../common/Field';
 import Row from '../common/Row';
 import TextField from '../common/TextField';
-import { useMakeRoomFor } from '../records/useMakeRoom';
+import { useMakeRoomFor } from '../../hooks/useMakeRoom';
 import CategoryField from './CategoryField';
 
 const BLANK = { title: '', category: null };

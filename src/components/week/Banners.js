@@ -7,7 +7,7 @@ import { conflictsFor } from '../../domain/calendar/conflicts';
 import { daysAndTimes, describeEvent } from '../../domain/calendar/eventText';
 import { leadOf } from '../../domain/week/bars';
 import { rightOf } from '../../domain/week/boxes';
-import { textWidth } from '../../domain/week/fitText';
+import { textWidth } from '../../utils/fitText';
 import { describeCount, whoAndWhere } from '../../domain/week/spoken';
 import { namesOn, smallestTitleSize } from '../../domain/week/tiles';
 import { selectBanners } from '../../redux/slices/week/weekSelectors';

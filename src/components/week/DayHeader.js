@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { GRID_TEXT } from '../../config/week';
 import { widenedByTap } from '../../domain/week/columns';
-import { textWidth } from '../../domain/week/fitText';
+import { textWidth } from '../../utils/fitText';
 import { isSame } from '../../utils/collections';
 import { formatDay } from '../../utils/format';
 import Tap from '../common/Tap';

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { RADIUS, SPACE, TEXT_SIZES, TOUCH_SIZE } from '../../config/theme';
 import { sum } from '../../domain/week/boxes';
-import { textWidth } from '../../domain/week/fitText';
+import { textWidth } from '../../utils/fitText';
 import { useInitials } from '../../hooks/useInitials';
 import { useIsTablet, useTheme } from '../../hooks/useTheme';
 import { selectMembers } from '../../redux/slices/family/family';

@@ -9,10 +9,16 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { differenceInCalendarYears } from 'date-fns/differenceInCalendarYears';
-import { getISODay } from 'date-fns/getISODay';
 import { setISODay } from 'date-fns/setISODay';
 import { unique, without } from '../../utils/collections';
-import { dayOf, daysBetween, midnightOf, rangeOfDays, shiftDay } from '../../utils/days';
+import {
+  dayOf,
+  daysBetween,
+  isoWeekdayOf,
+  midnightOf,
+  rangeOfDays,
+  shiftDay,
+} from '../../utils/days';
 
 const PERIODS = {
   daily: { add: addDays, between: differenceInCalendarDays },
@@ -22,8 +28,6 @@ const PERIODS = {
 };
 
 export const FREQUENCIES = Object.keys(PERIODS);
-
-export const weekdayOf = (day) => getISODay(midnightOf(day));
 
 /** The rule's dates in the day, week, month or year that comes `count` after that of `first`. */
 function datesInPeriod({ frequency, weekdays }, first, count) {
@@ -82,7 +86,7 @@ export function startingOnRule(details) {
 /** The rule after an occurrence, with those that follow it, has moved to another day. */
 export function ruleAfterMove(rule, fromDay, toDay) {
   if (!rule.weekdays) return rule;
-  const weekdays = unique([...without(rule.weekdays, weekdayOf(fromDay)), weekdayOf(toDay)]);
+  const weekdays = unique([...without(rule.weekdays, isoWeekdayOf(fromDay)), isoWeekdayOf(toDay)]);
   return { ...rule, weekdays: weekdays.sort() };
 }
 
@@ -95,6 +99,6 @@ export function splitByWeekday(details) {
   return firstRound.map((day) => ({
     ...details,
     ...movedToDay(details, day),
-    rule: { ...rule, weekdays: [weekdayOf(day)] },
+    rule: { ...rule, weekdays: [isoWeekdayOf(day)] },
   }));
 }

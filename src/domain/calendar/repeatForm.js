@@ -1,9 +1,17 @@
 // The editor's Repeat row. A form's `rule` has the shape of an entry's.
 import { addMonths } from 'date-fns/addMonths';
 import { unique } from '../../utils/collections';
-import { DAY_MINUTES, dayOf, daysBetween, daysFrom, midnightOf, shiftDay } from '../../utils/days';
+import {
+  DAY_MINUTES,
+  dayOf,
+  daysBetween,
+  daysFrom,
+  isoWeekdayOf,
+  midnightOf,
+  shiftDay,
+} from '../../utils/days';
 import { lengthOf, timesOf, withStart } from './eventTimes';
-import { ruleAfterMove, ruleDays, weekdayOf } from './recurrence';
+import { ruleAfterMove, ruleDays } from './recurrence';
 
 /** `months` is how long a series of that kind lasts until the user picks its last day. */
 export const REPEATS = [
@@ -23,7 +31,7 @@ export const repeatOf = (rule) =>
 /** The form's rule after one of REPEATS is chosen. The weekdays and the end carry over. */
 export function ruleFor({ frequency, interval }, { rule, startDay }) {
   if (!frequency) return null;
-  const weekdays = rule?.weekdays ?? [weekdayOf(startDay)];
+  const weekdays = rule?.weekdays ?? [isoWeekdayOf(startDay)];
   const until = rule?.until ?? null;
   return { frequency, interval, until, ...(frequency === 'weekly' && { weekdays }) };
 }
@@ -32,13 +40,13 @@ export const usualLastDay = ({ rule, startDay }) => monthsAfter(startDay, repeat
 
 /** The day of the first event: the start's, or else the next of the chosen weekdays. */
 export const firstDayOf = ({ rule, startDay }) =>
-  daysFrom(startDay, 7).find((day) => rule?.weekdays?.includes(weekdayOf(day))) ?? startDay;
+  daysFrom(startDay, 7).find((day) => rule?.weekdays?.includes(isoWeekdayOf(day))) ?? startDay;
 
 export const onFirstDay = (form) => withStart(form, { startDay: firstDayOf(form) });
 
 /** A form's new rule once its start moves. If it lacks that weekday, the weekday moves along. */
 export function ruleStartingOn({ rule, startDay }, day) {
-  const isOnRule = (one) => rule?.weekdays?.includes(weekdayOf(one));
+  const isOnRule = (one) => rule?.weekdays?.includes(isoWeekdayOf(one));
   return isOnRule(startDay) && !isOnRule(day) ? ruleAfterMove(rule, startDay, day) : rule;
 }
 

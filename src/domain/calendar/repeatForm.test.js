@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-import { dayOf, minutesOf, shiftDay } from '../../utils/days';
+import { dayOf, isoWeekdayOf, minutesOf, shiftDay } from '../../utils/days';
 import { editedFields, formProblems, newEntryOf, newForm, withField } from './eventForm';
-import { weekdayOf } from './recurrence';
 import { firstYearOf } from './repeatForm';
 import { describeRule, ruleHint } from './repeatText';
 
@@ -75,7 +74,9 @@ test('a year of any weekly series is on its weekdays, at its wall-clock time', (
       const { dates, goesOn } = firstYearOf(formWith(weekly(weekdays), shiftDay(TUESDAY, offset)));
       expect(goesOn).toBe(true);
       expect([0, 1, 2]).toContain(dates.length - 52 * weekdays.length);
-      expect(new Set(dates.map(({ start }) => weekdayOf(dayOf(start))))).toEqual(new Set(weekdays));
+      expect(new Set(dates.map(({ start }) => isoWeekdayOf(dayOf(start))))).toEqual(
+        new Set(weekdays),
+      );
       expect(new Set(dates.map(({ start }) => minutesOf(start)))).toEqual(new Set([16 * 60]));
     }),
     { numRuns: 30 },

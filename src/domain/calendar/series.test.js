@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { RRule } from 'rrule';
-import { instantOf, minutesOf, rangeOfDays, shiftDay } from '../../utils/days';
+import { instantOf, isoWeekdayOf, minutesOf, rangeOfDays, shiftDay } from '../../utils/days';
 import { utcDayOf } from '../../utils/zones';
-import { FREQUENCIES, nthRuleDay, ruleDays, weekdayOf } from './recurrence';
+import { FREQUENCIES, nthRuleDay, ruleDays } from './recurrence';
 import { endsBefore, eventsIn } from './series';
 import { toEventRecord } from './storedEvents';
 
@@ -29,7 +29,7 @@ const aSeries = fc
     lasts: fc.option(fc.nat(3000), { freq: 2 }),
   })
   .map(({ firstDay, others, lasts, ...pattern }) => {
-    const weekdays = [...new Set([weekdayOf(firstDay), ...others])].sort();
+    const weekdays = [...new Set([isoWeekdayOf(firstDay), ...others])].sort();
     const until = lasts === null ? null : shiftDay(firstDay, lasts);
     return {
       firstDay,

@@ -1,8 +1,8 @@
 // Between the app's rules and a store's `recurrenceRule`, whose weekdays run from 1 (Sunday) to 7.
-import { dayOf, minutesOf, shiftDay } from '../../utils/days';
+import { dayOf, isoWeekdayOf, minutesOf, shiftDay } from '../../utils/days';
 import { toLatinDigits } from '../../utils/digits';
 import { ALL_DAY_ENCODINGS } from './allDay';
-import { FREQUENCIES, weekdayOf } from './recurrence';
+import { FREQUENCIES } from './recurrence';
 
 const OTHER_PARTS = ['daysOfTheMonth', 'daysOfTheYear', 'monthsOfTheYear', 'setPositions'];
 
@@ -15,7 +15,9 @@ const fromStoredWeekday = ({ dayOfTheWeek }) => dayOfTheWeek - 1 || 7;
 export function patternOf({ frequency, interval, daysOfTheWeek }, day) {
   const rule = { frequency, interval: interval || 1, until: null };
   if (frequency !== 'weekly') return rule;
-  const weekdays = daysOfTheWeek?.length ? daysOfTheWeek.map(fromStoredWeekday) : [weekdayOf(day)];
+  const weekdays = daysOfTheWeek?.length
+    ? daysOfTheWeek.map(fromStoredWeekday)
+    : [isoWeekdayOf(day)];
   return { ...rule, weekdays: weekdays.sort() };
 }
 
@@ -37,7 +39,7 @@ function readUntil({ endDate }, { start, allDay }, encoding) {
 function isExpressible(stored, { frequency, interval, weekdays }, day) {
   if (stored.occurrence || OTHER_PARTS.some((name) => stored[name]?.length)) return false;
   // Seen from another zone, a series can fall on other weekdays than its rule names.
-  if (frequency === 'weekly') return interval <= 2 && weekdays.includes(weekdayOf(day));
+  if (frequency === 'weekly') return interval <= 2 && weekdays.includes(isoWeekdayOf(day));
   return FREQUENCIES.includes(frequency) && interval === 1 && !stored.daysOfTheWeek?.length;
 }
 

@@ -1,7 +1,6 @@
-import { getISODay } from 'date-fns/getISODay';
 import { EVERY_DAY, SCHOOL_DAYS, SCHOOL_NIGHTS, WEEKEND } from '../../config/routines';
 import { groupBy, isSame } from '../../utils/collections';
-import { midnightOf } from '../../utils/days';
+import { isoWeekdayOf } from '../../utils/days';
 import { shortWeekdayName } from '../../utils/weekdays';
 
 const inWeekOrder = (weekdays) => EVERY_DAY.weekdays.filter((day) => weekdays.includes(day));
@@ -15,7 +14,7 @@ export function toWeekdaysField(weekdays) {
 }
 
 export function dueOn(day, tasks) {
-  const weekday = getISODay(midnightOf(day));
+  const weekday = isoWeekdayOf(day);
   return tasks.filter((task) => weekdaysOf(task).includes(weekday));
 }
 

@@ -1,11 +1,10 @@
 // The invented family behind "Try a sample family".
-import { getISODay } from 'date-fns/getISODay';
 import { MEMBER_COLORS } from '../../config/theme';
 import {
   daysFrom,
   fromClockText,
   instantOf,
-  midnightOf,
+  isoWeekdayOf,
   rangeOfDays,
   shiftDay,
 } from '../../utils/days';
@@ -84,7 +83,7 @@ function timesOf(day, when) {
 
 /** A plan's entry on the first of its days in the week. */
 function toEntry(week, [weekdays, title, when, memberIds, location = '']) {
-  const day = daysFrom(week, 7).find((one) => weekdays.includes(getISODay(midnightOf(one))));
+  const day = daysFrom(week, 7).find((one) => weekdays.includes(isoWeekdayOf(one)));
   const notes = notesWithMembers('', memberIds.length > 0 ? memberIds : null);
   return { title, notes, location, ...timesOf(day, when) };
 }

@@ -2,7 +2,7 @@
 import { TILE_PADDING } from '../../config/week';
 import { timesOnDay } from '../calendar/eventText';
 import { bottomOf, firstFree, rightOf } from './boxes';
-import { textWidth, wordsOf } from './fitText';
+import { textWidth, wordsOf } from '../../utils/fitText';
 import {
   around,
   fitNote,

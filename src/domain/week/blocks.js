@@ -5,7 +5,7 @@ import { blockTile, leastWidthFor, withTail } from './blockWords';
 import { bottomOf, firstFree, rightOf, sum } from './boxes';
 import { mealTile } from './captionTiles';
 import { laneOf } from './dayLayout';
-import { textWidth } from './fitText';
+import { textWidth } from '../../utils/fitText';
 import { frameOf, moveTile } from './tiles';
 
 /** Below this width a finger cannot pick one block of a cluster. */

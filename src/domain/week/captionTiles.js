@@ -2,7 +2,7 @@
 import { BADGE_SIZE } from '../../config/week';
 import { conflictsFor } from '../calendar/conflicts';
 import { leadOf } from './bars';
-import { fitText } from './fitText';
+import { fitText } from '../../utils/fitText';
 import {
   around,
   fitNote,

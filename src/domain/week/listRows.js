@@ -4,7 +4,7 @@ import { LIST_ROW } from '../../config/week';
 import { instantOf } from '../../utils/days';
 import { conflictsFor } from '../calendar/conflicts';
 import { eventsFor, isBanner, mealPiecesOf } from './dayLayout';
-import { fitText } from './fitText';
+import { fitText } from '../../utils/fitText';
 import { namesOn } from './tiles';
 
 /** A day's rows, each with an `event` or a `meal`: banners first, then the rest by time. */

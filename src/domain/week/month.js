@@ -1,13 +1,10 @@
 // A month is written as its first day.
-import { addMonths } from 'date-fns/addMonths';
-import { dayOf, daysFrom, midnightOf, shiftDay, weekStartOf } from '../../utils/days';
+import { daysFrom, shiftDay, weekStartOf } from '../../utils/days';
 
 /** Enough for any month, and always the same, so that the arrows stay under the finger. */
 const WEEKS_SHOWN = 6;
 
 export const monthOf = (day) => `${day.slice(0, 7)}-01`;
-
-export const shiftMonth = (month, count) => dayOf(addMonths(midnightOf(month), count));
 
 /** The weeks of a month's grid, each as its seven days. */
 export function weeksOfMonth(month, weekStartsOn) {

@@ -5,7 +5,7 @@ import { formatShortTime } from '../../utils/format';
 import { peopleOf } from '../family/members';
 import { bottomOf, rightOf } from './boxes';
 import { namingRangeOf } from './dayLayout';
-import { fitText } from './fitText';
+import { fitText } from '../../utils/fitText';
 
 export const WORD_GAP = 4;
 

@@ -1,12 +1,11 @@
 // A clue is one thing that a sentence says about its day. `next(from)` is the first day that it
 // allows from that day on, if any, and `fits(day)` is whether it agrees with a day. The clue of
 // the highest `rank` picks the day; the others must agree.
-import { addMonths } from 'date-fns/addMonths';
 import { getDay } from 'date-fns/getDay';
 import { isExists } from 'date-fns/isExists';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { dayOf, shiftDay } from '../../../utils/days';
+import { dayOf, shiftDay, shiftMonth } from '../../../utils/days';
 
 export const RANK = { period: 0, weekday: 1, dayOfMonth: 2, date: 3 };
 
@@ -20,8 +19,6 @@ const clueOf = (rank, next) => ({ rank, next, fits: (day) => next(day) === day }
 
 const firstFrom = (from, count, candidateAt) =>
   Array.from({ length: count }, (_, index) => candidateAt(index)).find((day) => day >= from);
-
-export const shiftMonth = (day, count) => dayOf(addMonths(parseISO(day), count));
 
 export const dayClue = (day) => clueOf(RANK.date, () => day);
 

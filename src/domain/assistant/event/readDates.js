@@ -1,5 +1,6 @@
+import { shiftMonth } from '../../../utils/days';
 import { anyOf } from '../../../utils/patterns';
-import { dateClue, dateInMonthOf, dayClue, dayOfMonthClue, monthClue, shiftMonth } from './clues';
+import { dateClue, dateInMonthOf, dayClue, dayOfMonthClue, monthClue } from './clues';
 import { END, fold, MARK, take } from './sentence';
 import {
   DATE_NUMBER,

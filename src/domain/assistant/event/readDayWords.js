@@ -1,6 +1,6 @@
-import { shiftDay, weekStartOf } from '../../../utils/days';
+import { shiftDay, shiftMonth, weekStartOf } from '../../../utils/days';
 import { anyOf } from '../../../utils/patterns';
-import { dayClue, shiftMonth, weekClue, weekdayClue } from './clues';
+import { dayClue, weekClue, weekdayClue } from './clues';
 import { contains, END, MARK, take } from './sentence';
 import { COUNT, DAY_PART, numberOf, TONIGHT, UNTIL, WEEKDAY, weekdayOf } from './words';
 

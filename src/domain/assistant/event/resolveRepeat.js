@@ -1,10 +1,7 @@
-import { getISODay } from 'date-fns/getISODay';
 import { unique } from '../../../utils/collections';
-import { daysFrom, midnightOf } from '../../../utils/days';
+import { daysFrom, isoWeekdayOf } from '../../../utils/days';
 import { agreedDay, laterOf, RANK, strongestOf } from './clues';
 import { lastDayAfter, resolveDays } from './resolveDays';
-
-const isoWeekdayOf = (day) => getISODay(midnightOf(day));
 
 /** The one pattern that all the phrases describe, if there is one. */
 function patternOf(phrases) {

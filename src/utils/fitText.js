@@ -1,5 +1,5 @@
 // Works out how text wraps, since measuring every title on screen would cost a second layout.
-import { LETTERS_BY_WIDTH } from '../../config/fontWidths';
+import { LETTERS_BY_WIDTH } from '../config/fontWidths';
 
 const LINE_HEIGHT = 1.16;
 

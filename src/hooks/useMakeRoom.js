@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isStorageFull } from '../../api/storage';
+import { isStorageFull } from '../api/storage';
 
 /** The props of a button that leads out of a full store. */
 export function useMakeRoom() {
