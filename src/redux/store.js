@@ -4,7 +4,7 @@ import { keepFamilyInStep } from './slices/sharing/carrierSync';
 import { keepMealCalendar } from './slices/meals/mealUpkeep';
 import { keepRecordsSaved } from './records/persistence';
 import { recordsReducer } from './records';
-import { keepCalendarsOfDeletedMembers } from './slices/calendar/calendarLinks';
+import { keepShownCalendarsStored } from './slices/calendar/calendarLinks';
 import { finishLapsedDeletes } from './slices/shopping/itemDeleting';
 import { keepListsRead } from './slices/shopping/shoppingReading';
 import { untickMovedTasks } from './slices/routines/routineTicks';
@@ -38,7 +38,7 @@ const LISTENERS = [
   keepRecordsSaved,
   keepCalendarRead,
   widenEachNewDay,
-  keepCalendarsOfDeletedMembers,
+  keepShownCalendarsStored,
   keepListsRead,
   untickMovedTasks,
   finishLapsedDeletes,

@@ -9,9 +9,9 @@ import { memberNameProblem, newMember } from '../domain/family/members';
 import { useAsk } from '../hooks/useFeedback';
 import { useForm } from '../hooks/useForm';
 import {
-  resumeCalendars,
   selectCalendars,
-  selectLinkedIds,
+  selectShownIds,
+  showCalendar,
 } from '../redux/slices/calendar/calendarLinks';
 import {
   deleteMember,
@@ -28,7 +28,7 @@ const MemberEditorScreen = ({ route }) => {
   const ask = useAsk();
   const members = useSelector(selectMembers);
   const calendars = useSelector(selectCalendars);
-  const linkedIds = useSelector(selectLinkedIds);
+  const shownIds = useSelector(selectShownIds);
   const taskCount = useSelector((state) =>
     memberId ? selectTasksOfMember(state, memberId).length : 0,
   );
@@ -43,14 +43,14 @@ const MemberEditorScreen = ({ route }) => {
 
   const wasTheirs = (id) => form.initial.calendarIds.includes(id);
   const describe = (calendar) =>
-    wasTheirs(calendar.id) && !linkedIds.includes(calendar.id)
+    wasTheirs(calendar.id) && !shownIds.includes(calendar.id)
       ? 'Not shown: it is unticked in Calendars'
       : describeCalendar(calendar);
 
   const save = () =>
     form.saveWith(() => {
       dispatch(saveMember(member ? { id: memberId, ...form.changes } : values));
-      dispatch(resumeCalendars(values.calendarIds.filter((id) => !wasTheirs(id))));
+      for (const id of values.calendarIds) if (!wasTheirs(id)) dispatch(showCalendar(id));
     });
 
   async function remove() {

@@ -81,7 +81,7 @@ test('a calendar can be created where none is writable', async () => {
   await press('Finish');
 
   const created = device.calendars.find(({ title }) => title === 'Family');
-  expect(disk.records('settings')[0].linkedCalendarIds).toEqual([created.id]);
+  expect(disk.records('settings')[0].shownCalendarIds).toEqual([created.id]);
 });
 
 test.each([

@@ -6,7 +6,7 @@ import {
   forgetCalendar,
   hideCalendar,
   selectDoubtfulCalendars,
-  selectLinkedIds,
+  selectShownIds,
   selectMissingIds,
   showCalendar,
   toggleOwner,
@@ -22,7 +22,7 @@ const LinkedCalendars = () => {
   const dispatch = useDispatch();
   const { navigate } = useNavigation();
   const lacksAccess = useSelector((state) => selectLacksAccess(state, 'event'));
-  const linkedIds = useSelector(selectLinkedIds);
+  const shownIds = useSelector(selectShownIds);
   const doubtful = useSelector(selectDoubtfulCalendars);
   const missingIds = useSelector(selectMissingIds);
   const members = useSelector(selectMembers);
@@ -46,7 +46,7 @@ const LinkedCalendars = () => {
         />
       )}
       <CalendarChooser
-        shownIds={linkedIds}
+        shownIds={shownIds}
         members={members}
         onShow={(id) => dispatch(showCalendar(id))}
         onHide={(id) => dispatch(hideCalendar(id))}

@@ -1,11 +1,24 @@
 import { addToGroup, unique } from '../../utils/collections';
 
-/** Every calendar that the user asked for: ticked, linked to a member, or receiving meals. */
+/** The calendars that belong to a member or take the meals. */
+const assignedCalendarIds = (members, family) => [
+  ...members.flatMap((member) => member.calendarIds),
+  ...(family?.mealCalendarId ? [family.mealCalendarId] : []),
+];
+
+/** The ticked calendars. Settings from before 1.2.0 have no such list, so theirs is derived. */
+export function shownCalendarIdsOf(settings, members, family) {
+  const { shownCalendarIds, linkedCalendarIds = [], untickedCalendarIds = [] } = settings;
+  if (shownCalendarIds) return shownCalendarIds;
+  const isTicked = (id) => !untickedCalendarIds.includes(id);
+  return unique([...linkedCalendarIds, ...assignedCalendarIds(members, family).filter(isTicked)]);
+}
+
+/** The ticked calendars, and the unticked ones that still have an owner or take the meals. */
 export const linkedCalendarIds = (settings, members, family) =>
   unique([
-    ...settings.linkedCalendarIds,
-    ...members.flatMap((member) => member.calendarIds),
-    ...(family?.mealCalendarId ? [family.mealCalendarId] : []),
+    ...shownCalendarIdsOf(settings, members, family),
+    ...assignedCalendarIds(members, family),
   ]);
 
 /** A Map from a calendar's id to the ids of the members whose calendar it is. */

@@ -108,9 +108,10 @@ export const FAMILY_TYPES = {
       weekAsList: [flag, false],
       hubMode: [flag, false],
       aiEnabled: [flag, true],
-      linkedCalendarIds: [listOf(text), []],
-      // Not read, though they may still be a member's or take the meals.
-      untickedCalendarIds: [listOf(text), []],
+      shownCalendarIds: [optional(listOf(text))],
+      // Versions before 1.2.0 have these two instead; see shownCalendarIdsOf.
+      linkedCalendarIds: [optional(listOf(text))],
+      untickedCalendarIds: [optional(listOf(text))],
       linkedListIds: [listOf(text), []],
       knownCalendars: [isObject, {}],
       mealCalendarChosenAt: [orNull(instant), null],

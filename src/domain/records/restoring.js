@@ -1,5 +1,5 @@
 // What a saved copy becomes on this device, where its links may lead to other calendars and lists.
-import { linkedCalendarIds } from '../calendar/calendarLinks';
+import { linkedCalendarIds, shownCalendarIdsOf } from '../calendar/calendarLinks';
 import { mergeData } from '../sharing/merge';
 import { living } from '../sharing/sharedData';
 import { familyOf, isSameFamily, singleOf, withEventsOwed } from './everything';
@@ -19,7 +19,9 @@ function withLinks(copy, keepsCalendar, keepsList) {
     settings: [
       {
         ...settings,
-        linkedCalendarIds: settings.linkedCalendarIds.filter(keepsCalendar),
+        shownCalendarIds: shownCalendarIdsOf(settings, living(copy.members), family).filter(
+          keepsCalendar,
+        ),
         linkedListIds: settings.linkedListIds.filter(keepsList),
       },
     ],

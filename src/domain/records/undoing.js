@@ -1,5 +1,6 @@
 // The way back from a whole change: a "merge", a "replace", a "restore" or the "sample".
-import { bySharedType } from '../sharing/sharedData';
+import { shownCalendarIdsOf } from '../calendar/calendarLinks';
+import { bySharedType, living } from '../sharing/sharedData';
 import { resumeSharing } from '../sharing/syncChannel';
 import { familyOf, singleOf, withEventsOwed } from './everything';
 import { readRecord } from './recordTypes';
@@ -19,16 +20,17 @@ export const cameByInvitation = ({ way }) => way === 'merge' || way === 'replace
 /** Version 1.0.0 kept the replaced records and links inside `replacedFamily`, with no snapshot. */
 export const recordsKeptInline = ({ records, links }, held) => ({
   ...bySharedType((type) => (records[type] ?? []).flatMap((one) => readRecord(type, one) ?? [])),
-  settings: [{ ...singleOf(held, 'settings'), ...links }],
+  settings: [{ ...singleOf(held, 'settings'), shownCalendarIds: undefined, ...links }],
 });
 
 /** An invitation changes only the links among the settings, so the others stay as they are now. */
 function settingsWithLinksOf(kept, held) {
-  const { linkedCalendarIds, untickedCalendarIds, linkedListIds, knownCalendars } = singleOf(
-    kept,
-    'settings',
-  );
-  const links = { linkedCalendarIds, untickedCalendarIds, linkedListIds, knownCalendars };
+  const settings = singleOf(kept, 'settings');
+  const links = {
+    shownCalendarIds: shownCalendarIdsOf(settings, living(kept.members), familyOf(kept)),
+    linkedListIds: settings.linkedListIds,
+    knownCalendars: settings.knownCalendars,
+  };
   return [{ ...singleOf(held, 'settings'), ...links }];
 }
 

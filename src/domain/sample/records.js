@@ -32,7 +32,7 @@ export function sampleRecords({ weekStart, today, now }) {
   const drafts = {
     family: [SAMPLE_FAMILY],
     members: SAMPLE_MEMBERS,
-    settings: [{ linkedCalendarIds: [CALENDAR.id], linkedListIds: LISTS.map(({ id }) => id) }],
+    settings: [{ shownCalendarIds: [CALENDAR.id], linkedListIds: LISTS.map(({ id }) => id) }],
     calendars: [CALENDAR, ...LISTS],
     events: sampleEvents(weekStart).map(placedIn(CALENDAR)).map(toEventRecord),
     reminders: LISTS.flatMap((list) =>
@@ -80,7 +80,7 @@ export function withoutSampleCollections(held) {
     settings: [
       {
         ...settings,
-        linkedCalendarIds: settings.linkedCalendarIds.filter(stays),
+        shownCalendarIds: settings.shownCalendarIds?.filter(stays),
         linkedListIds: settings.linkedListIds.filter(stays),
       },
     ],

@@ -23,7 +23,7 @@ test.each([
     calendars: [{ id: 'own' }],
     events: [dentist],
     reminders: [],
-    settings: [{ linkedCalendarIds: [], linkedListIds: [] }],
+    settings: [{ shownCalendarIds: [], linkedListIds: [] }],
   });
 });
 

@@ -5,11 +5,13 @@ import {
   identityOf,
   linkedCalendarIds,
   ownersByCalendar,
+  shownCalendarIdsOf,
 } from '../../../domain/calendar/calendarLinks';
 import { freeName } from '../../../domain/calendar/collectionNames';
 import { toggled, unique, without } from '../../../utils/collections';
 import { BY_CONTENT } from '../../memoize';
 import { records } from '../../records';
+import { selectIsSettled, selectReadProblems } from '../../records/storageSlice';
 import { calendarsListed } from './calendarSlice';
 import { changeFamily, selectFamily, selectMembers } from '../family/family';
 import { selectSettings, settingsChanged } from '../settings/settings';
@@ -20,42 +22,34 @@ export const selectCalendars = (state) => state.calendar.calendars ?? NONE;
 
 export const selectOwners = createSelector(selectMembers, ownersByCalendar);
 
-const isUnticked = (settings, id) =>
-  settings.untickedCalendarIds.includes(id) && !settings.linkedCalendarIds.includes(id);
+const LINK_SOURCES = [selectSettings, selectMembers, selectFamily];
+
+export const selectShownIds = createSelector(LINK_SOURCES, shownCalendarIdsOf, BY_CONTENT);
+
+export const selectLinkedIds = createSelector(LINK_SOURCES, linkedCalendarIds);
 
 /** An unticked calendar is not read or written, even if it is a member's or takes the meals. */
-export const selectIsUnticked = (state, id) => isUnticked(selectSettings(state), id);
+export const selectIsUnticked = (state, id) => id !== null && !selectShownIds(state).includes(id);
 
-export const selectLinkedOrUntickedIds = createSelector(
-  [selectSettings, selectMembers, selectFamily],
-  linkedCalendarIds,
-);
-
-export const selectLinkedIds = createSelector(
-  [selectSettings, selectLinkedOrUntickedIds],
-  (settings, ids) => ids.filter((id) => !isUnticked(settings, id)),
-  BY_CONTENT,
-);
-
-const selectLinked = (isDoubtful) =>
+const selectTicked = (isDoubtful) =>
   createSelector(
-    [selectCalendars, selectLinkedIds, (state) => selectSettings(state).knownCalendars],
-    (calendars, linkedIds, known) =>
+    [selectCalendars, selectShownIds, (state) => selectSettings(state).knownCalendars],
+    (calendars, shownIds, known) =>
       calendars.filter(
-        (one) => linkedIds.includes(one.id) && hasChangedIdentity(one, known) === isDoubtful,
+        (one) => shownIds.includes(one.id) && hasChangedIdentity(one, known) === isDoubtful,
       ),
     BY_CONTENT,
   );
 
 /** The calendars that are read. */
-export const selectShownCalendars = selectLinked(false);
+export const selectShownCalendars = selectTicked(false);
 
-/** Linked calendars that are not read until the user confirms them. */
-export const selectDoubtfulCalendars = selectLinked(true);
+/** Ticked calendars that are not read until the user confirms them. */
+export const selectDoubtfulCalendars = selectTicked(true);
 
 /** Links to calendars that the device no longer lists. */
 export const selectMissingIds = createSelector(
-  [(state) => state.calendar.calendars, selectLinkedIds],
+  [(state) => state.calendar.calendars, selectShownIds],
   (calendars, ids) =>
     calendars ? ids.filter((id) => !calendars.some((one) => one.id === id)) : [],
 );
@@ -64,7 +58,7 @@ export const selectMissingIds = createSelector(
 export function selectLinkTrouble(state) {
   if (selectDoubtfulCalendars(state).length > 0) return 'doubtful';
   if (selectMissingIds(state).length > 0) return 'missing';
-  return selectLinkedIds(state).length === 0 ? 'none' : null;
+  return selectShownIds(state).length === 0 ? 'none' : null;
 }
 
 /** The calendars that can take a new event, the device's default first. */
@@ -72,35 +66,17 @@ export const selectTargetCalendars = createSelector(selectShownCalendars, (calen
   calendars.filter((one) => one.isWritable).sort((a, b) => b.isDefault - a.isDefault),
 );
 
-/** Lets unticked calendars be read again, for as long as they are a member's or take the meals. */
-export const resumeCalendars = (ids) => (dispatch, getState) => {
-  const { untickedCalendarIds: unticked } = selectSettings(getState());
-  dispatch(settingsChanged({ untickedCalendarIds: unticked.filter((id) => !ids.includes(id)) }));
-};
+export const showCalendar = (id) => (dispatch, getState) =>
+  dispatch(settingsChanged({ shownCalendarIds: unique([...selectShownIds(getState()), id]) }));
 
-export const showCalendar = (id) => (dispatch, getState) => {
-  const { linkedCalendarIds: ids } = selectSettings(getState());
-  dispatch(settingsChanged({ linkedCalendarIds: unique([...ids, id]) }));
-  dispatch(resumeCalendars([id]));
-};
-
-/** Stops reading a calendar. Whose it is, and that it takes the meals, are kept for its return. */
-export const hideCalendar = (id) => (dispatch, getState) => {
-  const settings = selectSettings(getState());
-  dispatch(
-    settingsChanged({
-      linkedCalendarIds: without(settings.linkedCalendarIds, id),
-      untickedCalendarIds: unique([...settings.untickedCalendarIds, id]),
-    }),
-  );
-};
+/** Stops reading a calendar. It keeps its owner and its meals, in case it is ticked again. */
+export const hideCalendar = (id) => (dispatch, getState) =>
+  dispatch(settingsChanged({ shownCalendarIds: without(selectShownIds(getState()), id) }));
 
 /** Removes every link to a calendar that is gone. */
 export const forgetCalendar = (id) => (dispatch, getState) => {
   const state = getState();
-  dispatch(
-    settingsChanged({ linkedCalendarIds: without(selectSettings(state).linkedCalendarIds, id) }),
-  );
+  dispatch(hideCalendar(id));
   dispatch(
     records.members.saved(
       selectMembers(state).map((member) => ({
@@ -151,18 +127,16 @@ export const deleteCalendar = (id) => async (dispatch) => {
   await dispatch(listCalendars());
 };
 
-/** A member's calendars stay shown, as Everyone's, when any device deletes that member. */
-export function keepCalendarsOfDeletedMembers({ dispatch }, listen) {
+/** Stores the list of shown calendars when settings arrive without it: loaded, restored or undone. */
+export function keepShownCalendarsStored({ dispatch }, listen) {
   listen({
-    predicate: (action, state, previous) => state.records.members !== previous.records.members,
-    effect(action, { getState, getOriginalState }) {
-      const before = getOriginalState();
-      records.members
-        .selectWithDeleted(getState())
-        .filter((member) => member.deleted)
-        .flatMap(({ id }) => records.members.selectOne(before, id)?.calendarIds ?? [])
-        .filter((id) => !selectIsUnticked(before, id))
-        .forEach((id) => dispatch(showCalendar(id)));
-    },
+    // A list derived while some records cannot be read would lack their calendars.
+    predicate: (action, state) =>
+      !selectSettings(state).shownCalendarIds &&
+      selectIsSettled(state) &&
+      selectFamily(state) !== undefined &&
+      ['settings', 'members', 'family'].every((type) => !selectReadProblems(state)[type]),
+    effect: (action, { getState }) =>
+      dispatch(settingsChanged({ shownCalendarIds: selectShownIds(getState()) })),
   });
 }

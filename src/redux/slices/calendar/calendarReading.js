@@ -11,8 +11,8 @@ import { checkAccess, selectAccess } from '../access/accessSlice';
 import {
   listCalendars,
   selectLinkedIds,
-  selectLinkedOrUntickedIds,
   selectShownCalendars,
+  selectShownIds,
 } from './calendarLinks';
 import {
   calendarReadFailed,
@@ -54,7 +54,7 @@ const rememberCalendars = (calendars) => (dispatch, getState) => {
   // While stored links are out of reach, what is remembered of them would be dropped.
   if (Object.values(selectReadProblems(state)).some(isOutOfReach)) return;
   const known = selectSettings(state).knownCalendars;
-  const knownCalendars = rememberIdentities(known, selectLinkedOrUntickedIds(state), calendars);
+  const knownCalendars = rememberIdentities(known, selectLinkedIds(state), calendars);
   if (!isSame(known, knownCalendars)) dispatch(settingsChanged({ knownCalendars }));
 };
 
@@ -101,7 +101,7 @@ const readUnread = () => (dispatch, getState) => {
 };
 
 const selectWhatToRead = createSelector(
-  [selectLinkedIds, selectShownCalendars, (state) => selectAccess(state, 'event')],
+  [selectShownIds, selectShownCalendars, (state) => selectAccess(state, 'event')],
   (...parts) => parts,
 );
 

@@ -4,7 +4,7 @@ import { dateOfMeal, mealIdOf } from '../../../domain/meals/plan';
 import { nextStamp } from '../../../domain/records/stamps';
 import { tidy } from '../../../utils/text';
 import { records } from '../../records';
-import { resumeCalendars, selectCalendars } from '../calendar/calendarLinks';
+import { selectCalendars, showCalendar } from '../calendar/calendarLinks';
 import { selectToday } from '../clock/clockSlice';
 import { changeFamily, selectFamily } from '../family/family';
 import { selectMeal } from './mealSelectors';
@@ -78,7 +78,7 @@ export const chooseMealCalendar =
         },
       }),
     );
-    dispatch(resumeCalendars([id]));
+    if (id) dispatch(showCalendar(id));
     dispatch(changeFamily({ mealCalendarId: id }));
     dispatch(forgetEvents(selectUpcomingMeals(state)));
   };

@@ -42,7 +42,7 @@ export const finishOnboarding =
   (dispatch, getState) => {
     const familyId = selectFamilyId(getState());
     const id = findByName(selectMembers(getState()), member.name)?.id;
-    dispatch(settingsChanged({ linkedCalendarIds: shownIds }));
+    dispatch(settingsChanged({ shownCalendarIds: shownIds }));
     dispatch(saveMember({ ...member, id, familyId, calendarIds: ownIds }));
     dispatch(records.family.saved({ id: familyId, name: tidy(familyName) }));
   };

@@ -10,7 +10,7 @@ import { joinedRecords } from '../../../domain/sharing/joining';
 import { records } from '../../records';
 import { changeWhole } from '../../records/persistence';
 import { isBuiltIn } from '../access/accessSlice';
-import { createCalendar, selectLinkedIds, showCalendar } from '../calendar/calendarLinks';
+import { createCalendar, selectShownIds, showCalendar } from '../calendar/calendarLinks';
 import { checkAllLoaded, selectSharedData, sharingChanged, takePart } from './sharingSlice';
 
 /** A device has one open invitation, so that a cancelled share sheet leaves no trail of them. */
@@ -44,7 +44,7 @@ export const acceptInvitation =
 
 /** The built-in store starts without calendars, and new events need one. */
 export const provideCalendar = () => async (dispatch, getState) => {
-  if (isBuiltIn('event') && selectLinkedIds(getState()).length === 0) {
+  if (isBuiltIn('event') && selectShownIds(getState()).length === 0) {
     dispatch(showCalendar(await dispatch(createCalendar('Family'))));
   }
 };
