@@ -1,30 +1,66 @@
-import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../config/theme';
+import { StyleSheet, Text } from 'react-native';
+import { FONTS } from '../../config/theme';
 import { useInitials } from '../../hooks/useInitials';
-import Icon from './Icon';
-import Label from './Label';
+import { useTheme } from '../../hooks/useTheme';
+import { lineOf } from '../../utils/color';
+import { glyphOf, ICON_FONT } from './iconFont';
 
-/** A round well in a person's colour, with their initials or an `icon`. */
-const Avatar = ({ person, icon, size = 40 }) => {
-  const initialsOf = useInitials();
+/** An Avatar without hooks, for the week's grid, which draws hundreds. It is a single view. */
+export const AvatarFace = ({ person, initials, icon, size, theme, style }) => {
+  const { picture, color } = person;
+  const ring = picture ? Math.max(1, Math.round(size / 16)) : 0;
+  const isShortText = picture || icon || [...initials].length === 1;
   return (
-    <View
+    <Text
       aria-hidden
-      style={[styles.well, { width: size, height: size, backgroundColor: person.color }]}
+      allowFontScaling={false}
+      numberOfLines={1}
+      ellipsizeMode="clip"
+      style={[
+        styles.face,
+        {
+          width: size,
+          height: size,
+          borderRadius: size / 2,
+          borderWidth: ring,
+          borderColor: lineOf(color, theme),
+          backgroundColor: picture ? theme.colors.raised : color,
+          color: picture ? theme.colors.text : theme.colors.onFill,
+          fontFamily: icon ? ICON_FONT : FONTS.bold,
+          fontSize: size * (isShortText ? 0.56 : 0.44),
+          lineHeight: size - 2 * ring,
+        },
+        style,
+      ]}
     >
-      {icon ? (
-        <Icon name={icon} size={size / 2} tone="onFill" />
-      ) : (
-        <Label bold tone="onFill" allowFontScaling={false} style={{ fontSize: size * 0.45 }}>
-          {initialsOf(person)}
-        </Label>
-      )}
-    </View>
+      {icon ? glyphOf(icon) : (picture ?? initials)}
+    </Text>
+  );
+};
+
+/** A person's picture ringed in their colour, or their initials or an `icon` on it. */
+const Avatar = ({ person, size = 40, ...props }) => {
+  const initialsOf = useInitials();
+  const theme = useTheme();
+  return (
+    <AvatarFace
+      person={person}
+      initials={initialsOf(person)}
+      size={size}
+      theme={theme}
+      {...props}
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  well: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  face: {
+    flexShrink: 0,
+    overflow: 'hidden',
+    textAlign: 'center',
+    includeFontPadding: false,
+    userSelect: 'none',
+  },
 });
 
 export default Avatar;

@@ -125,6 +125,8 @@ export const FAMILY_TYPES = {
       name: [text],
       color: [matching(/^#[0-9a-f]{6}$/i), EVERYONE_COLOR],
       isChild: [flag, false],
+      // One emoji. Without it, the initial shows.
+      picture: [ifGiven(text)],
       calendarIds: [listOf(text), []],
       sortIndex: [number, 0],
     },

@@ -3,10 +3,11 @@ import { createSelector, isAnyOf } from '@reduxjs/toolkit';
 import { calendar } from '../../../api/calendar';
 import { WEEKS_DRAWN } from '../../../config/week';
 import { rememberIdentities } from '../../../domain/calendar/calendarLinks';
+import { deriveEvents } from '../../../domain/calendar/events';
 import { coalesced, createQueue } from '../../../utils/async';
 import { isSame, unique } from '../../../utils/collections';
 import { rangeOfDays, shiftDay } from '../../../utils/days';
-import { joined } from '../../../utils/intervals';
+import { byStart, joined } from '../../../utils/intervals';
 import { checkAccess, selectAccess } from '../access/accessSlice';
 import {
   listCalendars,
@@ -25,6 +26,7 @@ import {
   selectHasRead,
   weekReached,
 } from './calendarSlice';
+import { selectLinks } from './eventSelectors';
 import { askForReplies } from './replies';
 import { clockTicked } from '../clock/clockSlice';
 import { selectSettings, settingsChanged } from '../settings/settings';
@@ -85,6 +87,17 @@ const readRanges = (isDue) => async (dispatch, getState) => {
   const error = describeFailures(failures, shown);
   dispatch(entriesRead({ entries, due, ranges: joined(wanted), failedIds, error }));
   return invitations;
+};
+
+/** Resolves with the events in these ranges, which may lie beyond the weeks that the slice holds. */
+export const readEvents = (ranges) => async (dispatch, getState) => {
+  const shown = selectShownCalendars(getState());
+  const ids = shown.map(({ id }) => id);
+  const { entries, failures } = await calendar.readEntries(ids, joined(ranges));
+  if (failures.length > 0) throw new Error(describeFailures(failures, shown));
+  const { replies } = getState().calendar;
+  const attended = entries.filter((entry) => !replies[entry.invitationId]?.isDeclined);
+  return deriveEvents(attended.sort(byStart), selectLinks(getState()));
 };
 
 const readCalendar = () => async (dispatch) => {

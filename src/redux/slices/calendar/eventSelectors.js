@@ -20,7 +20,7 @@ const selectWritableIds = createSelector(
   (calendars) => new Set(calendars.filter((one) => one.isWritable).map((one) => one.id)),
 );
 
-const selectLinks = createSelector(
+export const selectLinks = createSelector(
   [selectOwners, selectMemberAliases, records.eventTags.selectMap, selectWritableIds],
   (owners, aliases, tags, writableIds) => ({ owners, aliases, tags, writableIds }),
 );
