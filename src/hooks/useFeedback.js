@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext } from 'react';
+import { createContext, useCallback, useContext, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 
 export const FeedbackContext = createContext(null);
@@ -6,8 +6,17 @@ export const FeedbackContext = createContext(null);
 /** The toast that is up, as `{ message, action, close }`. */
 export const ToastContext = createContext(null);
 
-/** `toast(message, action)` shows a passing message; `action` is `{ label, onPress }`. */
+/**
+ * `toast(message, action)` shows a passing message. `action` is `{ label, onPress, isValid }`: the
+ * message goes as soon as `isValid(state)` is false, so that an Undo is never out of date.
+ */
 export const useToast = () => useContext(FeedbackContext).toast;
+
+/** Takes down a toast that offers an action, since an Undo would leave a newly opened form stale. */
+export function useOfferWithdrawn() {
+  const { withdrawOffer } = useContext(FeedbackContext);
+  useEffect(withdrawOffer, [withdrawOffer]);
+}
 
 /**
  * `ask({ title, message, choices, cancelLabel })` opens a dialog. It resolves with the `value` of

@@ -13,17 +13,13 @@ const TabFrame = ({ route, children }) => {
   return (
     <View style={[styles.fill, !isShown && styles.behind]}>
       <CrashGuard>{children}</CrashGuard>
+      {isShown && <Toast />}
     </View>
   );
 };
 
 const frameTab = (props) => <TabFrame {...props} />;
-const drawTabBar = (props) => (
-  <>
-    <Toast />
-    <TabBar {...props} />
-  </>
-);
+const drawTabBar = (props) => <TabBar {...props} />;
 
 const FamilyTabs = () => (
   <Tabs.Navigator

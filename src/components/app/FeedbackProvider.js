@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { TOAST_MS } from '../../config/messages';
 import { FeedbackContext, ToastContext } from '../../hooks/useFeedback';
 import Dialog from '../common/Dialog';
@@ -8,6 +9,9 @@ import Dialog from '../common/Dialog';
 const FeedbackProvider = ({ children }) => {
   const [toast, setToast] = useState(null);
   const [question, setQuestion] = useState(null);
+
+  const isOutdated = useSelector((state) => toast?.action?.isValid?.(state) === false);
+  if (isOutdated) setToast(null);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -19,6 +23,7 @@ const FeedbackProvider = ({ children }) => {
   const feedback = useMemo(
     () => ({
       toast: (message, action) => setToast({ message, action, close: () => setToast(null) }),
+      withdrawOffer: () => setToast((shown) => (shown?.action ? null : shown)),
       ask: (details) =>
         new Promise((resolve) => {
           Keyboard.dismiss();

@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MESSAGE_ROOM } from '../../config/messages';
 import { SPACE } from '../../config/theme';
 
 /** Like ScrollArea, for a list of any length: only the rows near the screen are drawn. */
@@ -16,7 +17,7 @@ const ListArea = ({ header, ...props }) => {
       windowSize={5}
       ListHeaderComponent={header && <>{header}</>}
       ListHeaderComponentStyle={styles.header}
-      contentContainerStyle={[styles.content, { paddingBottom: SPACE.l + bottom }]}
+      contentContainerStyle={[styles.content, { paddingBottom: MESSAGE_ROOM + bottom }]}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MESSAGE_ROOM } from '../../config/messages';
 import { RADIUS, SPACE } from '../../config/theme';
 import { useDismissKey } from '../../hooks/useDismissKey';
 import { useTakeFocus } from '../../hooks/useTakeFocus';
@@ -24,7 +25,7 @@ const Overlay = ({
     <View
       style={[
         StyleSheet.absoluteFill,
-        !fills && [styles.scrim, { paddingBottom: SPACE.l + bottom }],
+        !fills && [styles.scrim, { paddingBottom: MESSAGE_ROOM + bottom }],
       ]}
     >
       <Tap

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { MESSAGE_ROOM } from '../../config/messages';
 import { SPACE } from '../../config/theme';
 
 /** Padded content that scrolls, and keeps the field being typed in clear of the keyboard. */
@@ -12,7 +13,7 @@ const ScrollArea = ({ contentStyle, ...props }) => (
 );
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l },
+  content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingBottom: MESSAGE_ROOM },
 });
 
 export default ScrollArea;

@@ -1,7 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MESSAGE_ROOM } from '../../config/messages';
 import { READING_WIDTH, SPACE } from '../../config/theme';
+import { useOfferWithdrawn } from '../../hooks/useFeedback';
 import { themedStyles, useIsTablet } from '../../hooks/useTheme';
 import { useMakeRoomFor } from '../../hooks/useMakeRoom';
 import Button from './Button';
@@ -35,6 +37,7 @@ const Sheet = ({
   const makeRoom = useMakeRoomFor(error);
   const inset = isTablet ? 0 : bottom;
   const { scrollRef, faultyFields, noteAttempt } = useProblemScroll();
+  useOfferWithdrawn();
 
   function act() {
     action.onPress();
@@ -59,15 +62,21 @@ const Sheet = ({
       {error && (
         <Notice message={error.message} action={errorAction ?? makeRoom} style={styles.error} />
       )}
-      {scrolls ? (
-        <ScrollArea ref={scrollRef} contentStyle={{ paddingBottom: SPACE.l + inset }}>
-          <FaultyFieldsContext value={faultyFields}>{children}</FaultyFieldsContext>
-        </ScrollArea>
-      ) : (
-        children
-      )}
+      <View style={isTablet && fitsContent ? styles.fittedBody : styles.body}>
+        {scrolls ? (
+          <ScrollArea
+            ref={scrollRef}
+            contentStyle={{ paddingBottom: isTablet ? SPACE.l : MESSAGE_ROOM + inset }}
+          >
+            <FaultyFieldsContext value={faultyFields}>{children}</FaultyFieldsContext>
+          </ScrollArea>
+        ) : (
+          children
+        )}
+        {!isTablet && <Toast inset={footer ? 0 : inset} />}
+      </View>
       {footer && <View style={{ paddingBottom: inset }}>{footer}</View>}
-      <Toast inset={inset} />
+      {isTablet && <Toast style={styles.belowPanel} />}
     </Overlay>
   );
 };
@@ -76,6 +85,9 @@ const useStyles = themedStyles(({ colors }) =>
   StyleSheet.create({
     panel: { maxWidth: READING_WIDTH },
     tall: { height: '100%' },
+    body: { flex: 1 },
+    fittedBody: { flexShrink: 1 },
+    belowPanel: { bottom: -MESSAGE_ROOM },
     header: {
       gap: SPACE.m,
       paddingHorizontal: SPACE.l,

@@ -11,10 +11,10 @@ import Row from './Row';
 import Tap from './Tap';
 
 /**
- * The place of `useToast`'s messages, at the foot of each screen. A message takes room of its own,
- * so it covers no control. The place is always there, so that screen readers notice a message.
+ * Floats `useToast`'s message over the foot of its parent, so that it moves nothing. The status
+ * view is always there, so that screen readers notice a message.
  */
-const Toast = ({ inset = 0 }) => {
+const Toast = ({ inset = 0, style }) => {
   const styles = useStyles();
   const toast = useContext(ToastContext);
   const isShown = useIsFocused() && toast !== null;
@@ -25,7 +25,7 @@ const Toast = ({ inset = 0 }) => {
   }
 
   return (
-    <View style={styles.place}>
+    <View style={[styles.place, style]}>
       <Row style={isShown && [styles.toast, { marginBottom: SPACE.s + inset }]}>
         <View role="status" style={styles.message}>
           {isShown && <Label tone="background">{toast.message}</Label>}
@@ -41,9 +41,17 @@ const Toast = ({ inset = 0 }) => {
   );
 };
 
-const useStyles = themedStyles(({ colors }) =>
+const useStyles = themedStyles(({ colors, liftedShadow }) =>
   StyleSheet.create({
-    place: { alignItems: 'center', paddingHorizontal: SPACE.m },
+    place: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      bottom: 0,
+      alignItems: 'center',
+      paddingHorizontal: SPACE.m,
+      pointerEvents: 'box-none',
+    },
     toast: {
       maxWidth: '100%',
       gap: SPACE.xs,
@@ -52,6 +60,7 @@ const useStyles = themedStyles(({ colors }) =>
       paddingLeft: SPACE.l,
       borderRadius: RADIUS.card,
       backgroundColor: colors.text,
+      boxShadow: liftedShadow,
     },
     message: { flexShrink: 1, marginRight: SPACE.s },
     close: {
