@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LIFTED_TRANSFORM } from '../../config/dragging';
 import { RADIUS, SPACE } from '../../config/theme';
 import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
 import Button from '../common/Button';
@@ -79,7 +80,7 @@ const useStyles = themedStyles(({ colors, shadow, liftedShadow }) =>
   StyleSheet.create({
     card: { borderRadius: RADIUS.card, backgroundColor: colors.raised, boxShadow: shadow },
     held: { boxShadow: liftedShadow },
-    tilted: { transform: [{ rotate: '-1.5deg' }, { scale: 1.04 }] },
+    tilted: { transform: LIFTED_TRANSFORM },
     tools: { flex: 1, gap: 0 },
     toolsBelow: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
     days: { flex: 1, paddingLeft: SPACE.s },

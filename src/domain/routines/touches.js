@@ -5,10 +5,10 @@
 //      └ strays: a scroll, which is the scroll view's business
 //
 // One card is in hand at a time. A mouse cannot swipe, so it carries as soon as it strays.
+import { HOLD_MS } from '../../config/dragging';
 import { cardAt, slotOf } from './boardLayout';
 import { landingSlot } from './carrying';
 
-const HOLD_MS = 350;
 const STRAY = 16;
 
 /** A finger is on the move while it gets this much further from its start. A tremor does not. */
