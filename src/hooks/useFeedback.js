@@ -3,12 +3,12 @@ import { useDispatch } from 'react-redux';
 
 export const FeedbackContext = createContext(null);
 
-/** The toast that is up, as `{ message, action, close }`. */
+/** The toast that is up, as `{ message, actions, close }`. */
 export const ToastContext = createContext(null);
 
 /**
- * `toast(message, action)` shows a passing message. `action` is `{ label, onPress, isValid }`: the
- * message goes as soon as `isValid(state)` is false, so that an Undo is never out of date.
+ * `toast(message, ...actions)` shows a passing message. An action is `{ label, onPress, isValid }`:
+ * the message goes as soon as `isValid(state)` is false, so that an Undo is never out of date.
  */
 export const useToast = () => useContext(FeedbackContext).toast;
 

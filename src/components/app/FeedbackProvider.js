@@ -10,7 +10,9 @@ const FeedbackProvider = ({ children }) => {
   const [toast, setToast] = useState(null);
   const [question, setQuestion] = useState(null);
 
-  const isOutdated = useSelector((state) => toast?.action?.isValid?.(state) === false);
+  const isOutdated = useSelector((state) =>
+    toast?.actions.some(({ isValid }) => isValid?.(state) === false),
+  );
   if (isOutdated) setToast(null);
 
   useEffect(() => {
@@ -22,8 +24,9 @@ const FeedbackProvider = ({ children }) => {
 
   const feedback = useMemo(
     () => ({
-      toast: (message, action) => setToast({ message, action, close: () => setToast(null) }),
-      withdrawOffer: () => setToast((shown) => (shown?.action ? null : shown)),
+      toast: (message, ...actions) =>
+        setToast({ message, actions: actions.filter(Boolean), close: () => setToast(null) }),
+      withdrawOffer: () => setToast((shown) => (shown?.actions.length > 0 ? null : shown)),
       ask: (details) =>
         new Promise((resolve) => {
           Keyboard.dismiss();

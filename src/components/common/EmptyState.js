@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
+import { leftToRight } from '../../utils/direction';
 import Icon from './Icon';
 import Label from './Label';
 import Row from './Row';
@@ -18,7 +19,7 @@ const EmptyState = ({ icon, title, message, children }) => {
       </Label>
       {message && (
         <Label tone="quiet" style={styles.text}>
-          {message}
+          {leftToRight(message)}
         </Label>
       )}
       {children && (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme';
+import { leftToRight } from '../../utils/direction';
 import Label from './Label';
 import { useFaultyField } from './useProblemScroll';
 
@@ -16,12 +17,12 @@ const Field = ({ label, hint, problem, style, children }) => {
       {children}
       {problem && (
         <Label role="alert" bold size="small" tone="warning">
-          {problem}
+          {leftToRight(problem)}
         </Label>
       )}
       {!problem && hint && (
         <Label size="small" tone="quiet">
-          {hint}
+          {leftToRight(hint)}
         </Label>
       )}
     </View>

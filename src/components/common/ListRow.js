@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_SIZE } from '../../config/theme';
+import { leftToRight } from '../../utils/direction';
 import Icon from './Icon';
 import Label from './Label';
 import Tap from './Tap';
@@ -13,7 +14,7 @@ const Words = memo(function Words({ label, detail }) {
       <Label>{label}</Label>
       {Boolean(detail) && (
         <Label size="small" tone="quiet">
-          {detail}
+          {leftToRight(detail)}
         </Label>
       )}
     </View>

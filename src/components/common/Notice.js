@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
+import { leftToRight } from '../../utils/direction';
 import Button from './Button';
 import Icon from './Icon';
 import Label from './Label';
@@ -14,7 +15,7 @@ const Notice = ({ message, action, style, children }) => {
       <Icon name="warning" tone="warning" />
       <Row wrap style={styles.body}>
         <Label role="alert" tone="warning" style={styles.message}>
-          {message}
+          {leftToRight(message)}
         </Label>
         {action && <Button {...action} />}
         {children}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../config/theme';
 import { ToastContext } from '../../hooks/useFeedback';
 import { themedStyles } from '../../hooks/useTheme';
+import { leftToRight } from '../../utils/direction';
 import Button from './Button';
 import Icon from './Icon';
 import Label from './Label';
@@ -19,18 +20,21 @@ const Toast = ({ inset = 0, style }) => {
   const toast = useContext(ToastContext);
   const isShown = useIsFocused() && toast !== null;
 
-  function act() {
+  function act(action) {
     toast.close();
-    toast.action.onPress();
+    action.onPress();
   }
 
   return (
     <View style={[styles.place, style]}>
       <Row style={isShown && [styles.toast, { marginBottom: SPACE.s + inset }]}>
         <View role="status" style={styles.message}>
-          {isShown && <Label tone="background">{toast.message}</Label>}
+          {isShown && <Label tone="background">{leftToRight(toast.message)}</Label>}
         </View>
-        {isShown && toast.action && <Button label={toast.action.label} onPress={act} />}
+        {isShown &&
+          toast.actions.map((action) => (
+            <Button key={action.label} label={action.label} onPress={() => act(action)} />
+          ))}
         {isShown && (
           <Tap aria-label="Dismiss" onPress={toast.close} style={styles.close}>
             <Icon name="close" tone="background" />
