@@ -1,27 +1,21 @@
-import { createContext, useCallback, useEffect, useRef, useState } from 'react';
+// What screens tell the wall hub, so that it knows when it is idle and what it may then close.
+import { useRoute } from '@react-navigation/native';
+import { createContext, useContext, useEffect } from 'react';
 
 /** Text fields call this, since a keyboard on the screen is no touch that the app can see. */
 export const InputContext = createContext(undefined);
 
-/** `[isIdle, noteInput]`: idle once `delay` ms pass without a call to `noteInput`, while `isOn`. */
-export function useIdle(delay, isOn, startsIdle) {
-  const [isIdle, setIsIdle] = useState(startsIdle);
-  const timer = useRef(null);
+/** A Set with a `{ routeKey }` for each reason to leave a sheet or tab open. */
+export const StayingContext = createContext(null);
 
-  const startTimer = useCallback(() => {
-    clearTimeout(timer.current);
-    if (isOn) timer.current = setTimeout(() => setIsIdle(true), delay);
-  }, [delay, isOn]);
-
-  const noteInput = useCallback(() => {
-    setIsIdle(isOn ? false : startsIdle);
-    startTimer();
-  }, [isOn, startsIdle, startTimer]);
-
+/** While `stays`, an idle wall neither closes this sheet nor leaves this tab. */
+export function useStayWhileIdle(stays) {
+  const staying = useContext(StayingContext);
+  const routeKey = useRoute().key;
   useEffect(() => {
-    startTimer();
-    return () => clearTimeout(timer.current);
-  }, [startTimer]);
-
-  return [isOn && isIdle, noteInput];
+    if (!stays) return undefined;
+    const reason = { routeKey };
+    staying.add(reason);
+    return () => void staying.delete(reason);
+  }, [staying, routeKey, stays]);
 }

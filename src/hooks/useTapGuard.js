@@ -1,5 +1,8 @@
 import { createContext, useContext } from 'react';
 
+/** A double tap's second touch comes within this time of the first. */
+export const DOUBLE_TAP_MS = 350;
+
 export const TapGuardContext = createContext(() => true);
 
 /**

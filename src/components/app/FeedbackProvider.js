@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { TOAST_MS } from '../../config/messages';
 import { FeedbackContext, ToastContext } from '../../hooks/useFeedback';
 import Dialog from '../common/Dialog';
+import { useHubState } from '../hub/useHubState';
 
 /** Holds the current toast for the screen in front to show, and shows dialogs over everything. */
 const FeedbackProvider = ({ children }) => {
@@ -21,6 +22,12 @@ const FeedbackProvider = ({ children }) => {
     const timer = setTimeout(toast.close, TOAST_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  // A question left open on the wall would be answered by whoever comes by next.
+  const { isIdle } = useHubState();
+  useEffect(() => {
+    if (isIdle) question?.onAnswer(false);
+  }, [isIdle, question]);
 
   const feedback = useMemo(
     () => ({

@@ -1,9 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TapGuardContext } from '../../hooks/useTapGuard';
+import { DOUBLE_TAP_MS, TapGuardContext } from '../../hooks/useTapGuard';
 
-/** A double tap's second touch comes within this time and this distance of the first. */
-const DOUBLE_TAP_MS = 350;
+/** A double tap's second touch comes within this distance of the first. */
 const REACH = 18;
 
 const isNear = (a, b) => Math.abs(a.x - b.x) <= REACH && Math.abs(a.y - b.y) <= REACH;

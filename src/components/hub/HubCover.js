@@ -1,21 +1,19 @@
 import { useEffect, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { DIMMED_SHARE } from '../../domain/hub/hub';
+import { DOUBLE_TAP_MS } from '../../hooks/useTapGuard';
 import NightClock from './NightClock';
-
-/** A browser sends its click a moment after the finger lifts. */
-const CLICK_WAIT_MS = 150;
 
 /**
  * Lies over the app while it is dim or night. A touch wakes the hub at once, and the cover stays,
- * clear, until that touch is over, so that it does nothing else.
+ * clear, until that touch and a double tap's second are over, so that they do nothing else.
  */
 const HubCover = ({ isDim, needsOverlay, isNight, onWake }) => {
   const [touch, setTouch] = useState(null);
 
   useEffect(() => {
     if (touch !== 'lifted') return undefined;
-    const timer = setTimeout(() => setTouch(null), CLICK_WAIT_MS);
+    const timer = setTimeout(() => setTouch(null), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [touch]);
 
@@ -34,7 +32,7 @@ const HubCover = ({ isDim, needsOverlay, isNight, onWake }) => {
           delayPressIn={0}
           onPressIn={wake('down')}
           onPressOut={() => setTouch((current) => current && 'lifted')}
-          onPress={wake(null)}
+          onPress={wake('lifted')}
           style={[StyleSheet.absoluteFill, styles.clear, needsOverlay && !isNight && styles.dark]}
         />
       )}

@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { InputContext } from '../../hooks/useIdle';
+import { InputContext, StayingContext } from '../../hooks/useIdle';
 import Inert from '../common/Inert';
 import HubCover from './HubCover';
 import { useHub } from './useHub';
@@ -14,12 +14,15 @@ const INPUT_EVENTS = Platform.select({
 /** Watches for input anywhere in its children, and covers them while the hub rests. */
 const WallHub = ({ children }) => {
   const { noteInput, isIdle, isNight, ...dimming } = useHub();
+  const [staying] = useState(() => new Set());
   const hubState = useMemo(() => ({ isIdle, isNight }), [isIdle, isNight]);
   const listeners = Object.fromEntries(INPUT_EVENTS.map((name) => [name, noteInput]));
   return (
     <InputContext value={noteInput}>
       <Inert when={isNight} style={styles.fill} {...listeners}>
-        <HubStateContext value={hubState}>{children}</HubStateContext>
+        <HubStateContext value={hubState}>
+          <StayingContext value={staying}>{children}</StayingContext>
+        </HubStateContext>
       </Inert>
       <HubCover {...dimming} isNight={isNight} onWake={noteInput} />
     </InputContext>

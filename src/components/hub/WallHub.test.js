@@ -39,6 +39,7 @@ test('check 9: untouched for the delay, the screen dims to 30%, and a touch rest
   expect(level()).toBeCloseTo(0.24);
   await press('Wake the screen');
   expect(level()).toBe(0.8);
+  await pass(350);
   expect(cover()).toBeNull();
 });
 
@@ -120,6 +121,16 @@ test('check 10: at night a tap wakes the hub for two minutes, and morning ends t
   jest.setSystemTime(new Date('2027-06-16T06:59:30'));
   await pass(60_000);
   expect(screen.queryByTestId('night-screen')).toBeNull();
+});
+
+test('a hub that is switched on at night stays awake for two minutes', async () => {
+  await openApp({ now: '2027-06-15T23:00' });
+  await press('Settings', 'tab');
+  await press(/^Wall hub mode/, 'switch');
+  await pass(119_000);
+  expect(screen.queryByTestId('night-screen')).toBeNull();
+  await pass(1000);
+  expect(screen.getByTestId('night-screen')).toBeOnTheScreen();
 });
 
 test('an idle hub goes back to the current week', async () => {

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { dimBacklight, restoreBacklight } from '../../api/backlight';
@@ -7,7 +7,33 @@ import { WAKE_MS } from '../../domain/hub/hub';
 import { selectFamily } from '../../redux/slices/family/family';
 import { askDevice, selectIsBedtime, selectIsHub } from '../../redux/slices/hub/hubSlice';
 import { weekReset } from '../../redux/slices/week/weekSlice';
-import { useIdle } from '../../hooks/useIdle';
+
+/**
+ * `[isIdle, noteInput]`: idle once `delay` ms pass without a call to `noteInput`, while `isOn`.
+ * `startsIdle` applies to the app's start alone: switching on counts as input.
+ */
+function useIdle(delay, isOn, startsIdle) {
+  const [isIdle, setIsIdle] = useState(startsIdle);
+  const timer = useRef(null);
+  if (isIdle && !isOn) setIsIdle(false);
+
+  const startTimer = useCallback(() => {
+    clearTimeout(timer.current);
+    if (isOn) timer.current = setTimeout(() => setIsIdle(true), delay);
+  }, [delay, isOn]);
+
+  const noteInput = useCallback(() => {
+    setIsIdle(false);
+    startTimer();
+  }, [startTimer]);
+
+  useEffect(() => {
+    startTimer();
+    return () => clearTimeout(timer.current);
+  }, [startTimer]);
+
+  return [isIdle, noteInput];
+}
 
 /** Whether the app is in front. Coming back counts as input. */
 function useIsInFront(onReturn) {
