@@ -28,11 +28,10 @@ export function useForm(initialValues, findProblems) {
     if (isFinished.current || (await ask(DISCARD))) navigation.dispatch(data.action);
   });
 
-  /** Runs a task and closes the sheet. If the task fails, the form stays, with the error. */
+  /** Runs a task and closes the sheet. The form stays if the task fails, or resolves with false. */
   const finishWith = (task) =>
     submit(async () => {
-      if (isFinished.current) return;
-      await task();
+      if (isFinished.current || (await task()) === false) return;
       isFinished.current = true;
       if (navigation.isFocused()) navigation.goBack();
     });
@@ -52,7 +51,12 @@ export function useForm(initialValues, findProblems) {
     problems: wasSubmitted ? findProblems(values) : {},
     isBusy,
     error,
-    change: (fields) => setValues((current) => ({ ...current, ...fields })),
+    /** Takes the fields to set, or a function from the current values to those. */
+    change: (fields) =>
+      setValues((current) => ({
+        ...current,
+        ...(typeof fields === 'function' ? fields(current) : fields),
+      })),
     check,
     finishWith,
     /** Like `finishWith`, if no field has a problem. */

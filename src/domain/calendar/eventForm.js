@@ -54,11 +54,7 @@ export function editedFields(form, original) {
   return Object.keys(changedFields({ ...original, rule }, form));
 }
 
-/** Gives a function that tells whether the user changed any of the fields that it is asked about. */
-export function changeTest(form, original) {
-  const edited = editedFields(form, original);
-  return (...names) => names.some((name) => edited.includes(name));
-}
+const includesAny = (edited, names) => names.some((name) => edited.includes(name));
 
 function withStartDay(form, startDay, original) {
   const rule = editedFields(form, original).includes('rule')
@@ -80,18 +76,18 @@ export const titleProblem = (title) => lineProblem('The title', title, LIMITS.ti
 
 /** What an existing entry already holds is left alone, even where a new one would be refused. */
 export function formProblems(form, original) {
-  const isChanged = changeTest(form, original);
-  const ifChanged = (names, problem) => (isChanged(...names) ? problem : undefined);
+  const edited = editedFields(form, original);
+  const ifEdited = (names, problem) => (includesAny(edited, names) ? problem : undefined);
   const { start, end } = timesOf(form);
   const endProblem = form.allDay
     ? 'The last day cannot be before the first.'
     : 'The end must be after the start.';
   return {
-    title: ifChanged(['title'], titleProblem(form.title)),
-    end: ifChanged(TIME_FIELDS, end <= start ? endProblem : undefined),
-    rule: ifChanged(['rule'], ruleProblem(form)),
-    location: ifChanged(['location'], lengthProblem('The location', form.location, LIMITS.title)),
-    notes: ifChanged(['notes'], lengthProblem('The notes', form.notes, LIMITS.longText)),
+    title: ifEdited(['title'], titleProblem(form.title)),
+    end: ifEdited(TIME_FIELDS, end <= start ? endProblem : undefined),
+    rule: ifEdited(['rule'], ruleProblem(form)),
+    location: ifEdited(['location'], lengthProblem('The location', form.location, LIMITS.title)),
+    notes: ifEdited(['notes'], lengthProblem('The notes', form.notes, LIMITS.longText)),
   };
 }
 
@@ -130,29 +126,34 @@ export function changedMemberIds(storedIds, { form, original }, aliases) {
  * that it began as. Everything else stays, also what somebody changed elsewhere meanwhile.
  */
 export function entryChanges(entry, edit, { aliases, tags }) {
-  const hasNewRule = changeTest(edit.form, edit.original)('rule');
+  const hasNewRule = editedFields(edit.form, edit.original).includes('rule');
   const form = hasNewRule ? onFirstDay(edit.form) : edit.form;
-  const isChanged = changeTest(form, edit.original);
+  const edited = editedFields(form, edit.original);
   const changes = {};
-  if (isChanged('title')) changes.title = tidy(form.title);
-  if (isChanged('location')) changes.location = tidy(form.location);
-  if (isChanged('calendarId')) changes.calendarId = form.calendarId;
+  if (edited.includes('title')) changes.title = tidy(form.title);
+  if (edited.includes('location')) changes.location = tidy(form.location);
+  if (edited.includes('calendarId')) changes.calendarId = form.calendarId;
   if (hasNewRule) changes.rule = form.rule;
-  if (isChanged(...TIME_FIELDS)) {
+  if (includesAny(edited, TIME_FIELDS)) {
     // The form has no seconds and cannot tell apart the hour that a clock change repeats, so an end
     // that the user left alone is taken from the entry.
     const { start, end, allDay } = timesOf(form);
     changes.allDay = allDay;
-    changes.start = isChanged(...START_FIELDS) ? start : entry.start;
-    changes.end = isChanged(...END_FIELDS) ? end : entry.end;
+    changes.start = includesAny(edited, START_FIELDS) ? start : entry.start;
+    changes.end = includesAny(edited, END_FIELDS) ? end : entry.end;
   }
-  if (isChanged('notes', 'memberIds')) {
+  if (includesAny(edited, ['notes', 'memberIds'])) {
     const marker = splitMarker(entry.notes);
     const storedIds = namedMemberIds(entry, marker, tags.get(entry.id), true);
     changes.notes = notesWithMembers(
-      isChanged('notes') ? form.notes : marker.text,
-      isChanged('memberIds') ? changedMemberIds(storedIds, edit, aliases) : storedIds,
+      edited.includes('notes') ? form.notes : marker.text,
+      edited.includes('memberIds') ? changedMemberIds(storedIds, edit, aliases) : storedIds,
     );
   }
   return changes;
 }
+
+export const changeTest =
+  (form, original) =>
+  (...names) =>
+    includesAny(editedFields(form, original), names);

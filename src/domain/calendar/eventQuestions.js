@@ -1,5 +1,5 @@
 // Before an event is changed or deleted, the user says in which calendars, and how far along its
-// series. An `option` is `{ copy, calendarName, scopes }`, where `scopes` are those that are safe.
+// series. A `candidate` is `{ copy, calendarName, scopes }`, where `scopes` are those that are safe.
 import { listed } from '../../utils/text';
 import { announcedScope, otherWeekdaysNote } from './editingRights';
 
@@ -15,19 +15,19 @@ function overwriteWarning(event, edited) {
   return differing.length > 0 && `They differ in their ${listed(differing)}, which this replaces.`;
 }
 
-/** The job of saving the `edited` fields. A scope that the editor has announced is not asked for. */
-export const savingJob = (event, rights, edited) => ({
+/** For saving the `edited` fields. A `scope` that the editor has announced is not asked for. */
+export const saveQuestion = (event, rights, edited) => ({
   verb: 'Change',
   kind: 'primary',
-  effect: overwriteWarning(event, edited),
-  announcedScope: announcedScope(event, rights),
+  warning: overwriteWarning(event, edited),
+  scope: announcedScope(event, rights),
 });
 
-export const DELETING_JOB = {
+export const DELETE_QUESTION = {
   verb: 'Delete',
   kind: 'danger',
   needsConfirming: true,
-  effect: 'It is deleted from the calendar, for everyone who shares it.',
+  warning: 'It is deleted from the calendar, for everyone who shares it.',
 };
 
 /** For a series that the store cannot make. */
@@ -38,55 +38,55 @@ export const REPEAT_ELSEWHERE = {
   choices: [{ label: 'Save and open' }],
 };
 
-const namesOf = (options) => listed(options.map((option) => option.calendarName));
+const calendarsOf = (candidates) => listed(candidates.map((one) => one.calendarName));
 
-function copyQuestion(options, possible) {
-  const others = options.filter((option) => !possible.includes(option));
-  const all = others.length > 0 ? `In ${namesOf(possible)}` : 'In all calendars';
+function whichCopies(candidates, possible) {
+  const others = candidates.filter((one) => !possible.includes(one));
+  const all = others.length > 0 ? `In ${calendarsOf(possible)}` : 'In all calendars';
   return {
     notes: [
-      `It is in ${namesOf(options)}.`,
-      others.length > 0 && `In ${namesOf(others)} it cannot be changed from here.`,
+      `It is in ${calendarsOf(candidates)}.`,
+      others.length > 0 && `In ${calendarsOf(others)} it cannot be changed from here.`,
     ],
     choices: [
-      ...possible.map((option) => ({ label: `Only in ${option.calendarName}`, value: [option] })),
+      ...possible.map((one) => ({ label: `Only in ${one.calendarName}`, value: [one] })),
       ...(possible.length > 1 ? [{ label: all, value: possible }] : []),
     ],
   };
 }
 
-const scopeQuestion = ({ copy, scopes }) => ({
+const whichDates = ({ copy, scopes }) => ({
   notes: ['This event repeats.', otherWeekdaysNote(copy)],
   choices: scopes.map((scope) => ({ label: SCOPE_LABELS[scope], value: scope })),
 });
 
 /**
- * Asks the questions that a job needs. Resolves with the chosen options, each with its `scope`; with
- * none if the job is safe in none; or with null if the user cancels.
+ * Puts as much of a `question` as the event needs. Resolves with the chosen candidates, each with
+ * its `scope`; with none if none is safe; or with null if the user cancels.
  */
-export async function chooseTargets(job, event, options, ask) {
-  const put = ({ notes = [], choices }) =>
-    ask({
-      title: `${job.verb} “${event.title}”?`,
-      message: [...notes, job.effect].filter(Boolean).join(' '),
-      choices: choices.map((choice) => ({ ...choice, kind: job.kind })),
+export async function chooseTargets(question, event, candidates, ask) {
+  let isConfirmed = !question.needsConfirming;
+  function put({ notes = [], choices }) {
+    isConfirmed = true;
+    return ask({
+      title: `${question.verb} “${event.title}”?`,
+      message: [...notes, question.warning].filter(Boolean).join(' '),
+      choices: choices.map((choice) => ({ ...choice, kind: question.kind })),
     });
-
-  let chosen = options.filter(({ scopes }) => scopes.length > 0);
-  if (chosen.length === 0) return [];
-  if (options.length > 1) chosen = await put(copyQuestion(options, chosen));
-  else if (job.needsConfirming && !event.repeats) {
-    chosen = await put({ choices: [{ label: job.verb, value: chosen }] });
   }
+
+  const possible = candidates.filter(({ scopes }) => scopes.length > 0);
+  if (possible.length === 0) return [];
+  const chosen = candidates.length > 1 ? await put(whichCopies(candidates, possible)) : possible;
   if (!chosen) return null;
 
   const targets = [];
-  let answer = job.announcedScope;
-  for (const option of chosen) {
-    const isSeries = option.copy.repeats && option.copy.isWritable;
-    if (isSeries && !option.scopes.includes(answer)) answer = await put(scopeQuestion(option));
-    if (isSeries && !answer) return null;
-    targets.push({ ...option, scope: isSeries ? answer : 'this' });
+  let { scope } = question;
+  for (const one of chosen) {
+    const isSeries = one.copy.repeats && one.copy.isWritable;
+    if (isSeries && !one.scopes.includes(scope)) scope = await put(whichDates(one));
+    if (isSeries && !scope) return null;
+    targets.push({ ...one, scope: isSeries ? scope : 'this' });
   }
-  return targets;
+  return isConfirmed || (await put({ choices: [{ label: question.verb }] })) ? targets : null;
 }

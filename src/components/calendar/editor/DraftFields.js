@@ -1,3 +1,5 @@
+// The two ways to fill a new event's form in one go: a sentence and a favourite.
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { favoriteOf } from '../../../domain/calendar/eventDrafts';
 import { titleProblem } from '../../../domain/calendar/eventForm';
@@ -10,6 +12,24 @@ import {
 import Button from '../../common/Button';
 import Field from '../../common/Field';
 import Row from '../../common/Row';
+import TextField from '../../common/TextField';
+
+/** Takes a sentence that describes a new event. */
+export const SentenceField = ({ value, problem, onChange, onFill }) => (
+  <Field problem={problem}>
+    <Row>
+      <TextField
+        hideLabel
+        label="Describe it: swim Thursday 4pm"
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onFill}
+        style={styles.input}
+      />
+      <Button label="Fill in" onPress={onFill} />
+    </Row>
+  </Field>
+);
 
 /** The starred events; a tap passes one on. */
 export const FavoritePicker = ({ onPick }) => {
@@ -45,3 +65,5 @@ export const FavoriteToggle = ({ form }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({ input: { flex: 1 } });

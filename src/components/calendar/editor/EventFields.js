@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { SPACE } from '../../../config/theme';
+import { namesOf, peopleOf } from '../../../domain/family/members';
+import { selectTargetCalendars } from '../../../redux/slices/calendar/calendarLinks';
+import { selectCalendarName } from '../../../redux/slices/calendar/eventEditing';
+import { selectMembers } from '../../../redux/slices/family/family';
+import { collectionOptions } from '../../../utils/collectionOptions';
+import { toggled } from '../../../utils/collections';
+import { listed } from '../../../utils/text';
+import Chip from '../../common/Chip';
+import ChoiceField from '../../common/ChoiceField';
+import Field from '../../common/Field';
+import Label from '../../common/Label';
+import MomentInput from '../../common/MomentInput';
+import Notice from '../../common/Notice';
+import Row from '../../common/Row';
+import SwitchRow from '../../common/SwitchRow';
+
+/** One end of an event. Without `minutes` it has no time. */
+const Moment = ({ name, day, minutes, problem, onDay, onMinutes, ...state }) => {
+  const input = { ...state, faulty: Boolean(problem) };
+  return (
+    <Field label={name} problem={problem} style={styles.moment}>
+      <Row wrap>
+        <MomentInput {...input} mode="date" label={`${name} date`} value={day} onChange={onDay} />
+        {minutes !== null && (
+          <MomentInput
+            {...input}
+            mode="time"
+            label={`${name} time`}
+            value={minutes}
+            onChange={onMinutes}
+          />
+        )}
+      </Row>
+    </Field>
+  );
+};
+
+export const TimeFields = ({ form, problem, onChange, ...state }) => (
+  <>
+    <Row wrap style={styles.moments}>
+      <Moment
+        {...state}
+        name="Start"
+        day={form.startDay}
+        minutes={form.allDay ? null : form.startMinutes}
+        onDay={(startDay) => onChange({ startDay })}
+        onMinutes={(startMinutes) => onChange({ startMinutes })}
+      />
+      <Moment
+        {...state}
+        name="End"
+        day={form.endDay}
+        minutes={form.allDay ? null : form.endMinutes}
+        problem={problem}
+        onDay={(endDay) => onChange({ endDay })}
+        onMinutes={(endMinutes) => onChange({ endMinutes })}
+      />
+    </Row>
+    <SwitchRow
+      label="All day"
+      value={form.allDay}
+      disabled={state.disabled}
+      onChange={(allDay) => onChange({ allDay })}
+    />
+  </>
+);
+
+/** Who an event is for. `lockedIds` are members whom its calendar makes part of it. */
+export const MembersField = ({ memberIds, lockedIds, onChange }) => {
+  const members = useSelector(selectMembers);
+
+  function hint() {
+    if (lockedIds.length > 0) {
+      return `Locked for ${namesOf(peopleOf(lockedIds, members))}, because the event is in their calendar.`;
+    }
+    return memberIds.length === 0 ? 'With nobody chosen, it shows under Everyone.' : undefined;
+  }
+
+  return (
+    <Field label="Members" hint={hint()}>
+      <Row wrap>
+        {members.map(({ id, name, color }) => {
+          const isLocked = lockedIds.includes(id);
+          return (
+            <Chip
+              key={id}
+              label={name}
+              color={color}
+              icon={isLocked ? 'lock-closed' : undefined}
+              selected={isLocked || memberIds.includes(id)}
+              disabled={isLocked}
+              onPress={() => onChange(toggled(memberIds, id))}
+            />
+          );
+        })}
+      </Row>
+    </Field>
+  );
+};
+
+/** The calendar that takes the event. With copies there are several `calendarIds`. */
+export const CalendarField = ({ calendarIds, isLocked, onChange }) => {
+  const { navigate } = useNavigation();
+  const names = useSelector((state) =>
+    listed(calendarIds.map((id) => selectCalendarName(state, id))),
+  );
+  const targets = useSelector(selectTargetCalendars);
+
+  if (isLocked) {
+    return (
+      <Field label={calendarIds.length > 1 ? 'Calendars' : 'Calendar'}>
+        <Label>{names}</Label>
+      </Field>
+    );
+  }
+  if (targets.length === 0) {
+    return (
+      <Notice
+        message="None of the shown calendars can take a new event."
+        action={{ label: 'Choose calendars', onPress: () => navigate('Calendars') }}
+      />
+    );
+  }
+  return (
+    <ChoiceField
+      label="Calendar"
+      options={collectionOptions(targets)}
+      value={calendarIds[0]}
+      onChange={onChange}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  moments: { alignItems: 'flex-start', gap: SPACE.l },
+  moment: { flexGrow: 1, flexShrink: 1, flexBasis: 292 },
+});

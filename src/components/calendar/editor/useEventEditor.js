@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { assistant } from '../../../api/assistant';
+import { GoneError } from '../../../api/collections';
+import { NOT_UNDERSTOOD } from '../../../config/messages';
+import { suggestCalendar } from '../../../domain/calendar/calendarLinks';
+import {
+  chosenBySlot,
+  fieldsOfFavorite,
+  fieldsOfSentence,
+} from '../../../domain/calendar/eventDrafts';
+import {
+  editedFields,
+  formOf,
+  formProblems,
+  lockedMemberIds,
+  newForm,
+  withField,
+} from '../../../domain/calendar/eventForm';
+import { dateInWords } from '../../../domain/calendar/eventText';
+import { useAsk, useAttempt, useToast } from '../../../hooks/useFeedback';
+import { useForm } from '../../../hooks/useForm';
+import { selectOwners, selectTargetCalendars } from '../../../redux/slices/calendar/calendarLinks';
+import {
+  editInCalendarApp,
+  removeEvent,
+  rightsFor,
+  saveEvent,
+} from '../../../redux/slices/calendar/eventEditing';
+import { selectNow, selectToday } from '../../../redux/slices/clock/clockSlice';
+import { selectMemberAliases, selectMembers } from '../../../redux/slices/family/family';
+import { selectWeekStartsOn } from '../../../redux/slices/settings/settings';
+import { selectShownWeek, showDay } from '../../../redux/slices/week/weekSlice';
+import { unique } from '../../../utils/collections';
+import { dayOf, rangeOfDays } from '../../../utils/days';
+import { touches } from '../../../utils/intervals';
+
+/**
+ * The Event Editor's state and commands, for an existing `event` or a new one in `slot`. It is a
+ * `useForm`, with what follows from its values.
+ */
+export function useEventEditor(event, slot, isOverToday) {
+  const { dispatch, getState } = useStore();
+  const { navigate } = useNavigation();
+  const [ask, attempt, toast] = [useAsk(), useAttempt(), useToast()];
+  const calendars = useSelector(selectTargetCalendars);
+  const owners = useSelector(selectOwners);
+  const [original] = useState(() => event && formOf(event));
+  const form = useForm(
+    () => original ?? { ...newForm(slot, selectNow(getState())), sentence: '' },
+    (values) => formProblems(values, original),
+  );
+  // The fields that the user set by hand, which a favourite or a sentence leaves alone.
+  const chosen = useRef(chosenBySlot(slot));
+  const [isDraft, setIsDraft] = useState(false);
+  const [refusedSentence, setRefusedSentence] = useState(null);
+
+  const { values } = form;
+  const isRefused = values.sentence === refusedSentence;
+  // Until the user picks a calendar, it follows the members.
+  const calendarId = values.calendarId ?? suggestCalendar(calendars, owners, values.memberIds)?.id;
+  const calendarIds = event?.copies?.map((copy) => copy.calendarId) ?? [calendarId];
+  const lockedIds = lockedMemberIds(values, calendarIds, owners);
+
+  function choose(field) {
+    chosen.current = { ...chosen.current, ...field };
+    form.change((current) => withField(current, field, original));
+  }
+
+  function fillFromSentence() {
+    const draft = assistant.parseEvent(values.sentence, {
+      now: Date.now(),
+      day: chosen.current.startDay ?? form.initial.startDay,
+      members: selectMembers(getState()),
+      weekStartsOn: selectWeekStartsOn(getState()),
+    });
+    setRefusedSentence(draft ? null : values.sentence);
+    if (!draft) return;
+    form.change({ ...fieldsOfSentence(draft, values, chosen.current), sentence: '' });
+    setIsDraft(true);
+  }
+
+  function fillFromFavorite(favorite) {
+    const links = { aliases: selectMemberAliases(getState()), calendars, owners };
+    // A favourite from another device may be unreadable.
+    attempt(() => form.change(fieldsOfFavorite(favorite, values, chosen.current, links)));
+  }
+
+  /** Says where an entry went, if that is not on the screen beneath. */
+  function announce(entry) {
+    const today = selectToday(getState());
+    const shown = isOverToday ? rangeOfDays(today) : rangeOfDays(selectShownWeek(getState()), 7);
+    if (touches(entry, shown)) return;
+    const day = dayOf(entry.start);
+    function show() {
+      dispatch(showDay(day));
+      navigate('Tabs', { screen: 'Week' }, { pop: true });
+    }
+    toast(`Saved for ${dateInWords(day, today)}`, { label: 'Show', onPress: show });
+  }
+
+  const saveTo = (target, fields) =>
+    form.saveWith(async () => {
+      const edit = { form: { ...values, calendarId, ...fields }, original };
+      const saved = await dispatch(saveEvent(target, edit, { ask }));
+      if (!saved) return false;
+      announce(saved.entry);
+      if (saved.lacksRepeat) await attempt(editInCalendarApp(saved.entry));
+      return true;
+    });
+
+  function save() {
+    if (values.sentence?.trim() && !isRefused && !chosen.current.title) fillFromSentence();
+    else if (editedFields(values, original).length > 0) saveTo(event);
+    else form.finishWith(() => {});
+  }
+
+  // The form does not hold a private event's words, so it cannot take that one's place.
+  const canSaveAsNew = form.error instanceof GoneError && Boolean(event) && !event.isPrivate;
+  // The rest of a series is still there when one of its events has gone.
+  const saveAsNew = () => saveTo(undefined, event.repeats && { rule: null });
+
+  return {
+    ...form,
+    original,
+    rights: rightsFor(event),
+    calendarId,
+    calendarIds,
+    lockedIds,
+    memberIds: unique([...lockedIds, ...values.memberIds]),
+    isDraft,
+    sentenceProblem: isRefused ? NOT_UNDERSTOOD : undefined,
+    choose,
+    fillFromSentence,
+    fillFromFavorite,
+    save,
+    errorAction: canSaveAsNew ? { label: 'Save as a new event', onPress: saveAsNew } : undefined,
+    remove: () => form.finishWith(() => dispatch(removeEvent(event, { ask }))),
+  };
+}
