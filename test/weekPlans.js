@@ -1,4 +1,5 @@
 // Weeks of a made-up family, in the form of schoolWeek.json, and the records that store one.
+const LIFTS_WEEK = require('./liftsWeek.json');
 const SCHOOL_WEEK = require('./schoolWeek.json');
 
 const NAMES = ['Priya', 'Daniel', 'Isabella', 'Sam', 'Noah', 'Freya'];
@@ -51,6 +52,21 @@ function ordinaryWeek(seed) {
   return { members, children: members.slice(2), allDay, dinners, events };
 }
 
+/** An ordinary week in which an adult comes to half of the children's events, and one works weekdays. */
+function weekWithLifts(seed) {
+  const week = ordinaryWeek(seed);
+  const below = seededNumbers(-seed);
+  const members = NAMES.slice(0, Math.max(3, week.members.length));
+  const children = members.slice(2);
+  const events = week.events.map(([day, from, to, title, names]) => {
+    const isChilds = names.length > 0 && names.every((name) => children.includes(name));
+    return [day, from, to, title, isChilds && below(2) ? [members[below(2)], ...names] : names];
+  });
+  const worker = members[below(2)];
+  const shifts = [0, 1, 2, 3, 4].map((day) => [day, '08:30', '17:30', 'Ward shift', [worker]]);
+  return { ...week, members, children, events: [...events, ...shifts] };
+}
+
 /** The records of a week's plan, from Monday 14 June 2027 in London. */
 function recordsOfPlan({ members, children = [], allDay = [], dinners = [], events }) {
   const dateOf = (day) => `2027-06-${14 + day}`;
@@ -88,4 +104,12 @@ function recordsOfPlan({ members, children = [], allDay = [], dinners = [], even
   };
 }
 
-module.exports = { SCHOOL_WEEK, ordinaryEvent, ordinaryWeek, recordsOfPlan, seededNumbers };
+module.exports = {
+  LIFTS_WEEK,
+  SCHOOL_WEEK,
+  ordinaryEvent,
+  ordinaryWeek,
+  recordsOfPlan,
+  seededNumbers,
+  weekWithLifts,
+};
