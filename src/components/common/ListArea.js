@@ -2,6 +2,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MESSAGE_ROOM } from '../../config/messages';
 import { SPACE } from '../../config/theme';
+import { useKeptScroll } from '../../hooks/useKeptScroll';
 
 /** Like ScrollArea, for a list of any length: only the rows near the screen are drawn. */
 const ListArea = ({ header, ...props }) => {
@@ -19,6 +20,7 @@ const ListArea = ({ header, ...props }) => {
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={[styles.content, { paddingBottom: MESSAGE_ROOM + bottom }]}
       {...props}
+      {...useKeptScroll(props)}
     />
   );
 };

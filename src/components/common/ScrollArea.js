@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { MESSAGE_ROOM } from '../../config/messages';
 import { SPACE } from '../../config/theme';
+import { useKeptScroll } from '../../hooks/useKeptScroll';
 
 /** Padded content that scrolls, and keeps the field being typed in clear of the keyboard. */
 const ScrollArea = ({ contentStyle, ...props }) => (
@@ -9,6 +10,7 @@ const ScrollArea = ({ contentStyle, ...props }) => (
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={[styles.content, contentStyle]}
     {...props}
+    {...useKeptScroll(props)}
   />
 );
 
