@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { changedFields } from '../utils/collections';
 import { useAsk } from './useFeedback';
+import { useStayWhileIdle } from './useIdle';
 import { useSubmit } from './useSubmit';
 
 const DISCARD = {
@@ -23,8 +24,10 @@ export function useForm(initialValues, findProblems) {
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isFinished = useRef(false);
   const changes = changedFields(initial, values);
+  const hasChanges = Object.keys(changes).length > 0;
 
-  usePreventRemove(Object.keys(changes).length > 0, async ({ data }) => {
+  useStayWhileIdle(hasChanges || isBusy);
+  usePreventRemove(hasChanges, async ({ data }) => {
     if (isFinished.current || (await ask(DISCARD))) navigation.dispatch(data.action);
   });
 
@@ -57,7 +60,6 @@ export function useForm(initialValues, findProblems) {
         ...current,
         ...(typeof fields === 'function' ? fields(current) : fields),
       })),
-    check,
     finishWith,
     /** Like `finishWith`, if no field has a problem. */
     saveWith: (task) => check() && finishWith(task),
