@@ -1,8 +1,8 @@
 // In doubt, two items differ: a double on the list costs less than a gap.
 import { groupBy } from '../../utils/collections';
 import { comparable } from '../../utils/text';
-import { splitAmount } from './amounts';
-import { ignoringPlural } from './plurals';
+import { splitAmount } from '../../utils/amounts';
+import { ignoringPlural } from '../../utils/plurals';
 
 /** "Banana", "6 bananas" and "bananas x2" have one `name`. A `number` may be a size or a count. */
 function productOf(item) {

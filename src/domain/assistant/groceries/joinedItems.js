@@ -1,5 +1,5 @@
 // Items with no comma between them, which only the word lists can tell apart.
-import { isPlural } from '../../shopping/plurals';
+import { isPlural } from '../../../utils/plurals';
 import { isListed, namesItem, stemsOf } from './lookup';
 import { lacksItem } from './remarks';
 

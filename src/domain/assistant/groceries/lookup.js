@@ -1,5 +1,5 @@
 import { comparable } from '../../../utils/text';
-import { ignoringPlural } from '../../shopping/plurals';
+import { ignoringPlural } from '../../../utils/plurals';
 import { FOOD_WORDS, WEAK_WORDS } from './foodWords';
 import { OTHER_WORDS } from './otherWords';
 

@@ -1,6 +1,6 @@
 // Text between commas that is no item, but says more about one.
 import { anyOf } from '../../../utils/patterns';
-import { isAmount } from '../../shopping/amounts';
+import { isAmount } from '../../../utils/amounts';
 import { categoryOf } from './categoryOf';
 import { isListed, namesItem } from './lookup';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { tidy } from '../../utils/text';
+import { tidy } from './text';
 import { isAmount, splitAmount } from './amounts';
 
 test.each([

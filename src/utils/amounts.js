@@ -1,6 +1,6 @@
 // Amounts as people write them beside an item: "2 pints of milk", "flour (500 g)", "eggs x6".
-import { anyOf } from '../../utils/patterns';
-import { tidy } from '../../utils/text';
+import { anyOf } from './patterns';
+import { tidy } from './text';
 import { isPlural } from './plurals';
 
 const UNIT = `${anyOf(`
