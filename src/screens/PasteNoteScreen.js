@@ -1,68 +1,58 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { assistant } from '../api/assistant';
+import { memo } from 'react';
+import { useSelector } from 'react-redux';
+import CheckRow from '../components/common/CheckRow';
+import Field from '../components/common/Field';
+import Label from '../components/common/Label';
 import ListArea from '../components/common/ListArea';
 import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
-import NotePreviewRow from '../components/shopping/NotePreviewRow';
-import { describeAdded } from '../domain/shopping/items';
-import { previewNote, startsChosen } from '../domain/shopping/notePreview';
-import { useToast } from '../hooks/useFeedback';
-import { useForm } from '../hooks/useForm';
-import { addItems } from '../redux/slices/shopping/shoppingItems';
-import { selectItemsOfList, selectShownList } from '../redux/slices/shopping/shoppingSlice';
+import { usePastedNote } from '../components/shopping/usePastedNote';
+import { describeRow } from '../domain/shopping/notePreview';
+import { selectShownList } from '../redux/slices/shopping/shoppingSlice';
 import { counted } from '../utils/text';
 
-const PasteNoteScreen = () => {
-  const dispatch = useDispatch();
-  const toast = useToast();
-  const list = useSelector(selectShownList);
-  const listed = useSelector((state) => selectItemsOfList(state, list?.id));
-  const form = useForm({ text: '' }, () => ({}));
-  const [choices, setChoices] = useState({});
-  const choose = useCallback((key, is) => setChoices((made) => ({ ...made, [key]: is })), []);
-
-  const text = useDeferredValue(form.values.text);
-  const { items, problem } = useMemo(
-    () => previewNote(text, assistant.categorizeItems, listed),
-    [text, listed],
+/** A row that is too long for an item shows whole, and cannot be ticked. */
+const PreviewRow = memo(function PreviewRow({ row, isTicked, onTick }) {
+  return row.problem ? (
+    <Field problem={row.isDoubtful ? undefined : row.problem} hint={row.problem}>
+      <Label>{row.title}</Label>
+    </Field>
+  ) : (
+    <CheckRow
+      label={row.title}
+      detail={describeRow(row)}
+      checked={isTicked}
+      onChange={(checked) => onTick(row.key, checked)}
+    />
   );
-  const isChosen = (item) => choices[item.key] ?? startsChosen(item);
-  const chosen = items.filter(isChosen);
+});
 
-  async function add() {
-    const outcome = await dispatch(addItems(list.id, chosen));
-    if (!outcome.error) return toast(describeAdded(outcome, list));
-    for (const { key } of chosen.slice(0, outcome.count)) choose(key, false);
-    throw new Error(describeAdded(outcome, list));
-  }
-
+const PasteNoteScreen = () => {
+  const list = useSelector(selectShownList);
+  const { form, rows, problem, ticked, isTicked, tick, add } = usePastedNote(list);
   return (
     <Sheet
       title="Paste note"
       scrolls={false}
       error={form.error}
       action={{
-        label: `Add ${counted(chosen.length, 'item')}`,
-        disabled: !list || chosen.length === 0 || form.isBusy,
-        onPress: () => form.finishWith(add),
+        label: `Add ${counted(ticked.length, 'item')}`,
+        disabled: !list || ticked.length === 0 || form.isBusy,
+        onPress: add,
       }}
     >
       <ListArea
-        data={items}
-        extraData={choices}
-        renderItem={({ item }) => (
-          <NotePreviewRow item={item} isChosen={isChosen(item)} onChoose={choose} />
-        )}
+        data={rows}
+        renderItem={({ item }) => <PreviewRow row={item} isTicked={isTicked(item)} onTick={tick} />}
         header={
           <TextField
             multiline
             autoFocus
             label="Note"
-            hint="Paste or type a list. Untick what you do not need."
+            hint={`Paste or type a list. The ticked rows go to “${list?.title ?? 'the list'}”.`}
             problem={problem}
             value={form.values.text}
-            onChangeText={(value) => form.change({ text: value })}
+            onChangeText={(text) => form.change({ text })}
             numberOfLines={5}
           />
         }

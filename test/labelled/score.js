@@ -1,6 +1,7 @@
 // Holds the helpers against labelled sets. Each file's head says how its labels are written.
 import { categorizeItems } from '../../src/domain/assistant/categorizeItems';
 import { parseEvent } from '../../src/domain/assistant/parseEvent';
+import { startsTicked } from '../../src/domain/shopping/notePreview';
 import { comparable } from '../../src/utils/text';
 import { describeDraft, table } from './drafts';
 
@@ -25,48 +26,61 @@ function judgeSentence(label, got) {
   return wanted === found ? 'understood' : 'misread';
 }
 
-/** Each sentence of a set as `{ text, label, got, isClear, verdict }`. */
-export const scoreSentences = (set) =>
+/** Each sentence of a set as `{ isClear, verdict }`. */
+const scoreSentences = (set) =>
   table(withoutComments(set)).map(([text, label]) => {
     const options = { now: new Date(2027, 5, 16, 9), members: MEMBERS, dayFirst: true };
     const got = describeDraft(parseEvent(text, options));
-    return { text, label, got, isClear: label !== UNCLEAR, verdict: judgeSentence(label, got) };
+    return { isClear: label !== UNCLEAR, verdict: judgeSentence(label, got) };
   });
+
+const phraseOf = (text) => ` ${wordsOf(text).join(' ')} `;
 
 function labelledItem(label) {
   const [, tick, title, more, category] = /^(✓ )?(.+?)(…)? @(\w+)$/.exec(label);
-  return { title, mayGoOn: Boolean(more), isDone: Boolean(tick), category };
+  return { phrase: phraseOf(title), mayGoOn: Boolean(more), isWanted: !tick, category };
 }
 
-const withoutVagueAmount = (title) => title.replace(/^an? (few |couple of )?/, '');
-
-/** Each labelled item that was found, with whether it `isPlacedRightly`. */
-function findItems(got, wanted, asCompared = (title) => title) {
-  return wanted.flatMap((label) => {
-    const words = wordsOf(asCompared(label.title));
-    const item = got.find(({ title, isDone }) => {
-      const own = wordsOf(asCompared(title)).slice(0, label.mayGoOn ? words.length : undefined);
-      return own.join() === words.join() && isDone === label.isDone;
-    });
-    return item ? [{ ...item, isPlacedRightly: item.category === label.category }] : [];
-  });
+/** A note's labelled `items`, each with the row that holds it, and the `rows` of its preview. */
+function scoreNote(text, labels) {
+  const rows = categorizeItems(text).map((row) => ({ ...row, phrase: phraseOf(row.title) }));
+  const items = labels.split('; ').map(labelledItem);
+  const holds = (row, item) => row.phrase.includes(item.phrase);
+  const isExactly = (row, { phrase, mayGoOn }) =>
+    mayGoOn ? row.phrase.startsWith(phrase) : row.phrase === phrase;
+  return {
+    items: items.map((item) => {
+      const ownRow = rows.find((row) => isExactly(row, item));
+      return { ...item, ownRow, row: ownRow ?? rows.find((row) => holds(row, item)) };
+    }),
+    rows: rows.map((row) => ({
+      isRight: startsTicked(row) === items.some((item) => item.isWanted && holds(row, item)),
+    })),
+  };
 }
 
-/**
- * Each note of a set as `{ text, got, found, isSplitRightly, isExact }`. "A few sage leaves" and
- * "sage leaves" are the same item, but not the same words.
- */
-export const scoreNotes = (set) =>
-  [...withoutComments(set).matchAll(/(.+?)\n=> ([^\n]+)\n+/gs)].map(([, text, labels]) => {
-    const wanted = labels.split('; ').map(labelledItem);
-    const got = categorizeItems(text);
-    const isAll = (items) => got.length === wanted.length && items.length === wanted.length;
-    const found = findItems(got, wanted, withoutVagueAmount);
-    return {
-      text,
-      got,
-      found,
-      isSplitRightly: isAll(found),
-      isExact: isAll(findItems(got, wanted)),
-    };
-  });
+const share = (figure, all, counts) => ({
+  figure,
+  of: all.length,
+  percent: Number(((100 * all.filter(counts).length) / all.length).toFixed(1)),
+});
+
+/** The figures that docs/helpers.md states, each as `{ figure, of, percent }`. */
+export function scoreHelpers(sentenceSet, noteSet) {
+  const sentences = scoreSentences(sentenceSet);
+  const clear = sentences.filter(({ isClear }) => isClear);
+  const notes = [...withoutComments(noteSet).matchAll(/(.+?)\n=> ([^\n]+)\n+/gs)].map(
+    ([, text, labels]) => scoreNote(text, labels),
+  );
+  const items = notes.flatMap((note) => note.items);
+  const rows = notes.flatMap((note) => note.rows);
+  return [
+    share('Sentences misread', sentences, ({ verdict }) => verdict === 'misread'),
+    share('Clear sentences understood', clear, ({ verdict }) => verdict === 'understood'),
+    share('Items within some row', items, (item) => item.row),
+    share('Items alone in a row, word for word', items, (item) => item.ownRow),
+    share('Items in the labelled category', items, (item) => item.row?.category === item.category),
+    share('Rows ticked or unticked rightly', rows, (row) => row.isRight),
+    share('Notes with every tick right', notes, (note) => note.rows.every((row) => row.isRight)),
+  ];
+}

@@ -5,13 +5,15 @@ import { splitNote } from './groceries/splitNote';
 
 export { categoryOf };
 
-/** A pasted note's items, in order, as `{ title, category, isDone }`. Throws if it is too long. */
+/**
+ * All of a pasted note, in order, as rows of `{ title, category, isDone, isDoubtful }`. A row
+ * `isDoubtful` if it does not look like something to buy. Throws if the note is too long.
+ */
 export function categorizeItems(text) {
   const problem = lengthProblem('A note', text, LIMITS.longText);
   if (problem) throw new Error(problem);
-  return splitNote(text).map(({ title, aisle, isDone }) => ({
-    title,
-    category: categoryOf(title, aisle),
-    isDone,
+  return splitNote(text).map(({ aisle, ...row }) => ({
+    ...row,
+    category: categoryOf(row.title, aisle),
   }));
 }

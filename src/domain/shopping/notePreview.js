@@ -1,34 +1,43 @@
 import { LIMITS } from '../../config/limits';
 import { NOT_UNDERSTOOD } from '../../config/messages';
 import { capitalised, lengthProblem } from '../../utils/text';
-import { combineRepeats, openAmong } from './duplicates';
+import { combineDuplicates, openAmong } from './duplicates';
 import { byCategory, itemTitleProblem } from './items';
 
 /**
- * The `items` that `categorize` finds in a note, by category, or the `problem` with the note. An
- * item `isListed` if it is open among `listed`. Its `key` outlasts edits around it.
+ * The `rows` that `categorize` makes of a note, or the `problem` with the note. Items go by
+ * category, and doubtful rows follow in the note's order. A row `isListed` if it is open among
+ * `listed`. Its `key` outlasts edits around it.
  */
 export function previewNote(text, categorize, listed) {
   const problem = lengthProblem('A note', text, LIMITS.longText);
-  if (problem || text.trim() === '') return { items: [], problem };
+  if (problem || text.trim() === '') return { rows: [], problem };
 
   const found = categorize(text);
-  const wanted = combineRepeats(found.filter((item) => !item.isDone));
+  const items = found.filter((row) => !row.isDoubtful);
+  const wanted = combineDuplicates(items.filter((item) => !item.isDone));
+  const sorted = [...wanted, ...items.filter((item) => item.isDone)].sort(byCategory);
   const isOpen = openAmong(listed);
   const counts = new Map();
-  const items = [...wanted, ...found.filter((item) => item.isDone)].map((item) => {
-    counts.set(item.title, (counts.get(item.title) ?? 0) + 1);
-    const key = `${counts.get(item.title)} ${item.title}`;
-    return { ...item, key, isListed: isOpen(item), problem: itemTitleProblem(item.title) };
+  const rows = [...sorted, ...found.filter((row) => row.isDoubtful)].map((row) => {
+    counts.set(row.title, (counts.get(row.title) ?? 0) + 1);
+    const key = `${counts.get(row.title)} ${row.title}`;
+    return { ...row, key, isListed: isOpen(row), problem: itemTitleProblem(row.title) };
   });
-  return items.length > 0 ? { items: items.sort(byCategory) } : { items, problem: NOT_UNDERSTOOD };
+  return { rows, problem: rows.length > 0 ? undefined : NOT_UNDERSTOOD };
 }
 
-/** Whether an item of a preview is ticked until the user says otherwise. */
-export const startsChosen = (item) => !(item.problem || item.isListed || item.isDone);
+/** Whether a row of a preview is ticked until the user says otherwise. */
+export const startsTicked = (row) => !(row.problem || row.isListed || row.isDone || row.isDoubtful);
 
-/** The line under an item of a preview. */
-export const describePreviewed = ({ category, note, isListed, isDone }) =>
-  [capitalised(category), note, isListed && 'already listed', isDone && 'done in the note']
+/** The line under a row of a preview. */
+export const describeRow = ({ category, note, isListed, isDone, isDoubtful }) =>
+  [
+    capitalised(category),
+    note,
+    isListed && 'already listed',
+    isDone && 'done in the note',
+    isDoubtful && 'may not be wanted',
+  ]
     .filter(Boolean)
     .join(' · ');

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { CATEGORIES } from '../../config/categories';
 import { categorizeItems } from '../assistant/categorizeItems';
-import { combineRepeats, openAmong } from './duplicates';
+import { combineDuplicates, openAmong } from './duplicates';
 import { describeAdded, toItem, toReminderChanges, withCategory } from './items';
-import { describePreviewed, previewNote, startsChosen } from './notePreview';
+import { describeRow, previewNote, startsTicked } from './notePreview';
 
 const item = (title, fields) =>
   toItem({ id: title, title, notes: '', completed: false, ...fields });
@@ -57,12 +57,28 @@ test.each([
   ['Peppers, red', 'Peppers, green', false],
   ['2% milk', '1% milk', false],
   ['Oat milk', 'milk', false],
+  ['Pepper', 'Peppers', false],
+  ['Pepper', '2 peppers', false],
+  ['2 tins tomatoes', 'Tomatoes', false],
+  ['2 tins tomatoes', '1 tin of tomatoes', true],
 ])('with %p open, %p is a duplicate: %p', (open, title, isDuplicate) => {
   expect(openAmong([item(open)])({ title })).toBe(isDuplicate);
   expect(openAmong([item(title)])({ title: open })).toBe(isDuplicate);
 });
 
 test.each([
+  ['Pepper', { title: 'Peppers', note: '2' }, false],
+  ['2 tins tomatoes', { title: 'Tomatoes', note: '6' }, false],
+  ['2 tins tomatoes', { title: 'Tomatoes', note: '1 tin' }, true],
+  ['tomatoes', { title: 'Tomatoes', note: '1 tin' }, true],
+  ['Bananas', { title: 'Banana', note: '' }, true],
+])('with %p open in any category, the ingredient %j is skipped: %p', (open, wanted, isSkipped) => {
+  expect(openAmong([item(open, { notes: '[frozen]' })])(wanted)).toBe(isSkipped);
+});
+
+test.each([
+  ['Pepper|; Peppers|2', 'Pepper|; Peppers|2'],
+  ['Tomatoes|1 tin; tomatoes|6', 'Tomatoes|1 tin + 6'],
   ['Sugar|100 g; Eggs|2; sugar|50 g', 'Sugar|100 g + 50 g; Eggs|2'],
   ['100 g sugar|; sugar|50 g', 'sugar|100 g + 50 g'],
   ['Egg|1; Eggs|1', 'Egg|1 + 1'],
@@ -71,7 +87,7 @@ test.each([
 ])('the titles and amounts %p combine to %p', (listed, combined) => {
   const read = (text) =>
     text.split('; ').map((one) => ({ title: one.split('|')[0], note: one.split('|')[1] }));
-  expect(combineRepeats(read(listed))).toEqual(read(combined));
+  expect(combineDuplicates(read(listed))).toEqual(read(combined));
 });
 
 test('a long list of skipped items is cut short, with a count', () => {
@@ -86,8 +102,11 @@ test.each([
   ['100 g sugar\n50 g sugar', ['☑ sugar (Pantry · 100 g + 50 g)']],
   ['Nappies size 5', ['☑ Nappies size 5 (Household)']],
   ['Frozen: berries, peas', ['☑ berries (Frozen)', '☑ peas (Frozen)']],
-  ['can you get milk', ['☐ milk (Dairy · already listed)']],
-  ['Dairy\nmilk', ['☐ milk (Dairy · already listed)']],
+  [
+    'can you get milk',
+    ['☐ milk (Dairy · already listed)', '☐ can you get (Other · may not be wanted)'],
+  ],
+  ['Dairy\nmilk', ['☐ milk (Dairy · already listed)', '☐ Dairy (Dairy · may not be wanted)']],
   ['2 - 3 onions', ['☑ 2 - 3 onions (Produce)']],
   ['apples, 6', ['☑ apples, 6 (Produce)']],
   ['garlic bulb', ['☑ garlic bulb (Produce)']],
@@ -95,16 +114,15 @@ test.each([
   ['[x] coffee', ['☐ coffee (Drinks · done in the note)']],
   ['[x] rice\n[ ] rice', ['☑ rice (Pantry)', '☐ rice (Pantry · done in the note)']],
 ])('the note %p is previewed as %p', (note, rows) => {
-  const { items } = previewNote(note, categorizeItems, [item('Milk'), item('Nappies size 3')]);
-  const rowOf = (one) =>
-    `${startsChosen(one) ? '☑' : '☐'} ${one.title} (${describePreviewed(one)})`;
-  expect(items.map(rowOf)).toEqual(rows);
-  expect(new Set(items.map(({ key }) => key)).size).toBe(rows.length);
+  const preview = previewNote(note, categorizeItems, [item('Milk'), item('Nappies size 3')]);
+  const rowOf = (one) => `${startsTicked(one) ? '☑' : '☐'} ${one.title} (${describeRow(one)})`;
+  expect(preview.rows.map(rowOf)).toEqual(rows);
+  expect(new Set(preview.rows.map(({ key }) => key)).size).toBe(rows.length);
 });
 
 test.each([
   ['- , ;', "Couldn't understand, please fill in manually"],
   ['x'.repeat(20_001), 'A note can have at most 20,000 characters.'],
 ])('note %# has no preview', (text, problem) => {
-  expect(previewNote(text, categorizeItems, [])).toEqual({ items: [], problem });
+  expect(previewNote(text, categorizeItems, [])).toEqual({ rows: [], problem });
 });

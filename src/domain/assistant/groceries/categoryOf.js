@@ -1,3 +1,4 @@
+import { comparable } from '../../../utils/text';
 import { phraseAt, stemsOf } from './lookup';
 
 const setOf = (words) => new Set(stemsOf(words));
@@ -14,6 +15,8 @@ const MIX = setOf('mix');
 const FRESH = setOf('fresh');
 const FRESH_KINDS = { tuna: 'meat', sardine: 'meat', oregano: 'produce', pea: 'produce' };
 const BRACKETED_AMOUNT = /\(\d[^()]*\)/g;
+// "Pepper" is the spice, unless it is counted or described: "2 peppers", "red pepper".
+const SPICE_PEPPER = /(?:^|tsp |tbsp |spoons? |pinch (?:of )?)pepper(?:$|,| to taste)/;
 const PERISHABLE = ['produce', 'dairy', 'bakery', 'meat', 'frozen'];
 
 /**
@@ -33,6 +36,7 @@ function headOf(stems) {
 }
 
 function categoryByName(title) {
+  if (SPICE_PEPPER.test(comparable(title))) return 'pantry';
   const stems = stemsOf(title.replace(BRACKETED_AMOUNT, ''));
   const { head, naming } = headOf(stems);
   const category = head?.category ?? 'other';
@@ -56,11 +60,9 @@ function categoryByName(title) {
 
 /**
  * The shopping category of one item; "other" if the word lists do not know it. The `aisle` that it
- * was listed under places an unknown item, and says that food is frozen or preserved.
+ * was listed under places an unknown item, and "frozen" places any.
  */
 export function categoryOf(title, aisle) {
   const category = categoryByName(title);
-  const isKept =
-    (aisle === 'frozen' || aisle === 'pantry') && [...PERISHABLE, 'pantry'].includes(category);
-  return aisle && (category === 'other' || isKept) ? aisle : category;
+  return aisle && (category === 'other' || aisle === 'frozen') ? aisle : category;
 }

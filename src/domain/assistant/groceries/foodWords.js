@@ -12,7 +12,7 @@ export const FOOD_WORDS = {
     honeydew iceberg jalapeno jersey-royal jicama kabocha kale king-edward kiwi kohlrabi kumquat
     leek lemon lemongrass lettuce lime little-gem lychee mandarin mangetout mango maris-piper marrow
     medjool melon microgreen mint mooli mushroom nashi nectarine ogen okra onion orange pak-choi
-    papaya parsley parsnip passionfruit pawpaw pea-shoot peach pear pepper persimmon pineapple
+    papaya parsley parsnip passionfruit pawpaw pea-shoot peach pear peppers persimmon pineapple
     pink-lady plantain plum poblano pomegranate pomegranate-seed pomelo portobello potato pumpkin
     quince radicchio radish raspberry redcurrant rhubarb rocket romaine romanesco rosemary
     runner-bean russet rutabaga sage salad samphire satsuma savoy scallion scotch-bonnet shallot

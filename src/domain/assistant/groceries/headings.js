@@ -1,91 +1,117 @@
+// A heading gives the lines under it a category, or says that they are not to be bought.
+import { isAmount } from '../../../utils/amounts';
+import { anyOf } from '../../../utils/patterns';
+import { WEEKDAY } from '../event/words';
 import { categoryOf } from './categoryOf';
-import { aisleOf, isHeadingText } from './headingWords';
+import { asks, refuses } from './chat';
 import { isListed, namesItem } from './lookup';
-import { isBareAmount, isRemark } from './remarks';
 
-const STYLED = /^#+ |^[*_=-]+ ?[^*_=]+[*_=]+$|^--.*--$|:$/;
-const LABELLED = /^([^:,]{1,40}?)(:| [-–—] ) ?(.+)/;
-const PURPOSE = /^(?:for [^,:]{1,30}|to serve)$/i;
+const AISLES = Object.entries({
+  produce: 'produce fruits? veg veggies vegetables greengrocers?',
+  dairy: 'dairy',
+  bakery: 'bakery bakers?',
+  meat: 'meats? butchers? poultry fishmongers?',
+  pantry: 'pantry (?:store_?)?cupboard tins tinned cans canned dry baking snacks spices condiments',
+  frozen: 'frozen freezer',
+  drinks: 'drinks beverages booze',
+  household: 'house(?:hold)? cleaning laundry toiletries bathroom pharmacy chemist',
+  other: 'others? misc extras?',
+}).map(([category, words]) => ({ category, words: new RegExp(`\\b${anyOf(words)}\\b`, 'i') }));
 
-const isCapitalised = ({ text }) => /^[A-Z]/.test(text);
-const isCapitals = ({ text }) => /[A-Z]{3}/.test(text) && !/[a-z\d]/.test(text);
-const isLouder = (line, next) => isCapitals(line) && !isCapitals(next);
+// The other words that headings are made of: shops, places, occasions and the list itself.
+const WORD = anyOf(`${AISLES.map(({ words }) => words.source).join(' ')} ${WEEKDAY}
+  tesco sainsbury.?s asda aldi lidl waitrose morrisons co-?op costco walmart target (?:super)?market
+  fridge chilled deli fish baby pets? today tomorrow week(?:ly|end)? breakfast lunch dinner party
+  shop(?:ping)? grocer(?:y|ies) list to_(?:buy|get) my our the this for from big fresh goods aisle`);
+const HEADING_WORDS = new RegExp(`^(?:${WORD}(?: |$))+(?:(?:and|&) \\w+)?$|^\\w+ list\\b`, 'i');
+const RECIPE_FACT = anyOf('serves makes yields? (?:prep|cook|total)(?:_time)?');
+const RECIPE_PART = new RegExp(
+  `^(?:ingredients\\b|for [^,:]+$|to serve$|${RECIPE_FACT}:? \\d)`,
+  'i',
+);
+const SPOONFUL = /[\d¼-¾] ?(?:tsp|tbsp|teaspoon|tablespoon|cup)s?\b/i;
+const STEPS = /^(?:method|instructions|directions|steps)$/i;
+const BOUGHT = /^(?:(?:we|i|already) )*(?:have|got|bought|done|checked|completed)(?: already)?$/i;
+const MARKUP = /^#+ |^[*_=-]+ ?[^*_=]+[*_=]+$|^--.*--$/;
+const LABELLED = /^(?:([^:]+(?=:$)|[^:,]{1,40}):(?!\d)|([^:,]{1,40}?) [-–—] ) ?(.*)/;
+
+const wordsOf = (text) => text.replace(/^[^\p{L}\d]+|[^\p{L}\d)]{1,20}$/gu, '');
+const isKnown = (text) => [HEADING_WORDS, STEPS, BOUGHT].some((one) => one.test(wordsOf(text)));
 const leadsBullets = (line, next) =>
-  next.hasBullet && (!line.hasBullet || next.indent > line.indent);
+  next?.hasBullet && (!line.hasBullet || next.indent > line.indent);
 
-/** "Fruit" or "Boots" may as well be something to buy, so its place must agree. */
-function isKnownHeading(line, next, { startsGroup, heading }) {
-  const { text } = line;
-  if (leadsBullets(line, next)) return true;
-  if (line.hasBullet || /^\d/.test(text)) return false;
-  if (isLouder(line, next)) return true;
-  const aisle = aisleOf(text);
-  const fitsNext = aisle && categoryOf(next.text, aisle) === aisle;
-  if (!namesItem(text)) return startsGroup || heading !== '' || fitsNext;
-  return (startsGroup || aisleOf(heading)) && (aisle ? fitsNext : !isListed(text));
-}
+/** Of two aisles, as in "Frozen veg", the later in the table wins. */
+const aisleOf = (heading) => AISLES.findLast(({ words }) => words.test(heading))?.category;
 
-/** Any words can head a group, such as a meal's name, if the layout sets them apart. */
-function isSetApart(line, next, { isFirst, hasGroups, isSpacedOut }) {
-  if (line.hasBullet) return leadsBullets(line, next) && !namesItem(line.text);
-  const looksDifferent = isCapitalised(line) && !isCapitalised(next);
-  // Copying a list often loses its first bullet.
-  if (next.hasBullet) return hasGroups || looksDifferent || !isListed(line.text);
-  if (isLouder(line, next)) return !isListed(line.text);
-  const isTitle = isFirst && next.isAfterGap && !isSpacedOut;
-  return !namesItem(line.text) && (isTitle || hasGroups || (looksDifferent && !isFirst));
-}
-
-function isHeading(lines, index, { heading, hasGroups }) {
-  const [previous, line, next] = [lines[index - 1], lines[index], lines[index + 1]];
-  const { typed, text } = line;
-  if (STYLED.test(typed)) return true;
-  if (!next || line.isDone || text.includes(',')) return false;
-  const startsGroup = !previous || line.isAfterGap || (previous.hasBullet && !previous.isDone);
-  if (isHeadingText(text) && !splitLabel(text).label) {
-    return isKnownHeading(line, next, { startsGroup, heading });
+/** Whether a line without a colon is a heading. "Fruit" and "Tacos" may be things to buy. */
+function isBareHeading(lines, index, { isInSection, hasGroups }) {
+  const [line, next] = [lines[index], lines[index + 1]];
+  const text = wordsOf(line.text);
+  if (MARKUP.test(line.typed) || RECIPE_PART.test(text) || STEPS.test(text)) return true;
+  if (!next || line.isDone || /^\d|,/.test(text) || asks(text)) return false;
+  if (leadsBullets(line, next)) return hasGroups || isKnown(text) || !isListed(text);
+  if (line.hasBullet) return false;
+  const startsGroup = index === 0 || line.isAfterGap;
+  if (isKnown(text)) {
+    const aisle = aisleOf(text);
+    const fitsNext = aisle !== undefined && categoryOf(next.text, aisle) === aisle;
+    // Any two of these signs will do.
+    return [fitsNext, startsGroup || isInSection, !namesItem(text)].filter(Boolean).length > 1;
   }
-  if (LABELLED.test(text)) return false;
-  const layout = { isFirst: !previous, hasGroups, isSpacedOut: lines[2]?.isAfterGap ?? true };
-  const isInPlace = startsGroup || (isLouder(line, next) && isLouder(lines[0], lines[1]));
-  return PURPOSE.test(text) || (isInPlace && isSetApart(line, next, layout));
+  if (index > 0) return startsGroup && hasGroups;
+  const isRecipe = lines.length > 3 && lines.some((one) => SPOONFUL.test(one.text));
+  return hasGroups || RECIPE_PART.test(next.text) || (isRecipe && !isListed(text));
 }
 
 /** The "Frozen" of "Frozen: berries, peas", but not the "Milk" of "Milk: 2 pints". */
 function splitLabel(text) {
-  const [, label, sign, rest] = LABELLED.exec(text) ?? [];
-  if (!label || isBareAmount(rest) || !/[a-z]/i.test(rest)) return { text };
-  const itemCount = rest
-    .split(',')
-    .filter((part) => namesItem(part) && !isRemark(part.trim(), label)).length;
-  const isSpeaker = sign === ':' && itemCount === 1 && !namesItem(label);
-  const isLabel = isHeadingText(label) || itemCount > 1 || isSpeaker;
-  return isLabel ? { label, text: rest } : { text };
+  const [, beforeColon, beforeDash, rest] = LABELLED.exec(text) ?? [];
+  const label = beforeColon ?? beforeDash;
+  if (!label || isAmount(rest) || (asks(label) && namesItem(label))) return undefined;
+  const itemCount = rest.split(',').filter((part) => namesItem(part)).length;
+  const leadsItem = !rest || asks(label) || refuses(label) || (itemCount > 0 && !namesItem(label));
+  const hasColon = Boolean(beforeColon);
+  return isKnown(label) || itemCount > 1 || (hasColon && leadsItem)
+    ? { label, rest, hasColon }
+    : undefined;
 }
 
-/** Whether a later group of lines plainly starts with a heading. */
-const isGrouped = (lines) =>
-  lines
-    .slice(1, -1)
-    .some(
-      (line, index) =>
-        line.isAfterGap && (isHeadingText(line.text) || leadsBullets(line, lines[index + 2])),
-    );
+/** Whether the note has several groups of lines, and each starts like a heading. */
+function isGrouped(lines) {
+  const leaders = lines.filter((line, at) => leadsBullets(line, lines[at + 1]));
+  const firsts = lines.filter((line, at) => at === 0 || line.isAfterGap);
+  const isSpacedOut = firsts.length * 2 > lines.length;
+  const isHeaded = firsts.every(({ text }) => isKnown(text) || !namesItem(text));
+  return leaders.length > 1 || (firsts.length > 1 && !isSpacedOut && isHeaded);
+}
 
-/** The lines that are no headings, each with the category of the `aisle` that it stands under. */
+function sectionUnder(heading) {
+  const isBought = BOUGHT.test(heading);
+  const isRefused = !isBought && refuses(heading);
+  return { aisle: aisleOf(heading), isSteps: STEPS.test(heading), isBought, isRefused };
+}
+
+/**
+ * The lines, each with the `section` that it is in. A line's own `heading` is taken out of its
+ * `text`. It is left out altogether if it ends in a colon, heads something and is nothing to buy.
+ */
 export function underHeadings(lines) {
   const hasGroups = isGrouped(lines);
-  let heading = '';
+  let section;
   let isAfterHeading = false;
-  return lines.flatMap((line, index) => {
-    if (line.isAfterGap && !isAfterHeading) heading = '';
-    isAfterHeading = isHeading(lines, index, { heading, hasGroups });
-    if (isAfterHeading) {
-      heading = line.text;
-      return [];
-    }
-    const { label = heading, text } = splitLabel(line.text);
-    // A meal plan has two labels: "Mon - fajitas: chicken, wraps".
-    return [{ ...line, text: splitLabel(text).text, aisle: label ? aisleOf(label) : undefined }];
+  return lines.map((line, index) => {
+    if (line.isAfterGap && !isAfterHeading && !section?.isSteps) section = undefined;
+    const layout = { isInSection: Boolean(section), hasGroups };
+    const bare = isBareHeading(lines, index, layout) ? line.text : '';
+    const { label = bare, rest = '', hasColon } = splitLabel(line.text) ?? {};
+    isAfterHeading = Boolean(label) && !rest;
+    const isStep = section?.isSteps && !isKnown(label) && !asks(label);
+    if (!label || isStep) return { ...line, section };
+
+    const own = sectionUnder(wordsOf(label));
+    section = isAfterHeading || own.isSteps ? own : undefined;
+    const isLeftOut = hasColon && (rest || lines[index + 1]) && (own.aisle || !namesItem(label));
+    const heading = isLeftOut ? '' : label.replace(/^[#*_ ]+|[*_ -]{1,20}$/g, '');
+    return { ...line, section: own, heading, text: rest };
   });
 }

@@ -1,83 +1,100 @@
+import { isAmount } from '../../../utils/amounts';
 import { anyOf } from '../../../utils/patterns';
-import { NEXT_REQUEST, wantedIn, withoutTalk } from './chat';
+import { tidy } from '../../../utils/text';
+import { isCookingStep, NEXT_CLAUSE, readSentences } from './chat';
 import { underHeadings } from './headings';
-import { splitAtAnd, splitAtSpaces } from './joinedItems';
+import { isRemark, refersBack, splitAtAnd, splitAtSpaces } from './itemBounds';
 import { namesItem } from './lookup';
 import { linesOf, readMarks } from './noteLines';
-import { ingredientLines, isRecipe, STARTS_WITH_AMOUNT } from './recipeLines';
-import { isBareAmount, isRemark, lacksItem, refersBack } from './remarks';
 
-const ABBREVIATION = anyOf('[a-z] oz lbs? tsp tbsp pkg? pt qt fl doz approx dr mr st');
+const ABBREVIATION = anyOf('[a-z] oz lbs? tsp tbsp pkg? pt qt fl doz approx dr mr st no');
 const BRACKETS = '\\([^()]*\\)|\\[[^[\\]]*\\]';
-// Neither a sentence nor a part ends within brackets, a number or an abbreviation.
+// Neither a sentence nor a clause ends within brackets, a number or an abbreviation.
 const SENTENCE = new RegExp(
   `(?:${BRACKETS}|\\.(?=\\d)|\\.(?<=(?:^|[ \\d.])${ABBREVIATION}\\.)(?<!\\d[gl]\\.)|[^.!?…])+`,
   'gi',
 );
-const PART = new RegExp(`(?:${BRACKETS}|\\d,(?=\\d)|[^,;•，|])+`, 'g');
-// More than punctuation, a smiley or a thumbs-up.
-const CONTENT = /[^\ufe0f :_=~#()[\]"'😀-🙏👍❤]/u;
+const CLAUSE = new RegExp(`(?:${BRACKETS}|\\d,(?=\\d)|[^,;•，|])+`, 'g');
+const JOINING_AND = /^(?:and|&) /i;
+const MORE_THAN_PUNCTUATION = /[^\p{P}\s=~+]/u;
 
-const partsOf = (sentence) =>
-  (sentence.match(PART) ?? []).flatMap((part) => part.split(NEXT_REQUEST)).map(readMarks);
+const clausesOf = (sentence) =>
+  (sentence.match(CLAUSE) ?? [])
+    .flatMap((clause) => clause.split(NEXT_CLAUSE))
+    .map((clause) => readMarks(clause.trim().replace(JOINING_AND, '')));
 
-/** Joins an amount on a line of its own to its item, on the side where the first one stands. */
-function withAmountsJoined(lines) {
-  const amounts = lines.map(({ text }) => isBareAmount(text) && text);
-  if (amounts.every(Boolean)) return lines;
-  const comeFirst = Boolean(amounts[0]);
-  return lines.flatMap((line, index) => {
-    if (amounts[index]) return [];
-    const amount = amounts[comeFirst ? index - 1 : index + 1];
-    if (!amount) return [line];
-    return [{ ...line, text: comeFirst ? `${amount} ${line.text}` : `${line.text}, ${amount}` }];
+/**
+ * Joins an amount on a line of its own to its item, on the side where the first one stands. One
+ * that could be an item, such as "20 cups", is joined only where every other line is an amount.
+ */
+function joinAmounts(lines) {
+  const amountCount = lines.filter(({ text }) => isAmount(text)).length;
+  const isTable = amountCount > 1 && amountCount * 2 === lines.length;
+  const isLoose = (text = '') => isAmount(text) && (isTable || !namesItem(text));
+  const comeFirst = isLoose(lines[0]?.text);
+  const joined = lines.map((line) => ({ ...line }));
+  joined.forEach((line, index) => {
+    const item = joined[comeFirst ? index + 1 : index - 1];
+    if (!item?.text || !isLoose(line.text) || isLoose(item.text)) return;
+    item.text = comeFirst ? `${line.text} ${item.text}` : `${item.text}, ${line.text}`;
+    line.text = '';
   });
+  return joined;
+}
+
+/** The pieces of a line, each of the kind "item", "chat" or "aside". */
+function piecesOf({ heading = '', text, section, attachments }) {
+  const isStep = section?.isSteps || isCookingStep(text);
+  const sentences = isStep ? [] : (text.match(SENTENCE) ?? []).map(clausesOf);
+  const asides = (texts) => texts.map((one) => ({ kind: 'aside', text: one }));
+  return [
+    ...asides([heading, isStep ? text : '']),
+    ...readSentences(sentences),
+    ...asides(attachments),
+  ]
+    .map((piece) => ({ ...piece, text: tidy(piece.text) }))
+    .filter((piece) => MORE_THAN_PUNCTUATION.test(piece.text));
+}
+
+/** Whether a piece goes on from the row before it: more chat, or a remark on an item. */
+function continues(row, { kind, text }, line, hasOneItemALine) {
+  if (row?.kind !== kind || kind === 'aside') return false;
+  if (kind === 'chat') return row.line === line;
+  if (refersBack(text)) return true;
+  const staysWithLine = hasOneItemALine && !namesItem(text, { isSure: true });
+  return row.line === line && (staysWithLine || isRemark(text, row.title));
 }
 
 const listsSeveral = ({ text }) =>
-  text.includes(',') && text.split(',').filter((part) => namesItem(part)).length > 1;
-
-/** Whether the text after a comma still belongs to the item with that title. */
-function continues(title, text, { isIngredient }, hasOneItemALine) {
-  if (hasOneItemALine && !namesItem(text)) return true;
-  if (isIngredient && !STARTS_WITH_AMOUNT.test(text)) return true;
-  const isUnfinished = STARTS_WITH_AMOUNT.test(title) && !title.includes(', ') && lacksItem(title);
-  return isUnfinished || isRemark(text, title);
-}
-
-/** Adds a line's items to those of the lines before it. */
-function addItems(items, line, hasOneItemALine) {
-  const countBefore = items.length;
-  for (const { text, isDone } of withoutTalk((line.text.match(SENTENCE) ?? []).map(partsOf))) {
-    const wanted = wantedIn(text);
-    if (!CONTENT.test(wanted)) continue;
-    const last = items.at(-1);
-    const isOnThisLine = items.length > countBefore;
-    if (
-      (last && refersBack(text)) ||
-      (isOnThisLine && continues(last.title, text, line, hasOneItemALine))
-    ) {
-      last.title += `, ${text}`;
-      continue;
-    }
-    const [first, ...others] = splitAtAnd(wanted);
-    for (const title of [first, ...others.map(wantedIn)].filter(Boolean)) {
-      items.push({ title, isDone: isDone || line.isDone, aisle: line.aisle });
-    }
-  }
-}
+  text.split(',').filter((part) => namesItem(part, { isSure: true })).length > 1;
 
 /**
- * The items of a chat message, a checklist, a list under headings or a recipe, as `{ title, isDone,
- * aisle }`. `aisle` is the category that an item's heading names, if any.
+ * All of a note as rows of `{ title, aisle, isDone, isDoubtful }`. `aisle` is the category that a
+ * row's heading names. A row `isDoubtful` if it looks like chat, a heading, a step or a refusal.
  */
 export function splitNote(note) {
-  const lines = linesOf(note);
-  const itemLines = underHeadings(isRecipe(lines) ? ingredientLines(lines) : lines);
-  const items = [];
+  const lines = joinAmounts(underHeadings(linesOf(note)));
+  const itemLines = lines.filter(({ text, section }) => text && !section?.isSteps);
   const hasOneItemALine = itemLines.length > 2 && !itemLines.some(listsSeveral);
-  for (const line of withAmountsJoined(itemLines)) addItems(items, line, hasOneItemALine);
+  const rows = [];
+  for (const line of lines) {
+    for (const piece of piecesOf(line)) {
+      const { kind, text, isDone } = piece;
+      if (continues(rows.at(-1), piece, line, hasOneItemALine)) rows.at(-1).title += `, ${text}`;
+      else if (kind !== 'item') rows.push({ kind, line, title: text });
+      else for (const title of splitAtAnd(text)) rows.push({ kind, line, title, isDone });
+    }
+  }
   // Only someone who typed no separator at all has separated by spaces.
-  if (items.length !== 1) return items;
-  return splitAtSpaces(items[0].title).map((title) => ({ ...items[0], title }));
+  const isOneRun = rows.filter(({ kind }) => kind === 'item').length === 1;
+  return rows.flatMap(({ kind, title, isDone, line: { section, ...line } }) => {
+    const isItem = kind === 'item';
+    const marks = {
+      aisle: section?.aisle,
+      isDone: isItem && Boolean(isDone || line.isDone || section?.isBought),
+      ...((!isItem || section?.isRefused) && { isDoubtful: true }),
+    };
+    const titles = isItem && isOneRun ? splitAtSpaces(title) : [title];
+    return titles.map((one) => ({ ...marks, title: one }));
+  });
 }

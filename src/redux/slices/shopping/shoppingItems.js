@@ -1,7 +1,7 @@
 import { createSelector, nanoid } from '@reduxjs/toolkit';
 import { assistant } from '../../../api/assistant';
 import { reminders } from '../../../api/reminders';
-import { combineRepeats, openAmong } from '../../../domain/shopping/duplicates';
+import { combineDuplicates, openAmong, titleWithAmount } from '../../../domain/shopping/duplicates';
 import {
   NO_CATEGORY,
   toItem,
@@ -84,12 +84,11 @@ export const addItems = (listId, items) => async (dispatch) => {
 export const addIngredients = (listId, recipe) => async (dispatch, getState) => {
   // Somebody else may have added one since the last read.
   await dispatch(readLists());
-  const wanted = combineRepeats(
-    recipe.ingredients.map(({ name, qty }) => ({
-      title: name,
-      note: qty ?? '',
-      category: selectSuggestedCategory(getState(), name),
-    })),
+  const wanted = combineDuplicates(
+    recipe.ingredients.map(({ name, qty }) => {
+      const item = { title: name, note: qty ?? '' };
+      return { ...item, category: selectSuggestedCategory(getState(), titleWithAmount(item)) };
+    }),
   );
   const skipped = wanted.filter(openAmong(selectItemsOfList(getState(), listId)));
   const missing = wanted.filter((item) => !skipped.includes(item));
