@@ -13,6 +13,11 @@ const CALL = event('Call', 15, '10:30', '11:30');
 const openWeek = (page, ...events) => openApp(page, '/week', { stored: { events } });
 const title = (page) => page.getByRole('heading', { level: 1 });
 
+const afterFrames = (page, count) =>
+  page.evaluate(async (frames) => {
+    for (let frame = 0; frame < frames; frame++) await new Promise(requestAnimationFrame);
+  }, count);
+
 test('the week on screen does not wait for its neighbours to be drawn', async ({ page }) => {
   await page.addInitScript(() => {
     new MutationObserver(() => {
@@ -96,7 +101,9 @@ test('the hours stay where they were when the week’s first day changes', async
   await expect(blocks(page, 'Late')).toBeInViewport({ ratio: 0.99 });
 });
 
-test('a week with more rows of banners still shows 06:00 to 22:00', async ({ page }) => {
+test('more rows of banners shorten the part that scrolls, and a hint leads on', async ({
+  page,
+}) => {
   const banners = [...'ABC'].map((name) =>
     storedEvent(name, '2027-06-22', '2027-06-23', { allDay: true }),
   );
@@ -107,8 +114,68 @@ test('a week with more rows of banners still shows 06:00 to 22:00', async ({ pag
     event('Late', 22, '21:30', '22:00'),
   );
   await button(page, 'Next week').tap();
-  await expect(blocks(page, 'Late')).toBeInViewport({ ratio: 0.95 });
+  await expect(page.getByRole('button', { name: /^C, / })).toBeInViewport({ ratio: 0.95 });
   await expect(blocks(page, 'Early')).toBeInViewport({ ratio: 0.95 });
+  await button(page, '1 later event on Tuesday').tap();
+  await expect(blocks(page, 'Late')).toBeInViewport({ ratio: 0.95 });
+});
+
+for (const path of ['/week', '/today']) {
+  test(`turning the tablet and back on ${path} keeps the daytime in view`, async ({ page }) => {
+    const events = [event('Early', 15, '06:00', '07:00'), event('Late', 15, '21:00', '22:00')];
+    await openApp(page, path, { stored: { events } });
+    await expect(page.getByTestId('week-page').first()).toBeAttached();
+    const { width, height } = page.viewportSize();
+    for (const size of [
+      { width: height, height: width },
+      { width, height },
+    ]) {
+      await page.setViewportSize(size);
+      await afterFrames(page, 10);
+    }
+    await openTab(page, 'Week');
+    await expect(blocks(page, 'Early')).toBeInViewport({ ratio: 0.99 });
+    await expect(blocks(page, 'Late')).toBeInViewport({ ratio: 0.99 });
+  });
+}
+
+test('an arrow shows the next week before React hears of it', async ({ page }) => {
+  await openWeek(page, event('Later', 22, '10:00', '11:00'));
+  const later = page.locator('button[aria-label^="Later"]');
+  await expect(later).toBeAttached();
+  await afterFrames(page, 2);
+  await later.evaluate((card) => {
+    const note = () => {
+      const isInView = card.getBoundingClientRect().right < window.innerWidth;
+      window.firstFrame = { isInView, heading: document.querySelector('h1').textContent };
+    };
+    window.addEventListener('pointerup', () => requestAnimationFrame(note));
+  });
+  await button(page, 'Next week').tap();
+  await expect(title(page)).toHaveText('21 – 27 June');
+  expect(await page.evaluate('window.firstFrame')).toEqual({
+    isInView: true,
+    heading: '14 – 20 June',
+  });
+});
+
+test('each tap, click and key press on an arrow turns one week', async ({ page }) => {
+  const july = storedEvent('Fair', '2027-07-20T10:00+01:00', '2027-07-20T11:00+01:00');
+  await openWeek(page, DENTIST, july);
+  const finger = await fingerOn(page);
+  const next = await centreOf(button(page, 'Next week'));
+  await Promise.all([1, 2, 3, 4, 5].flatMap(() => [finger.down(next), finger.up()]));
+  await expect(title(page)).toHaveText('19 – 25 July');
+  await expect(blocks(page, 'Fair')).toBeInViewport();
+
+  const previous = button(page, 'Previous week');
+  await previous.dblclick();
+  await expect(title(page)).toHaveText('5 – 11 July');
+  await previous.press('Enter');
+  await previous.press('Space');
+  await expect(title(page)).toHaveText('21 – 27 June');
+  await previous.evaluate((element) => element.click());
+  await expect(blocks(page, 'Dentist')).toBeInViewport();
 });
 
 test('06:00 to 22:00 is in view, and a hint leads to what lies outside', async ({ page }) => {

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import CalendarNotices from '../components/calendar/CalendarNotices';
 import Page from '../components/common/Page';
 import PermissionCard from '../components/common/PermissionCard';
+import { PagingProvider } from '../components/week/Pager';
 import WeekBoard from '../components/week/WeekBoard';
 import WeekToolbar from '../components/week/WeekToolbar';
 import { SPACE } from '../config/theme';
@@ -20,9 +21,11 @@ const WeekScreen = () => {
   }
   return (
     <View style={[styles.screen, isTablet && styles.roomy]}>
-      <WeekToolbar />
-      <CalendarNotices />
-      <WeekBoard />
+      <PagingProvider>
+        <WeekToolbar />
+        <CalendarNotices />
+        <WeekBoard />
+      </PagingProvider>
     </View>
   );
 };

@@ -1,68 +1,132 @@
-import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { RADIUS } from '../../config/theme';
 import { DAYTIME, DAYTIME_MARGIN } from '../../config/week';
+import { rightOf } from '../../domain/week/boxes';
+import { extraBannerHeight } from '../../domain/week/gridSizes';
+import { countOutside } from '../../domain/week/slots';
 import { useReducedMotion } from '../../hooks/useTheme';
-import { selectWeekResets } from '../../redux/slices/week/weekSlice';
+import { selectBanners } from '../../redux/slices/week/weekSelectors';
+import { selectShownWeek, selectWeekResets } from '../../redux/slices/week/weekSlice';
 import { DAY_MINUTES } from '../../utils/days';
-import EdgeHints from './EdgeHints';
-import HourLines from './HourLines';
+import { formatDay } from '../../utils/format';
+import { counted } from '../../utils/text';
+import Icon from '../common/Icon';
+import Tap from '../common/Tap';
+import GridGround from './GridGround';
+import GridText from './GridText';
+import { usePlacedWeek } from './usePlacedWeek';
 
 const FIRST_MINUTE = DAYTIME.start - DAYTIME_MARGIN;
 
 /** An event with no more than this many minutes on screen counts as out of view. */
 const GLIMPSE = 15;
 
-function visibleFrom(top, { hoursHeight, minuteHeight }) {
-  const bottom = top + hoursHeight / minuteHeight;
-  return {
-    start: top > 0 ? top + GLIMPSE : 0,
+const HINT_WIDTH = 30;
+const HINT_ICONS = { earlier: 'chevron-up', later: 'chevron-down' };
+
+/** Marks at the grid's edges for each day's events that are scrolled out of view. */
+const EdgeHints = ({ view, topMinute, onReveal }) => {
+  const { colors } = view.theme;
+  const week = useSelector(selectShownWeek);
+  const { days } = usePlacedWeek(week, view);
+  const rows = useSelector((state) => selectBanners(state, week).rows);
+  const minutes = (view.hoursHeight - extraBannerHeight(rows, view)) / view.minuteHeight;
+  const bottom = topMinute + minutes;
+  const visible = {
+    start: topMinute > 0 ? topMinute + GLIMPSE : 0,
     end: bottom + GLIMPSE < DAY_MINUTES ? bottom - GLIMPSE - 1 : DAY_MINUTES,
   };
+
+  function drawHint({ agenda, column }, edge, count) {
+    const width = Math.min(HINT_WIDTH, column.width);
+    // Over the rails, or over the wide day's last column: where words are least likely to be.
+    const left = view.gutterWidth + (column.isWide ? rightOf(column) - width : column.left);
+    return (
+      <Tap
+        key={`${agenda.day} ${edge}`}
+        aria-label={`${counted(count, `${edge} event`)} on ${formatDay(agenda.day, 'EEEE')}`}
+        hitSlop={10}
+        onPress={() => onReveal(edge === 'earlier' ? 0 : DAY_MINUTES - minutes)}
+        style={[styles.hint, styles[edge], { left, width, backgroundColor: colors.text }]}
+      >
+        <Icon name={HINT_ICONS[edge]} size={11} tone="card" />
+        <GridText style={[styles.count, { color: colors.card }]}>{count}</GridText>
+      </Tap>
+    );
+  }
+
+  return days.flatMap((day) =>
+    Object.entries(countOutside(day.pieces, visible))
+      .filter(([, count]) => count > 0)
+      .map(([edge, count]) => drawHint(day, edge, count)),
+  );
+};
+
+/**
+ * Scrolls to the daytime at first and when the Week is reset, and keeps the same hour at the top
+ * when the screen is turned. `exactTop` is a ref to that minute, and `topMinute` follows it in steps.
+ */
+function useHourScroll({ minuteHeight, hoursHeight }) {
+  const height = DAY_MINUTES * minuteHeight;
+  const resets = useSelector(selectWeekResets);
+  const ref = useRef(null);
+  const exactTop = useRef(FIRST_MINUTE);
+  const [topMinute, setTopMinute] = useState(FIRST_MINUTE);
+  const [firstOffset] = useState({ x: 0, y: FIRST_MINUTE * minuteHeight });
+
+  const scrollTo = (minute, animated = false) =>
+    ref.current?.scrollTo({ y: minute * minuteHeight, animated });
+  const restore = () => scrollTo(exactTop.current);
+
+  useLayoutEffect(() => {
+    exactTop.current = FIRST_MINUTE;
+  }, [resets]);
+  useLayoutEffect(() => {
+    ref.current.scrollTo({ y: exactTop.current * minuteHeight, animated: false });
+  }, [resets, minuteHeight]);
+
+  function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    // A new size pushes the offset about before the grid is redrawn to fit it.
+    const isResizing =
+      Math.abs(contentSize.height - height) > 2 || layoutMeasurement.height > hoursHeight + 2;
+    if (isResizing) return;
+    exactTop.current = contentOffset.y / minuteHeight;
+    setTopMinute(Math.round(exactTop.current / GLIMPSE) * GLIMPSE);
+  }
+
+  const scrollProps = {
+    ref,
+    contentOffset: firstOffset,
+    contentContainerStyle: { height },
+    scrollEventThrottle: 16,
+    onScroll,
+    onLayout: restore,
+    onContentSizeChange: restore,
+  };
+  return { scrollProps, exactTop, topMinute, scrollTo };
 }
 
-/** The 24 hours behind its children, scrolled to the daytime at first and when the Week is reset. */
+/** The 24 hours, which scroll together with the pages in `children`. */
 const HourGrid = ({ view, children }) => {
-  const { minuteHeight } = view;
-  const isStill = useReducedMotion();
-  const resets = useSelector(selectWeekResets);
-  const scroller = useRef(null);
-  const [firstOffset] = useState({ x: 0, y: FIRST_MINUTE * minuteHeight });
-  const [topMinutes, setTopMinutes] = useState(FIRST_MINUTE);
-
-  const scrollTo = (minutes, animated = false) =>
-    scroller.current?.scrollTo({ y: minutes * minuteHeight, animated });
-
-  const showDaytime = useEffectEvent(() => scrollTo(FIRST_MINUTE));
-  useLayoutEffect(() => {
-    showDaytime();
-  }, [resets]);
-
-  const follow = ({ nativeEvent }) =>
-    setTopMinutes(Math.round(nativeEvent.contentOffset.y / minuteHeight / GLIMPSE) * GLIMPSE);
-
-  const reveal = (edge) =>
-    scrollTo(edge === 'earlier' ? 0 : DAY_MINUTES - view.hoursHeight / minuteHeight, !isStill);
+  const isAnimated = !useReducedMotion();
+  const { scrollProps, topMinute, scrollTo } = useHourScroll(view);
 
   return (
     <View style={styles.fill}>
       <ScrollView
-        ref={scroller}
         role="group"
         aria-label="Hours"
         tabIndex={0}
         showsVerticalScrollIndicator={false}
-        contentOffset={firstOffset}
-        contentContainerStyle={{ height: DAY_MINUTES * minuteHeight }}
-        scrollEventThrottle={100}
-        onScroll={follow}
-        onContentSizeChange={() => scrollTo(topMinutes)}
         style={styles.scroller}
+        {...scrollProps}
       >
-        <HourLines view={view} />
+        <GridGround view={view} />
         {children}
       </ScrollView>
-      <EdgeHints view={view} visible={visibleFrom(topMinutes, view)} onReveal={reveal} />
+      <EdgeHints view={view} topMinute={topMinute} onReveal={(top) => scrollTo(top, isAnimated)} />
     </View>
   );
 };
@@ -71,6 +135,17 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   // A browser otherwise claims a sideways drag that starts inside a scrolling element.
   scroller: { touchAction: 'pan-y' },
+  hint: {
+    position: 'absolute',
+    height: 18,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+  earlier: { top: 1 },
+  later: { bottom: 1 },
+  count: { fontSize: 11 },
 });
 
 export default HourGrid;

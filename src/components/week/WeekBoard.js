@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useLayoutEffect, useReducer, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RADIUS, SPACE } from '../../config/theme';
@@ -8,10 +8,25 @@ import { themedStyles } from '../../hooks/useTheme';
 import { selectCalendarError, selectHasRead } from '../../redux/slices/calendar/calendarSlice';
 import { selectShownAgenda } from '../../redux/slices/week/weekSelectors';
 import { selectIsList } from '../../redux/slices/week/weekSlice';
+import { isSame } from '../../utils/collections';
 import Label from '../common/Label';
-import { useSize } from './useSize';
 import WeekGrid from './WeekGrid';
 import WeekList from './WeekList';
+
+function sizeAfter(size, box) {
+  // A hidden tab can measure as nothing.
+  if (!box?.width) return size;
+  const next = { width: Math.round(box.width), height: Math.round(box.height) };
+  return isSame(size, next) ? size : next;
+}
+
+/** The `size` of the view that takes `ref` and `onLayout`. It is first read before the view is painted. */
+function useSize() {
+  const ref = useRef(null);
+  const [size, measure] = useReducer(sizeAfter, null);
+  useLayoutEffect(() => measure(ref.current.getBoundingClientRect?.()), []);
+  return { size, ref, onLayout: ({ nativeEvent }) => measure(nativeEvent.layout) };
+}
 
 /** A week that has not been read must not pass for a free one. */
 const UnreadNote = () => {
@@ -37,7 +52,7 @@ const WeekBoard = () => {
   const Week = isList ? WeekList : WeekGrid;
 
   return (
-    <View testID="week-board" {...measured} style={[styles.board, !isList && styles.card]}>
+    <View testID="week-board" {...measured} style={styles.board}>
       {size && <Week size={size} />}
       <UnreadNote />
     </View>
@@ -46,8 +61,15 @@ const WeekBoard = () => {
 
 const useStyles = themedStyles(({ colors, shadow }) =>
   StyleSheet.create({
-    board: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-    card: { borderRadius: RADIUS.card, backgroundColor: colors.card, boxShadow: shadow },
+    board: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.card,
+      boxShadow: shadow,
+    },
     note: {
       padding: SPACE.m,
       borderRadius: RADIUS.card,

@@ -2,7 +2,7 @@ import { DAYTIME, DAYTIME_MARGIN } from '../../config/week';
 
 const LEAST_HOUR_HEIGHT = 29;
 const BANNER_HEIGHT = 25;
-const TABLET = { gutter: 44, header: 50 };
+const TABLET = { gutter: 44, header: 56 };
 const PHONE = { gutter: 26, header: 44 };
 
 /** On a board larger than this, the text grows with it. */
@@ -10,12 +10,15 @@ const USUAL_WIDTH = 1400;
 const USUAL_HEIGHT = 690;
 const LARGEST_TEXT_SCALE = 2;
 
-/** The sizes, in points, at which a board shows the whole daytime, unless that makes it too small to read. */
-export function gridSizes({ width, height }, { isTablet, fontScale, bannerRows }) {
+/**
+ * The sizes, in points, at which a board shows the whole daytime under one row of banners, unless
+ * that makes it too small to read. They are the same in every week.
+ */
+export function gridSizes({ width, height }, { isTablet, fontScale }) {
   const { gutter, header } = isTablet ? TABLET : PHONE;
   const screenScale = Math.max(1, Math.min(width / USUAL_WIDTH, height / USUAL_HEIGHT));
   const textScale = screenScale * Math.max(1, Math.min(fontScale, LARGEST_TEXT_SCALE));
-  const headHeight = (header + bannerRows * BANNER_HEIGHT + 2) * textScale;
+  const headHeight = (header + BANNER_HEIGHT + 2) * textScale;
   const minutes = DAYTIME.end - DAYTIME.start + 2 * DAYTIME_MARGIN;
   const hoursHeight = height - headHeight;
   return {
@@ -29,3 +32,6 @@ export function gridSizes({ width, height }, { isTablet, fontScale, bannerRows }
     minuteHeight: Math.max(hoursHeight / minutes, (LEAST_HOUR_HEIGHT * textScale) / 60),
   };
 }
+
+/** What a week's second and third row of banners take from the part that scrolls. */
+export const extraBannerHeight = (rows, { bannerHeight }) => Math.max(0, rows - 1) * bannerHeight;

@@ -1,5 +1,6 @@
+import { overlaps } from '../../utils/intervals';
 import { bottomOf, rightOf } from './boxes';
-import { DAY_INSET } from './placeDay';
+import { isBanner } from './dayLayout';
 
 const SLOT_MINUTES = 30;
 
@@ -10,10 +11,10 @@ const SLOT_MINUTES = 30;
 export function slotAt(days, x, y, { minuteHeight, chosen }) {
   const index = days.findLastIndex(({ column }) => column.left <= Math.max(0, x));
   const day = days[index];
-  const left = day.column.left + DAY_INSET;
+  const { left, width } = day.column;
   const isUnder = (box) => box.left <= x - left && x - left < rightOf(box);
   const lane = day.lanes.find(isUnder);
-  const across = lane ?? { left: 0, width: day.column.width - DAY_INSET };
+  const across = lane ?? { left: 0, width };
   const start = Math.floor(y / minuteHeight / SLOT_MINUTES) * SLOT_MINUTES;
   return {
     day,
@@ -35,3 +36,15 @@ export const countOutside = (pieces, visible) => ({
   earlier: pieces.filter((piece) => piece.end <= visible.start).length,
   later: pieces.filter((piece) => piece.start >= visible.end).length,
 });
+
+const sharesColumn = (a, b) =>
+  a.memberIds.length + b.memberIds.length === 0 ||
+  a.memberIds.some((id) => b.memberIds.includes(id));
+
+/** Whether an event is drawn side by side with another of these, in a member's column or Everyone's. */
+export const overlapsInColumn = (event, events) =>
+  !isBanner(event) &&
+  events.some(
+    (other) =>
+      other !== event && !isBanner(other) && overlaps(event, other) && sharesColumn(event, other),
+  );

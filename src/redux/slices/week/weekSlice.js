@@ -1,11 +1,13 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { widenedOr } from '../../../domain/week/columns';
-import { daysBetween, shiftDay, weekStartOf } from '../../../utils/days';
+import { overlapsInColumn } from '../../../domain/week/slots';
+import { dayOf, daysBetween, shiftDay, weekStartOf } from '../../../utils/days';
+import { weekReached } from '../calendar/calendarSlice';
+import { selectAgenda } from '../calendar/eventSelectors';
 import { clockTicked, selectToday } from '../clock/clockSlice';
 import { selectMembers } from '../family/family';
 import { selectSettings, selectWeekStartsOn } from '../settings/settings';
 
-/** With null, the Week follows today, widens the day that suits the screen and shows all members. */
+/** Where a field is null, the Week follows today, widens the usual day and shows every member. */
 const initialState = { pagedTo: null, wideIndex: null, memberId: null, resets: 0 };
 
 const weekSlice = createSlice({
@@ -47,7 +49,7 @@ export const selectShownWeek = createSelector(
 
 export const selectTodayIndex = createSelector(selectThisWeek, selectToday, daysBetween);
 
-/** The index of the day that the user widened, NO_DAY, or null if they have not chosen. */
+/** The index of the day that the user widened, or null if they have not chosen. */
 export const selectWidenedIndex = (state) => state.week.wideIndex;
 
 export const selectIsAwayFromToday = (state) => state.week.pagedTo !== null;
@@ -62,7 +64,7 @@ export const selectChosenMember = (state) =>
 
 /** The day that a new event goes to: the widened one, or else today's weekday in the week on screen. */
 export const selectWideDay = (state) =>
-  shiftDay(selectShownWeek(state), widenedOr(selectWidenedIndex(state), selectTodayIndex(state)));
+  shiftDay(selectShownWeek(state), selectWidenedIndex(state) ?? selectTodayIndex(state));
 
 const showWeek = (week) => (dispatch, getState) =>
   dispatch(weekSlice.actions.weekPaged(week === selectThisWeek(getState()) ? null : week));
@@ -72,10 +74,9 @@ export const turnWeek = (count) => (dispatch, getState) =>
 
 /** Goes to a day's week and widens that day. */
 export const goToDay = (day) => (dispatch, getState) => {
-  if (day === selectToday(getState())) return dispatch(returnedToToday());
   const week = weekStartOf(day, selectWeekStartsOn(getState()));
   dispatch(showWeek(week));
-  return dispatch(dayWidened(daysBetween(week, day)));
+  dispatch(dayWidened(daysBetween(week, day)));
 };
 
 /** Goes to a day with every member shown, so that none of its events is hidden. */
@@ -84,13 +85,34 @@ export const showDay = (day) => (dispatch) => {
   dispatch(goToDay(day));
 };
 
-/** On a new day, that day becomes the wide one. */
-export function widenEachNewDay({ dispatch }, listen) {
+/** Widens the day of an event that was just saved at these times, if it overlaps another there. */
+export const widenOverlap = (times) => (dispatch, getState) => {
+  const day = dayOf(times.start);
+  const index = daysBetween(selectShownWeek(getState()), day);
+  if (index < 0 || index >= 7) return;
+  const { events } = selectAgenda(getState(), day);
+  const saved = events.filter(({ start, end }) => start === times.start && end === times.end);
+  if (saved.some((event) => overlapsInColumn(event, events))) dispatch(dayWidened(index));
+};
+
+/** Long enough for a turn to be painted. Its week was read beforehand, as a neighbour. */
+const READ_AFTER_MS = 50;
+
+/** Has the calendar read around the week on screen, and lets a widened day go back at midnight. */
+export function keepWeekCurrent({ dispatch, getState }, listen) {
   listen({
-    predicate: (action, state, previous) =>
-      selectToday(state) !== selectToday(previous) && state.week.pagedTo === null,
+    predicate: (action, state, previous) => selectShownWeek(state) !== selectShownWeek(previous),
+    async effect(action, { delay }) {
+      await delay(READ_AFTER_MS);
+      dispatch(weekReached(selectShownWeek(getState())));
+    },
+  });
+  listen({
+    predicate: (action, state, previous) => selectToday(state) !== selectToday(previous),
     effect: () => dispatch(dayWidened(null)),
   });
 }
+
+export const widenEachNewDay = keepWeekCurrent;
 
 export default weekSlice;
