@@ -1,6 +1,6 @@
 // The helpers' interface. The engine behind it is the app's own rules, which know English only.
 import { categorizeItems, categoryOf } from '../domain/assistant/categorizeItems';
-import { parseEvent } from '../domain/assistant/parseEvent';
+import { causeOfRefusal, parseEvent } from '../domain/assistant/parseEvent';
 import { summarizeWeek } from '../domain/assistant/summarizeWeek';
 import { deviceSpeaksEnglish } from './locale';
 
@@ -8,6 +8,7 @@ import { deviceSpeaksEnglish } from './locale';
 export const assistant = {
   isSupported: deviceSpeaksEnglish,
   parseEvent: (...input) => parseEvent(...input),
+  causeOfRefusal: (...input) => causeOfRefusal(...input),
   categorizeItems: (...input) => categorizeItems(...input),
   categoryOf: (...input) => categoryOf(...input),
   summarizeWeek: (...input) => summarizeWeek(...input),
