@@ -1,7 +1,8 @@
 // Several phones in one test, each with its own modules, disk, files and calendar store, and the
 // calendar service between them.
 import { readRecord } from '../src/domain/records/recordTypes';
-import { bySharedType, sharedPart } from '../src/domain/sharing/sharedData';
+import { bySharedType } from '../src/domain/records/everything';
+import { sharedPart } from '../src/domain/sharing/sharedData';
 import { MINUTE } from '../src/utils/days';
 import { calendar, FAMILY } from './household';
 
@@ -22,8 +23,8 @@ function loadModules(flavour) {
       ...require('../src/redux/records'),
       ...require('../src/redux/records/everything'),
       ...require('../src/redux/store'),
-      ...require('../src/redux/slices/records/copies'),
-      ...require('../src/redux/slices/records/undo'),
+      ...require('../src/redux/slices/backup/backups'),
+      ...require('../src/redux/slices/snapshot/snapshot'),
       ...require('../src/redux/slices/calendar/calendarLinks'),
       ...require('../src/redux/slices/clock/clockSlice'),
       ...require('../src/redux/slices/calendar/eventSelectors'),

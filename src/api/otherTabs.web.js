@@ -1,6 +1,6 @@
 import { RECORD_TYPES } from '../domain/records/recordTypes';
 import { storageKey } from './storage/values';
-import { PENDING_KEY } from './storage/wholeChanges';
+import { PENDING_KEY } from './storage/transactions';
 
 /** Calls back with the record types that another tab saved. Returns the way to stop. */
 export function watchOtherTabs(onSaved) {

@@ -22,7 +22,7 @@ const stepsFor = (state) => [
   ...(isBuiltIn('event') ? [] : [{ title: 'Keep in step', Choice: SyncChoice }]),
 ];
 
-/** What an invitation or a saved copy cannot bring: this device's permissions and calendars. */
+/** What an invitation or a backup cannot bring: this device's permissions and calendars. */
 const JoinedScreen = () => {
   const dispatch = useDispatch();
   const attempt = useAttempt();

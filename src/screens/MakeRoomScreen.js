@@ -4,8 +4,8 @@ import Label from '../components/common/Label';
 import MomentInput from '../components/common/MomentInput';
 import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
-import ReplacedFamily from '../components/records/ReplacedFamily';
-import { useClearing } from '../components/records/useClearing';
+import SnapshotCard from '../components/records/SnapshotCard';
+import { useClearing } from '../components/backup/useClearing';
 
 const DAY_LABEL = 'Clear what is older than';
 
@@ -36,7 +36,7 @@ const MakeRoomScreen = () => {
         The device’s own calendars and other devices are not changed. Deleting checked-off shopping
         items or recipes also makes room.
       </Label>
-      <ReplacedFamily />
+      <SnapshotCard />
     </Sheet>
   );
 };

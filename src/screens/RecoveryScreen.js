@@ -3,21 +3,21 @@ import Button from '../components/common/Button';
 import Label from '../components/common/Label';
 import FamilyNameForm from '../components/family/FamilyNameForm';
 import StartCard from '../components/onboarding/StartCard';
-import { usePickCopy } from '../components/records/usePickCopy';
+import { usePickBackup } from '../components/backup/usePickBackup';
 import { rebuildFamily, selectCanRebuildFamily } from '../redux/slices/onboarding/onboarding';
 import { loadRequested } from '../redux/records/storageSlice';
 
 const RecoveryScreen = () => {
   const dispatch = useDispatch();
   const canRebuild = useSelector(selectCanRebuildFamily);
-  const pickCopy = usePickCopy();
+  const pickBackup = usePickBackup();
   return (
     <StartCard title="Your family could not be opened">
       <Label tone="quiet">Nothing was deleted, and your calendars are untouched.</Label>
       <Button label="Read it again" onPress={() => dispatch(loadRequested())} />
       {canRebuild && (
         <>
-          <Button label="Restore a copy" onPress={pickCopy} />
+          <Button label="Restore a copy" onPress={pickBackup} />
           <Label tone="quiet">
             Or enter the family’s name to carry on. Members, routines, recipes and meals are kept;
             waking hours and the meal calendar must be set again.

@@ -11,7 +11,7 @@ import { MINUTE } from '../utils/days';
 
 const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
-async function saveCopy(stored) {
+async function saveBackup(stored) {
   await openApp({ stored });
   await press('Settings', 'tab');
   await press('Save a copy');
@@ -26,7 +26,7 @@ async function restore(text) {
 
 test('a copy has neither the sync id nor the channel', async () => {
   const channel = { familyId: 'family', calendarId: 'home', identity: '/Home' };
-  const copy = await saveCopy({ sharing: [{ channel }] });
+  const copy = await saveBackup({ sharing: [{ channel }] });
   expect(disk.records('participants')).toMatchObject([{ id: readDeviceId() }]);
   expect(copy).not.toContain(readDeviceId());
   expect(copy).not.toContain('channel');
@@ -34,7 +34,7 @@ test('a copy has neither the sync id nor the channel', async () => {
 
 test('on another phone, no calendar is read or written until its link is confirmed', async () => {
   const builtIn = { calendars: KITCHEN.calendars.slice(-1), reminders: [reminder('Milk')] };
-  const copy = await saveCopy({
+  const copy = await saveBackup({
     ...KITCHEN,
     calendars: [],
     mealPlan: [dinner(16, 'Soup')],
@@ -60,7 +60,7 @@ test('on another phone, no calendar is read or written until its link is confirm
 });
 
 test('on the same phone a restore keeps the confirmed links, and can be undone', async () => {
-  const copy = await saveCopy();
+  const copy = await saveBackup();
   await press('Dark', 'radio');
   await restore(copy);
   expect(screen.getByRole('radio', { name: 'Dark' })).not.toBeChecked();
@@ -72,7 +72,7 @@ test('on the same phone a restore keeps the confirmed links, and can be undone',
 });
 
 test('a damaged or oversized copy changes nothing', async () => {
-  const copy = await saveCopy();
+  const copy = await saveBackup();
   const before = new Map(disk.values);
   files.offer(copy.slice(0, -9));
   await press('Restore a copy');
@@ -84,7 +84,7 @@ test('a damaged or oversized copy changes nothing', async () => {
 });
 
 test('a family that cannot be read is restored from a copy', async () => {
-  const copy = await saveCopy();
+  const copy = await saveBackup();
   disk.values.set('fcc/family', 'rubble');
   await restartApp();
   await restore(copy);

@@ -1,3 +1,3 @@
 export { describeProblem, isStorageFull } from './problems';
 export { readRecords, repeatLostWrites, writeRecords } from './records';
-export { hasPendingChange, readSnapshot, recover, writeWhole } from './wholeChanges';
+export { hasPendingTransaction, readSnapshot, recover, writeTransaction } from './transactions';

@@ -3,7 +3,7 @@
 import { byteLength } from '../../utils/text';
 import { createWriteLog } from './tabs';
 import { enqueue, nextValue, openValue, recordsIn, toRow, writeValue } from './values';
-import { hasPendingChange, keyToRead } from './wholeChanges';
+import { hasPendingTransaction, keyToRead } from './transactions';
 
 const writeLog = createWriteLog();
 
@@ -46,7 +46,7 @@ export const writeRecords = (type, changes) =>
     const before = await openValue(type);
     const due = [...writeLog.lostFrom(type, before.writers), changes];
     if (due.every(({ size }) => size === 0)) return;
-    if (await hasPendingChange()) throw new Error('An unfinished change is being taken back.');
+    if (await hasPendingTransaction()) throw new Error('An unfinished change is being taken back.');
 
     const rows = due.reduce((held, next) => applyChanges(type, held, next), before.rows);
     const value = nextValue(type, before, rows, {

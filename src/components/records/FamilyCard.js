@@ -1,7 +1,6 @@
 import { bySortIndex, namesOf } from '../../domain/family/members';
-import { familyOf } from '../../domain/records/everything';
+import { familyOf, living } from '../../domain/records/everything';
 import { describeContents } from '../../domain/records/familyFiles';
-import { living } from '../../domain/sharing/sharedData';
 import { listed } from '../../utils/text';
 import Card from '../common/Card';
 import Label from '../common/Label';

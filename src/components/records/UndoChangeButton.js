@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
-import { cameByInvitation } from '../../domain/records/undoing';
+import { cameByInvitation } from '../../domain/records/snapshots';
 import { useAsk, useAttempt } from '../../hooks/useFeedback';
-import { selectReplacedFamily, undoWholeChange } from '../../redux/slices/records/undo';
+import { selectSnapshot, restoreSnapshot } from '../../redux/slices/snapshot/snapshot';
 import Button from '../common/Button';
 
 function explain(replaced) {
@@ -15,7 +15,7 @@ function explain(replaced) {
 const UndoChangeButton = () => {
   const ask = useAsk();
   const attempt = useAttempt();
-  const replaced = useSelector(selectReplacedFamily);
+  const replaced = useSelector(selectSnapshot);
   if (!replaced) return null;
 
   async function undo() {
@@ -24,7 +24,7 @@ const UndoChangeButton = () => {
       message: explain(replaced),
       choices: [{ label: 'Go back', kind: 'danger' }],
     });
-    if (isSure) attempt(undoWholeChange());
+    if (isSure) attempt(restoreSnapshot());
   }
 
   return <Button icon="arrow-undo-outline" label={`Undo the ${replaced.way}`} onPress={undo} />;

@@ -3,11 +3,15 @@ import { useSelector } from 'react-redux';
 import { familyOf, isSameFamily } from '../../domain/records/everything';
 import { describeContents } from '../../domain/records/familyFiles';
 import { isSample } from '../../domain/sample/records';
-import { dropsSample, findNamesakes, waysToJoin } from '../../domain/sharing/joining';
+import { dropsSample, findNamesakes, joinFamily, waysToJoin } from '../../domain/sharing/joining';
+import { describeOverwrites } from '../../domain/sharing/overwrites';
+import { selectNow } from '../../redux/slices/clock/clockSlice';
+import { selectHour12 } from '../../redux/slices/settings/settings';
 import { acceptInvitation } from '../../redux/slices/sharing/invitations';
-import { selectHeld } from '../../redux/slices/sharing/sharingSlice';
+import { selectSharedRecords } from '../../redux/slices/sharing/sharingSlice';
 import { toggled } from '../../utils/collections';
 import { capitalised, listed } from '../../utils/text';
+import Button from '../common/Button';
 import CheckRow from '../common/CheckRow';
 import ChoiceField from '../common/ChoiceField';
 import Field from '../common/Field';
@@ -15,8 +19,7 @@ import Label from '../common/Label';
 import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
 import FamilyCard from '../records/FamilyCard';
-import { useWholeChange } from '../records/useWholeChange';
-import Overwrites from './Overwrites';
+import { useFamilyChange } from '../records/useFamilyChange';
 
 const DONE = { merge: 'The invitation was merged.', replace: 'The family was replaced.' };
 
@@ -37,11 +40,40 @@ function explainCalendars(way, held, invited) {
   return `Your own events and shopping lists stay where they are.${meals}`;
 }
 
+const FIRST_LINES = 12;
+
+/** Names what merging the `invited` records into those that are `held` would overwrite. */
+const Overwrites = ({ held, invited, namesakes }) => {
+  const now = useSelector(selectNow);
+  const hour12 = useSelector(selectHour12);
+  const [limit, setLimit] = useState(FIRST_LINES);
+  const merged = joinFamily(held, invited, { way: 'merge', namesakes, now });
+  const lines = describeOverwrites(held, invited, merged, hour12);
+  if (lines.length === 0) return null;
+  return (
+    <Field label="What the merge changes">
+      <Label>
+        {lines
+          .slice(0, limit)
+          .map((line) => `• ${line}`)
+          .join('\n')}
+      </Label>
+      {lines.length > limit && (
+        <Button
+          kind="plain"
+          label={`Show ${lines.length - limit} more`}
+          onPress={() => setLimit(Infinity)}
+        />
+      )}
+    </Field>
+  );
+};
+
 /** Shows what an invitation holds and what accepting it does, before anything changes. */
 const InvitationSheet = ({ invitation }) => {
   const { data } = invitation;
-  const { confirm, isBusy, error } = useWholeChange();
-  const held = useSelector(selectHeld);
+  const { confirm, isBusy, error } = useFamilyChange();
+  const held = useSelector(selectSharedRecords);
   const [chosenWay, setChosenWay] = useState(null);
   const [separateIds, setSeparateIds] = useState([]);
 

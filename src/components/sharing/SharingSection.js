@@ -7,7 +7,7 @@ import Card from '../common/Card';
 import Label from '../common/Label';
 import Notice from '../common/Notice';
 import Row from '../common/Row';
-import ReplacedFamily from '../records/ReplacedFamily';
+import SnapshotCard from '../records/SnapshotCard';
 import Participants from './Participants';
 import SyncChoice from './SyncChoice';
 
@@ -37,7 +37,7 @@ const SharingSection = () => {
           system’s calendar and reminders apps.
         </Label>
       </Card>
-      <ReplacedFamily />
+      <SnapshotCard />
       <Card title="Keep in step">
         <SyncChoice />
       </Card>

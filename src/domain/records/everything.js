@@ -1,5 +1,13 @@
 // "Everything" is all that a device stores: lists of records by type, tombstones included.
-import { readRecord } from './recordTypes';
+import { FAMILY_TYPES, readRecord } from './recordTypes';
+
+export const SHARED_TYPES = Object.keys(FAMILY_TYPES).filter((type) => FAMILY_TYPES[type].isShared);
+
+export const bySharedType = (make) =>
+  Object.fromEntries(SHARED_TYPES.map((type) => [type, make(type)]));
+
+/** The records without the tombstones. */
+export const living = (records) => records.filter((record) => !record.deleted);
 
 /** The one record of a type such as the settings, or its defaults. */
 export const singleOf = (everything, type) => everything[type]?.[0] ?? readRecord(type, {});
@@ -14,7 +22,7 @@ export function mealsNotIn(other, plan) {
   return plan.filter((meal) => !meal.deleted && stamps.get(meal.id) !== meal.updatedAt);
 }
 
-/** The `plan` that takes the place of `before`. Each meal that differs is owed an event. */
+/** The `plan` that takes the place of `before`. Each meal that differs needs a new event. */
 export function withEventsOwed(before, plan) {
   const owed = new Set(mealsNotIn(before, plan));
   return plan.map((meal) => (owed.has(meal) ? { ...meal, calendarEventId: null } : meal));

@@ -1,8 +1,8 @@
-// What invitations and saved copies have in common: JSON with a format name, a version and lists
+// What invitations and backups have in common: JSON with a format name, a version and lists
 // of records by type.
 import { LIMITS } from '../../config/limits';
 import { byteLength, capitalised, counted } from '../../utils/text';
-import { living } from '../sharing/sharedData';
+import { living } from './everything';
 import { isObject } from './fieldChecks';
 import { FORMAT_VERSION, RECORD_TYPES } from './recordTypes';
 
@@ -16,7 +16,7 @@ export const INVITATION = {
   ifDamaged: 'Ask for a new one.',
 };
 
-export const SAVED_COPY = {
+export const BACKUP = {
   format: 'family-command-center-copy',
   noun: 'copy',
   withArticle: 'a saved copy',
@@ -46,7 +46,7 @@ const damaged = (kind, how, cause) =>
   new Error(`This ${kind.noun} is damaged: ${how}. ${kind.ifDamaged}`, { cause });
 
 function foreign(kind, format) {
-  const actual = [INVITATION, SAVED_COPY].find((one) => one.format === format);
+  const actual = [INVITATION, BACKUP].find((one) => one.format === format);
   const rest = actual ? ` but ${actual.withArticle}. ${actual.toOpen}` : `. ${kind.toMake}`;
   return new Error(`This file is not ${kind.withArticle}${rest}`);
 }

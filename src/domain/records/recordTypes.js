@@ -23,6 +23,7 @@ import {
   whole,
   within,
 } from './fieldChecks';
+import { toStamp } from './stampsByPart';
 
 export const FORMAT_VERSION = 1;
 
@@ -47,7 +48,7 @@ const changedOccurrence = having({
 const exceptions = (value) =>
   mapOf(orNull(changedOccurrence))(value) && Object.keys(value).every(day);
 
-const NEVER = new Date(0).toISOString();
+export const NEVER = toStamp(0);
 const STAMPED = { id: [text], updatedAt: [instant, NEVER], stamps: [optional(mapOf(instant))] };
 const TOMBSTONE = { ...STAMPED, deleted: [flag], lastName: [optional(text)] };
 
@@ -71,7 +72,7 @@ const shared = (label, fields, localFields = []) => ({
 
 /** The types that the app holds in memory, in the order in which they are saved. */
 export const FAMILY_TYPES = {
-  // The way back from the last whole change.
+  // Names the snapshot that Undo goes back to.
   replacedFamily: local(
     'replaced family',
     {
@@ -86,7 +87,7 @@ export const FAMILY_TYPES = {
   sharing: local(
     'sharing settings',
     {
-      // Between accepting an invitation, or restoring a copy, and choosing this device's calendars.
+      // Between accepting an invitation, or restoring a backup, and choosing this device's calendars.
       isJoining: [flag, false],
       isRestored: [flag, false],
       channel: [orNull(channel), null],

@@ -1,10 +1,10 @@
 import { changedFields } from '../../utils/collections';
 import { readRecord, RECORD_TYPES } from './recordTypes';
-import { ALL, partOf, timesOf, withTimes } from './stampsByPart';
+import { ALL, partOf, timesOf, toStamp, withTimes } from './stampsByPart';
 
 /** Always later than the previous stamp, so that a wrong clock cannot make a record uneditable. */
 export const nextStamp = (previous, now) =>
-  new Date(previous ? Math.max(now, Date.parse(previous.updatedAt) + 1) : now).toISOString();
+  toStamp(previous ? Math.max(now, Date.parse(previous.updatedAt) + 1) : now);
 
 export const tombstoneOf = (record, now) => ({
   id: record.id,

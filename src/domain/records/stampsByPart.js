@@ -50,7 +50,8 @@ export function readPart(type, record, part) {
   };
 }
 
-const toStamp = (time) => new Date(time).toISOString();
+/** Epoch milliseconds as they are stored. */
+export const toStamp = (time) => new Date(time).toISOString();
 
 /** The record with these times as its stamps, in the one form that equal times always take. */
 export function withTimes({ stamps: replaced, ...record }, times) {

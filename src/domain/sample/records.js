@@ -1,8 +1,8 @@
 // The sample family as stored records, and the ways out of it.
 import { toEventRecord } from '../calendar/storedEvents';
-import { familyOf, singleOf } from '../records/everything';
+import { bySharedType, familyOf, singleOf } from '../records/everything';
 import { editRecord } from '../records/stamps';
-import { bySharedType } from '../sharing/sharedData';
+import { toStamp } from '../records/stampsByPart';
 import { toReminderDetails } from '../shopping/items';
 import { SAMPLE_FAMILY, SAMPLE_MEMBERS, sampleEvents } from './family';
 import { SAMPLE_FAVORITES, SAMPLE_LISTS, SAMPLE_RECIPES, sampleMeals } from './kitchen';
@@ -28,7 +28,7 @@ export const emptied = ({ sharing, ...held }) =>
 
 export function sampleRecords({ weekStart, today, now }) {
   const routines = sampleRoutines();
-  const doneAt = new Date(now).toISOString();
+  const doneAt = toStamp(now);
   const drafts = {
     family: [SAMPLE_FAMILY],
     members: SAMPLE_MEMBERS,

@@ -1,7 +1,7 @@
 import { calendar, storedEvent } from '../../../test/household';
 import { recordsIn } from '../../../test/released';
 import released from '../../../test/released/sample.json';
-import { undoneRecords } from '../records/undoing';
+import { undoneRecords } from '../records/snapshots';
 import { sampleRecords, withoutSampleCollections } from './records';
 
 const dentist = storedEvent('Dentist', '2027-06-15T10:00', '2027-06-15T11:00', {

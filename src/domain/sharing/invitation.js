@@ -1,7 +1,8 @@
 // The invitation file holds a family's shared data.
 import { INVITATION, readFamilyFile, writeFamilyFile } from '../records/familyFiles';
 import { mergeData } from './merge';
-import { readSharedRecord, SHARED_TYPES } from './sharedData';
+import { SHARED_TYPES } from '../records/everything';
+import { readSharedRecord } from './sharedData';
 
 /** The type is also declared in app.json, so that the system opens such files with the app. */
 export const INVITATION_FILE = {

@@ -1,11 +1,19 @@
 // What accepting an invitation does to the records that a device holds.
 import { findByName, memberAliases } from '../family/members';
-import { familyOf, isSameFamily, singleOf, withEventsOwed } from '../records/everything';
+import {
+  bySharedType,
+  familyOf,
+  isSameFamily,
+  living,
+  SHARED_TYPES,
+  singleOf,
+  withEventsOwed,
+} from '../records/everything';
 import { editRecord, tombstoneOf } from '../records/stamps';
 import { isSample, withoutSampleCollections } from '../sample/records';
 import { mergeData } from './merge';
-import { bySharedType, living, SHARED_TYPES, sharedPart, withLocalFields } from './sharedData';
-import { findTwins } from './twins';
+import { sharedPart, withLocalFields } from './sharedData';
+import { findDuplicates } from './duplicates';
 
 /** Onboarding leaves a family with one member, and an invitation adds only participants. */
 const holdsOnlyOnboarding = (held) =>
@@ -47,10 +55,10 @@ function formerMembers(own, invited, { namesakes, now }) {
   ];
 }
 
-function twinsOf(own, invited, choices) {
+function duplicatesOf(own, invited, choices) {
   if (choices.way === 'replace' || isSameFamily(own, invited)) return new Map();
   const members = [...invited.members, ...formerMembers(own, invited, choices)];
-  return findTwins(own, invited, memberAliases(members));
+  return findDuplicates(own, invited, memberAliases(members));
 }
 
 /**
@@ -58,11 +66,11 @@ function twinsOf(own, invited, choices) {
  * deletions count against the other, so this one's stay behind, and that one's are outdated.
  */
 function broughtAlong(own, invited, choices) {
-  const twins = twinsOf(own, invited, choices);
+  const duplicates = duplicatesOf(own, invited, choices);
   const moved = (record) => ({
     ...record,
     ...(record.familyId && { familyId: familyOf(invited).id }),
-    ...(twins.has(record.recipeId) && { recipeId: twins.get(record.recipeId) }),
+    ...(duplicates.has(record.recipeId) && { recipeId: duplicates.get(record.recipeId) }),
   });
   return bySharedType((type) => {
     if (type === 'family' || type === 'participants') return [];
@@ -73,7 +81,7 @@ function broughtAlong(own, invited, choices) {
         ? editRecord(type, tombstones.get(record.id), record, choices.now)
         : record;
     return living(own[type])
-      .filter(({ id }) => !twins.has(id))
+      .filter(({ id }) => !duplicates.has(id))
       .map(moved)
       .map(outliving);
   });
@@ -96,9 +104,9 @@ export function joinFamily(held, invited, choices) {
 }
 
 /** A task that both families had stays done. */
-function ticksOnTwins({ routineCompletions: ticks }, twins) {
-  if (!ticks.some(({ taskId }) => twins.has(taskId))) return {};
-  const moved = (tick) => ({ ...tick, taskId: twins.get(tick.taskId) ?? tick.taskId });
+function ticksOnDuplicates({ routineCompletions: ticks }, duplicates) {
+  if (!ticks.some(({ taskId }) => duplicates.has(taskId))) return {};
+  const moved = (tick) => ({ ...tick, taskId: duplicates.get(tick.taskId) ?? tick.taskId });
   return { routineCompletions: ticks.map(moved) };
 }
 
@@ -112,7 +120,7 @@ export function joinedRecords(held, invited, choices) {
     sharing: [{ ...singleOf(held, 'sharing'), ...firstSteps }],
     // Unchanged, but Undo needs the links as they were before the first steps.
     settings: held.settings,
-    ...ticksOnTwins(held, twinsOf(held, invited, choices)),
+    ...ticksOnDuplicates(held, duplicatesOf(held, invited, choices)),
     ...(dropsSample(held, invited, choices.way) && withoutSampleCollections(held)),
   };
 }

@@ -6,7 +6,8 @@ import { readInvitation } from './invitation';
 import { findNamesakes, joinedRecords, joinFamily, waysToJoin } from './joining';
 import { mergeData } from './merge';
 import { describeOverwrites } from './overwrites';
-import { bySharedType, living, sharedPart } from './sharedData';
+import { bySharedType, living } from '../records/everything';
+import { sharedPart } from './sharedData';
 
 const holding = (stored) =>
   bySharedType((type) => (stored[type] ?? []).map((record) => readRecord(type, record)));

@@ -4,7 +4,7 @@
 import { groupBy, isSame, unique } from '../../utils/collections';
 import { isObject } from '../records/fieldChecks';
 import { fromParts, partsOf, readPart, withoutDeletedContent } from '../records/stampsByPart';
-import { bySharedType, SHARED_TYPES } from './sharedData';
+import { bySharedType, SHARED_TYPES } from '../records/everything';
 
 const withSortedKeys = (key, value) =>
   isObject(value)
@@ -15,7 +15,7 @@ const withSortedKeys = (key, value) =>
 export const contentOf = (value) => JSON.stringify(value, withSortedKeys);
 
 /** The later version of a part, and on a tie the one whose content sorts last. */
-function winnerOf(a, b) {
+function laterOf(a, b) {
   if (a.time !== b.time) return a.time > b.time ? a : b;
   return isSame(a.fields, b.fields) || contentOf(a.fields) > contentOf(b.fields) ? a : b;
 }
@@ -24,7 +24,7 @@ function mergeVersions(type, versions) {
   const [first] = versions;
   if (versions.every((version) => isSame(version, first))) return first;
   const parts = unique(versions.flatMap((version) => partsOf(type, version))).map((part) =>
-    versions.map((version) => readPart(type, version, part)).reduce(winnerOf),
+    versions.map((version) => readPart(type, version, part)).reduce(laterOf),
   );
   return fromParts(first.id, parts);
 }

@@ -3,9 +3,8 @@ import { changedFields } from '../../utils/collections';
 import { fromClockText } from '../../utils/days';
 import { formatDay, formatMinutes } from '../../utils/format';
 import { comparable } from '../../utils/text';
-import { familyOf, isSameFamily } from '../records/everything';
+import { familyOf, isSameFamily, living } from '../records/everything';
 import { FAMILY_TYPES } from '../records/recordTypes';
-import { living } from './sharedData';
 
 const NOUNS = {
   members: 'member',

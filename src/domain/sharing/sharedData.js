@@ -4,15 +4,9 @@ import { LIMITS } from '../../config/limits';
 import { unique } from '../../utils/collections';
 import { byteLength, lengthProblem, tidy } from '../../utils/text';
 import { memberAliases } from '../family/members';
+import { bySharedType, living } from '../records/everything';
 import { FAMILY_TYPES, FORMAT_VERSION, readRecord } from '../records/recordTypes';
 import { withoutDeletedContent } from '../records/stampsByPart';
-
-export const SHARED_TYPES = Object.keys(FAMILY_TYPES).filter((type) => FAMILY_TYPES[type].isShared);
-
-export const bySharedType = (make) =>
-  Object.fromEntries(SHARED_TYPES.map((type) => [type, make(type)]));
-
-export const living = (records) => records.filter((record) => !record.deleted);
 
 export function withoutLocalFields(type, record) {
   const copy = { ...record };
@@ -55,7 +49,7 @@ export function withLocalFields(data, held) {
 const isShortLine = (text, limit) => text.trim() !== '' && !lengthProblem('', tidy(text), limit);
 
 /** What the editors ensure on this device, and other code relies on. */
-const IS_SOUND = {
+const IS_VALID = {
   // The family's id is written into calendar markers.
   family: ({ id, name }) => /^[\w-]{1,64}$/.test(id) && isShortLine(name, LIMITS.familyName),
   members: ({ name }) => isShortLine(name, LIMITS.memberName),
@@ -65,7 +59,7 @@ const IS_SOUND = {
 };
 
 /** A tombstone may hold a later star or move, which counts again if the record comes back. */
-const isSoundTombstone = (type, record) =>
+const isValidTombstone = (type, record) =>
   type !== 'family' &&
   withoutDeletedContent(type, record).deleted &&
   FAMILY_TYPES[type].fields.every(([name, [check]]) => !(name in record) || check(record[name]));
@@ -80,10 +74,10 @@ export function readSharedRecord(type, received) {
   if (!record) return null;
   const stamps = [record.updatedAt, ...Object.values(record.stamps ?? {})];
   if (!stamps.every((stamp) => STAMP.test(stamp))) return null;
-  const isSound = record.deleted
-    ? isSoundTombstone(type, record)
-    : (IS_SOUND[type]?.(record) ?? true);
-  return isSound ? withoutLocalFields(type, record) : null;
+  const isValid = record.deleted
+    ? isValidTombstone(type, record)
+    : (IS_VALID[type]?.(record) ?? true);
+  return isValid ? withoutLocalFields(type, record) : null;
 }
 
 const storedBytes = (records) => byteLength(JSON.stringify({ v: FORMAT_VERSION, records }));

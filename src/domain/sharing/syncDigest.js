@@ -6,7 +6,8 @@ import { dateOfMeal } from '../meals/plan';
 import { checksumOf } from './carrierNotes';
 import { DAYS_HEARD } from './carriers';
 import { contentOf } from './merge';
-import { SHARED_TYPES, withoutLocalFields } from './sharedData';
+import { SHARED_TYPES } from '../records/everything';
+import { withoutLocalFields } from './sharedData';
 
 const BUCKETS = 64;
 

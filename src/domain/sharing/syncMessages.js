@@ -1,7 +1,8 @@
 // A message is a device's digest and some records, in one carrier or, if it is long, in several.
 import { groupBy } from '../../utils/collections';
 import { fromPayload, toPayload } from './carrierNotes';
-import { bySharedType, readSharedRecord } from './sharedData';
+import { bySharedType } from '../records/everything';
+import { readSharedRecord } from './sharedData';
 import { versionsOf } from './syncDigest';
 
 export function writeMessage(digest, versions) {

@@ -8,7 +8,7 @@ import { newForm } from '../../domain/calendar/eventForm';
 import { shiftDay } from '../../utils/days';
 import { records } from '.';
 import { clockTicked } from '../slices/clock/clockSlice';
-import { createEvent } from '../slices/calendar/eventEditing';
+import { saveEvent } from '../slices/calendar/eventEditing';
 import { selectEvents } from '../slices/calendar/eventSelectors';
 import { saveMember, selectMembers } from '../slices/family/family';
 import { planMeal } from '../slices/meals/mealsSlice';
@@ -33,7 +33,12 @@ const ADDITIONS = {
     (state) => records.mealPlan.selectAll(state).map((one) => one.text),
   ],
   event: [
-    (title) => createEvent({ ...newForm({ day: TODAY }, Date.now()), title }, 'home'),
+    (title) =>
+      saveEvent(
+        null,
+        { form: { ...newForm({ day: TODAY }, Date.now()), title, calendarId: 'home' } },
+        {},
+      ),
     (state) => selectEvents(state).map((one) => one.title),
   ],
   item: [

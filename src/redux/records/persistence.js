@@ -1,12 +1,12 @@
 // Loads the stored records, and saves every change to them at once and in order.
 import { isAnyOf, weakMapMemoize } from '@reduxjs/toolkit';
 import {
-  hasPendingChange,
+  hasPendingTransaction,
   readRecords,
   recover,
   repeatLostWrites,
   writeRecords,
-  writeWhole,
+  writeTransaction,
 } from '../../api/storage';
 import { FAMILY_TYPES, RECORD_TYPES } from '../../domain/records/recordTypes';
 import { coalesced, createQueue } from '../../utils/async';
@@ -14,7 +14,7 @@ import { clockTicked } from '../slices/clock/clockSlice';
 import { readEverything } from './everything';
 import { changesBetween, recordsLoaded } from './recordSlice';
 import {
-  changeStarted,
+  transactionStarted,
   loadFinished,
   loadRequested,
   saveFinished,
@@ -33,7 +33,7 @@ const read = (type) =>
     .catch(() => ({ records: undefined, problem: 'unavailable' }));
 
 /** One for each store. Its three tasks wait for each other. */
-const keeperOf = weakMapMemoize((dispatch, getState) => {
+const persisterOf = weakMapMemoize((dispatch, getState) => {
   /** The records as they last were in storage; what differs from them is unsaved. */
   const stored = { ...getState().records };
   const staleTypes = new Set();
@@ -66,7 +66,7 @@ const keeperOf = weakMapMemoize((dispatch, getState) => {
   async function load() {
     const types = [...staleTypes];
     const results = await Promise.all(types.map(read));
-    const isPending = await hasPendingChange().catch(() => true);
+    const isPending = await hasPendingTransaction().catch(() => true);
     const loaded = {};
     const problems = {};
     for (const [index, type] of types.entries()) {
@@ -89,14 +89,14 @@ const keeperOf = weakMapMemoize((dispatch, getState) => {
     await load();
   }
 
-  async function changeWhole(prepare) {
-    dispatch(changeStarted());
+  async function runTransaction(prepare) {
+    dispatch(transactionStarted());
     try {
       const { records, undo } = await prepare(await readEverything(getState()));
       const failure = await save();
       if (failure) throw failure;
       // This drops whatever was edited in the meantime, since it was an edit of the old records.
-      take(await writeWhole(records, undo));
+      take(await writeTransaction(records, undo));
     } catch (cause) {
       throw new Error(`${cause.message} Nothing was changed.`, { cause });
     } finally {
@@ -107,7 +107,7 @@ const keeperOf = weakMapMemoize((dispatch, getState) => {
   return {
     markStale,
     settle: coalesced(settle, enqueue),
-    changeWhole: (prepare) => enqueue(() => changeWhole(prepare)),
+    runTransaction: (prepare) => enqueue(() => runTransaction(prepare)),
     synchronise: coalesced(async () => {
       const failure = await save();
       if (staleTypes.size > 0) await load();
@@ -116,19 +116,20 @@ const keeperOf = weakMapMemoize((dispatch, getState) => {
   };
 });
 
-const getKeeper = () => (dispatch, getState) => keeperOf(dispatch, getState);
+const getPersister = () => (dispatch, getState) => persisterOf(dispatch, getState);
 
 /** Resolves with true once every change so far is stored, or with false if one could not be. */
-export const whenSaved = () => (dispatch) => dispatch(getKeeper()).synchronise();
+export const whenSaved = () => (dispatch) => dispatch(getPersister()).synchronise();
 
 /**
  * Replaces several record types, all or none, and only then shows them. `prepare` gets everything
- * that is stored, by type, and gives `{ records, undo }` as `writeWhole` takes them.
+ * that is stored, by type, and gives `{ records, undo }` as `writeTransaction` takes them.
  */
-export const changeWhole = (prepare) => (dispatch) => dispatch(getKeeper()).changeWhole(prepare);
+export const runTransaction = (prepare) => (dispatch) =>
+  dispatch(getPersister()).runTransaction(prepare);
 
 export function keepRecordsSaved({ dispatch, getState }, listen) {
-  const { markStale, settle, synchronise } = dispatch(getKeeper());
+  const { markStale, settle, synchronise } = dispatch(getPersister());
 
   listen({
     predicate: (action, state, previous) =>

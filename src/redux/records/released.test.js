@@ -3,13 +3,13 @@ import { disk } from '../../../test/disk';
 import { recordsIn, released, releasedText } from '../../../test/released';
 import { createCalendarAdapter } from '../../api/calendarAdapter';
 import { SAVED_STORE } from '../../api/stores/savedStore';
-import { readCopy } from '../../domain/records/savedCopy';
+import { readBackup } from '../../domain/backup/backupFile';
 import { readInvitation } from '../../domain/sharing/invitation';
 import { dayOf, rangeOfDays } from '../../utils/days';
 import { formatTime } from '../../utils/format';
 import { selectEvents } from '../slices/calendar/eventSelectors';
 import { selectMembers } from '../slices/family/family';
-import { undoWholeChange } from '../slices/records/undo';
+import { restoreSnapshot } from '../slices/snapshot/snapshot';
 import { readEverything } from './everything';
 import { selectReadProblems } from './storageSlice';
 
@@ -64,7 +64,7 @@ test('a series that version 1.1.0 split keeps each of its dates', async () => {
 
 test('a restore made by version 1.1.0 can be undone', async () => {
   const store = await openReleased('1.1.0/restored');
-  await store.dispatch(undoWholeChange());
+  await store.dispatch(restoreSnapshot());
   await pass();
   expect(selectMembers(store.getState()).map(({ name }) => name)).toEqual(['Ana', 'Benny', 'Zoë']);
 });
@@ -80,5 +80,5 @@ test.each([
 
 test('a backup of version 1.1.0 opens whole', () => {
   const text = releasedText('1.1.0/family-copy.txt');
-  expect(readCopy(text).records).toMatchObject(JSON.parse(text).records);
+  expect(readBackup(text).records).toMatchObject(JSON.parse(text).records);
 });

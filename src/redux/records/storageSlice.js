@@ -18,7 +18,7 @@ const storageSlice = createSlice({
     isFull: false,
   },
   reducers: {
-    changeStarted(state) {
+    transactionStarted(state) {
       state.isPending = true;
     },
     loadFinished(state, { payload: { problems, isPending } }) {
@@ -36,7 +36,7 @@ const storageSlice = createSlice({
   },
   selectors: {
     selectIsLoaded: (state) => state.isLoaded,
-    /** Loaded, and with no whole change pending. Only then may records leave the device. */
+    /** Loaded, and with no transaction pending. Only then may records leave the device. */
     selectIsSettled: (state) => state.isLoaded && !state.isPending,
     selectIsFull: (state) => state.isFull,
     selectReadProblems: (state) => state.readProblems,
@@ -44,7 +44,7 @@ const storageSlice = createSlice({
   },
 });
 
-export const { changeStarted, loadFinished, saveFinished } = storageSlice.actions;
+export const { transactionStarted, loadFinished, saveFinished } = storageSlice.actions;
 export const {
   selectIsFull,
   selectIsLoaded,

@@ -1,8 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { undoable } from '../../../domain/records/undoing';
+import { undoable } from '../../../domain/records/snapshots';
 import { SAMPLE_FAMILY } from '../../../domain/sample/family';
 import { asOwnFamily, emptied, sampleRecords } from '../../../domain/sample/records';
-import { changeWhole } from '../../records/persistence';
+import { runTransaction } from '../../records/persistence';
 import { selectToday } from '../clock/clockSlice';
 import { selectFamily } from '../family/family';
 import { selectThisWeek } from '../week/weekSlice';
@@ -16,11 +16,11 @@ export const loadSampleFamily = () => (dispatch, getState) => {
     today: selectToday(state),
     now: Date.now(),
   });
-  return dispatch(changeWhole((held) => undoable('sample', held, sample)));
+  return dispatch(runTransaction((held) => undoable('sample', held, sample)));
 };
 
 export const keepSampleFamily = () =>
-  changeWhole((held) => ({ records: asOwnFamily(held, nanoid()) }));
+  runTransaction((held) => ({ records: asOwnFamily(held, nanoid()) }));
 
 /** Erases everything that the app keeps, which leads back to onboarding. */
-export const clearSampleFamily = () => changeWhole((held) => ({ records: emptied(held) }));
+export const clearSampleFamily = () => runTransaction((held) => ({ records: emptied(held) }));

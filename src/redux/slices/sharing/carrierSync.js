@@ -1,6 +1,14 @@
-// Keeps the family in step: takes in what the calendar carries, and sends what other devices lack.
+// Keeps the family in step: receives what the calendar carries, and sends what other devices lack.
 import { isAnyOf, lruMemoize } from '@reduxjs/toolkit';
-import { canCarry, carrierEntries } from '../../../domain/sharing/carriers';
+import { calendar } from '../../../api/calendar';
+import { mayBeRestored, takeNewDeviceId } from '../../../api/thisDevice';
+import { toStamp } from '../../../domain/records/stampsByPart';
+import {
+  canCarry,
+  carrierEntries,
+  carrierRanges,
+  findCarriers,
+} from '../../../domain/sharing/carriers';
 import { addsTo, mergeData } from '../../../domain/sharing/merge';
 import { checkStorable, withLocalFields } from '../../../domain/sharing/sharedData';
 import { readMessages } from '../../../domain/sharing/syncMessages';
@@ -15,19 +23,20 @@ import { checkAccess } from '../access/accessSlice';
 import { listCalendars, selectCalendars } from '../calendar/calendarLinks';
 import { clockTicked, selectToday } from '../clock/clockSlice';
 import { selectFamily } from '../family/family';
-import { readCarriers, replaceCarriers } from './carrierEvents';
 import {
   checkAllLoaded,
+  deviceIdentified,
+  identifyDevice,
   selectChannelCalendar,
   selectExpectedDevices,
-  selectHeld,
+  selectSharedRecords,
   selectSharedData,
   selectSharing,
   selectVersions,
   sharingChanged,
   syncFinished,
   syncRequested,
-  takePart,
+  registerDevice,
 } from './sharingSlice';
 
 /** Calendar services throttle quick writes, so edits are batched. */
@@ -57,18 +66,49 @@ const hasSameTask = (state, earlier) =>
   selectTask(state) === selectTask(earlier) &&
   isSame(selectSharing(state).channel, selectSharing(earlier).channel);
 
+/** Resolves with `{ deviceId, own, others }`. */
+const readCarriers = (calendarId) => async (dispatch, getState) => {
+  const { carrierDay, lastMessageNumber } = selectSharing(getState());
+  const ranges = carrierRanges(selectToday(getState()), carrierDay);
+  const carriers = findCarriers(await calendar.listEntries([calendarId], ranges));
+
+  // A device restored from another's backup has its id, and finds messages that it never sent.
+  const heldId = dispatch(identifyDevice());
+  const isFromOriginal = ({ deviceId, body }) =>
+    deviceId === heldId && body?.number > lastMessageNumber;
+  if (carriers.some(isFromOriginal) && mayBeRestored())
+    dispatch(deviceIdentified(takeNewDeviceId()));
+
+  const deviceId = dispatch(identifyDevice());
+  return {
+    deviceId,
+    own: carriers.filter((carrier) => carrier.deviceId === deviceId),
+    others: carriers.filter((carrier) => carrier.deviceId !== deviceId),
+  };
+};
+
+/** Writes the entries over the spare carriers, which takes fewer writes, and deletes the rest. */
+async function replaceCarriers(calendarId, spare, entries) {
+  for (const [index, entry] of entries.entries()) {
+    const old = spare[index]?.entry;
+    if (old) await calendar.updateEntry(old, () => entry);
+    else await calendar.createEntry(calendarId, { ...entry, availability: 'free', alarms: [] });
+  }
+  for (const { entry } of spare.slice(entries.length)) await calendar.deleteEntry(entry);
+}
+
 /** Most reads find the carriers unchanged. */
 const messagesIn = lruMemoize(readMessages, isSame);
 
-const takeIn = (messages) => (dispatch, getState) => {
+const receive = (messages) => (dispatch, getState) => {
   const state = getState();
-  const times = messages.map(({ deviceId, sentAt }) => [deviceId, new Date(sentAt).toISOString()]);
+  const times = messages.map(({ deviceId, sentAt }) => [deviceId, toStamp(sentAt)]);
   const heardAt = { ...selectSharing(state).heardAt, ...Object.fromEntries(times) };
   dispatch(sharingChanged({ heardAt }));
 
   const received = mergeData(...messages.map((message) => message.data));
   if (!addsTo(received, selectSharedData(state))) return;
-  const held = selectHeld(state);
+  const held = selectSharedRecords(state);
   const next = withLocalFields(mergeData(selectSharedData(state), received), held);
   checkStorable(next, held);
   dispatch(recordsReplaced(next));
@@ -88,8 +128,8 @@ const send =
 
     const sentAt = Date.now();
     const waited = pace.isUrgent ? Infinity : Math.abs(sentAt - pace.sentAt);
-    const isRepeat = payload === pace.payload && waited < PAUSE_BEFORE_REPEATING;
-    if (isRepeat) throw new Error(PROBLEMS.damaged);
+    const isResend = payload === pace.payload && waited < PAUSE_BEFORE_REPEATING;
+    if (isResend) throw new Error(PROBLEMS.damaged);
     if (waited < PAUSE_BETWEEN_WRITES) return;
 
     const number = Math.max(lastMessageNumber, ...own.map(({ body }) => body?.number ?? 0)) + 1;
@@ -103,17 +143,17 @@ const send =
 const sync = (pace) => async (dispatch, getState) => {
   const state = getState();
   const { calendarId, familyId } = selectSharing(state).channel;
-  const calendar = selectChannelCalendar(state);
-  if (!calendar || !canCarry(calendar)) throw new Error(PROBLEMS.gone);
+  const chosen = selectChannelCalendar(state);
+  if (!chosen || !canCarry(chosen)) throw new Error(PROBLEMS.gone);
   const carriers = await dispatch(readCarriers(calendarId));
   if (!hasSameTask(getState(), state)) return {};
 
   const messages = messagesIn([...carriers.own, ...carriers.others], familyId);
   try {
-    dispatch(takeIn(messages));
+    dispatch(receive(messages));
   } finally {
-    // What cannot be taken in must not hold back this device's own edits.
-    dispatch(takePart());
+    // A failure to receive must not hold back this device's own edits.
+    dispatch(registerDevice());
     await dispatch(send(carriers, messages, pace));
   }
   const silence = explainSilence({

@@ -1,6 +1,6 @@
 import { shareFile } from '../../../api/files';
 import { checkFileSize, INVITATION } from '../../../domain/records/familyFiles';
-import { undoable } from '../../../domain/records/undoing';
+import { undoable } from '../../../domain/records/snapshots';
 import {
   INVITATION_FILE,
   readInvitation,
@@ -8,15 +8,15 @@ import {
 } from '../../../domain/sharing/invitation';
 import { joinedRecords } from '../../../domain/sharing/joining';
 import { records } from '../../records';
-import { changeWhole } from '../../records/persistence';
+import { runTransaction } from '../../records/persistence';
 import { isBuiltIn } from '../access/accessSlice';
 import { createCalendar, selectShownIds, showCalendar } from '../calendar/calendarLinks';
-import { checkAllLoaded, selectSharedData, sharingChanged, takePart } from './sharingSlice';
+import { checkAllLoaded, selectSharedData, sharingChanged, registerDevice } from './sharingSlice';
 
 /** A device has one open invitation, so that a cancelled share sheet leaves no trail of them. */
 export const invite = () => (dispatch, getState) => {
   checkAllLoaded(getState());
-  const device = dispatch(takePart());
+  const device = dispatch(registerDevice());
   const id = `${device.id}-invitation`;
   const name = `Invitation from ${device.name}`;
   const since = new Date().toISOString();
@@ -35,8 +35,10 @@ export const acceptInvitation =
   ({ id, data }, { way, namesakes }) =>
   async (dispatch, getState) => {
     const choices = { way, namesakes, now: Date.now() };
-    await dispatch(changeWhole((held) => undoable(way, held, joinedRecords(held, data, choices))));
-    const device = dispatch(takePart());
+    await dispatch(
+      runTransaction((held) => undoable(way, held, joinedRecords(held, data, choices))),
+    );
+    const device = dispatch(registerDevice());
     // Opening one's own invitation is no answer to it.
     const isAnswer = records.participants.selectOne(getState(), id)?.status === 'invited';
     if (isAnswer && !id.startsWith(device.id)) dispatch(records.participants.removed(id));

@@ -5,7 +5,8 @@ import { LIMITS } from '../../../config/limits';
 import { identityOf } from '../../../domain/calendar/calendarLinks';
 import { readRecord } from '../../../domain/records/recordTypes';
 import { byArrival } from '../../../domain/sharing/participants';
-import { bySharedType, SHARED_TYPES, sharedPart } from '../../../domain/sharing/sharedData';
+import { bySharedType, SHARED_TYPES } from '../../../domain/records/everything';
+import { sharedPart } from '../../../domain/sharing/sharedData';
 import { versionsOf } from '../../../domain/sharing/syncDigest';
 import { lineProblem, tidy } from '../../../utils/text';
 import { records } from '../../records';
@@ -46,14 +47,14 @@ export const selectSharing = (state) => records.sharing.selectOne(state, 'sharin
 export const sharingChanged = records.sharing.saved;
 
 /** The records of the shared types as this device holds them, by type. */
-export const selectHeld = createSelector(
+export const selectSharedRecords = createSelector(
   SHARED_TYPES.map((type) => records[type].selectWithDeleted),
   (...lists) => bySharedType((type) => lists[SHARED_TYPES.indexOf(type)]),
 );
 
-export const selectSharedData = createSelector(selectHeld, sharedPart);
+export const selectSharedData = createSelector(selectSharedRecords, sharedPart);
 
-export const selectVersions = createSelector(selectHeld, versionsOf);
+export const selectVersions = createSelector(selectSharedRecords, versionsOf);
 
 export const selectParticipants = createSelector(records.participants.selectAll, (participants) =>
   [...participants].sort(byArrival),
@@ -88,7 +89,7 @@ export const identifyDevice = () => (dispatch, getState) => {
 };
 
 /** Puts this device among the participants, unless it is there. Returns its record. */
-export const takePart = () => (dispatch, getState) => {
+export const registerDevice = () => (dispatch, getState) => {
   const id = dispatch(identifyDevice());
   if (!records.participants.selectOne(getState(), id)) {
     const since = new Date().toISOString();
@@ -101,7 +102,7 @@ export const takePart = () => (dispatch, getState) => {
 export const renameDevice = (name) => (dispatch) => {
   const problem = lineProblem('The name', name, LIMITS.familyName);
   if (problem) throw new Error(problem);
-  dispatch(records.participants.saved({ id: dispatch(takePart()).id, name: tidy(name) }));
+  dispatch(records.participants.saved({ id: dispatch(registerDevice()).id, name: tidy(name) }));
 };
 
 export const startSync = (calendar) => (dispatch, getState) => {

@@ -2,8 +2,8 @@ import { instantOf, shiftDay } from '../../utils/days';
 import { counted } from '../../utils/text';
 import { endsBefore } from '../calendar/series';
 import { oldestSyncedDay } from '../sharing/syncDigest';
-import { singleOf } from './everything';
-import { describeContents } from './familyFiles';
+import { singleOf } from '../records/everything';
+import { describeContents } from '../records/familyFiles';
 
 /**
  * What clearing everything before `day` removes, by type. A series that goes on stays, and so do

@@ -1,14 +1,13 @@
-// The way back from a whole change: a "merge", a "replace", a "restore" or the "sample".
+// A snapshot is what Undo keeps from before a "merge", a "replace", a "restore" or the "sample".
+import { isSame } from '../../utils/collections';
 import { shownCalendarIdsOf } from '../calendar/calendarLinks';
-import { bySharedType, living } from '../sharing/sharedData';
-import { resumeSharing } from '../sharing/syncChannel';
-import { familyOf, singleOf, withEventsOwed } from './everything';
+import { bySharedType, familyOf, living, singleOf, withEventsOwed } from './everything';
 import { readRecord } from './recordTypes';
 
 /** The app makes records of these types by itself, so they alone are not worth going back to. */
 const SET_UP_TYPES = ['settings', 'sharing', 'calendars'];
 
-/** The whole change that writes these records, with an Undo if they take the place of anything. */
+/** The transaction that writes these records, with an Undo if they take the place of anything. */
 export function undoable(way, held, records) {
   const isWorthKeeping = (type) => !SET_UP_TYPES.includes(type) && held[type].length > 0;
   if (!Object.keys(records).some(isWorthKeeping)) return { records };
@@ -43,6 +42,18 @@ function builtInWithRemovedOf(kept, held) {
     events: entries('events'),
     reminders: entries('reminders'),
   };
+}
+
+/**
+ * The sharing settings after going back from `current` to those that were `kept`. A channel that
+ * was chosen in between is left first, so that this device's carriers go from it.
+ */
+function resumeSharing(current, kept) {
+  if (!current.channel) return { ...kept, lastMessageNumber: current.lastMessageNumber };
+  const wanted = kept.isStopping ? kept.nextChannel : kept.channel;
+  const isStopping = !isSame(current.channel, wanted);
+  const { isJoining, heardAt } = kept;
+  return { ...current, isJoining, heardAt, isStopping, nextChannel: isStopping ? wanted : null };
 }
 
 /** The records that lead back from what is `held` to what was `kept` before the last change. */

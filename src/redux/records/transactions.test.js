@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { dinner, invitationText, RIVERS } from '../../../test/invitations';
 import { list, recipe, reminder } from '../../../test/kitchen';
 import { createPhone, formFamily, goOnline } from '../../../test/phones';
-import { readCopy, writeCopy } from '../../domain/records/savedCopy';
+import { readBackup, writeBackup } from '../../domain/backup/backupFile';
 import { readInvitation } from '../../domain/sharing/invitation';
 
 const tester = createPhone('ios', 'at-tester');
@@ -11,8 +11,8 @@ const phone = createPhone('android', 'at-phone');
 const river = createPhone('ios', 'at-river');
 
 const invitation = readInvitation(invitationText({ mealPlan: [dinner(17, 'Fish')] }));
-const copy = readCopy(
-  writeCopy(
+const copy = readBackup(
+  writeBackup(
     { ...RIVERS, calendars: [list('groceries', 'Market')], reminders: [reminder('Figs')] },
     { deviceId: 'none', now: 0 },
   ),
@@ -22,8 +22,8 @@ const accepting = (way) => phone.acceptInvitation(invitation, { way, namesakes: 
 const CHANGES = {
   merge: () => accepting('merge'),
   replace: () => accepting('replace'),
-  restore: () => phone.restoreCopy(copy),
-  undo: () => phone.undoWholeChange(),
+  restore: () => phone.restoreBackup(copy),
+  undo: () => phone.restoreSnapshot(),
 };
 
 /** The names of all that a phone shows. */
@@ -149,7 +149,7 @@ test('while a change cannot be rolled back, the old family shows and nothing is 
 
 test('after an Undo the phone leaves the other family’s calendar and syncs with its own', async () => {
   await prepare('undo');
-  await phone.run(phone.undoWholeChange());
+  await phone.run(phone.restoreSnapshot());
   await tester.run(tester.saveMember({ id: 'ana', name: 'Anna' }));
   await goOnline([tester, phone]);
   expect(phone.select(phone.selectMembers)[0].name).toBe('Anna');

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { describeOld, recordsBefore, suggestedDay } from '../../domain/records/clearing';
+import { describeOld, recordsBefore, suggestedDay } from '../../domain/backup/clearing';
 import { useAsk, useToast } from '../../hooks/useFeedback';
 import { useSubmit } from '../../hooks/useSubmit';
 import { readEverything } from '../../redux/records/everything';
 import { selectToday } from '../../redux/slices/clock/clockSlice';
-import { clearBefore, saveCopy } from '../../redux/slices/records/copies';
+import { clearBefore, saveBackup } from '../../redux/slices/backup/backups';
 import { listed } from '../../utils/text';
 
 const WAS_IT_SAVED = {
@@ -40,9 +40,9 @@ export function useClearing() {
 
   const clear = () =>
     submit(async () => {
-      const copied = await dispatch(saveCopy());
+      const backedUp = await dispatch(saveBackup());
       if (!(await ask(WAS_IT_SAVED))) return;
-      await dispatch(clearBefore(day, copied));
+      await dispatch(clearBefore(day, backedUp));
       toast(`Cleared ${old}.`);
       navigation.goBack();
     });

@@ -1,16 +1,16 @@
 import { useSelector } from 'react-redux';
 import { useAsk, useAttempt } from '../../hooks/useFeedback';
-import { forgetReplacedFamily, selectReplacedFamily } from '../../redux/slices/records/undo';
+import { deleteSnapshot, selectSnapshot } from '../../redux/slices/snapshot/snapshot';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Label from '../common/Label';
 import Row from '../common/Row';
 import UndoChangeButton from './UndoChangeButton';
 
-const ReplacedFamily = () => {
+const SnapshotCard = () => {
   const attempt = useAttempt();
   const ask = useAsk();
-  const replaced = useSelector(selectReplacedFamily);
+  const replaced = useSelector(selectSnapshot);
   if (!replaced) return null;
 
   async function forget() {
@@ -19,7 +19,7 @@ const ReplacedFamily = () => {
       message: `The ${replaced.way} can then no longer be undone.`,
       choices: [{ label: 'Delete', kind: 'danger' }],
     });
-    if (isSure) attempt(forgetReplacedFamily());
+    if (isSure) attempt(deleteSnapshot());
   }
 
   return (
@@ -35,4 +35,4 @@ const ReplacedFamily = () => {
   );
 };
 
-export default ReplacedFamily;
+export default SnapshotCard;

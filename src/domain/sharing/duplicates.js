@@ -1,6 +1,6 @@
 // Two families that merge may each have entered the same task, recipe or favourite.
 import { comparable } from '../../utils/text';
-import { living } from './sharedData';
+import { living } from '../records/everything';
 
 /** What two records must agree on to be one. Recipes that share only their name are two. */
 const ESSENTIALS = {
@@ -16,15 +16,15 @@ const ESSENTIALS = {
 };
 
 /** A Map from the id of each `own` record that the `invited` family has too, to its id there. */
-export function findTwins(own, invited, aliases) {
-  const twins = new Map();
+export function findDuplicates(own, invited, aliases) {
+  const duplicates = new Map();
   for (const [type, essentialsOf] of Object.entries(ESSENTIALS)) {
     const keyOf = (record) => JSON.stringify(essentialsOf(record, aliases));
     const invitedIds = new Map(living(invited[type]).map((record) => [keyOf(record), record.id]));
     for (const record of living(own[type])) {
       const id = invitedIds.get(keyOf(record));
-      if (id && id !== record.id) twins.set(record.id, id);
+      if (id && id !== record.id) duplicates.set(record.id, id);
     }
   }
-  return twins;
+  return duplicates;
 }

@@ -3,7 +3,7 @@ import { useStore } from 'react-redux';
 import { useAsk, useToast } from '../../hooks/useFeedback';
 import { useSubmit } from '../../hooks/useSubmit';
 import { selectStage } from '../../redux/slices/onboarding/onboarding';
-import { selectReplacedFamily } from '../../redux/slices/records/undo';
+import { selectSnapshot } from '../../redux/slices/snapshot/snapshot';
 
 const dropQuestion = ({ name, way }) => ({
   title: `Delete the copy of ${name}?`,
@@ -11,8 +11,8 @@ const dropQuestion = ({ name, way }) => ({
   choices: [{ label: 'Delete and continue', kind: 'danger' }],
 });
 
-/** For a sheet that makes a whole change: `confirm(action, message)` makes it, and closes. */
-export function useWholeChange() {
+/** For a sheet that merges, replaces or restores: `confirm(action, message)` does so, and closes. */
+export function useFamilyChange() {
   const { dispatch, getState } = useStore();
   const navigation = useNavigation();
   const ask = useAsk();
@@ -22,7 +22,7 @@ export function useWholeChange() {
   const confirm = (action, message) =>
     submit(async () => {
       // A family that was merged lives on, so only its Undo is lost.
-      const replaced = selectReplacedFamily(getState());
+      const replaced = selectSnapshot(getState());
       if (replaced && replaced.way !== 'merge' && !(await ask(dropQuestion(replaced)))) return;
 
       const stage = selectStage(getState());

@@ -1,7 +1,7 @@
-// A whole change replaces several record types, all or none. Their values are first copied to a
+// A transaction replaces several record types, all or none. Their values are first copied to a
 // snapshot, `{ id, types }`, which is then marked as pending. While that mark stands the snapshot
 // is what counts: reads come from it, and `recover` puts it back. Removing the mark is the one
-// write that makes the change.
+// write that commits the transaction.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nanoid } from '@reduxjs/toolkit';
 import { inOneTab } from './tabs';
@@ -32,7 +32,7 @@ async function readPending() {
   return { id, types };
 }
 
-export const hasPendingChange = async () => (await readPending()) !== null;
+export const hasPendingTransaction = async () => (await readPending()) !== null;
 
 export async function keyToRead(type) {
   const pending = await readPending();
@@ -87,7 +87,7 @@ async function planWrite(type, records) {
  * snapshot stays, under a `replacedFamily` record with those fields. Call `recover` afterwards,
  * whether it worked or not.
  */
-export const writeWhole = (recordsByType, undo) =>
+export const writeTransaction = (recordsByType, undo) =>
   exclusively(async () => {
     await rollBack();
     const id = nanoid(8);

@@ -1,17 +1,16 @@
-// What a saved copy becomes on this device, where its links may lead to other calendars and lists.
+// What a backup becomes on this device, where its links may lead to other calendars and lists.
 import { linkedCalendarIds, shownCalendarIdsOf } from '../calendar/calendarLinks';
 import { mergeData } from '../sharing/merge';
-import { living } from '../sharing/sharedData';
-import { familyOf, isSameFamily, singleOf, withEventsOwed } from './everything';
+import { familyOf, isSameFamily, living, singleOf, withEventsOwed } from '../records/everything';
 
-/** The copy with only the links that `keepsCalendar(id)` and `keepsList(id)` allow. */
-function withLinks(copy, keepsCalendar, keepsList) {
-  const settings = singleOf(copy, 'settings');
-  const family = familyOf(copy);
+/** The backup with only the links that `keepsCalendar(id)` and `keepsList(id)` allow. */
+function withLinks(backup, keepsCalendar, keepsList) {
+  const settings = singleOf(backup, 'settings');
+  const family = familyOf(backup);
   return {
-    ...copy,
+    ...backup,
     family: [keepsCalendar(family.mealCalendarId) ? family : { ...family, mealCalendarId: null }],
-    members: copy.members.map((member) =>
+    members: backup.members.map((member) =>
       member.deleted
         ? member
         : { ...member, calendarIds: member.calendarIds.filter(keepsCalendar) },
@@ -19,7 +18,7 @@ function withLinks(copy, keepsCalendar, keepsList) {
     settings: [
       {
         ...settings,
-        shownCalendarIds: shownCalendarIdsOf(settings, living(copy.members), family).filter(
+        shownCalendarIds: shownCalendarIdsOf(settings, living(backup.members), family).filter(
           keepsCalendar,
         ),
         linkedListIds: settings.linkedListIds.filter(keepsList),
@@ -45,35 +44,35 @@ function awaitingConfirmation(records, held) {
   };
 }
 
-/** Android numbers events on each device anew, so a copy's number may be another event's here. */
-function tagsFor(held, copy) {
+/** Android numbers events on each device anew, so a backup's number may be another event's here. */
+function tagsFor(held, backup) {
   const isNumbered = ({ eventId }) => /^\d+$/.test(eventId);
   return [
-    ...copy.eventTags.filter((tag) => !isNumbered(tag)),
+    ...backup.eventTags.filter((tag) => !isNumbered(tag)),
     ...held.eventTags.filter(isNumbered),
   ];
 }
 
-/** The records that restore a copy. `isBuiltIn(kind)` says which store this device uses. */
-export function restoredRecords(held, copy, isBuiltIn) {
-  const isInCopy = (id) => copy.calendars.some((calendar) => calendar.id === id);
+/** The records that restore a backup. `isBuiltIn(kind)` says which store this device uses. */
+export function restoredRecords(held, backup, isBuiltIn) {
+  const isInBackup = (id) => backup.calendars.some((calendar) => calendar.id === id);
   const isLinkedHere = (id) => singleOf(held, 'settings').linkedListIds.includes(id);
   const linked = withLinks(
-    copy,
-    (id) => isInCopy(id) === isBuiltIn('event'),
-    isBuiltIn('reminder') ? isInCopy : isLinkedHere,
+    backup,
+    (id) => isInBackup(id) === isBuiltIn('event'),
+    isBuiltIn('reminder') ? isInBackup : isLinkedHere,
   );
   const records = isBuiltIn('event') ? linked : awaitingConfirmation(linked, held);
 
   const links = linksOf(records);
   const { knownCalendars } = singleOf(records, 'settings');
   const isJoining = links.length === 0 || links.some((id) => knownCalendars[id] === null);
-  const staying = isSameFamily(held, copy) ? held.participants : [];
+  const staying = isSameFamily(held, backup) ? held.participants : [];
   return {
     ...records,
-    participants: mergeData({ participants: [...copy.participants, ...staying] }).participants,
+    participants: mergeData({ participants: [...backup.participants, ...staying] }).participants,
     sharing: [{ ...singleOf(held, 'sharing'), isJoining, isRestored: true }],
-    eventTags: tagsFor(held, copy),
+    eventTags: tagsFor(held, backup),
     deletedItems: [],
   };
 }

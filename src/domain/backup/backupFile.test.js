@@ -2,11 +2,12 @@ import { invitationText } from '../../../test/invitations';
 import { recordsIn } from '../../../test/released';
 import browser from '../../../test/released/browser.json';
 import { readInvitation } from '../sharing/invitation';
-import { readCopy, writeCopy } from './savedCopy';
+import { readBackup, writeBackup } from './backupFile';
 
 const everything = recordsIn(browser);
 const now = Date.parse('2027-06-15T09:00');
-const textWith = (records) => writeCopy({ ...everything, ...records }, { deviceId: 'other', now });
+const textWith = (records) =>
+  writeBackup({ ...everything, ...records }, { deviceId: 'other', now });
 const text = textWith();
 
 test.each([
@@ -17,7 +18,7 @@ test.each([
     `${JSON.stringify(JSON.parse(text), null, 2)}\n`.replaceAll('\n', '\r\n'),
   ],
 ])('a copy opens whole %s', (name, saved) => {
-  expect(readCopy(saved)).toMatchObject({ savedAt: now, records: everything });
+  expect(readBackup(saved)).toMatchObject({ savedAt: now, records: everything });
 });
 
 test.each([
@@ -31,7 +32,7 @@ test.each([
   [textWith({ reminders: {} }), 'shopping lists cannot be read'],
   [textWith({ events: [{ ...everything.events[0], endDate: 'soon' }] }), 'entry 1 of its events'],
 ])('faulty copy %# is refused with its cause', (faulty, cause) => {
-  expect(() => readCopy(faulty)).toThrow(cause);
+  expect(() => readBackup(faulty)).toThrow(cause);
 });
 
 test('a copy that is opened as an invitation says where it belongs', () => {

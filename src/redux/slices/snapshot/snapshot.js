@@ -3,17 +3,16 @@ import { readSnapshot, recover } from '../../../api/storage';
 import { rangesAround } from '../../../domain/meals/mealEvents';
 import { mealEventsById } from '../../../domain/meals/plan';
 import { familyOf, mealsNotIn } from '../../../domain/records/everything';
-import { recordsKeptInline, undoneRecords } from '../../../domain/records/undoing';
+import { recordsKeptInline, undoneRecords } from '../../../domain/records/snapshots';
 import { records } from '../../records';
-import { changeWhole, whenSaved } from '../../records/persistence';
+import { runTransaction, whenSaved } from '../../records/persistence';
 import { saveRequested } from '../../records/storageSlice';
 import { forgetEvents, selectMealCalendar } from '../meals/mealsSlice';
 
-/** `{ name, way }` of the last whole change, while it can be undone. */
-export const selectReplacedFamily = (state) =>
-  records.replacedFamily.selectOne(state, 'replacedFamily');
+/** `{ name, way }` of the last merge, replace or restore, while it can be undone. */
+export const selectSnapshot = (state) => records.replacedFamily.selectOne(state, 'replacedFamily');
 
-export const forgetReplacedFamily = () => async (dispatch) => {
+export const deleteSnapshot = () => async (dispatch) => {
   dispatch(records.replacedFamily.removed('replacedFamily'));
   await dispatch(whenSaved());
   await recover();
@@ -44,9 +43,9 @@ const withdrawMeals = (calendarId, meals) => async (dispatch) => {
 };
 
 /** Goes back to before the last merge, replace or restore. */
-export const undoWholeChange = () => (dispatch, getState) =>
+export const restoreSnapshot = () => (dispatch, getState) =>
   dispatch(
-    changeWhole(async (held) => {
+    runTransaction(async (held) => {
       const kept = await readKept(held);
       const mealCalendar = selectMealCalendar(getState());
       if (mealCalendar && mealCalendar.id === familyOf(kept)?.mealCalendarId) {
