@@ -114,6 +114,7 @@ export const FAMILY_TYPES = {
       linkedCalendarIds: [optional(listOf(text))],
       untickedCalendarIds: [optional(listOf(text))],
       linkedListIds: [listOf(text), []],
+      chosenListId: [orNull(text), null],
       knownCalendars: [isObject, {}],
       mealCalendarChosenAt: [orNull(instant), null],
       formerMealCalendars: [isObject, {}],
