@@ -1,5 +1,3 @@
-import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
 import Button from '../components/common/Button';
 import CheckRow from '../components/common/CheckRow';
 import Icon from '../components/common/Icon';
@@ -8,54 +6,33 @@ import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
 import AddIngredientsButton from '../components/meals/AddIngredientsButton';
-import { useMealActions } from '../components/meals/useMealActions';
-import { mealTextProblem, slotById } from '../domain/meals/plan';
-import { searchRecipes } from '../domain/meals/recipes';
-import { useForm } from '../hooks/useForm';
-import { selectMeal } from '../redux/slices/meals/mealSelectors';
-import { selectRecipe, selectRecipes } from '../redux/slices/meals/recipes';
+import { useMealForm } from '../components/meals/useMealForm';
+import { slotById } from '../domain/meals/plan';
 import { formatDay } from '../utils/format';
 
 const STAR = <Icon name="star" tone="accent" />;
 
 const MealEditorScreen = ({ route, navigation }) => {
   const { date, slot } = route.params;
-  const actions = useMealActions(date, slot);
-  const meal = useSelector((state) => selectMeal(state, date, slot));
-  const form = useForm(
-    { text: meal?.title ?? '', recipeId: meal?.recipeId ?? null },
-    ({ text }) => ({
-      text: mealTextProblem(text),
-    }),
-  );
-  const { values } = form;
-  const recipe = useSelector((state) => selectRecipe(state, values.recipeId));
-  const recipes = useSelector(selectRecipes);
-  const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchRecipes(recipes, query), [recipes, query]);
-
-  const save = () => form.saveWith(() => actions.plan(values));
-  const clear = () => form.finishWith(actions.clear);
+  const form = useMealForm(date, slot);
+  const { recipe, hasRecipes } = form;
   const showRecipe = () => navigation.navigate('Recipe', { recipeId: recipe.id });
-
-  function type(text) {
-    form.change({ text, recipeId: null });
-    setQuery(text);
-  }
 
   const header = (
     <>
       <TextField
         label="Meal"
-        hint={recipes.length > 0 ? 'Type anything, or choose a recipe below.' : undefined}
-        value={values.text}
-        problem={form.problems.text}
-        onChangeText={type}
-        onSubmitEditing={save}
+        hint={hasRecipes ? 'Type anything, or choose a recipe below.' : undefined}
+        value={form.text}
+        problem={form.problem}
+        onChangeText={form.type}
+        onSubmitEditing={form.save}
       />
       <Row wrap>
-        {meal && <Button kind="warning" icon="trash-outline" label="Clear meal" onPress={clear} />}
-        {recipes.length > 0 && (
+        {form.isPlanned && (
+          <Button kind="warning" icon="trash-outline" label="Clear meal" onPress={form.clear} />
+        )}
+        {hasRecipes && (
           <>
             <Button
               icon="book-outline"
@@ -73,20 +50,19 @@ const MealEditorScreen = ({ route, navigation }) => {
   return (
     <Sheet
       title={`${slotById(slot).label}, ${formatDay(date, 'EEE d MMM')}`}
-      action={{ label: 'Save', onPress: save }}
+      action={{ label: 'Save', onPress: form.save }}
       error={form.error}
       scrolls={false}
     >
       <ListArea
         header={header}
-        data={matches}
-        extraData={values.recipeId}
-        renderItem={({ item: { id, name, favorite } }) => (
+        data={form.matches}
+        renderItem={({ item }) => (
           <CheckRow
-            label={name}
-            trailing={favorite ? STAR : null}
-            checked={id === values.recipeId}
-            onChange={(is) => form.change({ text: is ? name : query, recipeId: is ? id : null })}
+            label={item.name}
+            trailing={item.favorite ? STAR : null}
+            checked={item.id === recipe?.id}
+            onChange={(isChecked) => form.choose(isChecked ? item : null)}
           />
         )}
       />

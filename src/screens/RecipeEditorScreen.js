@@ -1,32 +1,77 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../components/common/Button';
+import Field from '../components/common/Field';
+import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
 import SwitchRow from '../components/common/SwitchRow';
 import TextField from '../components/common/TextField';
-import IngredientFields from '../components/meals/IngredientFields';
-import {
-  findRecipeProblems,
-  fromRecipeForm,
-  NEW_RECIPE,
-  toRecipeForm,
-} from '../domain/meals/recipes';
-import { useForm } from '../hooks/useForm';
-import { saveRecipe, selectRecipe } from '../redux/slices/meals/recipes';
-import { changedFields } from '../utils/collections';
+import { useRecipeForm } from '../components/meals/useRecipeForm';
+import { LIMITS } from '../config/limits';
+import { BLANK_INGREDIENT, TOO_MANY_INGREDIENTS } from '../domain/meals/recipes';
 
-const HAS_PROBLEMS = { message: 'Not saved. Check the fields marked in red.' };
+/** A line for each ingredient. `problems` has a message at the index of each faulty one. */
+const IngredientFields = ({ ingredients, problems, onChange }) => {
+  const [wasAddPressed, setWasAddPressed] = useState(false);
+  const [isRefused, setIsRefused] = useState(false);
+
+  const change = (index, fields) =>
+    onChange(ingredients.map((one, at) => (at === index ? { ...one, ...fields } : one)));
+
+  function add() {
+    const isFull = ingredients.length >= LIMITS.ingredients;
+    setIsRefused(isFull);
+    setWasAddPressed(true);
+    if (!isFull) onChange([...ingredients, BLANK_INGREDIENT]);
+  }
+
+  function remove(index) {
+    setIsRefused(false);
+    onChange(ingredients.filter((one, at) => at !== index));
+  }
+
+  return (
+    <Field label="Ingredients" problem={isRefused ? TOO_MANY_INGREDIENTS : undefined}>
+      {ingredients.map(({ name, qty }, index) => (
+        <Field key={index} problem={problems?.[index]}>
+          <Row>
+            <TextField
+              hideLabel
+              label={`Ingredient ${index + 1}`}
+              autoFocus={wasAddPressed}
+              value={name}
+              onChangeText={(text) => change(index, { name: text })}
+              style={styles.name}
+            />
+            <TextField
+              hideLabel
+              label={`Amount ${index + 1}`}
+              placeholder="Amount"
+              value={qty}
+              onChangeText={(text) => change(index, { qty: text })}
+              onSubmitEditing={index === ingredients.length - 1 ? add : undefined}
+              blurOnSubmit={false}
+              style={styles.amount}
+            />
+            <Button
+              iconOnly
+              kind="plain"
+              icon="remove-circle-outline"
+              label={`Remove ingredient ${index + 1}`}
+              onPress={() => remove(index)}
+            />
+          </Row>
+        </Field>
+      ))}
+      <Button icon="add" label="Add ingredient" onPress={add} style={styles.add} />
+    </Field>
+  );
+};
 
 const RecipeEditorScreen = ({ route }) => {
   const id = route.params?.recipeId;
-  const dispatch = useDispatch();
-  const recipe = useSelector((state) => selectRecipe(state, id));
-  const form = useForm(toRecipeForm(recipe ?? NEW_RECIPE), findRecipeProblems);
+  const form = useRecipeForm(id);
   const { values, problems } = form;
-
-  const save = () =>
-    form.saveWith(() => {
-      const before = recipe ? fromRecipeForm(form.initial) : {};
-      dispatch(saveRecipe({ id, ...changedFields(before, fromRecipeForm(values)) }));
-    });
 
   const textField = (name) => ({
     value: values[name],
@@ -37,9 +82,8 @@ const RecipeEditorScreen = ({ route }) => {
   return (
     <Sheet
       title={id ? 'Edit recipe' : 'New recipe'}
-      action={{ label: 'Save', onPress: save }}
-      // The faulty field may be far out of view.
-      error={Object.values(problems).some(Boolean) ? HAS_PROBLEMS : form.error}
+      action={{ label: 'Save', onPress: form.save }}
+      error={form.error}
     >
       <TextField label="Name" autoFocus={!id} {...textField('name')} />
       <TextField label="Servings" inputMode="numeric" {...textField('servings')} />
@@ -57,5 +101,11 @@ const RecipeEditorScreen = ({ route }) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  name: { flex: 5 },
+  amount: { flex: 3 },
+  add: { alignSelf: 'flex-start' },
+});
 
 export default RecipeEditorScreen;

@@ -1,18 +1,45 @@
-import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import EmptyState from '../components/common/EmptyState';
 import ListArea from '../components/common/ListArea';
+import ListRow from '../components/common/ListRow';
+import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
+import Star from '../components/common/Star';
 import TextField from '../components/common/TextField';
-import RecipeRow from '../components/meals/RecipeRow';
-import { searchRecipes } from '../domain/meals/recipes';
-import { selectRecipes } from '../redux/slices/meals/recipes';
+import { SPACE } from '../config/theme';
+import { describeRecipe, searchRecipes } from '../domain/meals/recipes';
+import { saveRecipe, selectRecipes } from '../redux/slices/meals/recipes';
 
 const NO_RECIPES = {
   title: 'No recipes yet',
   message: 'Save one to plan it as a meal and send its ingredients to the shopping list.',
 };
 const NO_MATCH = { title: 'No recipe by that name', message: 'Try a shorter word.' };
+
+const RecipeRow = memo(function RecipeRow({ recipe }) {
+  const dispatch = useDispatch();
+  const { navigate } = useNavigation();
+  const { id, name, favorite } = recipe;
+  return (
+    <Row>
+      <ListRow
+        label={name}
+        detail={describeRecipe(recipe)}
+        trailing={null}
+        onPress={() => navigate('Recipe', { recipeId: id })}
+        style={styles.row}
+      />
+      <Star
+        name={name}
+        isStarred={favorite}
+        onPress={() => dispatch(saveRecipe({ id, favorite: !favorite }))}
+      />
+    </Row>
+  );
+});
 
 const drawRecipe = ({ item }) => <RecipeRow recipe={item} />;
 
@@ -42,5 +69,9 @@ const RecipesScreen = ({ navigation }) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { flex: 1, paddingVertical: SPACE.s },
+});
 
 export default RecipesScreen;

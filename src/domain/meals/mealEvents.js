@@ -1,5 +1,5 @@
-// How a calendar is brought in line with the plan. Several devices may do so to one calendar, each
-// with its own plan, so every rule here has to leave them nothing to undo of each other's work.
+// Decides which writes bring a calendar in line with the plan. Several devices may write to one
+// calendar, each from its own plan, so the rules must never make them undo each other's writes.
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { MEAL_MINUTES } from '../../config/meals';
@@ -10,15 +10,15 @@ import { dateOfMeal, mealNotes, slotById } from './plan';
 /** How far from its day an event is looked for, in case it was moved in a calendar app. */
 const DAYS_AROUND = 7;
 
-/** How long a change to a past day keeps being tried. */
-const DAYS_TRIED = 14;
+/** For how many days the write of a past meal is retried. */
+const RETRY_DAYS = 14;
 
 /**
  * Makes the test for the plan's records that a calendar should reflect: those from today on, and
  * those of past days that changed lately, after the calendar was chosen at `chosenAt`.
  */
 export function isDue(today, chosenAt) {
-  const since = Math.max(instantOf(shiftDay(today, -DAYS_TRIED)), Date.parse(chosenAt) || 0);
+  const since = Math.max(instantOf(shiftDay(today, -RETRY_DAYS)), Date.parse(chosenAt) || 0);
   return (record) =>
     (dateOfMeal(record) >= today || Date.parse(record.updatedAt) >= since) &&
     isValid(parseISO(dateOfMeal(record)));
@@ -43,7 +43,7 @@ export function mealEventDetails(meal, token, text = '') {
   };
 }
 
-/** Every device keeps the twin with the highest token. If two have it, all are replaced. */
+/** Of a slot's duplicate events, every device keeps the one with the highest token. A tie keeps none. */
 function chooseKept(events) {
   const [first, second] = [...events].sort((a, b) => (a.token < b.token ? 1 : -1));
   return first.token === second?.token ? undefined : first;
@@ -55,17 +55,17 @@ const isOutdated = (event, meal) =>
   (!meal.isPast && event.version < meal.version && event.title !== meal.title);
 
 /**
- * What to do about a planned meal, given its slot's events: `create` one, or have the `kept` one
- * and maybe `update` it, and delete the `unwanted`.
+ * The writes for a planned meal, given its slot's events: whether to `create` one, which one is
+ * `kept` and whether to `update` it, and those `toDelete`.
  */
 export function reconcile(meal, events = []) {
   const newer = events.find((event) => event.version > meal.version);
-  if (newer) return { kept: newer, unwanted: [] };
-  if (meal.title === null) return { unwanted: events };
-  // A meal that had its event and lost it was cleared by somebody whose plan has yet to arrive.
-  if (events.length === 0) return { create: meal.eventId === null, unwanted: [] };
+  if (newer) return { kept: newer, toDelete: [] };
+  if (meal.title === null) return { toDelete: events };
+  // If its event has gone, another device cleared the meal and its plan has not arrived yet.
+  if (events.length === 0) return { create: meal.eventId === null, toDelete: [] };
 
   const kept = chooseKept(events);
-  const unwanted = events.filter((event) => event !== kept);
-  return kept ? { kept, update: isOutdated(kept, meal), unwanted } : { create: true, unwanted };
+  const toDelete = events.filter((event) => event !== kept);
+  return kept ? { kept, update: isOutdated(kept, meal), toDelete } : { create: true, toDelete };
 }

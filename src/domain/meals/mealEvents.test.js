@@ -26,12 +26,12 @@ function share(meals) {
     const seen = eventsOf(world.entries);
     for (const index of indexes) {
       const meal = meals[index];
-      const { create, kept, update, unwanted } = reconcile(meal, seen);
+      const { create, kept, update, toDelete } = reconcile(meal, seen);
       const id = create ? `t${((world.writes += 1) * 7) % 101}` : kept?.entry.id;
       if (create) world.entries.push({ id, ...mealEventDetails(meal, id) });
-      world.writes += unwanted.length + (update ? 1 : 0);
+      world.writes += toDelete.length + (update ? 1 : 0);
       world.entries = world.entries
-        .filter((one) => !unwanted.some(({ entry }) => entry.id === one.id))
+        .filter((one) => !toDelete.some(({ entry }) => entry.id === one.id))
         .map((one) => (update && one.id === id ? { id, ...mealEventDetails(meal, id) } : one));
       if (id && meal.title) meals[index] = { ...meal, eventId: id };
     }
@@ -77,7 +77,7 @@ test('every device keeps the same twin, whatever its ids and order', () => {
 test('twins that nothing tells apart are replaced, so that no two devices leave none', () => {
   const twin = { title: 'Soup', notes: '<p>[meal: 2027-06-15 dinner]</p>' };
   const twins = eventsOf([twin, twin]);
-  expect(reconcile(planned('Soup', 1), twins)).toEqual({ create: true, unwanted: twins });
+  expect(reconcile(planned('Soup', 1), twins)).toEqual({ create: true, toDelete: twins });
 });
 
 test('a later star does not put a recipe’s old name back on its event', () => {
@@ -90,7 +90,7 @@ test('a later star does not put a recipe’s old name back on its event', () => 
   const events = eventsOf([mealEventDetails(mealAfter({ name: 'Broth' }, 2000), 'a')]);
   expect(reconcile(mealAfter({ favorite: true }, 3000), events)).toEqual({
     kept: events[0],
-    unwanted: [],
+    toDelete: [],
   });
 });
 
@@ -98,5 +98,5 @@ test('a device in another time zone leaves the event where it is', () => {
   const meal = planned('Soup', 1);
   const events = eventsOf([mealEventDetails(meal, 'a')]);
   setTimeZone('Asia/Tokyo');
-  expect(reconcile(meal, events)).toMatchObject({ update: false, unwanted: [] });
+  expect(reconcile(meal, events)).toMatchObject({ update: false, toDelete: [] });
 });

@@ -1,6 +1,5 @@
-// A slot's meal is told by this device's plan and by the events that any device wrote for it.
-// Each carries a `version`, and versions compare as text: the plan's stamp, then that of the
-// recipe's name.
+// A slot's meal comes from this device's plan, or from an event that any device wrote for it.
+// The one with the later `version` wins: the plan's stamp, then the stamp of the recipe's name.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { LIMITS } from '../../config/limits';
 import { MEAL_SLOTS } from '../../config/meals';
@@ -8,40 +7,35 @@ import { groupBy } from '../../utils/collections';
 import { lineProblem } from '../../utils/text';
 import { UNTITLED } from '../calendar/events';
 import { joinMarker, splitMarker } from '../calendar/markers';
-import { readPart } from '../records/stampsByPart';
-
-const NEVER = new Date(0).toISOString();
+import { readPart, toStamp } from '../records/stampsByPart';
 
 export const mealIdOf = (date, slot) => `${date}:${slot}`;
 
-/** A cleared slot's record keeps nothing but its id to tell its date by. */
+/** Read from the id, since a cleared slot's record has no `date`. */
 export const dateOfMeal = ({ id }) => id.slice(0, 10);
 
 export const slotById = (id) => MEAL_SLOTS.find((slot) => slot.id === id);
 
 export const mealTextProblem = (text) => lineProblem('The meal', text, LIMITS.title);
 
-function toStamp(text) {
-  const time = /^\d{4}-/.test(text) ? Date.parse(text) : NaN;
-  return Number.isNaN(time) ? NEVER : new Date(time).toISOString();
-}
+/** A stamp in the one form that sorts as text. One that is missing or unreadable sorts first. */
+const normalStamp = (text) => toStamp((/^\d{4}-/.test(text) && Date.parse(text)) || 0);
 
 function versioned(planStamp, recipeStamp) {
-  const stamp = toStamp(planStamp);
-  return { stamp, version: `${stamp} ${toStamp(recipeStamp)}` };
+  const stamp = normalStamp(planStamp);
+  return { stamp, version: `${stamp} ${normalStamp(recipeStamp)}` };
 }
 
-/** A deleted recipe leaves its `lastName` where the plan has it under an earlier one. */
-function namingOf(recipe) {
+/** A recipe's name and when it was set. A deleted one has a `lastName` if the plan needs it. */
+function nameOf(recipe) {
   if (!recipe || recipe.deleted) return { name: recipe?.lastName, namedAt: recipe?.updatedAt };
-  const { time } = readPart('recipes', recipe, 'name');
-  return { name: recipe.name, namedAt: new Date(time).toISOString() };
+  return { name: recipe.name, namedAt: toStamp(readPart('recipes', recipe, 'name').time) };
 }
 
 /** The meal that a plan's record stands for. A cleared slot has no `title`. */
 export function toPlannedMeal(record, recipesById) {
   const recipe = recipesById.get(record.recipeId);
-  const { name, namedAt } = namingOf(recipe);
+  const { name, namedAt } = nameOf(recipe);
   return {
     id: record.id,
     date: dateOfMeal(record),
@@ -53,7 +47,7 @@ export function toPlannedMeal(record, recipesById) {
   };
 }
 
-/** The notes of a meal's event. `token` tells twins apart on every device, which ids cannot. */
+/** The notes of a meal's event. `token` tells duplicates apart, since ids differ between devices. */
 export const mealNotes = (text, { date, slot, version }, token) =>
   joinMarker(text, 'meal', `${date} ${slot} ${version} ${token}`);
 
@@ -70,7 +64,7 @@ function toMealEvent(entry) {
 export const mealEventsById = (entries) =>
   groupBy(entries.filter(isMealEntry).map(toMealEvent), (event) => event.id);
 
-/** What is known last of a slot: `planned`, unless an event is newer. Either can be absent. */
+/** A slot's newest meal: the `planned` one, or one of its events. Either can be absent. */
 export const latestMeal = (planned, events = []) =>
   events.reduce(
     (latest, event) => (!latest || event.version > latest.version ? event : latest),

@@ -1,5 +1,5 @@
-// The one way in which meals reach a calendar: it is compared with the plan, and put right.
-import { nanoid, weakMapMemoize } from '@reduxjs/toolkit';
+// Keeps the meal calendar in line with the plan. No other code writes a meal's event.
+import { createSelector, nanoid, weakMapMemoize } from '@reduxjs/toolkit';
 import { calendar } from '../../../api/calendar';
 import { identityOf } from '../../../domain/calendar/calendarLinks';
 import { splitMarker } from '../../../domain/calendar/markers';
@@ -8,21 +8,27 @@ import { mealEventsById, toPlannedMeal } from '../../../domain/meals/plan';
 import { coalesced } from '../../../utils/async';
 import { records } from '../../records';
 import { whenSaved } from '../../records/persistence';
-import { selectIsSettled } from '../../records/storageSlice';
+import { recordsLoaded, recordsReplaced } from '../../records/recordSlice';
+import { selectIsSettled, selectSaveError } from '../../records/storageSlice';
 import { checkAccess } from '../access/accessSlice';
 import { listCalendars, selectCalendars, selectIsUnticked } from '../calendar/calendarLinks';
 import { calendarReadRequested } from '../calendar/calendarSlice';
-import { selectToday } from '../clock/clockSlice';
+import { clockTicked, selectToday } from '../clock/clockSlice';
 import { selectFamily } from '../family/family';
-import { mealWriteFinished, selectMealCalendar, selectMealCalendarId } from './mealsSlice';
 import { selectSettings, settingsChanged } from '../settings/settings';
+import {
+  forgetEvents,
+  mealWriteFinished,
+  selectMealCalendar,
+  selectMealCalendarId,
+} from './mealsSlice';
 
 const TOKEN_LENGTH = 8;
 
 const selectFormerCalendars = (state) => selectSettings(state).formerMealCalendars;
 
-/** The id of the calendar that takes meals now. One that is unticked waits until it is ticked. */
-export function selectReceivingId(state) {
+/** The id of the calendar to write to, or null while it is unticked or the records are changing. */
+function selectTargetId(state) {
   const id = selectMealCalendarId(state);
   return selectIsSettled(state) && !selectIsUnticked(state, id) ? id : null;
 }
@@ -34,8 +40,8 @@ const selectDueMeals = (state) =>
     .map((record) => toPlannedMeal(record, records.recipes.selectMap(state)))
     .map((meal) => ({ ...meal, isPast: meal.date < selectToday(state) }));
 
-/** Carries out what `reconcile` decided. Resolves with the slot's entry, if it has one. */
-async function carryOut(calendarId, meal, { create, kept, update, unwanted }) {
+/** Makes the writes that `reconcile` asks for. Resolves with the slot's entry, if it has one. */
+async function writeMeal(calendarId, meal, { create, kept, update, toDelete }) {
   let entry = kept?.entry;
   if (create) {
     entry = await calendar.createEntry(calendarId, mealEventDetails(meal, nanoid(TOKEN_LENGTH)));
@@ -44,12 +50,12 @@ async function carryOut(calendarId, meal, { create, kept, update, unwanted }) {
       mealEventDetails(meal, kept.token, splitMarker(notes).text),
     );
   }
-  for (const event of unwanted) await calendar.deleteEntry(event.entry);
+  for (const event of toDelete) await calendar.deleteEntry(event.entry);
   return entry;
 }
 
-/** Notes a meal's event, unless the slot or the meal calendar changed while it was written. */
-const rememberEvent = (meal, entry) => (dispatch, getState) => {
+/** Stores the id of a meal's event, unless the slot or the meal calendar changed while it was written. */
+const storeEventId = (meal, entry) => (dispatch, getState) => {
   const record = records.mealPlan.selectOne(getState(), meal.id);
   const isCurrent =
     Date.parse(record?.updatedAt) === Date.parse(meal.stamp) &&
@@ -57,20 +63,20 @@ const rememberEvent = (meal, entry) => (dispatch, getState) => {
   if (isCurrent) dispatch(records.mealPlan.saved({ id: meal.id, calendarEventId: entry.id }));
 };
 
-/** Puts a calendar right for these meals. One that fails does not hold up the others. */
+/** Brings a calendar in line with these meals. One that fails does not hold up the others. */
 const writeMeals = (calendarId, meals) => async (dispatch, getState) => {
   const familyId = selectFamily(getState())?.id;
   const events = mealEventsById(await calendar.listEntries([calendarId], rangesAround(meals)));
   let hasWritten = false;
   let failure;
   for (const meal of meals) {
-    // The meals of a family that is being replaced are written no further.
+    // Stop if the family is being replaced.
     if (!selectIsSettled(getState()) || selectFamily(getState())?.id !== familyId) break;
     const steps = reconcile(meal, events.get(meal.id));
-    hasWritten ||= steps.create || steps.update || steps.unwanted.length > 0;
+    hasWritten ||= steps.create || steps.update || steps.toDelete.length > 0;
     try {
-      const entry = await carryOut(calendarId, meal, steps);
-      if (entry && entry.id !== meal.eventId) dispatch(rememberEvent(meal, entry));
+      const entry = await writeMeal(calendarId, meal, steps);
+      if (entry && entry.id !== meal.eventId) dispatch(storeEventId(meal, entry));
     } catch (error) {
       failure ??= error;
     }
@@ -86,7 +92,7 @@ const fillMealCalendar = () => (dispatch, getState) => {
   return dispatch(writeMeals(target.id, selectDueMeals(getState())));
 };
 
-/** Takes the meals from today on out of a former meal calendar. Once only: others may use it. */
+/** Removes upcoming meals from a former meal calendar. Only once, as other devices may still use it. */
 const emptyFormerCalendar = (id, identity) => async (dispatch, getState) => {
   const state = getState();
   const former = selectCalendars(state).find((one) => one.id === id && one.isWritable);
@@ -100,20 +106,22 @@ const emptyFormerCalendar = (id, identity) => async (dispatch, getState) => {
 };
 
 const writeAllMeals = () => async (dispatch, getState) => {
-  const formers = Object.entries(selectFormerCalendars(getState()));
-  const hasTarget = () => selectReceivingId(getState()) !== null;
-  if (formers.length === 0 && !(hasTarget() && selectDueMeals(getState()).length > 0)) return;
-  // No event tells of a plan that a restart would lose. The failed save has its own notice.
+  const formerCalendars = Object.entries(selectFormerCalendars(getState()));
+  const hasTarget = () => selectTargetId(getState()) !== null;
+  if (formerCalendars.length === 0 && !(hasTarget() && selectDueMeals(getState()).length > 0))
+    return;
+  // Write no event for a plan that could not be saved. The failed save has its own notice.
   if (!(await dispatch(whenSaved())) || !selectIsSettled(getState())) return;
 
   if (!(await dispatch(checkAccess('event')))) throw new Error('Calendar access is turned off.');
-  // Listed afresh, so that an id that has come to name another calendar is never written to.
+  // List the calendars again, in case the chosen id now belongs to another calendar.
   await dispatch(listCalendars());
   if (hasTarget()) await dispatch(fillMealCalendar());
-  for (const [id, identity] of formers) await dispatch(emptyFormerCalendar(id, identity));
+  for (const [id, identity] of formerCalendars) await dispatch(emptyFormerCalendar(id, identity));
 };
 
-const writerOf = weakMapMemoize((dispatch) =>
+/** One queue for each store, so that two updates never write at once. */
+const updaterOf = weakMapMemoize((dispatch) =>
   coalesced(async () => {
     const message = await dispatch(writeAllMeals()).then(
       () => null,
@@ -124,5 +132,34 @@ const writerOf = weakMapMemoize((dispatch) =>
   }),
 );
 
-/** Resolves with null, or with a message if the calendar could not be put right. */
-export const updateMealCalendar = () => (dispatch) => writerOf(dispatch)();
+/** Resolves with null, or with a message if the calendar could not be updated. */
+export const updateMealCalendar = () => (dispatch) => updaterOf(dispatch)();
+
+const selectUpdateInputs = createSelector(
+  [
+    records.mealPlan.selectMap,
+    records.recipes.selectMap,
+    selectTargetId,
+    selectCalendars,
+    selectSaveError,
+  ],
+  (...parts) => parts,
+);
+
+export function keepMealCalendar({ dispatch }, listen) {
+  // A meal that arrives by sharing needs an event, even if the slot's earlier event was deleted.
+  listen({
+    actionCreator: recordsReplaced,
+    effect(action, { getState, getOriginalState }) {
+      const before = records.mealPlan.selectMap(getOriginalState());
+      const isNew = ({ id, updatedAt }) => before.get(id)?.updatedAt !== updatedAt;
+      dispatch(forgetEvents(records.mealPlan.selectAll(getState()).filter(isNew)));
+    },
+  });
+  listen({
+    predicate: (action, state, previous) =>
+      clockTicked.match(action) ||
+      (!recordsLoaded.match(action) && selectUpdateInputs(state) !== selectUpdateInputs(previous)),
+    effect: () => dispatch(updateMealCalendar()),
+  });
+}

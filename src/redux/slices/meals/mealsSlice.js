@@ -34,14 +34,14 @@ export const selectMealCalendar = (state) =>
       !hasChangedIdentity(one, selectSettings(state).knownCalendars),
   );
 
-/** Outdoes the meal on screen, even one that only the event of a device with a fast clock tells of. */
+/** Stamps the change later than the shown meal, even if another device's clock is ahead. */
 const replaceMeal = (date, slot, fields) => (dispatch, getState) => {
   const shown = selectMeal(getState(), date, slot);
   const updatedAt = nextStamp(shown && { updatedAt: shown.stamp }, Date.now());
   dispatch(records.mealPlan.saved({ ...fields, id: mealIdOf(date, slot), updatedAt }));
 };
 
-/** Fills a slot. `text` is kept beside a recipe too, for the day when the recipe is gone. */
+/** Fills a slot. `text` is stored with a recipe too, and shows if the recipe is deleted. */
 export const planMeal =
   ({ date, slot, text, recipeId = null }) =>
   (dispatch, getState) => {
@@ -52,7 +52,7 @@ export const planMeal =
 
 export const clearMeal = (date, slot) => replaceMeal(date, slot, { deleted: true });
 
-/** Marks these records of the plan as being owed an event. */
+/** Clears the stored event ids of these meals, so that missing events are created again. */
 export const forgetEvents = (meals) =>
   records.mealPlan.saved(meals.map(({ id }) => ({ id, calendarEventId: null })));
 

@@ -20,6 +20,6 @@ export const deleteRecipe =
     const isPlannedByOldName = records.mealPlan
       .selectAll(getState())
       .some((meal) => meal.recipeId === id && meal.text !== name);
-    const trace = isPlannedByOldName ? { lastName: name } : {};
-    dispatch(records.recipes.saved({ id, deleted: true, ...trace }));
+    const kept = isPlannedByOldName ? { lastName: name } : {};
+    dispatch(records.recipes.saved({ id, deleted: true, ...kept }));
   };

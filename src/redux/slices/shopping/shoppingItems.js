@@ -2,22 +2,12 @@ import { createSelector, nanoid } from '@reduxjs/toolkit';
 import { assistant } from '../../../api/assistant';
 import { reminders } from '../../../api/reminders';
 import { combineDuplicates, openAmong, titleWithAmount } from '../../../domain/shopping/duplicates';
-import {
-  NO_CATEGORY,
-  toItem,
-  toReminderChanges,
-  toReminderDetails,
-} from '../../../domain/shopping/items';
+import { NO_CATEGORY, toItem, toReminderDetails } from '../../../domain/shopping/items';
 import { comparable } from '../../../utils/text';
 import { selectFavorites } from '../favorites/favorites';
 import { selectAssistantOn } from '../settings/settings';
 import { readLists } from './shoppingLists';
-import {
-  changeEnded,
-  changeStarted,
-  selectItemsOfList,
-  shoppingReadRequested,
-} from './shoppingSlice';
+import { saveItem, selectItemsOfList, shoppingReadRequested } from './shoppingSlice';
 
 export const selectSuggestedCategory = (state, title) =>
   selectAssistantOn(state) ? assistant.categoryOf(title) : NO_CATEGORY;
@@ -29,28 +19,11 @@ const selectStarredTitles = createSelector(
 
 export const selectIsStarred = (state, item) => selectStarredTitles(state).has(item.plainTitle);
 
-/** Shows an item while `write` saves it and resolves with its reminder. A failure rolls it back. */
-const showWhileSaving = (item, write) => async (dispatch) => {
-  const changeId = nanoid();
-  dispatch(changeStarted({ changeId, item }));
-  try {
-    dispatch(changeEnded({ changeId, saved: toItem(await write()) }));
-  } catch (error) {
-    dispatch(changeEnded({ changeId }));
-    // The cause may be a revoked permission or a deletion elsewhere, which a read shows.
-    dispatch(shoppingReadRequested());
-    throw error;
-  }
-};
-
 /** `fields` are the `title` and `category`. */
 export const addItem = (listId, fields) => (dispatch) => {
   const details = toReminderDetails(fields);
-  const item = {
-    ...toItem({ ...details, id: nanoid(), listId, completed: false }),
-    isUnsaved: true,
-  };
-  return dispatch(showWhileSaving(item, () => reminders.createReminder(listId, details)));
+  const item = toItem({ ...details, id: nanoid(), listId, completed: false });
+  return dispatch(saveItem({ item: { ...item, isUnsaved: true }, details })).unwrap();
 };
 
 export const addUnlessOpen = (listId, item) => (dispatch, getState) => {
@@ -60,10 +33,8 @@ export const addUnlessOpen = (listId, item) => (dispatch, getState) => {
 };
 
 /** Changes any of `title`, `category`, `note` and `completed`. */
-export const changeItem = (item, changes) =>
-  showWhileSaving({ ...item, ...changes }, () =>
-    reminders.updateReminder(item, (reminder) => toReminderChanges(reminder, changes)),
-  );
+export const changeItem = (item, changes) => (dispatch) =>
+  dispatch(saveItem({ item: { ...item, ...changes }, changes })).unwrap();
 
 /** Adds items in order until one fails. Resolves with the `count` added, and that `error`. */
 export const addItems = (listId, items) => async (dispatch) => {

@@ -1,5 +1,12 @@
-import { createAction, createSelector, createSlice, original } from '@reduxjs/toolkit';
-import { inListOrder, linesOf } from '../../../domain/shopping/items';
+import {
+  createAction,
+  createAsyncThunk,
+  createSelector,
+  createSlice,
+  original,
+} from '@reduxjs/toolkit';
+import { reminders } from '../../../api/reminders';
+import { inListOrder, linesOf, toItem, toReminderChanges } from '../../../domain/shopping/items';
 import { isSame, keepUnchanged } from '../../../utils/collections';
 import { BY_CONTENT } from '../../memoize';
 import { records } from '../../records';
@@ -8,11 +15,23 @@ import { selectSettings } from '../settings/settings';
 
 export const shoppingReadRequested = createAction('shopping/readRequested');
 
+/** Creates a reminder from `details`, or applies `changes` to one. Meanwhile the list shows `item`. */
+export const saveItem = createAsyncThunk(
+  'shopping/saveItem',
+  async ({ item, details, changes }, { rejectWithValue }) => {
+    const written = details
+      ? reminders.createReminder(item.listId, details)
+      : reminders.updateReminder(item, (reminder) => toReminderChanges(reminder, changes));
+    // Passed as a value, the error keeps its class, by which callers tell a full storage.
+    return written.then(toItem, rejectWithValue);
+  },
+);
+
 const NONE = [];
 
 /**
  * `lists` is null until read. `items` are what the store holds, and `unsaved` are the changes shown
- * ahead of it, each `{ changeId, item }`. `justCheckedIds` keep their places until the list is left.
+ * ahead of it, each `{ requestId, item }`. `justCheckedIds` keep their places until the list is left.
  */
 const initialState = {
   lists: null,
@@ -49,16 +68,6 @@ const shoppingSlice = createSlice({
     listsReadFailed(state, { payload }) {
       state.error = payload;
     },
-    changeStarted(state, { payload }) {
-      state.unsaved.push(payload);
-      if (payload.item.completed) state.justCheckedIds.push(payload.item.id);
-    },
-    /** `saved` is the item as the store made it. Without one, the change is rolled back. */
-    changeEnded(state, { payload: { changeId, saved } }) {
-      const { items, unsaved } = original(state);
-      state.unsaved = unsaved.filter((change) => change.changeId !== changeId);
-      if (saved) state.items = withItem(items, saved);
-    },
     itemsDeleted(state, { payload }) {
       const ids = new Set(payload);
       state.items = Object.freeze(original(state).items.filter((item) => !ids.has(item.id)));
@@ -77,16 +86,27 @@ const shoppingSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(accessFound, (state, { payload: { kind, access } }) =>
-      kind === 'reminder' && access !== 'granted' ? initialState : state,
-    ),
+    builder
+      .addCase(accessFound, (state, { payload: { kind, access } }) =>
+        kind === 'reminder' && access !== 'granted' ? initialState : state,
+      )
+      .addAsyncThunk(saveItem, {
+        pending(state, { meta: { requestId, arg } }) {
+          state.unsaved.push({ requestId, item: arg.item });
+          if (arg.item.completed) state.justCheckedIds.push(arg.item.id);
+        },
+        fulfilled(state, { payload }) {
+          state.items = withItem(original(state).items, payload);
+        },
+        settled(state, { meta }) {
+          state.unsaved = original(state).unsaved.filter((one) => one.requestId !== meta.requestId);
+        },
+      }),
 });
 
 export const {
   listsRead,
   listsReadFailed,
-  changeStarted,
-  changeEnded,
   itemsDeleted,
   deleteFailed,
   deleteErrorSeen,
