@@ -8,6 +8,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useBackToToday } from '../components/hub/useBackToToday';
 import StorageNotices from '../components/records/StorageNotices';
 import { useOpenedInvitations, useSyncOnLeaving } from '../components/sharing/useSharing';
 import { useReducedMotion, useTheme } from '../hooks/useTheme';
@@ -55,6 +56,7 @@ const FamilyNavigation = () => {
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useOpenedInvitations(isReady ? navigation : null);
+  useBackToToday(isReady ? navigation : null);
   useSyncOnLeaving();
 
   const theme = useMemo(() => {

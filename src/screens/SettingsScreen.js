@@ -6,21 +6,17 @@ import DisplaySettings from '../components/settings/DisplaySettings';
 import FamilySettings from '../components/settings/FamilySettings';
 import HubSettings from '../components/settings/HubSettings';
 import KitchenSettings from '../components/settings/KitchenSettings';
-import { useLeaveWhenIdle } from '../components/settings/useLeaveWhenIdle';
 
-const SettingsScreen = () => {
-  useLeaveWhenIdle();
-  return (
-    <Page narrow title="Settings">
-      <SampleSettings />
-      <FamilySettings />
-      <KitchenSettings />
-      <DisplaySettings />
-      <HubSettings />
-      <AssistantSettings />
-      <DataSettings />
-    </Page>
-  );
-};
+const SettingsScreen = () => (
+  <Page narrow title="Settings">
+    <SampleSettings />
+    <FamilySettings />
+    <KitchenSettings />
+    <DisplaySettings />
+    <HubSettings />
+    <AssistantSettings />
+    <DataSettings />
+  </Page>
+);
 
 export default SettingsScreen;

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme';
+import { leftToRight } from '../../utils/direction';
 import Button from './Button';
 import Label from './Label';
 import Overlay from './Overlay';
@@ -13,9 +14,9 @@ const Dialog = ({ title, message, choices, cancelLabel = 'Cancel', onAnswer }) =
     <Overlay role="alertdialog" label={title} onDismiss={cancel} style={styles.panel}>
       <ScrollArea contentStyle={styles.content}>
         <Label heading={1} size="large">
-          {title}
+          {leftToRight(title)}
         </Label>
-        {message && <Label>{message}</Label>}
+        {message && <Label>{leftToRight(message)}</Label>}
         <View style={choices.length > 1 ? styles.stacked : styles.sideBySide}>
           {choices.map(({ label, value = true, kind = 'primary' }) => (
             <Button key={label} label={label} kind={kind} onPress={() => onAnswer(value)} />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStayWhileIdle } from '../../hooks/useIdle';
 import { useSubmit } from '../../hooks/useSubmit';
 import Button from './Button';
 import Field from './Field';
@@ -10,6 +11,7 @@ import TextField from './TextField';
 const NameAdder = ({ label, buttonLabel, initialText = '', onAdd }) => {
   const [text, setText] = useState(initialText);
   const { submit, error } = useSubmit();
+  useStayWhileIdle(text !== '' && text !== initialText);
 
   const add = () =>
     submit(async () => {
