@@ -1,3 +1,4 @@
+export { claimStorage } from './liveTab';
 export { describeProblem, isStorageFull } from './problems';
-export { readRecords, repeatLostWrites, writeRecords } from './records';
+export { readRecords, writeRecords } from './records';
 export { hasPendingTransaction, readSnapshot, recover, writeTransaction } from './transactions';

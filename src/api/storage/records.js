@@ -1,11 +1,17 @@
 // An ordinary write changes only the records that it names, on top of what the key holds at that
-// moment, so it never undoes another tab or drops what it cannot read.
+// moment, so it never drops what it cannot read.
+import { LIMITS } from '../../config/limits';
 import { byteLength } from '../../utils/text';
-import { createWriteLog } from './tabs';
-import { enqueue, nextValue, openValue, recordsIn, toRow, writeValue } from './values';
-import { hasPendingTransaction, keyToRead } from './transactions';
-
-const writeLog = createWriteLog();
+import { currentKey } from './transactions';
+import {
+  enqueue,
+  nextValue,
+  openValue,
+  recordsIn,
+  setAsideIfDamaged,
+  toRow,
+  writeValue,
+} from './values';
 
 /**
  * The readable records of a type, and the `problem` with the rest: "partial" (some records),
@@ -13,7 +19,7 @@ const writeLog = createWriteLog();
  */
 export const readRecords = (type) =>
   enqueue(async () => {
-    const value = await openValue(type, await keyToRead(type));
+    const value = await openValue(type, await currentKey(type));
     const records = recordsIn(value);
     const isPartial = records.length < value.rows.length;
     return { records, problem: value.problem ?? (isPartial ? 'partial' : null) };
@@ -35,29 +41,20 @@ function applyChanges(type, rows, changes) {
   return next;
 }
 
-const bytesOf = (due) => byteLength(JSON.stringify(due.map((changes) => [...changes.values()])));
-
 /**
  * Saves a Map of changes by record key: null removes the record, and `{ record, fields }` sets
  * those fields, or adds the whole record if it is not stored.
  */
 export const writeRecords = (type, changes) =>
   enqueue(async () => {
-    const before = await openValue(type);
-    const due = [...writeLog.lostFrom(type, before.writers), changes];
-    if (due.every(({ size }) => size === 0)) return;
-    if (await hasPendingTransaction()) throw new Error('An unfinished change is being taken back.');
-
-    const rows = due.reduce((held, next) => applyChanges(type, held, next), before.rows);
-    const value = nextValue(type, before, rows, {
-      writers: writeLog.sign(before.writers),
-      bytesAtMost: (before.bytesAtMost ?? Infinity) + bytesOf(due),
+    if (changes.size === 0) return;
+    const key = await currentKey(type);
+    const before = await openValue(type, key);
+    const addedBytes = byteLength(JSON.stringify([...changes.values()]));
+    const value = nextValue(type, before, applyChanges(type, before.rows, changes), {
+      maxBytes: LIMITS.storedBytes,
+      bytesAtMost: (before.bytesAtMost ?? Infinity) + addedBytes,
     });
-    await writeValue(type, before, value);
-    writeLog.add(type, changes);
+    await setAsideIfDamaged(type, before);
+    await writeValue(type, value, key);
   });
-
-/** Writes again what another tab overwrote unseen, if it did. */
-export const repeatLostWrites = async (type) => {
-  if (writeLog.has(type)) await writeRecords(type, new Map());
-};

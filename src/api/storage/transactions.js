@@ -1,23 +1,24 @@
 // A transaction replaces several record types, all or none. Their values are first copied to a
 // snapshot, `{ id, types }`, which is then marked as pending. While that mark stands the snapshot
-// is what counts: reads come from it, and `recover` puts it back. Removing the mark is the one
+// is what counts: reads and saves go to it, and `recover` puts it back. Removing the mark is the one
 // write that commits the transaction.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nanoid } from '@reduxjs/toolkit';
-import { inOneTab } from './tabs';
+import { LIMITS } from '../../config/limits';
 import {
   enqueue,
   KEY_PREFIX,
   nextValue,
   openValue,
   recordsIn,
+  setAsideIfDamaged,
   storageKey,
   toRow,
   writeText,
   writeValue,
 } from './values';
 
-export const PENDING_KEY = `${KEY_PREFIX}pending`;
+const PENDING_KEY = `${KEY_PREFIX}pending`;
 
 const SNAPSHOT_INFIX = '.before-';
 
@@ -34,7 +35,8 @@ async function readPending() {
 
 export const hasPendingTransaction = async () => (await readPending()) !== null;
 
-export async function keyToRead(type) {
+/** The key that holds a type's records now. */
+export async function currentKey(type) {
   const pending = await readPending();
   return pending?.types.includes(type) ? snapshotKey(pending, type) : storageKey(type);
 }
@@ -68,10 +70,8 @@ async function dropSnapshots() {
   }
 }
 
-const exclusively = (task) => inOneTab(() => enqueue(task));
-
 /** Takes back a change that failed or was cut short, and frees the room of unneeded snapshots. */
-export const recover = () => exclusively(() => rollBack().then(dropSnapshots));
+export const recover = () => enqueue(() => rollBack().then(dropSnapshots));
 
 /** Records that cannot be read stay, as they do in any write. */
 async function planWrite(type, records) {
@@ -79,7 +79,7 @@ async function planWrite(type, records) {
   const unreadable = before.rows.filter((row) => !row.record);
   const byKey = new Map(records.map((record) => toRow(type, record)).map((row) => [row.key, row]));
   const rows = [...byKey.values(), ...unreadable];
-  return { type, before, value: nextValue(type, before, rows) };
+  return { type, before, value: nextValue(type, before, rows, { maxBytes: LIMITS.storedBytes }) };
 }
 
 /**
@@ -88,7 +88,7 @@ async function planWrite(type, records) {
  * whether it worked or not.
  */
 export const writeTransaction = (recordsByType, undo) =>
-  exclusively(async () => {
+  enqueue(async () => {
     await rollBack();
     const id = nanoid(8);
     const snapshot = { id, types: Object.keys(recordsByType) };
@@ -98,7 +98,10 @@ export const writeTransaction = (recordsByType, undo) =>
 
     for (const type of types) await copyKey(storageKey(type), snapshotKey(snapshot, type));
     await markPending({ id, types });
-    for (const { type, before, value } of writes) await writeValue(type, before, value);
+    for (const { type, before, value } of writes) {
+      await setAsideIfDamaged(type, before);
+      await writeValue(type, value);
+    }
     await AsyncStorage.removeItem(PENDING_KEY);
     return Object.fromEntries(writes.map(({ type, value }) => [type, recordsIn(value)]));
   });

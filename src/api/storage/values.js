@@ -1,6 +1,5 @@
 // One AsyncStorage key holds each record type. Opened, its value is `{ text, rows, problem }`.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { LIMITS } from '../../config/limits';
 import { FORMAT_VERSION, readRecord, RECORD_TYPES } from '../../domain/records/recordTypes';
 import { createQueue } from '../../utils/async';
 import { byteLength } from '../../utils/text';
@@ -36,7 +35,7 @@ function parse(type, text) {
   if (value?.v !== FORMAT_VERSION || !Array.isArray(value.records)) {
     return { rows: [], problem: 'damaged' };
   }
-  return { rows: value.records.map((stored) => toRow(type, stored)), writers: value.writers };
+  return { rows: value.records.map((stored) => toRow(type, stored)) };
 }
 
 export async function openValue(type, key = storageKey(type)) {
@@ -50,32 +49,27 @@ export const writeText = (key, text) =>
 
 /**
  * The value with these rows that is to follow `before`. Throws if it may not be written. Counting
- * a long text's bytes is slow, and is spared while `bytesAtMost` is within the limit.
+ * a long text's bytes is slow, and is spared while `bytesAtMost` is within `maxBytes`.
  */
-export function nextValue(
-  type,
-  before,
-  rows,
-  { writers = before.writers, bytesAtMost = Infinity } = {},
-) {
+export function nextValue(type, before, rows, { maxBytes, bytesAtMost = Infinity }) {
   const { label } = RECORD_TYPES[type];
   if (before.problem === 'newer') {
     throw new Error(`A newer version of the app saved the ${label}. Update the app.`);
   }
-  const records = rows.map((row) => row.stored);
-  const text = JSON.stringify({ v: FORMAT_VERSION, records, writers });
+  const text = JSON.stringify({ v: FORMAT_VERSION, records: rows.map((row) => row.stored) });
   const isGrowing = text.length > (before.text?.length ?? 0);
-  const bytes = bytesAtMost <= LIMITS.storedBytes ? bytesAtMost : byteLength(text);
-  if (isGrowing && bytes > LIMITS.storedBytes) {
-    const megabytes = LIMITS.storedBytes / 1e6;
-    throw new StorageFullError(`The ${label} would pass the limit of ${megabytes} MB.`);
+  const bytes = bytesAtMost <= maxBytes ? bytesAtMost : byteLength(text);
+  if (isGrowing && bytes > maxBytes) {
+    throw new StorageFullError(`The ${label} would pass the limit of ${maxBytes / 1e6} MB.`);
   }
-  return { text, rows, writers, bytesAtMost: bytes };
+  return { text, rows, bytesAtMost: bytes };
 }
 
-export async function writeValue(type, before, value) {
-  const key = storageKey(type);
-  if (before.problem === 'damaged') await writeText(`${key}.damaged-${Date.now()}`, before.text);
+export async function setAsideIfDamaged(type, { problem, text }) {
+  if (problem === 'damaged') await writeText(`${storageKey(type)}.damaged-${Date.now()}`, text);
+}
+
+export async function writeValue(type, value, key = storageKey(type)) {
   await writeText(key, value.text);
   lastSeen.set(type, value);
 }

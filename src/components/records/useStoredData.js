@@ -1,16 +1,15 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { askToKeepStorage } from '../../api/keepStorage';
-import { watchOtherTabs } from '../../api/otherTabs';
-import { loadRequested, selectIsLoaded } from '../../redux/records/storageSlice';
+import { openStorage } from '../../redux/records/persistence';
+import { selectIsLoaded } from '../../redux/records/storageSlice';
 import { selectFamily } from '../../redux/slices/family/family';
 
-/** Loads the stored data, and again what another tab changes. Returns whether it is loaded. */
+/** Loads the stored data. Returns whether it is loaded. */
 export function useStoredData() {
   const dispatch = useDispatch();
   useEffect(() => {
-    dispatch(loadRequested());
-    return watchOtherTabs((types) => dispatch(loadRequested(types)));
+    dispatch(openStorage());
   }, [dispatch]);
 
   // Some browsers put the question to the user, so it waits until there is something to keep.

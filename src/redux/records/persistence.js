@@ -1,10 +1,10 @@
 // Loads the stored records, and saves every change to them at once and in order.
 import { isAnyOf, weakMapMemoize } from '@reduxjs/toolkit';
 import {
+  claimStorage,
   hasPendingTransaction,
   readRecords,
   recover,
-  repeatLostWrites,
   writeRecords,
   writeTransaction,
 } from '../../api/storage';
@@ -22,15 +22,14 @@ import {
   selectIsLoaded,
   selectIsSettled,
   selectReadProblems,
+  tabChanged,
 } from './storageSlice';
 
 const TYPES = Object.keys(FAMILY_TYPES);
 const ALL_TYPES = Object.keys(RECORD_TYPES);
 
 const read = (type) =>
-  repeatLostWrites(type)
-    .then(() => readRecords(type))
-    .catch(() => ({ records: undefined, problem: 'unavailable' }));
+  readRecords(type).catch(() => ({ records: undefined, problem: 'unavailable' }));
 
 /** One for each store. Its three tasks wait for each other. */
 const persisterOf = weakMapMemoize((dispatch, getState) => {
@@ -80,8 +79,7 @@ const persisterOf = weakMapMemoize((dispatch, getState) => {
     dispatch(loadFinished({ problems, isPending }));
   }
 
-  // A rollback that fails is tried again each minute. Until then reads give the earlier records,
-  // and saves are refused with the reason.
+  // A rollback that fails is tried again each minute. Until then the snapshot is used.
   async function settle() {
     await Promise.allSettled([recover()]);
     if (selectIsSettled(getState())) return;
@@ -128,6 +126,20 @@ export const whenSaved = () => (dispatch) => dispatch(getPersister()).synchronis
 export const runTransaction = (prepare) => (dispatch) =>
   dispatch(getPersister()).runTransaction(prepare);
 
+/** Makes this the one browser tab that uses storage, and loads the records. */
+export const openStorage = () => (dispatch) =>
+  claimStorage({
+    onWaiting: () => dispatch(tabChanged('waiting')),
+    onGranted() {
+      dispatch(tabChanged('live'));
+      dispatch(loadRequested());
+    },
+    async onLost() {
+      dispatch(tabChanged('elsewhere'));
+      await dispatch(whenSaved());
+    },
+  });
+
 export function keepRecordsSaved({ dispatch, getState }, listen) {
   const { markStale, settle, synchronise } = dispatch(getPersister());
 
@@ -138,11 +150,10 @@ export function keepRecordsSaved({ dispatch, getState }, listen) {
   });
   listen({
     actionCreator: loadRequested,
-    async effect({ payload: types = ALL_TYPES }) {
-      const isStartUp = !selectIsLoaded(getState());
-      markStale(types);
+    async effect() {
+      markStale(ALL_TYPES);
       await synchronise();
-      if (isStartUp) await settle();
+      await settle();
     },
   });
   listen({

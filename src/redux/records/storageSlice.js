@@ -1,7 +1,7 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { isStorageFull } from '../../api/storage';
 
-/** Asks for these record types to be read again, or for all of them. */
+/** Asks for all records to be read again. */
 export const loadRequested = createAction('storage/loadRequested');
 export const saveRequested = createAction('storage/saveRequested');
 
@@ -13,11 +13,19 @@ const storageSlice = createSlice({
   initialState: {
     isLoaded: false,
     isPending: false,
+    /** "live", or in a browser "elsewhere" or "waiting" while another tab has the storage. */
+    tab: 'live',
     readProblems: {},
     saveError: null,
     isFull: false,
+    timesRoomWasMade: 0,
   },
   reducers: {
+    tabChanged(state, { payload }) {
+      state.tab = payload;
+      // Another tab may have changed anything, so nothing is settled until the next load.
+      state.isPending = true;
+    },
     transactionStarted(state) {
       state.isPending = true;
     },
@@ -29,6 +37,9 @@ const storageSlice = createSlice({
         else delete state.readProblems[type];
       }
     },
+    roomMade(state) {
+      state.timesRoomWasMade += 1;
+    },
     saveFinished(state, { payload: failure }) {
       state.saveError = failure?.message ?? null;
       state.isFull = isStorageFull(failure);
@@ -37,19 +48,24 @@ const storageSlice = createSlice({
   selectors: {
     selectIsLoaded: (state) => state.isLoaded,
     /** Loaded, and with no transaction pending. Only then may records leave the device. */
-    selectIsSettled: (state) => state.isLoaded && !state.isPending,
+    selectIsSettled: (state) => state.isLoaded && !state.isPending && state.tab === 'live',
+    selectTab: (state) => state.tab,
+    selectTimesRoomWasMade: (state) => state.timesRoomWasMade,
     selectIsFull: (state) => state.isFull,
     selectReadProblems: (state) => state.readProblems,
     selectSaveError: (state) => state.saveError,
   },
 });
 
-export const { transactionStarted, loadFinished, saveFinished } = storageSlice.actions;
+export const { transactionStarted, loadFinished, roomMade, saveFinished, tabChanged } =
+  storageSlice.actions;
 export const {
   selectIsFull,
   selectIsLoaded,
   selectIsSettled,
   selectReadProblems,
   selectSaveError,
+  selectTab,
+  selectTimesRoomWasMade,
 } = storageSlice.selectors;
 export default storageSlice;

@@ -9,7 +9,7 @@ import { records } from '../../records';
 import { readEverything } from '../../records/everything';
 import { runTransaction, whenSaved } from '../../records/persistence';
 import { recordsReplaced } from '../../records/recordSlice';
-import { saveRequested } from '../../records/storageSlice';
+import { roomMade, saveRequested } from '../../records/storageSlice';
 import { isBuiltIn } from '../access/accessSlice';
 import { calendarReadRequested } from '../calendar/calendarSlice';
 import { selectToday } from '../clock/clockSlice';
@@ -47,6 +47,7 @@ export const clearBefore = (day, backedUp) => async (dispatch, getState) => {
     const kept = records[type].selectWithDeleted(getState()).filter((one) => !old.has(one));
     dispatch(recordsReplaced({ [type]: kept }));
   }
+  dispatch(roomMade());
   // What did not fit before may fit once all of that is written.
   if (!(await dispatch(whenSaved()))) dispatch(saveRequested());
 };

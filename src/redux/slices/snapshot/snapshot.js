@@ -6,7 +6,7 @@ import { familyOf, mealsNotIn } from '../../../domain/records/everything';
 import { recordsKeptInline, undoneRecords } from '../../../domain/records/snapshots';
 import { records } from '../../records';
 import { runTransaction, whenSaved } from '../../records/persistence';
-import { saveRequested } from '../../records/storageSlice';
+import { roomMade, saveRequested } from '../../records/storageSlice';
 import { forgetEvents, selectMealCalendar } from '../meals/mealsSlice';
 
 /** `{ name, way }` of the last merge, replace or restore, while it can be undone. */
@@ -16,6 +16,7 @@ export const deleteSnapshot = () => async (dispatch) => {
   dispatch(records.replacedFamily.removed('replacedFamily'));
   await dispatch(whenSaved());
   await recover();
+  dispatch(roomMade());
   dispatch(saveRequested());
 };
 
