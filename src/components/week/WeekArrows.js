@@ -1,17 +1,15 @@
-import { useMemo } from 'react';
-import { Platform, View } from 'react-native';
-import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import { useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 import { turnWeek } from '../../redux/slices/week/weekSlice';
 import Button from '../common/Button';
+import { isKeyPress } from '../common/isKeyPress';
 import { usePageTurn } from './Pager';
 
 /** A button answers a press however long it lasts. */
 const LONGEST_PRESS_MS = 60_000;
-
-/** Only a browser reports keys to a gesture. On a phone the same number means an unknown tool. */
-const KEY_POINTERS = Platform.select({ web: [PointerType.KEY], default: [] });
 
 const PlainArrow = ({ step, isAnswered, ...button }) => {
   const dispatch = useDispatch();
@@ -21,22 +19,24 @@ const PlainArrow = ({ step, isAnswered, ...button }) => {
 
 /** A gesture answers fingers and mice on the UI thread. Keys and screen readers press the button. */
 const PagingArrow = ({ turn, step, ...button }) => {
-  const wasTouched = useSharedValue(false);
+  const touches = useSharedValue(0);
+  const touchPresses = useRef(0);
   const tap = useMemo(
     () =>
       Gesture.Tap()
         .withTestId(step > 0 ? 'next-week' : 'previous-week')
         .maxDuration(LONGEST_PRESS_MS)
-        .onBegin(() => wasTouched.set(true))
-        .onEnd(({ pointerType }, isTap) => {
-          if (isTap && !KEY_POINTERS.includes(pointerType)) turn(step);
+        .onBegin(() => touches.set(touches.get() + 1))
+        .onEnd((event, isTap) => {
+          if (isTap && !isKeyPress(event)) turn(step);
         }),
-    [turn, step, wasTouched],
+    [turn, step, touches],
   );
 
+  // A touch presses the button too. Some screen readers press at a point without touching it.
   function isAnswered(event) {
-    const isTouch = wasTouched.get() && Boolean(event?.nativeEvent?.pageX);
-    wasTouched.set(false);
+    const isTouch = Boolean(event?.nativeEvent?.pageX) && touchPresses.current < touches.get();
+    if (isTouch) touchPresses.current += 1;
     return isTouch;
   }
 
