@@ -6,8 +6,11 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import CrashGuard from '../components/app/CrashGuard';
+import Toast from '../components/common/Toast';
 import { useBackToToday } from '../components/hub/useBackToToday';
 import StorageNotices from '../components/records/StorageNotices';
 import { useOpenedInvitations, useSyncOnLeaving } from '../components/sharing/useSharing';
@@ -16,7 +19,19 @@ import { selectStage } from '../redux/slices/onboarding/onboarding';
 import FamilyTabs from './FamilyTabs';
 import { linking } from './linking';
 import { SHEETS } from './screens';
-import StackFrame from './StackFrame';
+
+/** Surrounds each screen of the root stack. Sheets and tabs have their own place for a toast. */
+const StackFrame = ({ navigation, showsToast, children }) => {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={styles.fill}>
+      <CrashGuard onClose={navigation.canGoBack() ? navigation.goBack : undefined}>
+        {children}
+      </CrashGuard>
+      {showsToast && <Toast inset={bottom} />}
+    </View>
+  );
+};
 
 const Stack = createStackNavigator();
 

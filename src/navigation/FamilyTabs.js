@@ -1,15 +1,62 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createAction } from '@reduxjs/toolkit';
-import { Activity, useEffect } from 'react';
+import { Activity, memo, useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import CrashGuard from '../components/app/CrashGuard';
+import Icon from '../components/common/Icon';
+import Label from '../components/common/Label';
+import Tap from '../components/common/Tap';
 import Toast from '../components/common/Toast';
+import { SPACE } from '../config/theme';
 import { useIsTabShown } from '../hooks/useIsTabShown';
+import { themedStyles, useIsTablet } from '../hooks/useTheme';
 import { TABS } from './screens';
-import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
+
+const Tab = memo(function Tab({ name, icon, isActive, onOpen }) {
+  const styles = useStyles();
+  const isTablet = useIsTablet();
+  const tone = isActive ? 'accent' : 'quiet';
+  return (
+    <Tap
+      role="tab"
+      aria-label={name}
+      aria-selected={isActive}
+      onPress={() => onOpen(name)}
+      style={[styles.tab, isTablet && styles.wideTab]}
+    >
+      <Icon name={isActive ? icon : `${icon}-outline`} size={24} tone={tone} />
+      <Label
+        size={isTablet ? 'body' : 'caption'}
+        tone={tone}
+        bold={isActive}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {name}
+      </Label>
+    </Tap>
+  );
+});
+
+const TabBar = ({ state, navigation, insets }) => {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ name, icon }, index) => (
+        <Tab
+          key={name}
+          name={name}
+          icon={icon}
+          isActive={index === state.index}
+          onOpen={navigation.navigate}
+        />
+      ))}
+    </View>
+  );
+};
 
 /** The Week stays awake while hidden, since it is the slowest tab to bring up to date. */
 const WAKEFUL_TAB = 'Week';
@@ -28,7 +75,7 @@ const TabFrame = ({ route, children }) => {
   }, [isAwake, dispatch]);
 
   return (
-    <View style={[styles.fill, !isShown && styles.behind]}>
+    <View style={[frameStyles.fill, !isShown && frameStyles.behind]}>
       <Activity mode={isAwake ? 'visible' : 'hidden'}>
         <CrashGuard>{children}</CrashGuard>
       </Activity>
@@ -52,7 +99,20 @@ const FamilyTabs = () => (
   </Tabs.Navigator>
 );
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: 'row',
+      borderTopWidth: 1,
+      borderColor: colors.line,
+      backgroundColor: colors.bar,
+    },
+    tab: { flex: 1, minHeight: 54, alignItems: 'center', justifyContent: 'center' },
+    wideTab: { flexDirection: 'row', gap: SPACE.s },
+  }),
+);
+
+const frameStyles = StyleSheet.create({
   fill: { flex: 1 },
   // Browsers keep the other tabs in the page. This takes them out of reach but keeps their layout.
   behind: Platform.select({ web: { contentVisibility: 'hidden' }, default: {} }),
