@@ -10,6 +10,25 @@ export const MEMBER_COLORS = [
   { name: 'Slate', hex: '#4A5568' },
 ];
 
+/** What a member can have in place of an initial. The shapes differ enough to tell apart when small. */
+export const MEMBER_PICTURES = {
+  Dinosaur: '🦖',
+  Rabbit: '🐰',
+  Fox: '🦊',
+  Cat: '🐱',
+  Dog: '🐶',
+  Panda: '🐼',
+  Lion: '🦁',
+  Frog: '🐸',
+  Unicorn: '🦄',
+  Butterfly: '🦋',
+  Whale: '🐳',
+  Rocket: '🚀',
+  Football: '⚽',
+  Rainbow: '🌈',
+  Sunflower: '🌻',
+};
+
 export const EVERYONE_COLOR = '#7A6A55';
 
 /** Colours that are the same in both themes. A "fill" carries `onFill` text. */
