@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import AccessStep from '../components/onboarding/AccessStep';
 import CalendarsStep from '../components/onboarding/CalendarsStep';
-import MemberStep from '../components/onboarding/MemberStep';
+import MembersStep from '../components/onboarding/MembersStep';
 import StartCard from '../components/onboarding/StartCard';
 import WelcomeStep from '../components/onboarding/WelcomeStep';
 import { newMember } from '../domain/family/members';
@@ -9,7 +9,7 @@ import { isBuiltIn } from '../redux/slices/access/accessSlice';
 
 const STEPS = [
   { title: 'Welcome', Step: WelcomeStep },
-  { title: 'Who is the first member?', Step: MemberStep },
+  { title: 'Who is in the family?', Step: MembersStep },
   { title: 'Your calendars', Step: AccessStep, kind: 'event' },
   { title: 'Your shopping lists', Step: AccessStep, kind: 'reminder' },
   { title: 'Which calendars should show?', Step: CalendarsStep },
@@ -17,9 +17,9 @@ const STEPS = [
 
 const OnboardingScreen = () => {
   const [index, setIndex] = useState(0);
-  const [answers, setAnswers] = useState({ familyName: '', member: newMember([]) });
+  const [answers, setAnswers] = useState({ familyName: '', members: [newMember([])] });
   const { title, Step, kind } = STEPS[index];
-  const change = (fields) => setAnswers({ ...answers, ...fields });
+  const change = useCallback((fields) => setAnswers((given) => ({ ...given, ...fields })), []);
 
   function next(fields) {
     change(fields);

@@ -112,3 +112,35 @@ test('Android’s Back leads to the step before, and leaves the app only from th
   expect(await isHandled()).toBe(false);
   listening.mockRestore();
 });
+
+test('a whole family is entered on the members’ step, and the calendar choices survive Back', async () => {
+  device.access = { event: 'undetermined', reminder: 'undetermined' };
+  await openApp({ stored: null, calendars });
+  type('Family name', 'The Parkers');
+  await press('Continue');
+  for (const name of ['Maya', 'Tom', 'Rex', 'Zoe', 'Leo', 'Lily', ' zoë']) {
+    type('Name', name);
+    if (name === 'Leo') await press(/^Child/, 'switch');
+    await press('Add another member');
+  }
+  expect(screen.getByText(/Zoe is already in the family/)).toBeOnTheScreen();
+  type('Name', '');
+  await press('Remove Rex');
+  await press('Continue');
+  await grantAccess();
+
+  await press(/^Work/, 'checkbox');
+  await press('Work belongs to Tom', 'checkbox');
+  await press('Back');
+  await press(/^Allow/);
+  await press('Finish');
+  expect(disk.records('settings')[0].shownCalendarIds).toEqual(['own', 'work']);
+  expect(disk.records('members')).toMatchObject([
+    { name: 'Maya', calendarIds: ['own'] },
+    { name: 'Tom', calendarIds: ['work'] },
+    { name: 'Zoe', isChild: false },
+    { name: 'Leo', isChild: true },
+    { name: 'Lily' },
+  ]);
+  expect(new Set(disk.records('members').map(({ color }) => color)).size).toBe(5);
+});

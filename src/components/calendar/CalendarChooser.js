@@ -23,7 +23,7 @@ const Owners = ({ calendar, members, onToggle }) => {
       <Row wrap>
         {members.map((member) => (
           <Chip
-            key={member.id}
+            key={member.id ?? member.name}
             label={member.name}
             aria-label={`${calendar.title} belongs to ${member.name}`}
             color={member.color}

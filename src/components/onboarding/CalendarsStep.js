@@ -4,29 +4,39 @@ import { useAttempt } from '../../hooks/useFeedback';
 import { selectAccess } from '../../redux/slices/access/accessSlice';
 import { finishOnboarding, suggestLinks } from '../../redux/slices/onboarding/onboarding';
 import { toggled, without } from '../../utils/collections';
-import { tidy } from '../../utils/text';
 import CalendarChooser from '../calendar/CalendarChooser';
 import Button from '../common/Button';
 import Label from '../common/Label';
 
-const CalendarsStep = ({ answers }) => {
+const CalendarsStep = ({ answers, onChange }) => {
   const dispatch = useDispatch();
   const attempt = useAttempt();
   const hasAccess = useSelector((state) => selectAccess(state, 'event') === 'granted');
-  const [{ shownIds, ownIds }, setLinks] = useState({ shownIds: [], ownIds: [] });
-  const [isListing, setIsListing] = useState(hasAccess);
+  const { members, shownIds = [] } = answers;
+  const needsSuggestion = hasAccess && !answers.shownIds;
+  const [isListing, setIsListing] = useState(needsSuggestion);
 
   useEffect(() => {
-    if (!hasAccess) return;
-    attempt(async () => setLinks(await dispatch(suggestLinks()))).then(() => setIsListing(false));
-  }, [hasAccess, attempt, dispatch]);
+    if (!needsSuggestion) return;
+    const suggest = async () => onChange(await dispatch(suggestLinks(members)));
+    attempt(suggest).then(() => setIsListing(false));
+  }, [needsSuggestion, members, onChange, attempt, dispatch]);
 
-  const member = {
-    ...answers.member,
-    id: 'first',
-    name: tidy(answers.member.name),
-    calendarIds: ownIds,
-  };
+  const withCalendars = (calendarIdsOf) =>
+    members.map((member) => ({ ...member, calendarIds: calendarIdsOf(member) }));
+
+  const hide = (id) =>
+    onChange({
+      shownIds: without(shownIds, id),
+      members: withCalendars(({ calendarIds }) => without(calendarIds, id)),
+    });
+
+  const toggleOwner = (id, owner) =>
+    onChange({
+      members: withCalendars((member) =>
+        member === owner ? toggled(member.calendarIds, id) : member.calendarIds,
+      ),
+    });
 
   if (isListing) return <Label tone="quiet">Looking for calendars…</Label>;
   return (
@@ -34,12 +44,10 @@ const CalendarsStep = ({ answers }) => {
       {hasAccess ? (
         <CalendarChooser
           shownIds={shownIds}
-          members={[member]}
-          onShow={(id) => setLinks({ shownIds: [...shownIds, id], ownIds })}
-          onHide={(id) =>
-            setLinks({ shownIds: without(shownIds, id), ownIds: without(ownIds, id) })
-          }
-          onToggleOwner={(id) => setLinks({ shownIds, ownIds: toggled(ownIds, id) })}
+          members={members}
+          onShow={(id) => onChange({ shownIds: [...shownIds, id] })}
+          onHide={hide}
+          onToggleOwner={toggleOwner}
         />
       ) : (
         <Label tone="quiet">
@@ -49,7 +57,7 @@ const CalendarsStep = ({ answers }) => {
       <Button
         kind="primary"
         label="Finish"
-        onPress={() => dispatch(finishOnboarding({ ...answers, shownIds, ownIds }))}
+        onPress={() => dispatch(finishOnboarding({ ...answers, shownIds }))}
       />
     </>
   );

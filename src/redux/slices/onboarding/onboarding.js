@@ -19,31 +19,32 @@ export function selectStage(state) {
 }
 
 /**
- * The links that onboarding starts from. A device's default calendar is its owner's; the built-in
- * store's calendar is the whole family's, and is created here.
+ * The links that onboarding starts from. A device's default calendar is the first member's; the
+ * built-in store's calendar is the whole family's, and is created here.
  */
-export const suggestLinks = () => async (dispatch) => {
-  const calendars = await dispatch(listCalendars());
-  if (isBuiltIn('event')) {
-    return {
-      shownIds: [calendars[0]?.id ?? (await dispatch(createCalendar('Family')))],
-      ownIds: [],
-    };
-  }
-  const ids = calendars.filter((calendar) => calendar.isDefault).map((calendar) => calendar.id);
-  return { shownIds: ids, ownIds: ids };
-};
+export const suggestLinks =
+  ([first, ...others]) =>
+  async (dispatch) => {
+    const calendars = await dispatch(listCalendars());
+    if (isBuiltIn('event')) {
+      return { shownIds: [calendars[0]?.id ?? (await dispatch(createCalendar('Family')))] };
+    }
+    const ids = calendars.filter((calendar) => calendar.isDefault).map((calendar) => calendar.id);
+    return { shownIds: ids, members: [{ ...first, calendarIds: ids }, ...others] };
+  };
 
-/** Members can outlast their family's record, which then takes the id that they name. */
+/** If only the family's record was lost, the new one takes the id that its members have. */
 const selectFamilyId = (state) => selectMembers(state)[0]?.familyId ?? nanoid();
 
 export const finishOnboarding =
-  ({ familyName, member, shownIds, ownIds }) =>
+  ({ familyName, members, shownIds }) =>
   (dispatch, getState) => {
     const familyId = selectFamilyId(getState());
-    const id = findByName(selectMembers(getState()), member.name)?.id;
     dispatch(settingsChanged({ shownCalendarIds: shownIds }));
-    dispatch(saveMember({ ...member, id, familyId, calendarIds: ownIds }));
+    for (const member of members) {
+      const id = findByName(selectMembers(getState()), member.name)?.id;
+      dispatch(saveMember({ ...member, id, familyId }));
+    }
     dispatch(records.family.saved({ id: familyId, name: tidy(familyName) }));
   };
 
