@@ -11,6 +11,8 @@ export const LIMITS = {
   dimAfterSec: { min: 30, max: 600 },
   // Android saves a larger value but cannot read it back.
   storedBytes: 1_500_000,
+  // A restore may go up to Android's real limit, since a backup can hold what could not be saved.
+  restoredBytes: 2_000_000,
   invitationBytes: 5_000_000,
-  copyBytes: 20_000_000,
+  backupBytes: 20_000_000,
 };

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { isStorageFull } from '../api/storage';
+import { selectTimesRoomWasMade } from '../redux/records/storageSlice';
 
 /** The props of a button that leads out of a full store. */
 export function useMakeRoom() {
@@ -7,8 +10,17 @@ export function useMakeRoom() {
   return { label: 'Make room', onPress: () => navigation.navigate('MakeRoom') };
 }
 
-/** Those props, if making room would help with this error. */
-export function useMakeRoomFor(error) {
-  const makeRoom = useMakeRoom();
-  return isStorageFull(error) ? makeRoom : undefined;
+/** A save's `error` until room has been made for it, and the `makeRoom` button if that would help. */
+export function useSaveError(error) {
+  const { label, onPress } = useMakeRoom();
+  const timesMade = useSelector(selectTimesRoomWasMade);
+  const [asked, setAsked] = useState(null);
+  if (!isStorageFull(error)) return { error };
+  if (asked?.error === error && asked.timesMade !== timesMade) return {};
+
+  function makeRoom() {
+    setAsked({ error, timesMade });
+    onPress();
+  }
+  return { error, makeRoom: { label, onPress: makeRoom } };
 }

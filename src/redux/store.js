@@ -1,12 +1,12 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { keepCalendarRead } from './slices/calendar/calendarReading';
 import { keepFamilyInStep } from './slices/sharing/carrierSync';
-import { keepMealCalendar } from './slices/meals/mealUpkeep';
+import { keepMealCalendar } from './slices/meals/mealCalendar';
 import { keepRecordsSaved } from './records/persistence';
 import { recordsReducer } from './records';
 import { keepShownCalendarsStored } from './slices/calendar/calendarLinks';
 import { finishLapsedDeletes } from './slices/shopping/itemDeleting';
-import { keepListsRead } from './slices/shopping/shoppingReading';
+import { keepListsRead } from './slices/shopping/shoppingLists';
 import { untickMovedTasks } from './slices/routines/routineTicks';
 import accessSlice from './slices/access/accessSlice';
 import routinesSlice from './slices/routines/routinesSlice';
@@ -17,7 +17,7 @@ import mealsSlice from './slices/meals/mealsSlice';
 import sharingSlice from './slices/sharing/sharingSlice';
 import shoppingSlice from './slices/shopping/shoppingSlice';
 import storageSlice from './records/storageSlice';
-import weekSlice, { widenEachNewDay } from './slices/week/weekSlice';
+import weekSlice, { keepWeekCurrent } from './slices/week/weekSlice';
 
 const reducer = combineSlices(
   { records: recordsReducer },
@@ -37,7 +37,7 @@ const reducer = combineSlices(
 const LISTENERS = [
   keepRecordsSaved,
   keepCalendarRead,
-  widenEachNewDay,
+  keepWeekCurrent,
   keepShownCalendarsStored,
   keepListsRead,
   untickMovedTasks,

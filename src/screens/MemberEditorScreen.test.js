@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { openApp, press } from '../../test/app';
 import { disk } from '../../test/disk';
 import { storedTasks } from '../../test/routines';
@@ -13,19 +13,21 @@ async function editCleo() {
 }
 
 test('a picture takes the place of the initial, and can be taken away again', async () => {
-  const avatars = (text) => screen.queryAllByText(text, { includeHiddenElements: true });
+  const shows = (text) =>
+    within(screen.getByRole('button', { name: /^Cleo/ })).queryByText(text, {
+      includeHiddenElements: true,
+    }) !== null;
   await editCleo();
   await press('Fox', 'radio');
   await press('Save');
   expect(storedCleo().picture).toBe('🦊');
-  expect(avatars('🦊')).not.toEqual([]);
-  expect(avatars('C')).toEqual([]);
+  expect([shows('🦊'), shows('C')]).toEqual([true, false]);
 
   await press(/^Cleo/);
   await press('No picture', 'radio');
   await press('Save');
   expect(storedCleo().picture).toBeNull();
-  expect(avatars('C')).not.toEqual([]);
+  expect([shows('🦊'), shows('C')]).toEqual([false, true]);
 });
 
 test('turning Child off says that the tasks will be hidden, and keeps them', async () => {

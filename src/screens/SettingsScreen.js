@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { assistant } from '../api/assistant';
+import DataSettings from '../components/backup/DataSettings';
 import Card from '../components/common/Card';
 import ChoiceField from '../components/common/ChoiceField';
 import Icon from '../components/common/Icon';
@@ -9,7 +10,6 @@ import Page from '../components/common/Page';
 import SwitchRow from '../components/common/SwitchRow';
 import MealCalendarField from '../components/meals/MealCalendarField';
 import MealCalendarNotice from '../components/meals/MealCalendarNotice';
-import DataSettings from '../components/records/DataSettings';
 import SampleSettings from '../components/sample/SampleSettings';
 import HubSettings from '../components/settings/HubSettings';
 import { selectShownCalendars } from '../redux/slices/calendar/calendarLinks';

@@ -7,9 +7,10 @@ import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FONTS } from '../../config/theme';
 import { useClock } from '../../hooks/useClock';
-import { useStoredData } from '../records/useStoredData';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import WallHub from '../hub/WallHub';
+import LiveTab from '../records/LiveTab';
+import { useStoredData } from '../records/useStoredData';
 import CrashGuard from './CrashGuard';
 import FeedbackProvider from './FeedbackProvider';
 import TapGuard from './TapGuard';
@@ -39,19 +40,21 @@ const AppFrame = ({ children }) => {
       style={styles.frame}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {isReady && (
-        <CrashGuard>
-          <TapGuard>
-            <WallHub>
-              <FeedbackProvider>
-                <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
-                  {children}
-                </SafeAreaView>
-              </FeedbackProvider>
-            </WallHub>
-          </TapGuard>
-        </CrashGuard>
-      )}
+      <LiveTab>
+        {isReady && (
+          <CrashGuard>
+            <TapGuard>
+              <WallHub>
+                <FeedbackProvider>
+                  <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
+                    {children}
+                  </SafeAreaView>
+                </FeedbackProvider>
+              </WallHub>
+            </TapGuard>
+          </CrashGuard>
+        )}
+      </LiveTab>
     </KeyboardAvoidingView>
   );
 };

@@ -5,7 +5,7 @@ import { MESSAGE_ROOM } from '../../config/messages';
 import { READING_WIDTH, SPACE } from '../../config/theme';
 import { useOfferWithdrawn } from '../../hooks/useFeedback';
 import { themedStyles, useIsTablet } from '../../hooks/useTheme';
-import { useMakeRoomFor } from '../../hooks/useMakeRoom';
+import { useSaveError } from '../../hooks/useMakeRoom';
 import Button from './Button';
 import Label from './Label';
 import Notice from './Notice';
@@ -23,7 +23,7 @@ import { FaultyFieldsContext, useProblemScroll } from './useProblemScroll';
 const Sheet = ({
   title,
   action,
-  error,
+  error: givenError,
   errorAction,
   footer,
   scrolls = true,
@@ -34,7 +34,7 @@ const Sheet = ({
   const { goBack } = useNavigation();
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
-  const makeRoom = useMakeRoomFor(error);
+  const { error, makeRoom } = useSaveError(givenError);
   const inset = isTablet ? 0 : bottom;
   const { scrollRef, faultyFields, noteAttempt } = useProblemScroll();
   useOfferWithdrawn();

@@ -2,19 +2,19 @@ import { Platform, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useSubmit } from '../../hooks/useSubmit';
 import { loadSampleFamily } from '../../redux/slices/sample/sampleFamily';
+import { usePickBackup } from '../backup/usePickBackup';
 import Button from '../common/Button';
 import Label from '../common/Label';
 import Notice from '../common/Notice';
 import Row from '../common/Row';
 import FamilyNameForm from '../family/FamilyNameForm';
-import { usePickCopy } from '../records/usePickCopy';
 import { usePickInvitation } from '../sharing/useSharing';
 
 const WelcomeStep = ({ answers, onDone }) => {
   const dispatch = useDispatch();
   const { submit, isBusy, error } = useSubmit();
   const pickInvitation = usePickInvitation();
-  const pickCopy = usePickCopy();
+  const pickBackup = usePickBackup();
   return (
     <>
       <Label tone="quiet">
@@ -29,7 +29,7 @@ const WelcomeStep = ({ answers, onDone }) => {
       {error && <Notice message={error.message} />}
       <Row wrap style={styles.others}>
         <Button kind="plain" label="Join a family" onPress={pickInvitation} />
-        <Button kind="plain" label="Restore a copy" onPress={pickCopy} />
+        <Button kind="plain" label="Restore a copy" onPress={pickBackup} />
         {Platform.OS === 'web' && (
           <Button
             kind="plain"

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { SPACE } from '../../config/theme';
 import { fromFavorite, itemTitleProblem } from '../../domain/shopping/items';
 import { useAttempt } from '../../hooks/useFeedback';
-import { useMakeRoomFor } from '../../hooks/useMakeRoom';
+import { useSaveError } from '../../hooks/useMakeRoom';
 import { useIsTablet } from '../../hooks/useTheme';
 import { isBuiltIn } from '../../redux/slices/access/accessSlice';
 import { selectFavorites, toggleFavorite } from '../../redux/slices/favorites/favorites';
@@ -35,7 +35,7 @@ const ItemAdder = ({ listId }) => {
   const dispatch = useDispatch();
   const [draft, setDraft] = useState(BLANK);
   const [problem, setProblem] = useState();
-  const makeRoom = useMakeRoomFor(problem?.cause);
+  const { error, makeRoom } = useSaveError(problem?.cause ?? problem);
   const { title } = draft;
   const isValid = !itemTitleProblem(title);
   const suggested = useSelector((state) => isValid && selectSuggestedCategory(state, title));
@@ -60,7 +60,7 @@ const ItemAdder = ({ listId }) => {
 
   return (
     <>
-      <Field problem={problem?.message}>
+      <Field problem={error && problem.message}>
         <Row>
           <TextField
             hideLabel

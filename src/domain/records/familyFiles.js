@@ -20,7 +20,7 @@ export const BACKUP = {
   format: 'family-command-center-copy',
   noun: 'copy',
   withArticle: 'a saved copy',
-  maxBytes: LIMITS.copyBytes,
+  maxBytes: LIMITS.backupBytes,
   toMake: 'Make one with Save a copy in Settings.',
   toOpen: 'Use Restore a copy, in Settings or on the first screen.',
   ifDamaged: 'Choose another copy.',

@@ -1,1 +1,0 @@
-export { usePickBackup as usePickCopy } from '../backup/usePickBackup';

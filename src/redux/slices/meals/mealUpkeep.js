@@ -1,1 +1,0 @@
-export { keepMealCalendar } from './mealCalendar';

@@ -1,1 +1,0 @@
-export { keepListsRead } from './shoppingLists';
