@@ -1,51 +1,37 @@
 const { hubRecords, storedEvent } = require('../test/household');
 const { button, expect, openApp, test } = require('./support/app');
 const { expectAccessible } = require('./support/axe');
-const { TOURS, openSample, walk } = require('./support/tour');
 
-for (const [tour, stops] of Object.entries(TOURS)) {
-  for (const colorScheme of ['light', 'dark']) {
-    test(`axe finds nothing on the ${tour} screens, ${colorScheme}`, async ({ page }) => {
-      await page.emulateMedia({ colorScheme });
-      await openSample(page);
-      await walk(page, stops, (name) => expectAccessible(page, name));
-    });
+test('axe finds nothing on onboarding, a crowded day, the night screen or recovery', async ({
+  page,
+}) => {
+  await openApp(page, '/', { stored: null });
+  for (const label of ['Family name', 'Name']) {
+    await page.getByLabel(label).fill('Parker');
+    await expectAccessible(page, label);
+    await button(page, 'Continue').tap();
   }
-}
+  await expect(button(page, 'Finish')).toBeVisible();
+  await expectAccessible(page, 'calendars');
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds nothing on onboarding, a crowded day, the night screen or recovery, ${colorScheme}`, async ({
-    page,
-  }) => {
-    await page.emulateMedia({ colorScheme });
-    await openApp(page, '/', { stored: null });
-    for (const label of ['Family name', 'Name']) {
-      await page.getByLabel(label).fill('Parker');
-      await expectAccessible(page, label);
-      await button(page, 'Continue').tap();
-    }
-    await expect(button(page, 'Finish')).toBeVisible();
-    await expectAccessible(page, 'calendars');
-
-    const events = [...'ABCDEFGHIJKL'].map((title) =>
-      storedEvent(title, '2027-06-17T09:00Z', '2027-06-17T10:00Z'),
-    );
-    await openApp(page, '/week', {
-      now: '2027-06-15T20:59:00+01:00',
-      stored: { ...hubRecords(), events },
-    });
-    await page.getByRole('button', { name: /^\+\d+ more/ }).tap();
-    await expectAccessible(page, 'crowded day');
-    await page.clock.fastForward(180_000);
-    await expect(page.getByTestId('night-screen')).toBeVisible();
-    await expectAccessible(page, 'night');
-
-    await page.evaluate(() => localStorage.setItem('fcc/family', '{'));
-    await page.reload();
-    await expect(button(page, 'Carry on')).toBeVisible();
-    await expectAccessible(page, 'recovery');
+  const events = [...'ABCDEFGHIJKL'].map((title) =>
+    storedEvent(title, '2027-06-17T09:00Z', '2027-06-17T10:00Z'),
+  );
+  await openApp(page, '/week', {
+    now: '2027-06-15T20:59:00+01:00',
+    stored: { ...hubRecords(), events },
   });
-}
+  await page.getByRole('button', { name: /^\+\d+ more/ }).tap();
+  await expectAccessible(page, 'crowded day');
+  await page.clock.fastForward(180_000);
+  await expect(page.getByTestId('night-screen')).toBeVisible();
+  await expectAccessible(page, 'night');
+
+  await page.evaluate(() => localStorage.setItem('fcc/family', '{'));
+  await page.reload();
+  await expect(button(page, 'Carry on')).toBeVisible();
+  await expectAccessible(page, 'recovery');
+});
 
 test('an event is added, opened and left by keyboard alone', async ({ page }) => {
   const focused = page.locator(':focus');

@@ -30,10 +30,12 @@ function instrument() {
   };
   window.clearTimeout = (id) => window.timers.delete(id) && clear(id);
 
+  window.failedReads = 0;
   const { getItem } = Storage.prototype;
   Storage.prototype.getItem = function (key) {
-    if (window.failsReads && key === 'fcc/events') throw new Error('Disk trouble');
-    return getItem.call(this, key);
+    if (!window.failsReads || key !== 'fcc/events') return getItem.call(this, key);
+    window.failedReads++;
+    throw new Error('Disk trouble');
   };
 }
 
@@ -121,6 +123,7 @@ test('thirty days on the wall: the right date each morning, and nothing piles up
   for (let day = 2; day < DAYS; day++) await liveDay(day);
   const last = await resources();
 
+  expect(await page.evaluate('failedReads')).toBeGreaterThanOrEqual(DAYS / 3);
   expect(last.inPage).toEqual(first.inPage);
   // A view that has left the page can linger with a few listeners. A leak would add some each day.
   expect(last.allListeners - first.allListeners).toBeLessThan(DAYS / 2);

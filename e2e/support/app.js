@@ -46,4 +46,14 @@ const fadesEnded = (page) =>
     return [...document.querySelectorAll('[role=dialog]')].every(isOpaque);
   });
 
-module.exports = { NOW, PHONE, button, expect, fadesEnded, openApp, openTab, test };
+/** Waits until three frames in a row have changed nothing, as after a resize or a change of theme. */
+const pageSettled = (page) =>
+  page.evaluate(async () => {
+    let quietFrames = 0;
+    const observer = new MutationObserver(() => (quietFrames = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    while (quietFrames++ < 3) await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  });
+
+module.exports = { NOW, PHONE, button, expect, fadesEnded, openApp, openTab, pageSettled, test };
