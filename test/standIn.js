@@ -1,6 +1,6 @@
 // expo-calendar in memory: the built-in store, made to misbehave as iOS or Android does.
 import { nthRuleDay } from '../src/domain/calendar/recurrence';
-import { scheduleOf } from '../src/domain/calendar/series';
+import { toPart, usualTimes } from '../src/domain/calendar/series';
 import { createBuiltInStore } from '../src/api/stores/builtInStore';
 import { deviceZone } from '../src/utils/zones';
 import { androidFlavour } from './standInAndroid';
@@ -29,8 +29,9 @@ function checkDates(fields) {
 function withCountAsDate(event) {
   const { occurrence, endDate } = event.recurrenceRule ?? {};
   if (!occurrence || endDate) return event;
-  const { rule, firstDay, startOn } = scheduleOf(event);
-  const lastStart = new Date(startOn(nthRuleDay(rule, firstDay, occurrence)));
+  const part = toPart(event);
+  const lastDay = nthRuleDay(part.rule, part.firstDay, occurrence);
+  const lastStart = new Date(usualTimes(part, lastDay).start);
   return {
     ...event,
     recurrenceRule: { ...event.recurrenceRule, endDate: lastStart.toISOString() },
@@ -43,7 +44,8 @@ const unlinked = ({ nextId, ...event }) => event;
 /**
  * `platform` is "ios" or "android". Tests fill and inspect `calendars`, `events` and `reminders`,
  * which are records of the built-in store. An event can also have a `reply` ("accepted" or
- * "declined"), which makes it an invitation, or `lacksDate`; on Android a rule can be `isMalformed`.
+ * "declined"), which makes it somebody else's meeting; `guests`, which makes it the owner's; or
+ * `lacksDate`. On Android a rule can be `isMalformed`.
  */
 export function createStandIn(platform) {
   const standIn = {

@@ -90,7 +90,7 @@ export function androidFlavour({ standIn, store, call, asNative, recordOf }) {
   });
 
   function toEvent(event) {
-    const { isDetached, reply, ...fields } = event;
+    const { isDetached, originalStartDate, reply, guests, ...fields } = event;
     const row = isDetached ? exceptionRow(event) : wholeRow(event);
     const object = asNative({
       ...{ title: null, notes: null, location: null, ...fields, ...row },
@@ -101,10 +101,14 @@ export function androidFlavour({ standIn, store, call, asNative, recordOf }) {
       update: call('event.update', 'event', row.update),
       delete: call('event.delete', 'event', row.delete),
       getOccurrenceSync: () => object,
-      getAttendees: call('getAttendees', 'event', () => [
-        { email: 'guest@example.com', status: 'declined' },
-        { email: OWNER.toUpperCase(), status: reply },
-      ]),
+      getAttendees: call('getAttendees', 'event', () =>
+        reply || guests
+          ? [
+              { email: 'guest@example.com', status: 'declined' },
+              { email: OWNER.toUpperCase(), status: reply ?? 'accepted' },
+            ]
+          : [],
+      ),
       editInCalendar: call('event.editInCalendar', 'event', () => ({ action: 'done' })),
     });
     return object;

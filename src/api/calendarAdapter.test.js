@@ -65,6 +65,46 @@ describe.each(CALENDAR_STORES)('the $name store', ({ adapter, fill, list, stored
     expect(stored()).toMatchObject([{ calendarId: movesEvents ? 'b' : 'a' }]);
   });
 
+  test.each([
+    ['a move', timesOn('2027-06-16', '12:00', '13:00')],
+    ['members and a place', { notes: '[family: ana]', location: 'Pool' }],
+    ['All day', { ...rangeOfDays(DAY), allDay: true }],
+  ])('takes back %s, to the stored values', async (name, changes) => {
+    const zones = { timeZone: 'Europe/Paris', endTimeZone: 'Europe/Rome' };
+    const texts = { notes: '<p>Bring <b>the card</b></p>', location: null };
+    const before = eventInA('Dentist', { allDay: false, ...texts, ...zones });
+    fill([before]);
+    const [entry] = await list();
+    const { snapshot } = await change(changes);
+    expect(await adapter.restoreEntry(snapshot)).toEqual(entry);
+    expect(stored()).toEqual([before]);
+  });
+
+  test('takes back only what it wrote, and nothing once that has changed', async () => {
+    const { snapshot } = await change({ notes: 'One' });
+    await change({ title: 'Doctor' });
+    await adapter.restoreEntry(snapshot);
+    expect(await list()).toMatchObject([{ title: 'Doctor', notes: '' }]);
+    await change({ notes: 'Two' });
+    await expect(adapter.restoreEntry(snapshot)).rejects.toThrow('changed since');
+  });
+
+  test('tells somebody else’s meeting from one with guests, where a store has meetings', async () => {
+    fill([
+      eventInA('Alone'),
+      eventInA('Host', { guests: true }),
+      eventInA('Guest', { reply: 'accepted' }),
+    ]);
+    const entries = await list();
+    const hasMeetings = !adapter.traits.isBuiltIn;
+    expect(entries.map(({ isInvited }) => isInvited)).toEqual([false, false, hasMeetings]);
+    expect(await Promise.all(entries.map(adapter.hasGuests))).toEqual([
+      false,
+      hasMeetings,
+      hasMeetings,
+    ]);
+  });
+
   test('never writes to a read-only calendar', async () => {
     fill([eventInA('Term', { calendarId: 'locked' })]);
     const [entry] = await adapter.listEntries(['locked'], [rangeOfDays(DAY)]);

@@ -1,11 +1,12 @@
 // Reads one calendar. What fails is reported beside what does not, so that it costs only itself.
 import { isMealOrCarrier, splitMarker } from '../domain/calendar/markers';
+import { meetingIdOf } from '../domain/calendar/rsvps';
 import { isCancelled } from '../domain/calendar/storedEvents';
-import { DAY_MINUTES, MINUTE } from '../utils/days';
 import { touches } from '../utils/intervals';
+import { DAY_MS } from '../utils/zones';
 
 /** All-day events stored in UTC can lie up to a day outside the local range. */
-const MARGIN = DAY_MINUTES * MINUTE;
+const MARGIN = DAY_MS;
 
 /** `found` has `{ calendar, event, entry }` for each event, and `unread` has `{ event, error }`. */
 export async function listAround(store, calendar, { start, end }) {
@@ -14,7 +15,10 @@ export async function listAround(store, calendar, { start, end }) {
   const [found, unread] = [[], []];
   for (const event of events) {
     try {
-      if (!isCancelled(event)) found.push({ calendar, event, entry: read(event) });
+      if (isCancelled(event)) continue;
+      const entry = read(event);
+      entry.isInvited = store.isInvited({ calendar, event });
+      found.push({ calendar, event, entry });
     } catch (error) {
       unread.push({ event, error });
     }
@@ -22,25 +26,23 @@ export async function listAround(store, calendar, { start, end }) {
   return { found, unread };
 }
 
-/** A series is answered as a whole, apart from the occurrences that were changed by themselves. */
-function toInvitation(store, { calendar, event, entry }) {
-  const invited = store.invitationOf(event, calendar);
-  if (!invited) return null;
-  const hasDeclined = (attendee) => attendee.status === 'declined' && invited.isOwner(attendee);
+function toMeeting(store, found) {
+  const { event, entry } = found;
+  const hasDeclined = ({ isOwner, status }) => isOwner && status === 'declined';
   return {
-    id: entry.isDetached ? entry.key : `${entry.calendarId}|${entry.id}`,
-    stamp: invited.stamp,
+    id: meetingIdOf(entry),
+    stamp: store.rsvpStampOf(event),
     end: entry.end,
-    askIsDeclined: async () => (await event.getAttendees()).some(hasDeclined),
+    askIsDeclined: async () => (await store.attendeesOf(found)).some(hasDeclined),
   };
 }
 
 /**
- * The `entries` that touch any of the ranges, the `invitations` among them, and any `failures`:
- * `{ calendarId, error }`, with `isWhole` for the whole calendar and `isOwn` for a meal or carrier.
+ * The `entries` that touch any of the ranges, other people's `meetings` among them, and any
+ * `failures`: `{ calendarId, error }`, with `isWhole` for the whole calendar and `isOwn` for a meal or carrier.
  */
 export async function readCalendar(store, calendar, ranges) {
-  const [entries, invitations, failures] = [new Map(), new Map(), []];
+  const [entries, meetings, failures] = [new Map(), new Map(), []];
   const calendarId = calendar.id;
   try {
     for (const range of ranges) {
@@ -54,13 +56,12 @@ export async function readCalendar(store, calendar, ranges) {
       }
       for (const one of found.filter(({ entry }) => touches(entry, range))) {
         const { entry } = one;
-        const invitation = toInvitation(store, one);
-        if (invitation) invitations.set(invitation.id, invitation);
-        entries.set(entry.key, invitation ? { ...entry, invitationId: invitation.id } : entry);
+        if (entry.isInvited) meetings.set(meetingIdOf(entry), toMeeting(store, one));
+        entries.set(entry.key, entry);
       }
     }
   } catch (error) {
-    return { entries: [], invitations: [], failures: [{ calendarId, error, isWhole: true }] };
+    return { entries: [], meetings: [], failures: [{ calendarId, error, isWhole: true }] };
   }
-  return { entries: [...entries.values()], invitations: [...invitations.values()], failures };
+  return { entries: [...entries.values()], meetings: [...meetings.values()], failures };
 }

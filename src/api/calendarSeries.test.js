@@ -1,13 +1,20 @@
 // What every store promises for series, as far as its traits go.
 import { CALENDAR_STORES, eventInA, failAtStep, timesOn, whenOf } from '../../test/calendarStores';
-import { dayOf, rangeOfDays } from '../utils/days';
+import { describeReplaced } from '../domain/calendar/repeatText';
+import { dayOf, rangeOfDays, shiftDay } from '../utils/days';
 
 const every = (frequency, fields) => ({ frequency, interval: 1, until: null, ...fields });
 const weekly = (weekdays, fields) => every('weekly', { weekdays, ...fields });
 const TERM = weekly([4], { until: '2027-11-18' });
 
 describe.each(CALENDAR_STORES)('the $name store', ({ adapter, fill, list, stored }) => {
-  const { editsOneOccurrence, repeatsAllDay, seriesPerWeekday } = adapter.traits;
+  const {
+    editsOneOccurrence,
+    repeatsAllDay,
+    seriesPerWeekday,
+    setsWeekStart,
+    switchesAllDayInSeries,
+  } = adapter.traits;
 
   const create = (rule, day = '2027-10-07', times = timesOn(day, '16:00', '17:00')) =>
     adapter.createEntry('a', { title: 'Swim', notes: '[family: cleo]', ...times, rule });
@@ -38,6 +45,14 @@ describe.each(CALENDAR_STORES)('the $name store', ({ adapter, fill, list, stored
     expect(daysOf(entries)).toBe(days);
     expect(first.key).toBe(entries[0].key);
     for (const entry of entries) expect(whenOf(entry)).toMatch(/16:00-17:00$/);
+  });
+
+  test('counts a fortnight from Sunday, or refuses to', async () => {
+    const creating = create(weekly([4, 7], { interval: 2, weekStart: 7 }), '2027-06-13');
+    await (setsWeekStart ? creating : expect(creating).rejects.toThrow('calendar app'));
+    expect(daysOf(await list('2027-06-13', 21))).toBe(
+      setsWeekStart ? '06-13 06-17 06-27 07-01' : '',
+    );
   });
 
   test('skips the months and the years that lack the date', async () => {
@@ -115,15 +130,21 @@ describe.each(CALENDAR_STORES)('the $name store', ({ adapter, fill, list, stored
       'moving one': onTerm(() => change('2027-10-21', later('2027-10-21'), 'this')),
       'moving the rest': onTerm(() => change('2027-10-21', later('2027-10-21'), 'following')),
       'giving all-day ones a time': async () => {
-        await createAllDay(TERM, '2027-10-07');
-        return () => change('2027-10-21', { title: 'Gala', ...later('2027-10-22') }, 'following');
+        const [rule, scope] = switchesAllDayInSeries ? [TERM, 'following'] : [null, 'this'];
+        await createAllDay(rule, '2027-10-21');
+        return () => change('2027-10-21', { title: 'Gala', ...later('2027-10-22') }, scope);
       },
+      'stopping the repeat': onTerm(() => change('2027-10-21', { rule: null }, 'following')),
     });
 
     test('a term: one week skipped, one moved, later from half-term, and ended early', async () => {
       await create(TERM);
       await remove('2027-10-14', 'this');
-      const moved = await change('2027-10-21', timesOn('2027-10-22', '09:00', '10:00'), 'this');
+      const { snapshot, ...moved } = await change(
+        '2027-10-21',
+        timesOn('2027-10-22', '09:00', '10:00'),
+        'this',
+      );
       expect(await on('2027-10-22')).toEqual(moved);
       const changed = await change('2027-10-28', later('2027-10-28'), 'following');
       expect(await on('2027-10-28')).toEqual(changed);
@@ -140,14 +161,132 @@ describe.each(CALENDAR_STORES)('the $name store', ({ adapter, fill, list, stored
     });
 
     test.each([
-      ['another weekday', later('2027-11-05'), '10-28 11-05 11-12'],
+      ['another weekday', later('2027-11-05'), '10-28 11-05 11-12 11-19'],
       ['another rule', { rule: weekly([6], { until: '2027-11-13' }) }, '10-28 11-06 11-13'],
       ['a later end', { rule: { ...TERM, until: '2027-11-25' } }, '10-28 11-04 11-11 11-18 11-25'],
       ['no rule', { rule: null }, '10-28 11-04'],
+      ['no rule and another day', { rule: null, ...later('2027-11-06') }, '10-28 11-06'],
     ])('gives this and the following %s', async (name, changes, days) => {
       await create(TERM, '2027-10-28');
       await change('2027-11-04', changes, 'following');
       expect(daysOf(await autumn())).toBe(days);
+    });
+
+    test.each([
+      ['to the next day', '10-14', '10-15', '10-11 10-15 10-18 10-22'],
+      ['to the day before', '10-14', '10-13', '10-11 10-13 10-18 10-20'],
+      ['past the other', '10-11', '10-15', '10-14 10-15 10-21 10-22'],
+      ['onto the other', '10-11', '10-14', '10-14 10-21'],
+    ])('moving one of two weekdays %s loses no date', async (name, from, to, days) => {
+      await create(weekly([1, 4], { until: '2027-10-21' }), '2027-10-11');
+      await change(`2027-${from}`, later(`2027-${to}`), 'following');
+      expect(daysOf(await autumn())).toBe(days);
+    });
+
+    test('does not move the following back past a date, which would then be there twice', async () => {
+      await create(weekly([1, 4]), '2027-10-11');
+      const moving = change('2027-10-14', later('2027-10-10'), 'following');
+      await expect(moving).rejects.toThrow('calendar app');
+    });
+
+    test('moving one weekday of a fortnight leaves the other in its weeks, or is refused', async () => {
+      await create(weekly([1, 4], { interval: 2, until: '2027-10-28' }), '2027-10-11');
+      const moving = change('2027-10-11', later('2027-10-10'), 'following');
+      await (setsWeekStart ? moving : expect(moving).rejects.toThrow('calendar app'));
+      expect(daysOf(await autumn())).toBe(
+        setsWeekStart ? '10-10 10-14 10-24 10-28' : '10-11 10-14 10-25 10-28',
+      );
+    });
+
+    test.each([
+      ['this', '10-07 10-14 10-21', [false, true, false]],
+      ['following', '10-07 10-14 10-21', [false, true, true]],
+    ])(
+      'switches All day for %s, or leaves that to the calendar app',
+      async (scope, days, flags) => {
+        await create(weekly([4], { until: '2027-10-21' }));
+        const switching = change(
+          '2027-10-14',
+          { ...rangeOfDays('2027-10-14'), allDay: true },
+          scope,
+        );
+        await (switchesAllDayInSeries
+          ? switching
+          : expect(switching).rejects.toThrow('calendar app'));
+        const entries = await autumn();
+        expect(daysOf(entries)).toBe(days);
+        expect(entries.map(({ allDay }) => allDay)).toEqual(
+          flags.map((flag) => flag && switchesAllDayInSeries),
+        );
+      },
+    );
+
+    test('a date that is moved onto another is a second event, and goes alone', async () => {
+      await create(weekly([4], { until: '2027-10-21' }));
+      const { snapshot, ...moved } = await change(
+        '2027-10-14',
+        timesOn('2027-10-21', '16:00', '17:00'),
+        'this',
+      );
+      expect(await list('2027-10-21')).toEqual([
+        expect.objectContaining({ rule: expect.anything() }),
+        moved,
+      ]);
+      await adapter.deleteEntry(moved, 'this');
+      expect(await autumn()).toMatchObject([{ isDetached: false }, { isDetached: false }]);
+    });
+
+    test('names the changed dates that another interval drops', async () => {
+      await create(TERM);
+      await change('2027-10-21', { notes: 'Goggles' }, 'this');
+      await change('2027-11-04', timesOn('2027-11-06', '16:00', '17:00'), 'this');
+      const replacedBy = async (changes) =>
+        describeReplaced(
+          await adapter.replacedChanges(await on('2027-10-14'), () => changes),
+          '2027-10-01',
+        );
+      expect(await replacedBy({ rule: { ...TERM, interval: 2 } })).toBe(
+        '“This and following” replaces what was changed for 21 October and 6 November.',
+      );
+      expect(await replacedBy({ title: 'Dive' })).toBe('');
+    });
+
+    test('a new time from another zone leaves the series on its own clock', async () => {
+      await create(weekly([4], { until: '2027-12-02' }), '2027-06-03');
+      setTimeZone('Europe/Istanbul');
+      await change('2027-08-05', timesOn('2027-08-05', '18:30', '19:30'), 'following');
+      setTimeZone('Europe/London');
+      expect((await list('2027-11-25', 30)).map(whenOf)).toEqual([
+        '25 Nov 16:30-17:30',
+        '2 Dec 16:30-17:30',
+      ]);
+    });
+
+    const night = (day, from, to) => ({
+      start: Date.parse(`${day}T${from}`),
+      end: Date.parse(`${shiftDay(day, 1)}T${to}`),
+      allDay: false,
+    });
+    test.each([
+      ['a new title', () => ({ title: 'Shift' }), '20 Mar 20:00-02:00'],
+      ['a later start', () => night('2027-03-13', '21:00', '03:00'), '20 Mar 21:00-02:00'],
+      ['a move', () => night('2027-03-13', '20:30', '03:30'), '20 Mar 20:30-02:30'],
+    ])(
+      '%s from the night of a clock change spares the later nights',
+      async (name, changes, when) => {
+        setTimeZone('America/New_York');
+        await create(weekly([6]), '2027-03-06', night('2027-03-06', '20:00', '02:00'));
+        await change('2027-03-13', changes(), 'following');
+        expect(whenOf(await on('2027-03-20'))).toBe(when);
+      },
+    );
+
+    test('takes back a change of one date', async () => {
+      await create(TERM);
+      const before = (await autumn()).map(whenOf);
+      const { snapshot } = await change('2027-10-14', later('2027-10-15'), 'this');
+      await adapter.restoreEntry(snapshot);
+      expect((await autumn()).map(whenOf)).toEqual(before);
     });
 
     test('keeps the last date of a rule that ends at its last start', async () => {

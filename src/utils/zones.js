@@ -2,7 +2,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { DAY_MINUTES, MINUTE } from './days';
 
-const DAY = DAY_MINUTES * MINUTE;
+/** The length of a day in UTC, and in wall time. */
+export const DAY_MS = DAY_MINUTES * MINUTE;
+
 const PARTS = ['year', 'month', 'day', 'hour', 'minute'];
 
 export const deviceZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -19,9 +21,10 @@ export const isZone = weakMapMemoize((timeZone) => {
 export const utcDayOf = (instant) => new Date(instant).toISOString().slice(0, 10);
 
 /** A function from an instant to the milliseconds by which the zone is then ahead of UTC. */
-function offsetsIn(timeZone) {
+function offsetsIn(timeZone, onDevice) {
+  if (timeZone === 'UTC') return () => 0;
   // Date is many times faster than Intl, but knows only the device's zone.
-  if (!timeZone || timeZone === deviceZone()) {
+  if (timeZone === onDevice) {
     return (instant) => -new Date(instant).getTimezoneOffset() * MINUTE;
   }
   const format = new Intl.DateTimeFormat('en-GB', {
@@ -35,19 +38,22 @@ function offsetsIn(timeZone) {
   };
 }
 
-/** Converts between instants and wall times in a zone; without one, in the device's. */
-export function wallClock(timeZone) {
-  const offsetAt = offsetsIn(timeZone);
+const clockIn = weakMapMemoize((timeZone, onDevice) => {
+  const offsetAt = offsetsIn(timeZone, onDevice);
   return {
     toWall: (instant) => instant + offsetAt(instant),
     /** A time that a clock change skips or repeats is read by the clock before the change. */
     toInstant(wall) {
-      const [before, after] = [offsetAt(wall - DAY), offsetAt(wall + DAY)];
+      const [before, after] = [offsetAt(wall - DAY_MS), offsetAt(wall + DAY_MS)];
       const holds = (offset) => offsetAt(wall - offset) === offset;
       return wall - (before === after || holds(before) || !holds(after) ? before : after);
     },
   };
-}
+});
+
+/** Converts between instants and wall times in a zone; without one, in the device's. */
+export const wallClock = (timeZone, onDevice = deviceZone()) =>
+  clockIn(timeZone || onDevice, onDevice);
 
 /** Hermes remembers the offsets of 32 stretches of time. */
 const MONTHS_PAST_CACHE = 36;

@@ -2,9 +2,9 @@
 // full only if this device made it. In Turkish it loses the frequency of a daily rule, and
 // reads a plain daily one as no rule at all.
 import { ALL_DAY_ENCODINGS } from '../../domain/calendar/allDay';
-import { nthRuleDay, ruleDays } from '../../domain/calendar/recurrence';
+import { isRuleDay, nthRuleDay } from '../../domain/calendar/recurrence';
 import { readEntry } from '../../domain/calendar/storedEvents';
-import { asCustom, patternOf } from '../../domain/calendar/storedRules';
+import { asCustom, readPattern } from '../../domain/calendar/storedRules';
 import { groupBy } from '../../utils/collections';
 import { dayOf } from '../../utils/days';
 import { readRecords } from '../storage';
@@ -15,11 +15,11 @@ const UNKNOWN_SERIES = { repeats: true, rule: asCustom({ interval: 1, until: nul
 function madeRule({ calendarId, start, allDay, rule }, made) {
   if (made?.calendarId !== calendarId || allDay) return null;
   const [firstDay, day] = [dayOf(Date.parse(made.startDate)), dayOf(start)];
-  const pattern = patternOf(made, firstDay);
+  const pattern = readPattern(made, firstDay);
   const fits =
     (rule.frequency ?? 'daily') === made.frequency &&
     rule.interval === made.interval &&
-    ruleDays(pattern, firstDay, day, day).length > 0;
+    isRuleDay(pattern, firstDay, day);
   if (!fits) return null;
   const { otherWeekdays } = made;
   return { ...pattern, ...(otherWeekdays.length > 0 && { otherWeekdays }) };

@@ -3,7 +3,7 @@
 // bounded, by a count, since an end date would be written in the digits of the device's language.
 import { addYears } from 'date-fns/addYears';
 import { ALL_DAY_ENCODINGS } from '../../domain/calendar/allDay';
-import { ruleDays, splitByWeekday } from '../../domain/calendar/recurrence';
+import { countRuleDays, splitByWeekday } from '../../domain/calendar/recurrence';
 import { isCancelled, readTimes, toFields } from '../../domain/calendar/storedEvents';
 import { dayOf, shiftDay } from '../../utils/days';
 import { readRecords, writeRecords } from '../storage';
@@ -16,8 +16,6 @@ const bound = (event, firstStart, { frequency, interval }, occurrence) =>
     startDate: new Date(firstStart).toISOString(),
     recurrenceRule: { frequency, interval, occurrence },
   });
-
-const countUpTo = (rule, firstDay, lastDay) => ruleDays(rule, firstDay, firstDay, lastDay).length;
 
 /** Resolves with the id of the series that comes first. After a failure none of them is left. */
 export async function createSeries(calendar, details) {
@@ -34,7 +32,7 @@ export async function createSeries(calendar, details) {
       recurrenceRule: { frequency, interval },
     });
     created.push(event);
-    if (until) await bound(event, part.start, rule, countUpTo(rule, dayOf(part.start), until));
+    if (until) await bound(event, part.start, rule, countRuleDays(rule, dayOf(part.start), until));
     return {
       id: event.id,
       calendarId: calendar.id,
@@ -79,6 +77,6 @@ export async function endSeries(api, found) {
   if (dayOf(firstStart) !== dayOf(Date.parse(made.startDate)) || (await isAlteredAround(found))) {
     throw new Error('This series was changed in another app. End it in the calendar app.');
   }
-  const kept = countUpTo(rule, dayOf(firstStart), shiftDay(dayOf(start), -1));
+  const kept = countRuleDays(rule, dayOf(firstStart), shiftDay(dayOf(start), -1));
   await (kept > 0 ? bound(series, firstStart, rule, kept) : series.delete());
 }

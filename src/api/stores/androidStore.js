@@ -12,7 +12,6 @@ const ACCOUNT = 'Family Command Center';
 const TRAITS = {
   isBuiltIn: false,
   managesCollections: false,
-  allDayEncoding: 'utc',
   movesEvents: false,
   movesSeries: false,
   editsOneOccurrence: false,
@@ -26,15 +25,24 @@ function toAndroidFields(changes, before = { allDay: false }) {
   const fields = toFields(changes, ALL_DAY_ENCODINGS.utc);
   if ((fields.allDay ?? before.allDay) === before.allDay) return fields;
   const timeZone = fields.allDay ? 'UTC' : deviceZone();
-  return { ...fields, timeZone, endTimeZone: timeZone };
+  return { timeZone, endTimeZone: timeZone, ...fields };
 }
 
+const isOwners = (address, { ownerAccount }) =>
+  address?.toLowerCase() === ownerAccount?.toLowerCase();
+
 /** An event without guests names the calendar's owner as its organiser. */
-function invitationOf({ organizerEmail }, { ownerAccount }) {
-  if (!organizerEmail || !ownerAccount) return null;
-  const isOwners = (address) => address?.toLowerCase() === ownerAccount.toLowerCase();
-  return isOwners(organizerEmail) ? null : { stamp: null, isOwner: ({ email }) => isOwners(email) };
-}
+const isInvited = ({ event: { organizerEmail }, calendar }) =>
+  Boolean(organizerEmail && calendar.ownerAccount) && !isOwners(organizerEmail, calendar);
+
+const attendeesOf = async ({ event, calendar }) =>
+  (await event.getAttendees()).map(({ email, status }) => ({
+    isOwner: isOwners(email, calendar),
+    status,
+  }));
+
+const zonesOf = ({ timeZone, endTimeZone }) =>
+  timeZone ? { timeZone, endTimeZone: endTimeZone ?? null } : {};
 
 /** Android's calendar provider, through `api`, which is expo-calendar. */
 export function androidStore(api) {
@@ -42,7 +50,9 @@ export function androidStore(api) {
   return {
     ...plain,
     entryReader,
-    invitationOf,
+    isInvited,
+    attendeesOf,
+    zonesOf,
     inspectEntry: (found) => inspectEntry(api, found),
 
     createEvent: (calendar, details) =>

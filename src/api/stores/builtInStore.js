@@ -1,14 +1,9 @@
 // A calendar and reminders store of the app's own, in the shapes of expo-calendar's object API.
 import { nanoid, weakMapMemoize } from '@reduxjs/toolkit';
-import { eventsIn } from '../../domain/calendar/series';
-import { changeOne } from '../../domain/calendar/seriesEdits';
-import {
-  changeFollowing,
-  deleteFollowing,
-  fieldsOfWhole,
-  partsFrom,
-} from '../../domain/calendar/seriesParts';
+import { eventsIn, recordsFrom, ruleOnDevice } from '../../domain/calendar/series';
+import { changeFollowing, changeOne, deleteFollowing } from '../../domain/calendar/seriesEdits';
 import { changedFields } from '../../utils/collections';
+import { deviceZone } from '../../utils/zones';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true, expires: 'never' };
 const CONTENT_TYPES = { event: 'events', reminder: 'reminders' };
@@ -34,7 +29,7 @@ export function createBuiltInStore(tables) {
     delete: () => remove(type, [record]),
   });
 
-  function toOccurrence(parts, event) {
+  function toOccurrence(parts, event, zone) {
     const [series] = parts;
     const day = event.seriesDay;
     const thisOne = {
@@ -42,16 +37,20 @@ export function createBuiltInStore(tables) {
       delete: () => replace('events', [series], changeOne(series, day, null)),
       getOccurrenceSync: ({ futureEvents }) => (futureEvents ? andFollowing() : thisOne),
       ...event,
+      recurrenceRule: ruleOnDevice(parts, day, zone),
+      lastPartId: parts.length > 1 ? parts.at(-1).id : null,
     };
     const andFollowing = () => ({
       ...event,
       async update(fields) {
         const newId = nanoid();
-        const records = changeFollowing(parts, day, fields, newId);
+        const { records } = changeFollowing(parts, day, fields, newId);
         await replace('events', parts, records);
         if (records.some(({ id }) => id === newId)) this.id = newId;
       },
       delete: () => replace('events', parts, deleteFollowing(parts, day)),
+      /** Not in expo-calendar. */
+      replacedBy: (fields) => changeFollowing(parts, day, fields, nanoid()).replaced,
     });
     return thisOne;
   }
@@ -59,13 +58,13 @@ export function createBuiltInStore(tables) {
   async function listEvents(calendar, range) {
     const records = await tables.read('events');
     const own = records.filter(({ calendarId }) => calendarId === calendar.id);
-    const partsOf = weakMapMemoize((record) => partsFrom(record, records));
-    const wholeOf = weakMapMemoize(fieldsOfWhole);
-    return eventsIn(own, range).map(({ record, event }) => {
-      if (!record.recurrenceRule) return withMethods('events')(record);
-      const parts = partsOf(record);
-      return toOccurrence(parts, parts.length > 1 ? { ...event, ...wholeOf(parts) } : event);
-    });
+    const partsOf = weakMapMemoize((record) => recordsFrom(record, records));
+    const zone = deviceZone();
+    return eventsIn(own, range).map(({ record, event }) =>
+      record.recurrenceRule
+        ? toOccurrence(partsOf(record), event, zone)
+        : withMethods('events')(record),
+    );
   }
 
   async function create(type, details) {

@@ -66,6 +66,45 @@ test('giving up one of two weekdays does not move its skipped dates to the other
   expect(await shown()).toContain('Swim 1 Jul 10:00-11:00');
 });
 
+test.each([
+  ['a note', 'Goggles', '[family: tom]', 'Goggles\n[family: tom]'],
+  ['members', '[family: zoe]', 'Goggles', 'Goggles\n[family: zoe]'],
+  ['other members', '[family: zoe]', '[family: tom]', '[family: zoe, tom]'],
+])('a date with %s of its own also takes what the following get', async (name, own, all, both) => {
+  await change('2027-06-29', { notes: own });
+  await change('2027-06-22', { notes: all }, 'following');
+  expect((await list('2027-06-22', 15)).map(({ notes }) => notes)).toEqual([all, both, all]);
+});
+
+test('a date that is changed back has no exception', async () => {
+  const before = stored();
+  const changes = { notes: '[family: tom]', ...timesOn('2027-06-23', '09:00', '10:00') };
+  await adapter.restoreEntry((await change('2027-06-22', changes)).snapshot);
+  expect(stored()).toEqual(before);
+});
+
+test('a series from a far zone has its rule in this zone’s days, and can be changed', async () => {
+  setTimeZone('Pacific/Auckland');
+  fill();
+  const rule = { frequency: 'weekly', interval: 2, weekdays: [1, 4], until: '2027-07-01' };
+  await adapter.createEntry('a', {
+    title: 'Call',
+    ...timesOn('2027-06-14', '09:00', '10:00'),
+    rule,
+  });
+  setTimeZone('Europe/London');
+  const here = { ...rule, weekdays: [3, 7], weekStart: 7, until: '2027-06-30' };
+  expect((await on('2027-06-16')).rule).toEqual(here);
+  await change('2027-06-16', { rule: { ...here, until: '2027-07-11' } }, 'following');
+  await change('2027-06-30', timesOn('2027-06-30', '10:00', '11:00'), 'following');
+  expect(await shown()).toEqual([
+    'Call 16 Jun 22:00-23:00',
+    'Call 27 Jun 22:00-23:00',
+    'Call 30 Jun 10:00-11:00',
+    'Call 11 Jul 10:00-11:00',
+  ]);
+});
+
 describe('a series that was changed from 29 June on', () => {
   const endOn = async (until) => {
     const { rule } = await on('2027-06-15');
@@ -104,6 +143,39 @@ describe('a series that was changed from 29 June on', () => {
       'Swim 23 Jun 08:00-09:00',
       'Dive 7 Jul 08:00-09:00',
     ]);
+  });
+
+  const replacedBy = async (changes) =>
+    adapter.replacedChanges(await on('2027-06-22'), () => changes);
+
+  test('takes a new length, and keeps the later start', async () => {
+    const changes = timesOn('2027-06-22', '10:00', '10:45');
+    expect(await replacedBy(changes)).toEqual([]);
+    await change('2027-06-22', changes, 'following');
+    expect((await shown()).slice(1, 3)).toEqual([
+      'Swim 22 Jun 10:00-10:45',
+      'Dive 29 Jun 16:00-16:45',
+    ]);
+  });
+
+  test('takes another weekday, and keeps the later time', async () => {
+    const changes = { rule: { ...(await on('2027-06-22')).rule, weekdays: [2, 5] } };
+    expect(await replacedBy(changes)).toEqual([]);
+    await change('2027-06-22', changes, 'following');
+    expect((await shown()).slice(2, 5)).toEqual([
+      'Swim 25 Jun 10:00-11:00',
+      'Dive 29 Jun 16:00-17:00',
+      'Dive 2 Jul 16:00-17:00',
+    ]);
+  });
+
+  test.each([
+    ['title', { title: 'Gala' }],
+    ['notes', { notes: 'Towel' }],
+    ['start', timesOn('2027-06-22', '09:00', '10:00')],
+    ['end of the repeat', { rule: null }],
+  ])('says that an earlier %s replaces that change', async (name, changes) => {
+    expect(await replacedBy(changes)).toEqual([{ day: '2027-06-29', andFollowing: true }]);
   });
 
   test('names its real end at an earlier date, where it can be changed', async () => {

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { DEVICE_STORE, eventInA, timesOn, whenOf } from '../../../test/calendarStores';
 import { device, isIos } from '../../../test/device';
 import { disk } from '../../../test/disk';
-import { rangeOfDays } from '../../utils/days';
+import { dayOf, daysBetween, rangeOfDays } from '../../utils/days';
 
 const { adapter, fill, list } = DEVICE_STORE;
 const TUESDAYS = { frequency: 'weekly', interval: 1, weekdays: [2], until: null };
@@ -80,6 +80,21 @@ if (isIos) {
   test('where no account takes a calendar, the refusal is passed on', async () => {
     device.sources = [GOOGLE];
     await expect(adapter.createCollection('Family')).rejects.toThrow('does not allow it');
+  });
+
+  test('the stand-in has the faults that the store must avoid', async () => {
+    const writeFollowing = async (patch) => {
+      fill([eventInA('Swim', { recurrenceRule: { frequency: 'weekly' } })]);
+      const [calendar] = await device.api.getCalendars('event');
+      const [event] = await calendar.listEvents(new Date('2027-06-22'), new Date('2027-06-23'));
+      await event.getOccurrenceSync({ futureEvents: true }).update(patch);
+      return (await list('2027-06-15', 9)).map(({ start, end }) =>
+        daysBetween(dayOf(start), dayOf(end)),
+      );
+    };
+    expect(await writeFollowing({ recurrenceRule: null })).toEqual([0]);
+    const [startDate, endDate] = ['2027-06-21T23:00:00.000Z', '2027-06-22T22:59:59.000Z'];
+    expect(await writeFollowing({ startDate, endDate, allDay: true })).toEqual([0, 2]);
   });
 
   test('calendars are listed although none is the default', async () => {

@@ -1,18 +1,21 @@
+import { addYears } from 'date-fns/addYears';
 import { ALL_DAY_ENCODINGS } from '../../domain/calendar/allDay';
-import { readEntry, toFields } from '../../domain/calendar/storedEvents';
+import { dependsOnWeekStart } from '../../domain/calendar/recurrence';
+import { isCancelled, readEntry, toFields } from '../../domain/calendar/storedEvents';
 import { asCustom } from '../../domain/calendar/storedRules';
+import { dayOf, rangeOfDays } from '../../utils/days';
 import { inScope, orUndo, plainStore } from './plainStore';
 
 const TRAITS = {
   isBuiltIn: false,
   managesCollections: false,
   allDayEncoding: 'local',
-  movesEvents: true,
   movesSeries: false,
-  editsOneOccurrence: true,
-  rewritesRules: true,
-  repeatsAllDay: true,
-  seriesPerWeekday: false,
+  // Such a save can end the event a day late, or double a date.
+  switchesAllDayInSeries: false,
+  // A null rule collapses the whole series into its first event, past and all.
+  removesRules: false,
+  setsWeekStart: false,
 };
 
 /** expo-calendar reads weekdays with Sunday as 1, but writes them with Monday as 1. */
@@ -23,13 +26,7 @@ function toIosFields(changes) {
   return { ...fields, recurrenceRule: { ...fields.recurrenceRule, daysOfTheWeek } };
 }
 
-/**
- * Which Sundays such a rule means depends on the day when its weeks begin. expo-calendar neither
- * reads nor writes that, so writing the rule again could move them all by a week.
- */
-const dependsOnWeekStart = (rule) =>
-  rule?.interval > 1 && rule.weekdays?.length > 1 && rule.weekdays.includes(7);
-
+/** expo-calendar does not tell when a rule's weeks begin, so writing it again could move its dates. */
 const entryReader = async (calendar) => (event) => {
   const entry = readEntry(event, calendar.id, ALL_DAY_ENCODINGS.local);
   return dependsOnWeekStart(entry.rule) ? { ...entry, rule: asCustom(entry.rule) } : entry;
@@ -50,16 +47,28 @@ async function updateEvent(found, changes, scope) {
   return event.id;
 }
 
-function invitationOf(event) {
-  const { organizer } = event;
-  if (!organizer || organizer.isCurrentUser) return null;
-  // For an event without this date, expo-calendar gives the present moment.
-  const modified = Date.parse(event.lastModifiedDate);
-  return {
-    stamp: Date.now() - modified > 1000 ? modified : null,
-    isOwner: (attendee) => attendee.isCurrentUser,
-  };
+/** iOS may drop the dates that were changed by themselves once their series has other times. */
+async function replacedChanges({ calendar, entry }, changes) {
+  if (!('start' in changes || 'rule' in changes)) return [];
+  const end = entry.rule.until ? rangeOfDays(entry.rule.until, 7).end : Infinity;
+  const ahead = new Date(Math.min(end, addYears(entry.start, 1)));
+  const events = await calendar.listEvents(new Date(entry.start), ahead);
+  return events
+    .filter((event) => event.id === entry.id && event.isDetached && !isCancelled(event))
+    .map((event) => ({ day: dayOf(Date.parse(event.startDate)), andFollowing: false }));
 }
+
+/** For an event without this date, expo-calendar gives the present moment. */
+function rsvpStampOf({ lastModifiedDate }) {
+  const modified = Date.parse(lastModifiedDate);
+  return Date.now() - modified > 1000 ? modified : null;
+}
+
+const attendeesOf = async ({ event }) =>
+  (await event.getAttendees()).map(({ isCurrentUser, status }) => ({
+    isOwner: isCurrentUser,
+    status,
+  }));
 
 const isICloud = ({ type, name }) =>
   type === 'mobileme' || (type === 'caldav' && name === 'iCloud');
@@ -69,7 +78,10 @@ export const iosStore = (api) => ({
   ...plainStore(api, TRAITS, toIosFields),
   entryReader,
   updateEvent,
-  invitationOf,
+  replacedChanges,
+  isInvited: ({ event: { organizer } }) => Boolean(organizer) && !organizer.isCurrentUser,
+  rsvpStampOf,
+  attendeesOf,
   openInCalendarApp: ({ event }) => event.editInCalendar(null),
 
   defaultCalendarId() {

@@ -20,35 +20,55 @@ export async function orUndo(finish, undo) {
   }
 }
 
-/**
- * `toFields(changes, entry)` turns some of an entry's fields into the store's. The `traits` are:
- * - `isBuiltIn`: the app keeps the data itself, on this device only
- * - `managesCollections`: the app may rename and delete calendars and lists
- * - `allDayEncoding`: one of `ALL_DAY_ENCODINGS`
- * - `movesEvents`, `movesSeries`: a single event, or a series, can change calendar
- * - `editsOneOccurrence`: an occurrence can be changed or deleted, alone or with the following
- * - `rewritesRules`: an existing event can take another rule
- * - `repeatsAllDay`: an all-day event can be a series
- * - `seriesPerWeekday`: a rule with several weekdays becomes a series for each
- */
+/** What the built-in store can do. A device's store names what it cannot. */
+const TRAITS = {
+  /** The app keeps the data itself, on this device only. */
+  isBuiltIn: true,
+  /** The app may rename and delete calendars and lists. */
+  managesCollections: true,
+  /** One of `ALL_DAY_ENCODINGS`. */
+  allDayEncoding: 'utc',
+  /** A single event, or a series, can change calendar. */
+  movesEvents: true,
+  movesSeries: true,
+  /** An occurrence can be changed or deleted, alone or with the following. */
+  editsOneOccurrence: true,
+  switchesAllDayInSeries: true,
+  /** An existing event can take another rule, or lose its rule. */
+  rewritesRules: true,
+  removesRules: true,
+  /** A rule's weeks can begin on another day than Monday. */
+  setsWeekStart: true,
+  repeatsAllDay: true,
+  /** A rule with several weekdays becomes a series for each. */
+  seriesPerWeekday: false,
+};
+
+/** `toFields(changes, entry)` turns some of an entry's fields into the store's. */
 export const plainStore = (api, traits, toFields) => ({
   api,
-  traits,
+  traits: { ...TRAITS, ...traits },
 
   defaultCalendarId: () => null,
   createCollection: (details) => api.createCalendar(details),
 
   /** Resolves with the function that makes an entry of each event of one listing. */
   entryReader: async ({ id }) => {
-    const encoding = ALL_DAY_ENCODINGS[traits.allDayEncoding];
+    const encoding = ALL_DAY_ENCODINGS.utc;
     return (event) => readEntry(event, id, encoding);
   },
 
-  /**
-   * Null unless somebody else may have invited the calendar's owner to the event. Else `isOwner`
-   * picks the owner from its attendees, and `stamp`, if not null, changes when the reply does.
-   */
-  invitationOf: () => null,
+  /** Whether somebody else has invited the calendar's owner to the event. */
+  isInvited: () => false,
+
+  /** Changes whenever the owner's RSVP does, or is null if the store cannot tell. */
+  rsvpStampOf: () => null,
+
+  /** Resolves with `{ isOwner, status }` for each person in an event. It is a slow call. */
+  attendeesOf: async () => [],
+
+  /** The stored zones that switching All day overwrites, and an Undo writes back. */
+  zonesOf: () => ({}),
 
   /** The entry with anything that a listing cannot tell and a write must know. */
   inspectEntry: async ({ entry }) => entry,
@@ -62,6 +82,10 @@ export const plainStore = (api, traits, toFields) => ({
     await event.update(toFields(changes, found.entry));
     return event.id;
   },
+
+  /** The later changes, each `{ day, andFollowing }`, that these would replace from here on. */
+  replacedChanges: ({ event, entry }, changes) =>
+    inScope(event, 'following').replacedBy(toFields(changes, entry)),
 
   deleteEvent: ({ event }, scope) => inScope(event, scope).delete(),
 

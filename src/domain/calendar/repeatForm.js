@@ -1,17 +1,15 @@
 // The editor's Repeat row. A form's `rule` has the shape of an entry's.
-import { addMonths } from 'date-fns/addMonths';
 import { unique } from '../../utils/collections';
 import {
   DAY_MINUTES,
-  dayOf,
   daysBetween,
   daysFrom,
   isoWeekdayOf,
-  midnightOf,
   shiftDay,
+  shiftMonth,
 } from '../../utils/days';
 import { lengthOf, timesOf, withStart } from './eventTimes';
-import { ruleAfterMove, ruleDays } from './recurrence';
+import { dependsOnWeekStart, ruleDays, withWeekdayMoved, withWeekStart } from './recurrence';
 
 /** `months` is how long a series of that kind lasts until the user picks its last day. */
 export const REPEATS = [
@@ -22,8 +20,6 @@ export const REPEATS = [
   { label: 'Monthly', frequency: 'monthly', interval: 1, months: 12 },
   { label: 'Yearly', frequency: 'yearly', interval: 1, months: 60 },
 ];
-
-const monthsAfter = (day, count) => dayOf(addMonths(midnightOf(day), count));
 
 export const repeatOf = (rule) =>
   REPEATS.find((one) => one.frequency === rule?.frequency && one.interval === rule?.interval);
@@ -36,7 +32,11 @@ export function ruleFor({ frequency, interval }, { rule, startDay }) {
   return { frequency, interval, until, ...(frequency === 'weekly' && { weekdays }) };
 }
 
-export const usualLastDay = ({ rule, startDay }) => monthsAfter(startDay, repeatOf(rule).months);
+/** A rule with a new frequency or weekdays. It keeps the weeks of a `former` one that had its own. */
+export const inWeeksOf = (rule, former, weekStart) =>
+  withWeekStart(rule, dependsOnWeekStart(former) ? former.weekStart : weekStart);
+
+export const usualLastDay = ({ rule, startDay }) => shiftMonth(startDay, repeatOf(rule).months);
 
 /** The day of the first event: the start's, or else the next of the chosen weekdays. */
 export const firstDayOf = ({ rule, startDay }) =>
@@ -47,7 +47,7 @@ export const onFirstDay = (form) => withStart(form, { startDay: firstDayOf(form)
 /** A form's new rule once its start moves. If it lacks that weekday, the weekday moves along. */
 export function ruleStartingOn({ rule, startDay }, day) {
   const isOnRule = (one) => rule?.weekdays?.includes(isoWeekdayOf(one));
-  return isOnRule(startDay) && !isOnRule(day) ? ruleAfterMove(rule, startDay, day) : rule;
+  return isOnRule(startDay) && !isOnRule(day) ? withWeekdayMoved(rule, startDay, day) : rule;
 }
 
 /** The times of a form's `dates`, for a year at most, and whether the series `goesOn` after it. */
@@ -55,7 +55,7 @@ export function firstYearOf(form) {
   const { rule } = form;
   if (!rule || rule.isCustom) return { dates: [timesOf(form)], goesOn: false };
   const first = firstDayOf(form);
-  const last = shiftDay(monthsAfter(first, 12), -1);
+  const last = shiftDay(shiftMonth(first, 12), -1);
   const days = unique([first, ...ruleDays(rule, first, first, last)]);
   return {
     dates: days.map((startDay) => timesOf(withStart(form, { startDay }))),
@@ -66,7 +66,7 @@ export function firstYearOf(form) {
 /** Two months hold the shortest gap of a daily or weekly rule, and a gap of a monthly one. */
 function overlapsItself(form) {
   const first = firstDayOf(form);
-  const days = ruleDays(form.rule, first, first, monthsAfter(first, 2));
+  const days = ruleDays(form.rule, first, first, shiftMonth(first, 2));
   const gaps = days.slice(1).map((day, index) => daysBetween(days[index], day));
   const length = form.allDay
     ? daysBetween(form.startDay, form.endDay) + 1

@@ -1,11 +1,14 @@
-import { formatDay } from '../../utils/format';
-import { listed } from '../../utils/text';
+import { unique } from '../../utils/collections';
+import { formatDay, formatShortDay } from '../../utils/format';
+import { counted, listed } from '../../utils/text';
 import { shortWeekdayName, weekdayName } from '../../utils/weekdays';
 import { dateInWords } from './eventText';
+import { dependsOnWeekStart, nthRuleDay } from './recurrence';
 import { firstDayOf } from './repeatForm';
 
 const UNITS = { daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year' };
 const SHORTEST_MONTH = 28;
+const MOST_DATES_NAMED = 8;
 
 function weeklyInWords({ interval, weekdays }) {
   const days = listed(weekdays.map(weekdays.length > 1 ? shortWeekdayName : weekdayName)) || 'week';
@@ -45,5 +48,30 @@ export function ruleHint(form) {
   }
   if (rule.frequency === 'yearly' && startDay.endsWith('-02-29')) return 'In leap years only.';
   const firstDay = firstDayOf(form);
+  if (dependsOnWeekStart(rule)) {
+    const days = [1, 2, 3].map((count) => nthRuleDay(rule, firstDay, count));
+    const named = days
+      .filter((day) => !rule.until || day <= rule.until)
+      .map((day) => formatShortDay(day));
+    return named.length > 0 ? `It begins with ${listed(named)}.` : undefined;
+  }
   return firstDay === startDay ? undefined : `The first is on ${formatDay(firstDay)}.`;
+}
+
+/** Names the later changes, each `{ day, andFollowing }`, that an edit would replace; else ''. */
+export function describeReplaced(replaced, today) {
+  const daysOf = (changes) => unique(changes.map(({ day }) => day)).sort();
+  const [from] = daysOf(replaced.filter(({ andFollowing }) => andFollowing));
+  const dates = daysOf(replaced)
+    .filter((day) => !from || day < from)
+    .map((day) => dateInWords(day, today));
+  const others = dates.length - MOST_DATES_NAMED;
+  const named =
+    others > 0 ? [...dates.slice(0, MOST_DATES_NAMED), counted(others, 'later date')] : dates;
+  const places = [
+    dates.length > 0 && `for ${listed(named)}`,
+    from && `from ${dateInWords(from, today)} on`,
+  ].filter(Boolean);
+  if (places.length === 0) return '';
+  return `“This and following” replaces what was changed ${places.join(', and ')}.`;
 }

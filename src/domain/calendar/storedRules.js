@@ -2,24 +2,33 @@
 import { dayOf, isoWeekdayOf, minutesOf, shiftDay } from '../../utils/days';
 import { toLatinDigits } from '../../utils/digits';
 import { ALL_DAY_ENCODINGS } from './allDay';
-import { FREQUENCIES } from './recurrence';
+import { FREQUENCIES, withWeekStart } from './recurrence';
 
 const OTHER_PARTS = ['daysOfTheMonth', 'daysOfTheYear', 'monthsOfTheYear', 'setPositions'];
 
-export const toStoredWeekdays = (weekdays) =>
-  weekdays.map((weekday) => ({ dayOfTheWeek: (weekday % 7) + 1 }));
-
-const fromStoredWeekday = ({ dayOfTheWeek }) => dayOfTheWeek - 1 || 7;
+const toStoredWeekday = (weekday) => (weekday % 7) + 1;
+const fromStoredWeekday = (stored) => stored - 1 || 7;
 
 /** The endless rule with a stored one's frequency, interval and weekdays. `day` is one of its days. */
-export function patternOf({ frequency, interval, daysOfTheWeek }, day) {
+export function readPattern({ frequency, interval, daysOfTheWeek, firstDayOfTheWeek }, day) {
   const rule = { frequency, interval: interval || 1, until: null };
   if (frequency !== 'weekly') return rule;
   const weekdays = daysOfTheWeek?.length
-    ? daysOfTheWeek.map(fromStoredWeekday)
+    ? daysOfTheWeek.map(({ dayOfTheWeek }) => fromStoredWeekday(dayOfTheWeek)).sort()
     : [isoWeekdayOf(day)];
-  return { ...rule, weekdays: weekdays.sort() };
+  const weekStart = firstDayOfTheWeek ? fromStoredWeekday(firstDayOfTheWeek) : 1;
+  return withWeekStart({ ...rule, weekdays }, weekStart);
 }
+
+/** Only the built-in store is ever given a `firstDayOfTheWeek`. */
+export const writePattern = ({ frequency, interval, weekdays, weekStart }) => ({
+  frequency,
+  interval,
+  ...(weekdays && {
+    daysOfTheWeek: weekdays.map((day) => ({ dayOfTheWeek: toStoredWeekday(day) })),
+  }),
+  ...(weekStart && { firstDayOfTheWeek: toStoredWeekday(weekStart) }),
+});
 
 export const asCustom = ({ frequency, interval, until }) => ({
   frequency: FREQUENCIES.includes(frequency) ? frequency : null,
@@ -29,16 +38,21 @@ export const asCustom = ({ frequency, interval, until }) => ({
 });
 
 /** A stored end is an instant, which can come before the series' time of day. */
-function readUntil({ endDate }, { start, allDay }, encoding) {
+export function readUntil({ endDate }, { start, allDay }, encoding) {
   if (!endDate) return null;
   const end = Date.parse(toLatinDigits(endDate));
   if (allDay) return encoding.dayOf(end);
-  return shiftDay(dayOf(end), minutesOf(end) < minutesOf(start) ? -1 : 0);
+  return minutesOf(end) < minutesOf(start) ? shiftDay(dayOf(end), -1) : dayOf(end);
+}
+
+export function writeUntil(until, allDay, encoding) {
+  const { endOfDay } = allDay ? encoding : ALL_DAY_ENCODINGS.local;
+  return new Date(endOfDay(until)).toISOString();
 }
 
 function isExpressible(stored, { frequency, interval, weekdays }, day) {
   if (stored.occurrence || OTHER_PARTS.some((name) => stored[name]?.length)) return false;
-  // Seen from another zone, a series can fall on other weekdays than its rule names.
+  // Seen from another zone, a device's series can fall on other weekdays than its rule names.
   if (frequency === 'weekly') return interval <= 2 && weekdays.includes(isoWeekdayOf(day));
   return FREQUENCIES.includes(frequency) && interval === 1 && !stored.daysOfTheWeek?.length;
 }
@@ -46,16 +60,11 @@ function isExpressible(stored, { frequency, interval, weekdays }, day) {
 /** The rule of the occurrence with these `times`. */
 export function readRule(stored, times, encoding) {
   const day = dayOf(times.start);
-  const rule = { ...patternOf(stored, day), until: readUntil(stored, times, encoding) };
+  const rule = { ...readPattern(stored, day), until: readUntil(stored, times, encoding) };
   return isExpressible(stored, rule, day) ? rule : asCustom(rule);
 }
 
-export function writeRule({ frequency, interval, weekdays, until }, allDay, encoding) {
-  const { endOfDay } = allDay ? encoding : ALL_DAY_ENCODINGS.local;
-  return {
-    frequency,
-    interval,
-    ...(frequency === 'weekly' && { daysOfTheWeek: toStoredWeekdays(weekdays) }),
-    ...(until && { endDate: new Date(endOfDay(until)).toISOString() }),
-  };
-}
+export const writeRule = (rule, allDay, encoding) => ({
+  ...writePattern(rule),
+  ...(rule.until && { endDate: writeUntil(rule.until, allDay, encoding) }),
+});

@@ -3,11 +3,11 @@ import { createSelector, isAnyOf } from '@reduxjs/toolkit';
 import { calendar } from '../../../api/calendar';
 import { WEEKS_DRAWN } from '../../../config/week';
 import { rememberIdentities } from '../../../domain/calendar/calendarLinks';
-import { deriveEvents } from '../../../domain/calendar/events';
+import { dueForRecheck, withUnknownRsvp } from '../../../domain/calendar/rsvps';
 import { coalesced, createQueue } from '../../../utils/async';
 import { isSame, unique } from '../../../utils/collections';
-import { rangeOfDays, shiftDay } from '../../../utils/days';
-import { byStart, joined } from '../../../utils/intervals';
+import { rangeOfDays, shiftDay, weekStartOf } from '../../../utils/days';
+import { joined } from '../../../utils/intervals';
 import { checkAccess, selectAccess } from '../access/accessSlice';
 import {
   listCalendars,
@@ -18,37 +18,37 @@ import {
 import {
   calendarReadFailed,
   calendarReadRequested,
-  draftRangeChanged,
   entriesRead,
   entryWritten,
-  repliesDoubted,
+  rsvpHeard,
+  rsvpRecheckRequested,
   selectCalendarError,
   selectHasRead,
   weekReached,
 } from './calendarSlice';
-import { selectLinks } from './eventSelectors';
-import { askForReplies } from './replies';
-import { clockTicked } from '../clock/clockSlice';
-import { selectSettings, settingsChanged } from '../settings/settings';
+import { selectEventsOf } from './eventSelectors';
+import { clockTicked, selectNow, selectToday } from '../clock/clockSlice';
+import { selectSettings, selectWeekStartsOn, settingsChanged } from '../settings/settings';
 import {
   isOutOfReach,
   loadFinished,
   selectIsLoaded,
   selectReadProblems,
 } from '../../records/storageSlice';
-import { selectShownWeek, selectThisWeek } from '../week/weekSlice';
 
 /** The neighbours are drawn ahead, and theirs are read ahead so that they are drawn only once. */
 const WEEKS_READ = [WEEKS_DRAWN[0] - 1, ...WEEKS_DRAWN, WEEKS_DRAWN.at(-1) + 1];
 
-/** The weeks around the one on screen, and this and next week for Today and the summary, and a draft's. */
+/** Days beyond those are read about this many at a time, so that the app answers in between. */
+const DAYS_AT_ONCE = 14;
+
+/** The weeks around the one on screen, and this and next week for Today and the summary. */
 function wantedRanges(state) {
+  const thisWeek = weekStartOf(selectToday(state), selectWeekStartsOn(state));
   const around = WEEKS_READ.map((step) =>
-    rangeOfDays(shiftDay(selectShownWeek(state), 7 * step), 7),
+    rangeOfDays(shiftDay(state.calendar.week ?? thisWeek, 7 * step), 7),
   );
-  return [...around, rangeOfDays(selectThisWeek(state), 14), state.calendar.draftRange].filter(
-    Boolean,
-  );
+  return [...around, rangeOfDays(thisWeek, 14)];
 }
 
 const rememberCalendars = (calendars) => (dispatch, getState) => {
@@ -72,32 +72,72 @@ function describeFailures(failures, calendars) {
   return couldNotRead(unique(names).join(' and ').replace(/^an/, 'An'), failures[0].error);
 }
 
+/** Reads the shown calendars. `failedIds` are those that gave nothing, and `error` says why. */
+async function readShown(state, ranges) {
+  const shown = selectShownCalendars(state);
+  const ids = shown.map(({ id }) => id);
+  const { failures, ...read } = await calendar.readEntries(ids, ranges);
+  const failedIds = failures.filter(({ isWhole }) => isWhole).map(({ calendarId }) => calendarId);
+  return { ...read, failedIds, error: describeFailures(failures, shown) };
+}
+
+/** Asks, one at a time, about those of a read's meetings that the `picks` choose. */
+const askForRsvps = (meetings, picks) => async (dispatch, getState) => {
+  const now = selectNow(getState());
+  const due = picks.flatMap((pick) => pick(meetings, getState().calendar.rsvps, now));
+  for (const { id, stamp, askIsDeclined } of unique(due)) {
+    const answer = await askIsDeclined().then(
+      (isDeclined) => ({ isDeclined }),
+      (error) => ({ error: error.message }),
+    );
+    dispatch(rsvpHeard({ id, stamp, askedAt: selectNow(getState()), ...answer }));
+  }
+};
+
+/** Reads ranges that the slice need not hold. It waits until it is known which are declined. */
+const readBeyond = (ranges) => async (dispatch, getState) => {
+  const read = await readShown(getState(), joined(ranges));
+  await dispatch(askForRsvps(read.meetings, [withUnknownRsvp]));
+  return read;
+};
+
+/** Resolves with the events in these ranges, and stores none of them. */
+export const readEvents = (ranges) => async (dispatch, getState) => {
+  const { entries, failedIds, error } = await dispatch(readBeyond(ranges));
+  if (failedIds.length > 0) throw new Error(error);
+  return selectEventsOf(getState())(entries);
+};
+
+/** Resolves with the `entries` of these days and any `error`. An abort `signal` ends it early. */
+export const readDays = (days, signal) => async (dispatch) => {
+  const pieces = [];
+  try {
+    for (let at = 0; at < days.length; at += DAYS_AT_ONCE) {
+      await new Promise((resolve) => setTimeout(resolve));
+      if (signal.aborted) break;
+      const ranges = days.slice(at, at + DAYS_AT_ONCE).map((day) => rangeOfDays(day));
+      pieces.push(await dispatch(readBeyond(ranges)));
+    }
+  } catch (error) {
+    pieces.push({ entries: [], error: couldNotRead('The calendar', error) });
+  }
+  return {
+    entries: pieces.flatMap(({ entries }) => entries),
+    error: pieces.find(({ error }) => error)?.error,
+  };
+};
+
 /**
  * Reads those of the wanted ranges that pass `isDue`, and keeps what is known of the others. Like
- * the reads below, it resolves with the invitations that it met.
+ * the reads below, it resolves with the meetings that it met.
  */
 const readRanges = (isDue) => async (dispatch, getState) => {
   const wanted = wantedRanges(getState());
   const due = joined(wanted.filter(isDue));
   if (due.length === 0) return [];
-  const shown = selectShownCalendars(getState());
-  const ids = shown.map(({ id }) => id);
-  const { entries, invitations, failures } = await calendar.readEntries(ids, due);
-  const failedIds = failures.filter(({ isWhole }) => isWhole).map(({ calendarId }) => calendarId);
-  const error = describeFailures(failures, shown);
-  dispatch(entriesRead({ entries, due, ranges: joined(wanted), failedIds, error }));
-  return invitations;
-};
-
-/** Resolves with the events in these ranges, which may lie beyond the weeks that the slice holds. */
-export const readEvents = (ranges) => async (dispatch, getState) => {
-  const shown = selectShownCalendars(getState());
-  const ids = shown.map(({ id }) => id);
-  const { entries, failures } = await calendar.readEntries(ids, joined(ranges));
-  if (failures.length > 0) throw new Error(describeFailures(failures, shown));
-  const { replies } = getState().calendar;
-  const attended = entries.filter((entry) => !replies[entry.invitationId]?.isDeclined);
-  return deriveEvents(attended.sort(byStart), selectLinks(getState()));
+  const { meetings, ...read } = await readShown(getState(), due);
+  dispatch(entriesRead({ ...read, due, ranges: joined(wanted) }));
+  return meetings;
 };
 
 const readCalendar = () => async (dispatch) => {
@@ -118,19 +158,24 @@ const selectWhatToRead = createSelector(
   (...parts) => parts,
 );
 
-const isReadTrigger = isAnyOf(clockTicked, calendarReadRequested, repliesDoubted, loadFinished);
+const isReadTrigger = isAnyOf(
+  clockTicked,
+  calendarReadRequested,
+  rsvpRecheckRequested,
+  loadFinished,
+);
 
-/** A write is shown from its own reply. The read that confirms it waits until that is painted. */
-const CONFIRM_AFTER_MS = 80;
+/** A write is shown from its own reply. The read that confirms it waits for the editor to fade. */
+const CONFIRM_AFTER_MS = 300;
 
 export function keepCalendarRead({ dispatch }, listen) {
-  // Questions about invitations are slow, so they have their own queue and no read waits for them.
+  // Questions about meetings are slow, so they have their own queue and no read waits for them.
   const [enqueueRead, enqueueQuestions] = [createQueue(), createQueue()];
   const reader = (read) =>
     coalesced(async () => {
       try {
-        const invitations = await dispatch(read());
-        enqueueQuestions(() => dispatch(askForReplies(invitations)));
+        const meetings = await dispatch(read());
+        enqueueQuestions(() => dispatch(askForRsvps(meetings, [withUnknownRsvp, dueForRecheck])));
       } catch (error) {
         dispatch(calendarReadFailed(couldNotRead('The calendar', error)));
       }
@@ -144,10 +189,14 @@ export function keepCalendarRead({ dispatch }, listen) {
   });
   listen({
     actionCreator: entryWritten,
-    async effect(action, { delay }) {
+    async effect(action, { cancelActiveListeners, delay }) {
+      cancelActiveListeners();
       await delay(CONFIRM_AFTER_MS);
       dispatch(calendarReadRequested());
     },
   });
-  listen({ matcher: isAnyOf(weekReached, draftRangeChanged), effect: reader(readUnread) });
+  listen({
+    predicate: (action, state) => weekReached.match(action) && selectIsLoaded(state),
+    effect: reader(readUnread),
+  });
 }

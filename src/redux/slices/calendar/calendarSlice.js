@@ -1,17 +1,16 @@
 import { createAction, createSelector, createSlice, original } from '@reduxjs/toolkit';
-import { withReply } from '../../../domain/calendar/replies';
+import { meetingIdOf, withRsvp } from '../../../domain/calendar/rsvps';
 import { isSame, keepUnchanged } from '../../../utils/collections';
 import { byStart, touches } from '../../../utils/intervals';
 import { accessFound } from '../access/accessSlice';
 
 export const calendarReadRequested = createAction('calendar/readRequested');
-export const weekReached = createAction('calendar/weekReached');
 
 /**
- * `calendars` is null until listed. `ranges` are the intervals that `entries` cover, and declined
- * invitations are not among those. `error` says what the last read could not get.
+ * `calendars` is null until listed. `ranges` are the intervals that `entries` cover. `error`
+ * says what the last read could not get.
  */
-const UNREAD = { calendars: null, entries: [], ranges: [], replies: {}, error: null };
+const UNREAD = { calendars: null, entries: [], ranges: [], rsvps: {}, error: null };
 
 const keyOf = (entry) => entry.key;
 
@@ -19,8 +18,12 @@ const touchesAny = (entry, ranges) => ranges.some((range) => touches(entry, rang
 
 const calendarSlice = createSlice({
   name: 'calendar',
-  initialState: { ...UNREAD, draftRange: null },
+  initialState: { ...UNREAD, week: null },
   reducers: {
+    /** The first day of the week on screen, around which the calendar is read. */
+    weekReached(state, { payload }) {
+      state.week = payload;
+    },
     calendarsListed(state, { payload }) {
       if (!isSame(original(state).calendars, payload)) state.calendars = payload;
     },
@@ -34,24 +37,19 @@ const calendarSlice = createSlice({
       const kept = before.entries.filter(
         (entry) => touchesAny(entry, ranges) && !isReplaced(entry),
       );
-      const attended = entries.filter((entry) => !before.replies[entry.invitationId]?.isDeclined);
       // Frozen at the top, thousands of entries are spared Immer's walk through each of them.
       state.entries = Object.freeze(
-        keepUnchanged(before.entries, [...kept, ...attended].sort(byStart), keyOf),
+        keepUnchanged(before.entries, [...kept, ...entries].sort(byStart), keyOf),
       );
       if (!isSame(before.ranges, ranges)) state.ranges = ranges;
       state.error = error;
     },
-    replyHeard(state, { payload: { id, ...reply } }) {
-      const { replies, entries } = original(state);
-      state.replies = withReply(replies, id, reply);
-      if (reply.isDeclined && !replies[id]?.isDeclined) {
-        state.entries = Object.freeze(entries.filter((entry) => entry.invitationId !== id));
-      }
+    rsvpHeard(state, { payload: { id, ...rsvp } }) {
+      state.rsvps = withRsvp(original(state).rsvps, id, rsvp);
     },
-    /** The user may have answered invitations in another app. The next read asks again. */
-    repliesDoubted(state) {
-      for (const reply of Object.values(state.replies)) reply.isDoubted = true;
+    /** The user may have answered meetings in another app. The next read asks again. */
+    rsvpRecheckRequested(state) {
+      for (const rsvp of Object.values(state.rsvps)) rsvp.isStale = true;
     },
     /** Shows a write at once: `entry` takes the place of `replacedKey`. Either can be absent. */
     entryWritten(state, { payload: { replacedKey, entry } }) {
@@ -59,10 +57,6 @@ const calendarSlice = createSlice({
         ({ key }) => key !== replacedKey && key !== entry?.key,
       );
       state.entries = Object.freeze(entry ? [...others, entry].sort(byStart) : others);
-    },
-    /** The days of the event being edited are read too, so that its clashes can be named. */
-    draftRangeChanged(state, { payload }) {
-      state.draftRange = payload;
     },
     calendarReadFailed(state, { payload }) {
       state.error = payload;
@@ -75,22 +69,27 @@ const calendarSlice = createSlice({
 });
 
 export const {
+  weekReached,
   calendarsListed,
   entriesRead,
   entryWritten,
-  draftRangeChanged,
   calendarReadFailed,
-  replyHeard,
-  repliesDoubted,
+  rsvpHeard,
+  rsvpRecheckRequested,
 } = calendarSlice.actions;
 
 export const selectCalendarError = (state) => state.calendar.error;
 
-/** Why an invitation that is shown could not be asked about, or undefined. */
-export const selectReplyError = createSelector(
-  [(state) => state.calendar.entries, (state) => state.calendar.replies],
-  (entries, replies) => entries.map((entry) => replies[entry.invitationId]?.error).find(Boolean),
+/** Why a meeting that is shown could not be asked about, or undefined. */
+export const selectRsvpError = createSelector(
+  [(state) => state.calendar.entries, (state) => state.calendar.rsvps],
+  (entries, rsvps) =>
+    entries
+      .map((entry) => entry.isInvited && rsvps[meetingIdOf(entry)])
+      .find((rsvp) => rsvp?.error && !rsvp.isDeclined)?.error,
 );
+
+export { rsvpRecheckRequested as repliesDoubted, selectRsvpError as selectReplyError };
 
 /** Whether an interval has been read, so that an empty one really is empty. */
 export const selectHasRead = (state, { start, end }) =>

@@ -1,10 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { calendar } from '../../../api/calendar';
 import { agendaOf, deriveEvents } from '../../../domain/calendar/events';
+import { meetingIdOf } from '../../../domain/calendar/rsvps';
+import { byStart } from '../../../utils/intervals';
 import { BY_CONTENT, perDate } from '../../memoize';
 import { records } from '../../records';
 import { selectOwners, selectShownCalendars } from './calendarLinks';
 import { selectZoneOffset } from '../clock/clockSlice';
 import { selectMemberAliases } from '../family/family';
+import { selectWeekStartsOn } from '../settings/settings';
 
 /** Every entry of the shown calendars that has been read, meals and carriers included. */
 export const selectEntries = createSelector(
@@ -20,13 +24,37 @@ const selectWritableIds = createSelector(
   (calendars) => new Set(calendars.filter((one) => one.isWritable).map((one) => one.id)),
 );
 
+const selectDeclinedIds = createSelector(
+  (state) => state.calendar.rsvps,
+  (rsvps) =>
+    Object.keys(rsvps)
+      .filter((id) => rsvps[id].isDeclined)
+      .sort(),
+  BY_CONTENT,
+);
+
 export const selectLinks = createSelector(
   [selectOwners, selectMemberAliases, records.eventTags.selectMap, selectWritableIds],
   (owners, aliases, tags, writableIds) => ({ owners, aliases, tags, writableIds }),
 );
 
+/** Gives the function from entries sorted by start to the family's events. */
+const selectDerive = createSelector(selectLinks, selectDeclinedIds, (links, ids) => {
+  const declinedIds = new Set(ids);
+  const isAttended = (entry) => !entry.isInvited || !declinedIds.has(meetingIdOf(entry));
+  return (entries) => deriveEvents(entries.filter(isAttended), links);
+});
+
+/** Gives the function from the entries of several reads, which may repeat, to the family's events. */
+export const selectEventsOf = createSelector(selectDerive, (derive) => (entries) => {
+  const byKey = new Map(entries.map((entry) => [entry.key, entry]));
+  return derive([...byKey.values()].sort(byStart));
+});
+
 /** The family's events by start. */
-export const selectEvents = createSelector(selectEntries, selectLinks, deriveEvents);
+export const selectEvents = createSelector(selectEntries, selectDerive, (entries, derive) =>
+  derive(entries),
+);
 
 export const selectEvent = (state, key) => selectEvents(state).find((event) => event.key === key);
 
@@ -38,3 +66,7 @@ export const selectAgenda = perDate((day, count = 1) =>
     BY_CONTENT,
   ),
 );
+
+/** The weekday, from 1 (Monday) to 7, on which the weeks of a new rule begin. */
+export const selectRuleWeekStart = (state) =>
+  calendar.traits.setsWeekStart ? selectWeekStartsOn(state) || 7 : 1;

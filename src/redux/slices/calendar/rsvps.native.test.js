@@ -30,7 +30,7 @@ function answer(title, reply) {
   device.events = device.events.map((one) => (one.title === title ? { ...one, ...answered } : one));
 }
 
-test('only invitations are asked about, and a series only once', async () => {
+test('only meetings are asked about, and a series only once', async () => {
   const standUp = event('Stand-up', { reply: 'declined', recurrenceRule: { frequency: 'daily' } });
   const store = await openStore({ events: [event('School run'), standUp] });
   expect(titlesIn(store)).toEqual(['School run']);
@@ -64,7 +64,7 @@ test.each([
   ['with', {}],
   ['without', { lastModifiedDate: null }],
 ])(
-  'a refresh of 40 unchanged invitations %s a date of change asks about two',
+  'a refresh of 40 unchanged meetings %s a date of change asks about two',
   async (name, fields) => {
     const store = await openStore({ events: meetings(40, fields) });
     expect(questions()).toBe(40);
@@ -76,7 +76,7 @@ test.each([
   },
 );
 
-test('a changed reply is noticed: on iOS at the next refresh, on Android in its turn', async () => {
+test('a changed RSVP is noticed: on iOS at the next refresh, on Android in its turn', async () => {
   const wait = isIos ? 1 : 5;
   const store = await openStore({ events: meetings(10) });
   answer('Meeting 9', 'declined');
