@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { repliesDoubted } from '../redux/slices/calendar/calendarSlice';
+import { rsvpRecheckRequested } from '../redux/slices/calendar/calendarSlice';
 import { clockTicked } from '../redux/slices/clock/clockSlice';
 import { MINUTE } from '../utils/days';
 
@@ -22,7 +22,7 @@ export function useClock() {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
       tick();
-      dispatch(repliesDoubted());
+      dispatch(rsvpRecheckRequested());
     });
     return () => {
       clearTimeout(timer);

@@ -3,9 +3,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectLinkTrouble, selectShownCalendars } from '../../redux/slices/calendar/calendarLinks';
 import {
   calendarReadRequested,
-  repliesDoubted,
+  rsvpRecheckRequested,
   selectCalendarError,
-  selectReplyError,
+  selectRsvpError,
 } from '../../redux/slices/calendar/calendarSlice';
 import Notice from '../common/Notice';
 
@@ -24,7 +24,7 @@ const CalendarNotices = ({ style }) => {
   const error = useSelector(selectCalendarError);
   const trouble = useSelector(selectLinkTrouble);
   const hidden = useSelector(selectHiddenCalendar);
-  const replyError = useSelector(selectReplyError);
+  const replyError = useSelector(selectRsvpError);
 
   const notice = (message, action) => <Notice message={message} action={action} style={style} />;
   const retry = (request) => ({ label: 'Try again', onPress: () => dispatch(request()) });
@@ -37,7 +37,10 @@ const CalendarNotices = ({ style }) => {
     return notice(`“${hidden.title}” is turned off, so its events cannot show. ${advice}`, choose);
   }
   if (!replyError) return null;
-  return notice(`An invitation shown here may be declined. ${replyError}`, retry(repliesDoubted));
+  return notice(
+    `An invitation shown here may be declined. ${replyError}`,
+    retry(rsvpRecheckRequested),
+  );
 };
 
 export default CalendarNotices;

@@ -18,7 +18,7 @@ import { FaultyFieldsContext, useProblemScroll } from './useProblemScroll';
 /**
  * The frame of a modal screen. `action` holds the main button's props; it and the `error` stay in
  * view above the keyboard. With `scrolls={false}` the child is a list that scrolls by itself.
- * A `footer` stays in view below what scrolls.
+ * A `footer` stays in view below what scrolls. One that `isWide` has room for two columns.
  */
 const Sheet = ({
   title,
@@ -26,6 +26,7 @@ const Sheet = ({
   error: givenError,
   errorAction,
   footer,
+  isWide,
   scrolls = true,
   fitsContent = scrolls,
   children,
@@ -50,7 +51,7 @@ const Sheet = ({
       fills={!isTablet}
       isActive={useIsFocused()}
       onDismiss={goBack}
-      style={[styles.panel, !fitsContent && styles.tall]}
+      style={[styles.panel, isWide && styles.wide, !fitsContent && styles.tall]}
     >
       <Row style={styles.header}>
         <Button iconOnly icon="close" label="Close" onPress={() => goBack()} />
@@ -84,6 +85,7 @@ const Sheet = ({
 const useStyles = themedStyles(({ colors }) =>
   StyleSheet.create({
     panel: { maxWidth: READING_WIDTH },
+    wide: { maxWidth: 960 },
     tall: { height: '100%' },
     body: { flex: 1 },
     fittedBody: { flexShrink: 1 },

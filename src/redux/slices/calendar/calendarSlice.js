@@ -89,8 +89,6 @@ export const selectRsvpError = createSelector(
       .find((rsvp) => rsvp?.error && !rsvp.isDeclined)?.error,
 );
 
-export { rsvpRecheckRequested as repliesDoubted, selectRsvpError as selectReplyError };
-
 /** Whether an interval has been read, so that an empty one really is empty. */
 export const selectHasRead = (state, { start, end }) =>
   state.calendar.ranges.some((range) => range.start <= start && range.end >= end);
