@@ -113,6 +113,4 @@ export function keepWeekCurrent({ dispatch, getState }, listen) {
   });
 }
 
-export const widenEachNewDay = keepWeekCurrent;
-
 export default weekSlice;
