@@ -1,6 +1,7 @@
 // Events and views for the tests of the week's rules.
 import fc from 'fast-check';
 import { EVERYONE } from '../src/domain/family/members';
+import { cardSizes } from '../src/domain/week/cards';
 import { instantOf, MINUTE } from '../src/utils/days';
 import { byStart } from '../src/utils/intervals';
 
@@ -15,6 +16,8 @@ const TITLES = [
   'Orthodontist',
   'Dinner with the neighbours',
   '🎂 Zoë',
+  'ШАХМАТЫ',
+  'ピアノのレッスン',
   'Elternsprechtagsvorbereitung',
 ];
 
@@ -27,13 +30,18 @@ export const eventAt = (start, end, fields) => ({
   ...fields,
 });
 
-export const viewWith = ({ members = MEMBERS.slice(0, 4), ...fields } = {}) => ({
+export const viewWith = ({
+  members = MEMBERS.slice(0, 4),
+  textScale = 1,
+  pixelRatio = 2,
+  ...fields
+} = {}) => ({
   members,
-  people: [...members, EVERYONE],
-  initialsOf: ({ name }) => name[0],
-  hasColumns: true,
+  people: fields.chosen ? [fields.chosen] : [...members, EVERYONE],
+  hasColumns: !fields.chosen,
   minuteHeight: 0.6,
-  textScale: 1,
+  textScale,
+  cardSizes: cardSizes(textScale, pixelRatio),
   ...fields,
 });
 

@@ -20,7 +20,7 @@ const rows = (page, title) => page.locator(ROW + named(title));
 
 /** The head of a member's column in the wide day. */
 const laneHead = (page, memberName) =>
-  page.getByRole('button', { expanded: true }).getByText(memberName);
+  page.locator(`[data-testid="column-head"][aria-label="${memberName}"]${SHOWN}`);
 
 /** The point in a member's column of the wide day at an hour of the day. */
 async function slotPoint(page, memberName, hour) {

@@ -4,12 +4,6 @@ export const DAYTIME = { start: 6 * 60, end: 22 * 60 };
 /** The minutes that show beyond each end of the daytime, so that its hours' labels are whole. */
 export const DAYTIME_MARGIN = 15;
 
-/** Text sizes in the grid before they are scaled, in the order in which they are tried. */
-export const GRID_TEXT = { title: [13, 12], note: [11] };
-
-/** The room between a tile's edge and its text. */
-export const TILE_PADDING = { x: 3, y: 1 };
-
 export const BADGE_SIZE = 16;
 
 /** A row of the list. The time's width and the line heights grow with the text size. */

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { RADIUS } from '../../config/theme';
 import { covers } from '../../domain/week/boxes';
+import { wordsBoxOf } from '../../domain/week/cards';
 import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
 import { selectNow } from '../../redux/slices/clock/clockSlice';
 import { selectIsAwayFromToday } from '../../redux/slices/week/weekSlice';
@@ -30,12 +31,12 @@ const Pulse = () => {
   return isStill ? null : <Animated.View testID="now-pulse" style={[styles.halo, PULSE]} />;
 };
 
-/** The current time. Where it would strike through a word, it passes beneath the tiles. */
-const NowLine = ({ tiles, minuteHeight }) => {
+/** The current time. Where it would strike through a word, it passes beneath the cards. */
+const NowLine = ({ cards, minuteHeight }) => {
   const styles = useStyles();
   const top = minutesOf(useSelector(selectNow)) * minuteHeight;
   const line = { left: 0, top: top - 1, width: Infinity, height: 2 };
-  const crossesWords = tiles.some(({ texts }) => texts.some((text) => covers(line, text)));
+  const crossesWords = cards.some((card) => covers(line, wordsBoxOf(card)));
   return (
     <View testID="now-line" style={[styles.line, { top: line.top, zIndex: crossesWords ? -1 : 1 }]}>
       <Pulse />

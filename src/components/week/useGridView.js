@@ -2,20 +2,19 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { EVERYONE } from '../../domain/family/members';
+import { cardSizes } from '../../domain/week/cards';
 import { dayColumns } from '../../domain/week/columns';
 import { gridSizes } from '../../domain/week/gridSizes';
 import { useInitials } from '../../hooks/useInitials';
 import { useIsTablet, useTheme } from '../../hooks/useTheme';
 import { selectMembers } from '../../redux/slices/family/family';
 import { selectHour12 } from '../../redux/slices/settings/settings';
-import { selectBanners } from '../../redux/slices/week/weekSelectors';
 import {
   selectChosenMember,
-  selectShownWeek,
   selectTodayIndex,
   selectWidenedIndex,
 } from '../../redux/slices/week/weekSlice';
-import { inkOf, lineOf, tintOf } from '../../utils/color';
+import { inkOf, lineOf, mix, tintOf } from '../../utils/color';
 import { useWeekActions } from './useWeekActions';
 
 const selectChoices = (state) => ({
@@ -24,47 +23,43 @@ const selectChoices = (state) => ({
   hour12: selectHour12(state),
   widenedIndex: selectWidenedIndex(state),
   todayIndex: selectTodayIndex(state),
-  // One row is always kept, so that most turns leave the hours where they are.
-  bannerRows: Math.max(1, selectBanners(state, selectShownWeek(state)).rows),
 });
 
 const paletteOf = (people, theme) =>
   Object.fromEntries(
-    people.map(({ id, color }) => [
-      id,
-      {
-        fill: color,
-        line: lineOf(color, theme),
-        ink: inkOf(color, theme),
-        tint: tintOf(color, theme),
-      },
-    ]),
+    people.map(({ id, color }) => {
+      const tint = mix(color, tintOf(color, theme), 0.03);
+      const banner = mix(color, tint, 0.12);
+      return [id, { line: lineOf(color, theme), ink: inkOf(color, theme), tint, banner }];
+    }),
   );
 
-/** Everything that the grid needs to draw a week in a board of this size, apart from its events. */
+/** Everything that the grid needs to draw a week in a board of this size. It is the same for every week. */
 export function useGridView(size) {
   const theme = useTheme();
   const isTablet = useIsTablet();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, scale: pixelRatio, width, height } = useWindowDimensions();
+  const isUpright = height > width;
   const choices = useSelector(selectChoices, shallowEqual);
   const initialsOf = useInitials();
   const actions = useWeekActions();
 
   return useMemo(() => {
-    const { members, chosen, bannerRows } = choices;
+    const { members, chosen } = choices;
     const everybody = [...members, EVERYONE];
-    const sizes = gridSizes(size, { isTablet, fontScale, bannerRows });
+    const sizes = gridSizes(size, { isTablet, fontScale });
     return {
       ...choices,
       ...sizes,
-      columns: dayColumns(true, { ...choices, ...sizes }),
+      columns: dayColumns({ ...choices, ...sizes, isUpright }),
+      cardSizes: cardSizes(sizes.textScale, pixelRatio),
+      people: chosen ? [chosen] : everybody,
+      hasColumns: isTablet && !chosen,
+      palette: paletteOf(everybody, theme),
       isTablet,
       theme,
       actions,
       initialsOf,
-      people: chosen ? [chosen] : everybody,
-      hasColumns: isTablet || Boolean(chosen),
-      palette: paletteOf(everybody, theme),
     };
-  }, [size, theme, isTablet, fontScale, choices, initialsOf, actions]);
+  }, [size, theme, isTablet, isUpright, fontScale, pixelRatio, choices, initialsOf, actions]);
 }

@@ -12,22 +12,16 @@ export const covers = (a, b) =>
   a.top + HAIR < bottomOf(b) &&
   b.top + HAIR < bottomOf(a);
 
-export const isInside = (box, frame) =>
-  box.left + HAIR > frame.left &&
-  box.top + HAIR > frame.top &&
-  rightOf(box) < rightOf(frame) + HAIR &&
-  bottomOf(box) < bottomOf(frame) + HAIR;
-
-/** The first of the boxes that lies inside the frame and covers none of those `taken`. */
-export const firstFree = (boxes, taken, frame) =>
-  boxes.find((box) => isInside(box, frame) && !taken.some((other) => covers(box, other)));
+/** The first of the boxes that covers none of those `taken`. */
+export const firstFree = (boxes, taken) =>
+  boxes.find((box) => !taken.some((other) => covers(box, other)));
 
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 /** Columns side by side, with widths in proportion to the weights. */
-export function spread(weights, total) {
+export function spread(weights, total, start = 0) {
   const unit = total / sum(weights);
-  let right = 0;
+  let right = start;
   return weights.map((weight) => {
     const left = right;
     right += weight * unit;

@@ -1,45 +1,40 @@
-// The widths of the seven days.
-import { spread } from './boxes';
+// The seven days' widths and forms, which are the same in every week.
+import { rightOf, spread } from './boxes';
 
-/** A narrower day has no room for captions. */
+/** At the usual text size: the least width of a captioned day, and the width at which nearly every word fits it. */
 const NARROWEST_CAPTIONED = 92;
+const ROOMY_CAPTIONED = 104;
 
-/** How many other days a wide one is worth, beside captioned days and beside slim ones. */
-const WIDE_WEIGHT = { captioned: 3, slim: 8.5 };
+/** The wide day's share of the week: the least and the most beside captioned days, and beside slim ones. */
+const WIDE_SHARE = { least: 1 / 3, most: 0.4, besideSlim: 0.6 };
 
-/** In place of a day's index: the user has asked for no wide day. */
-export const NO_DAY = -1;
-
-export const widenedOr = (widenedIndex, otherIndex) =>
-  widenedIndex === null || widenedIndex === NO_DAY ? otherIndex : widenedIndex;
-
-/** A tap widens a day. On the wide day it goes back to today, and on today to seven equal days. */
-export function widenedByTap(index, isWide, { todayIndex }) {
-  if (!isWide) return index;
-  return index === todayIndex ? NO_DAY : null;
+/** The index of the wide day, or null. Unless another is chosen it is today's weekday, on screens that have one. */
+function wideIndexOf({ widenedIndex, todayIndex, chosen, isUpright, pageWidth, textScale }) {
+  const fitsSevenDays = pageWidth / 7 >= NARROWEST_CAPTIONED * textScale;
+  return widenedIndex ?? (fitsSevenDays && (isUpright || chosen) ? null : todayIndex);
 }
 
-export const hasRoomForCaptions = (width, { textScale }) =>
-  width >= NARROWEST_CAPTIONED * textScale;
+/** Each day's `left`, `width` and `form`, and whether it `isWide`: wider than the others. */
+export function dayColumns(view) {
+  const { pageWidth, textScale, isUpright, chosen } = view;
+  const wideIndex = wideIndexOf(view);
+  const leftBy = (dayWidth) => 1 - (6 * dayWidth * textScale) / pageWidth;
+  const areSlim =
+    wideIndex !== null && (isUpright || leftBy(NARROWEST_CAPTIONED) < WIDE_SHARE.least);
+  const share = areSlim
+    ? WIDE_SHARE.besideSlim
+    : Math.max(WIDE_SHARE.least, Math.min(leftBy(ROOMY_CAPTIONED), WIDE_SHARE.most));
 
-const captionsFitBesideWide = (view) =>
-  hasRoomForCaptions(view.pageWidth / (6 + WIDE_WEIGHT.captioned), view);
-
-/** Where seven days would all be slim, one is always wide. Otherwise it is today, if the rest stay captioned. */
-function wideIndexOf(hasToday, view) {
-  const { widenedIndex, todayIndex } = view;
-  if (!hasRoomForCaptions(view.pageWidth / 7, view)) return widenedOr(widenedIndex, todayIndex);
-  const isTodayWide = hasToday && !view.chosen && captionsFitBesideWide(view);
-  return widenedIndex ?? (isTodayWide ? todayIndex : NO_DAY);
-}
-
-/** The seven days' columns, each with whether it `isWide`. */
-export function dayColumns(hasToday, view) {
-  const wideIndex = wideIndexOf(hasToday, view);
-  const weight = captionsFitBesideWide(view) ? WIDE_WEIGHT.captioned : WIDE_WEIGHT.slim;
-  const weights = Array.from({ length: 7 }, (_, index) => (index === wideIndex ? weight : 1));
-  return spread(weights, view.pageWidth).map((column, index) => ({
-    ...column,
+  // One member's days need only one column of cards, so all of them have the wide form.
+  const usualForm = areSlim ? 'slim' : chosen ? 'wide' : 'captioned';
+  const weights = Array.from({ length: 7 }, (_, index) =>
+    index === wideIndex ? share : (1 - share) / 6,
+  );
+  return spread(weights, pageWidth).map((column, index) => ({
+    // Whole points keep the thin rails sharp.
+    left: Math.round(column.left),
+    width: Math.round(rightOf(column)) - Math.round(column.left),
     isWide: index === wideIndex,
+    form: index === wideIndex ? 'wide' : usualForm,
   }));
 }

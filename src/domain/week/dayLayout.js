@@ -6,7 +6,7 @@ import { byStart, clustersOf, overlaps } from '../../utils/intervals';
 import { belongsTo, EVERYONE } from '../family/members';
 import { slotById } from '../meals/plan';
 
-const SHORTEST_BLOCK = 15;
+const SHORTEST_PIECE = 15;
 const FULL_DAY = DAY_MINUTES * MINUTE;
 
 export const isBanner = (event) => event.allDay || event.end - event.start >= FULL_DAY;
@@ -25,8 +25,8 @@ function minutesOn(day, instant) {
 }
 
 function pieceOf(event, day) {
-  const start = Math.min(minutesOn(day, event.start), DAY_MINUTES - SHORTEST_BLOCK);
-  return { event, start, end: Math.max(minutesOn(day, event.end), start + SHORTEST_BLOCK) };
+  const start = Math.min(minutesOn(day, event.start), DAY_MINUTES - SHORTEST_PIECE);
+  return { event, start, end: Math.max(minutesOn(day, event.end), start + SHORTEST_PIECE) };
 }
 
 /** The part of each timed event that is drawn on a day, as `{ event, start, end }`, by start. */
@@ -69,3 +69,9 @@ export const namingRangeOf = (piece) =>
   overlaps(piece, DAYTIME)
     ? { start: DAYTIME.start, end: DAYTIME.end + DAYTIME_MARGIN }
     : { start: 0, end: DAY_MINUTES };
+
+/** The minute at which a piece's words belong: its start, or the daytime's if it reaches into that. */
+export const anchorOf = (piece) => Math.max(piece.start, namingRangeOf(piece).start);
+
+/** The minutes that words may move from there. A day that is full has no free time to move into. */
+export const mostDriftAmong = (pieces) => (pieces.length < 36 ? 240 : 45);

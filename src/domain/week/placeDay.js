@@ -1,22 +1,31 @@
-import { placeBlocks } from './blocks';
-import { placeCaptions } from './captions';
-import { hasRoomForCaptions } from './columns';
-import { lanesOf, mealPiecesOf, piecesOf } from './dayLayout';
-import { placeSlim } from './rails';
+import { placeCaptionedDay, placeSlimDay } from './captionedDay';
+import { laneOf, lanesOf, mealPiecesOf, piecesOf } from './dayLayout';
+import { placeWideDay } from './wideDay';
 
-/** The line between two days, and a gap after it. */
-export const DAY_INSET = 2;
+/** Below this width, at the usual text size, a card that shares its column has no room for a word. */
+const NARROWEST_SHARE = 50;
 
-function inBestForm(day, column, view) {
-  if (!column.isWide && !hasRoomForCaptions(column.width, view)) return placeSlim(day, view);
-  const blocks = column.isWide || view.chosen ? placeBlocks(day, view) : null;
-  return blocks ?? placeCaptions(day, view);
+/** A day as one column of cards, or as captions where overlaps would cut their titles. */
+function placeOneColumn(day, view) {
+  const lane = laneOf(day.pieces, view.chosen);
+  if (lane.depth * NARROWEST_SHARE * view.textScale > day.width)
+    return placeCaptionedDay(day, view);
+  const wide = placeWideDay({ ...day, lanes: [lane] }, view);
+  const isSqueezed = ({ kind, title, width }) =>
+    kind === 'count' || (kind === 'event' && !title.isWhole && width < day.width / 2);
+  return wide.cards.some(isSqueezed) ? placeCaptionedDay(day, view) : wide;
+}
+
+function placeInForm(day, form, view) {
+  if (form === 'slim') return placeSlimDay(day, view);
+  if (form === 'captioned') return placeCaptionedDay(day, view);
+  return view.hasColumns ? placeWideDay(day, view) : placeOneColumn(day, view);
 }
 
 /**
- * A day in its column: its `form` (blocks, captioned or slim), and its `lanes`, `rails` and `tiles`.
- * `view` says who is shown (`members`, `people`, `chosen`, `initialsOf`), whether blocks stand in
- * their members' columns (`hasColumns`), and gives `minuteHeight`, `textScale` and `hour12`.
+ * A day in its column: its `form` (wide, captioned or slim), and its `lanes`, `rails` and `cards` as
+ * boxes, measured from the column's left edge and from midnight. A card's `kind` is an event, a
+ * meal or a count.
  */
 export function placeDay(agenda, column, view) {
   const pieces = piecesOf(agenda, view.chosen);
@@ -25,8 +34,8 @@ export function placeDay(agenda, column, view) {
     pieces,
     meals: mealPiecesOf(agenda),
     lanes: lanesOf(pieces, view.people),
-    width: column.width - DAY_INSET,
-    isWide: column.isWide,
+    width: column.width,
+    isWide: column.form === 'wide',
   };
-  return { agenda, column, pieces, ...inBestForm(day, column, view) };
+  return { agenda, column, pieces, ...placeInForm(day, column.form, view) };
 }
