@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { openApp, pass, press, restartApp, setAppState, type } from '../../test/app';
 import { disk } from '../../test/disk';
 import { FAMILY } from '../../test/household';
-import { storedTasks } from '../../test/routines';
+import { childrenWith, storedTasks } from '../../test/routines';
 import {
   AT_START,
   cards,
@@ -67,6 +67,13 @@ test('a new task needs a title of 1 to 40 characters, and shows where it was put
   await press('Save');
   expect(shownTasks()).toEqual(['Walk the DOG, Dev']);
   expect(disk.records('routineTasks').at(-1)).toMatchObject({ icon: '🐶', section: 'evening' });
+});
+
+test('a long title takes smaller text before it is cut', async () => {
+  const titles = ['Brush teeth', 'Put the reading book back in the red bag', 'W'.repeat(40)];
+  await openBoard({ stored: childrenWith(3, titles) });
+  const sizeOf = (title) => StyleSheet.flatten(screen.getAllByText(title)[0].props.style).fontSize;
+  expect(titles.map(sizeOf)).toEqual([18, 14, 12]);
 });
 
 test('a task is changed in edit mode, and its deletion can be undone', async () => {

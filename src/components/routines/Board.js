@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
-import { slotOf } from '../../domain/routines/boardLayout';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import {
   selectColumnOwners,
@@ -12,12 +11,10 @@ import {
 import { selectIsEditing } from '../../redux/slices/routines/routinesSlice';
 import BoardHint from './BoardHint';
 import { boardParts } from './boardParts';
-import DropMark from './DropMark';
 import JumpRow from './JumpRow';
-import { useBoardLayout } from './useBoardLayout';
+import { useBoardLayout, useIsNear } from './useBoardLayout';
 import { useBoardTouches } from './useBoardTouches';
 import { useBrowserTouches } from './useBrowserTouches';
-import { useIsNear } from './useIsNear';
 import { MotionContext, useMotion } from './useMotion';
 import { useTaskActions } from './useTaskActions';
 
@@ -76,9 +73,6 @@ const Board = ({ section }) => {
             {...measuring}
           >
             {parts}
-            {lifted.isHeld && slotOf(lifted.id, layout) && (
-              <DropMark taskId={lifted.id} owners={owners} layout={layout} />
-            )}
             {needsHint && <BoardHint hasChildren={hasChildren} section={section} />}
           </Animated.ScrollView>
         </View>

@@ -1,20 +1,57 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { SPACE } from '../../config/theme';
-import { useIsTablet } from '../../hooks/useTheme';
-import { selectIsEditing, setEditing } from '../../redux/slices/routines/routinesSlice';
+import { SECTIONS } from '../../config/routines';
+import { RADIUS, SPACE, TOUCH_SIZE } from '../../config/theme';
+import { themedStyles, useIsTablet } from '../../hooks/useTheme';
 import { selectToday } from '../../redux/slices/clock/clockSlice';
+import {
+  selectIsEditing,
+  selectShownSection,
+  setEditing,
+  showSection,
+} from '../../redux/slices/routines/routinesSlice';
 import { formatDay } from '../../utils/format';
 import Button from '../common/Button';
+import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Row from '../common/Row';
-import SectionSwitch from './SectionSwitch';
+import Tap from '../common/Tap';
 
 /** From these widths on, at the usual text size, the buttons have room for their labels. */
 const LABELLED_FROM = { checklist: 1000, edit: 260 };
 
+const SectionSwitch = () => {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const shown = useSelector(selectShownSection);
+  return (
+    <View role="radiogroup" aria-label="Routine" style={styles.track}>
+      {SECTIONS.map(({ id, label, icon }) => {
+        const isShown = id === shown;
+        const tone = isShown ? 'onFill' : 'text';
+        return (
+          <Tap
+            key={id}
+            role="radio"
+            aria-label={label}
+            aria-checked={isShown}
+            onPress={() => dispatch(showSection(id))}
+            style={[styles.option, isShown && styles.shown]}
+          >
+            <Icon name={isShown ? icon : `${icon}-outline`} size={22} tone={tone} />
+            <Label bold tone={tone}>
+              {label}
+            </Label>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+};
+
 const BoardHeader = () => {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const { navigate } = useNavigation();
   const isTablet = useIsTablet();
@@ -59,12 +96,39 @@ const BoardHeader = () => {
   );
 };
 
-const styles = StyleSheet.create({
-  header: { gap: SPACE.s, paddingHorizontal: SPACE.m, paddingTop: SPACE.m, paddingBottom: SPACE.s },
-  date: { flex: 1, minWidth: 0, paddingLeft: SPACE.xs },
-  actions: { justifyContent: 'flex-end' },
-  wideActions: { flex: 1, flexWrap: 'wrap' },
-  hint: { textAlign: 'center' },
-});
+const useStyles = themedStyles(({ colors, shadow }) =>
+  StyleSheet.create({
+    header: {
+      gap: SPACE.s,
+      paddingHorizontal: SPACE.m,
+      paddingTop: SPACE.m,
+      paddingBottom: SPACE.s,
+    },
+    date: { flex: 1, minWidth: 0, paddingLeft: SPACE.xs },
+    actions: { justifyContent: 'flex-end' },
+    wideActions: { flex: 1, flexWrap: 'wrap' },
+    hint: { textAlign: 'center' },
+    track: {
+      maxWidth: '100%',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      padding: 3,
+      borderRadius: TOUCH_SIZE / 2 + 3,
+      backgroundColor: colors.raised,
+      boxShadow: shadow,
+    },
+    option: {
+      minHeight: TOUCH_SIZE,
+      flexGrow: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACE.s,
+      paddingHorizontal: SPACE.l,
+      borderRadius: RADIUS.round,
+    },
+    shown: { backgroundColor: colors.accentFill },
+  }),
+);
 
 export default BoardHeader;

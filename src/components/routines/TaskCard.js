@@ -1,25 +1,37 @@
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnimatedStyle } from 'react-native-reanimated';
 import { LIFTED_TRANSFORM } from '../../config/dragging';
-import { RADIUS, SPACE } from '../../config/theme';
+import { OPACITY, RADIUS, SPACE } from '../../config/theme';
 import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
 import Button from '../common/Button';
 import Row from '../common/Row';
-import TaskDays from './TaskDays';
-import TaskFace from './TaskFace';
+import AtTaskSpot from './AtTaskSpot';
+import TaskFace, { TaskDays } from './TaskFace';
+import { MotionContext } from './useMotion';
 
 /** Fingers belong to the board's gesture. The face's own Tap serves keyboards and screen readers. */
 const keepFingersFromTap = () => true;
 
-/** The props that offer a screen reader these `{ label, run }`. */
-const spoken = (choices) => ({
+/** The props that offer these choices, each `{ label, run }`, to a screen reader. */
+const screenReaderActions = (choices) => ({
   accessibilityActions: choices.map(({ label }) => ({ name: label, label })),
   onAccessibilityAction: ({ nativeEvent }) =>
     choices.find(({ label }) => label === nativeEvent.actionName).run(),
 });
 
 /** A task to tick, or in Edit one to open, with its arrows. `actions` are `useTaskActions`. */
-const TaskCard = ({ task, owner, owners, index, isLast, isHeld, isEditing, metrics, actions }) => {
+const CardContent = memo(function CardContent({
+  task,
+  owner,
+  owners,
+  index,
+  isLast,
+  isHeld,
+  isEditing,
+  metrics,
+  actions,
+}) {
   const styles = useStyles();
   const isStill = useReducedMotion();
   const { cardWidth, cardHeight, hasArrowsBelow } = metrics;
@@ -52,7 +64,7 @@ const TaskCard = ({ task, owner, owners, index, isLast, isHeld, isEditing, metri
       <View onStartShouldSetResponderCapture={keepFingersFromTap}>
         <TaskFace
           {...{ task, owner, isEditing, metrics }}
-          {...spoken(choices)}
+          {...screenReaderActions(choices)}
           onPress={() => actions.tap(task.id)}
         />
       </View>
@@ -74,10 +86,35 @@ const TaskCard = ({ task, owner, owners, index, isLast, isHeld, isEditing, metri
       )}
     </View>
   );
+});
+
+/** A task's card in its place, dimmed while pressed. The one last lifted is `isOnTop`. */
+const TaskCard = ({ x, y, isOnTop, ...card }) => {
+  const styles = useStyles();
+  const { isHeld } = card;
+  const taskId = card.task.id;
+  const { pressedIds } = useContext(MotionContext);
+  const dimming = useAnimatedStyle(() => ({
+    opacity: pressedIds.get().includes(taskId) ? OPACITY.pressed : 1,
+  }));
+  return (
+    <AtTaskSpot
+      taskId={taskId}
+      start={{ x, y }}
+      isHeld={isHeld}
+      style={[styles.resting, isOnTop && styles.onTop, isHeld && styles.overHeaders, dimming]}
+    >
+      <CardContent {...card} />
+    </AtTaskSpot>
+  );
 };
 
 const useStyles = themedStyles(({ colors, shadow, liftedShadow }) =>
   StyleSheet.create({
+    resting: { zIndex: 2 },
+    onTop: { zIndex: 3 },
+    // A scroll view puts its sticky headers at 10.
+    overHeaders: { zIndex: 11 },
     card: { borderRadius: RADIUS.card, backgroundColor: colors.raised, boxShadow: shadow },
     held: { boxShadow: liftedShadow },
     tilted: { transform: LIFTED_TRANSFORM },

@@ -1,19 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RADIUS, SPACE, TEXT_SIZES } from '../../config/theme';
-import { fitTitle } from '../../domain/routines/fitTitle';
 import { describeDays } from '../../domain/routines/weekdays';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { selectIsDone } from '../../redux/slices/routines/routineSelectors';
 import { inkOf, tintOf } from '../../utils/color';
+import { fitText } from '../../utils/fitText';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
 import Tick from '../common/Tick';
-import TaskDays from './TaskDays';
 import TaskPicture from './TaskPicture';
 
 const DAYS_HEIGHT = 16;
+
+/** Cards are all one size, so a title takes the largest of these that fits. */
+const TITLE_SIZES = [20, 18, 16, 14, 12];
+
+/** A task's days, which stand out unless it is daily. */
+export const TaskDays = ({ task, ...props }) => {
+  const isDaily = !task.weekdays;
+  return (
+    <Label size="caption" bold={!isDaily} tone={isDaily ? 'quiet' : 'accent'} {...props}>
+      {describeDays(task)}
+    </Label>
+  );
+};
 
 function roleProps({ task, owner, isEditing, isDone }) {
   const name = `${task.title}, ${owner.name}`;
@@ -33,19 +45,24 @@ const TaskFace = ({ task, owner, isEditing, metrics, ...tap }) => {
   const gap = isCompact ? SPACE.s : SPACE.m;
   const paddingRight = hasTickBeside ? gap : SPACE.xs;
   const taken = picture + 2 * gap + (hasTickBeside ? metrics.tick + gap : 0) + paddingRight;
-  const { lines, ...font } = fitTitle(task.title, {
+  const room = {
     width: (width - taken) / scale,
     height: height / scale - SPACE.s - (hasDays ? DAYS_HEIGHT : 0),
-    largest: isWide ? undefined : TEXT_SIZES[isCompact ? 'body' : 'large'],
-  });
+  };
+  const largest = isWide ? TITLE_SIZES[0] : TEXT_SIZES[isCompact ? 'body' : 'large'];
+  const { size, lineHeight } = fitText(
+    task.title,
+    room,
+    TITLE_SIZES.filter((one) => one <= largest),
+  );
 
   const tick = <Tick isChecked={isDone} size={metrics.tick} color={inkOf(owner.color, theme)} />;
   const title = (
     <Label
       bold
       tone={isDone ? 'quiet' : 'text'}
-      numberOfLines={lines}
-      style={[font, !hasDays && styles.words, isDone && styles.struck]}
+      numberOfLines={Math.floor(room.height / lineHeight)}
+      style={[{ fontSize: size, lineHeight }, !hasDays && styles.words, isDone && styles.struck]}
     >
       {task.title}
     </Label>

@@ -1,8 +1,52 @@
-import { spotOf } from '../../domain/routines/boardLayout';
-import ColumnBodies from './ColumnBodies';
-import ColumnFooter from './ColumnFooter';
-import ColumnTops from './ColumnTops';
-import MovableTask from './MovableTask';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAnimatedStyle } from 'react-native-reanimated';
+import { RADIUS } from '../../config/theme';
+import { slotOf, spotOf } from '../../domain/routines/boardLayout';
+import { useTheme } from '../../hooks/useTheme';
+import { inkOf, mix } from '../../utils/color';
+import Button from '../common/Button';
+import AtTaskSpot from './AtTaskSpot';
+import { ColumnBodies, ColumnTops } from './Columns';
+import TaskCard from './TaskCard';
+import { MotionContext } from './useMotion';
+
+/** "Add task", at the spot under a column's last card. */
+const AddTaskButton = memo(function AddTaskButton({ x, y, owner, width }) {
+  const { navigate } = useNavigation();
+  return (
+    <Button
+      kind="plain"
+      icon="add"
+      label="Add task"
+      aria-label={`Add task for ${owner.name}`}
+      style={[styles.addTask, { left: x, top: y, width }]}
+      onPress={() => navigate('TaskEditor', { ownerId: owner.id })}
+    />
+  );
+});
+
+/** The outline of the place where the held task would land, in the colour of that column. */
+const DropMark = ({ taskId, owners, layout }) => {
+  const theme = useTheme();
+  const { landing } = useContext(MotionContext);
+  const home = slotOf(taskId, layout);
+  const looks = owners.map(({ color }) => ({
+    borderColor: mix(inkOf(color, theme), theme.colors.card, 0.6),
+    backgroundColor: mix(inkOf(color, theme), theme.colors.card, 0.08),
+  }));
+  const look = useAnimatedStyle(() => ({ ...looks[(landing.get() ?? home).column] }));
+  const size = { width: layout.metrics.cardWidth, height: layout.metrics.cardHeight };
+  return (
+    <AtTaskSpot
+      testID="drop-mark"
+      taskId={taskId}
+      start={spotOf(home, layout)}
+      style={[styles.mark, size, look]}
+    />
+  );
+};
 
 /**
  * The `parts` of the board's scroll view, and the indices of those that stay `pinned`. They are all
@@ -19,7 +63,7 @@ export function boardParts({ columns, layout, lifted, isNear, ...card }) {
       // A keyboard or a screen reader enters a column at either end, wherever the board is scrolled.
       if (!(index === 0 || isLast || isOnTop || isNear(spot))) return [];
       return (
-        <MovableTask
+        <TaskCard
           key={task.id}
           isHeld={isOnTop && lifted.isHeld}
           {...{ ...spot, ...card, task, owner, index, isLast, isOnTop, metrics }}
@@ -29,7 +73,7 @@ export function boardParts({ columns, layout, lifted, isNear, ...card }) {
     const end = spotOf({ column, index: shown.length }, layout);
     return [
       ...cards,
-      <ColumnFooter key={`footer ${owner.id}`} {...end} owner={owner} width={metrics.cardWidth} />,
+      <AddTaskButton key={`add ${owner.id}`} {...end} owner={owner} width={metrics.cardWidth} />,
     ];
   }
 
@@ -44,5 +88,15 @@ export function boardParts({ columns, layout, lifted, isNear, ...card }) {
       ...inRow.flatMap((column, at) => drawColumn(column, first + at)),
     );
   }
+  if (lifted.isHeld && slotOf(lifted.id, layout)) {
+    parts.push(
+      <DropMark key="drop mark" taskId={lifted.id} owners={card.owners} layout={layout} />,
+    );
+  }
   return { parts, pinned };
 }
+
+const styles = StyleSheet.create({
+  addTask: { position: 'absolute' },
+  mark: { zIndex: 1, borderWidth: 2, borderStyle: 'dashed', borderRadius: RADIUS.card },
+});

@@ -1,14 +1,48 @@
 // Feeds the touch rules on the UI thread. React hears only of a tap, a lift and a drop.
 import { useEffect, useMemo } from 'react';
+import { Gesture, PointerType, State } from 'react-native-gesture-handler';
 import { scrollTo, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { scrolledByEdge } from '../../domain/routines/carrying';
 import { holderOf, NO_TOUCHES, outcomeOf, touchesAfter } from '../../domain/routines/touches';
-import { boardGesture } from './boardGesture';
 
 /** After a stall the board scrolls on from where it was, and does not leap. */
 const LONGEST_FRAME_MS = 48;
 const PRESS_CHECK_MS = 60;
+
+/**
+ * The board's one gesture. It recognises nothing by itself, since the ready-made gestures and
+ * Pressable all treat several fingers as one. It reports each finger to these worklets.
+ */
+function boardGesture({ onDown, onMove, onLetGo, onCancel }) {
+  const { KEY, MOUSE } = PointerType;
+  const { ACTIVE } = State;
+
+  const eachFinger = (report) => (event, manager) => {
+    'worklet';
+    // A browser's Space and Enter arrive as touches too. They are the focused control's.
+    if (event.pointerType === KEY) return;
+    for (const { id, x, y, absoluteX, absoluteY } of event.changedTouches) {
+      const inWindow = { x: absoluteX, y: absoluteY };
+      report({ id, at: { x, y }, inWindow, isMouse: event.pointerType === MOUSE }, manager);
+    }
+  };
+  const letEachGo = eachFinger(onLetGo);
+
+  return Gesture.Manual()
+    .withTestId('board-touches')
+    .onTouchesDown(eachFinger(onDown))
+    .onTouchesMove(eachFinger(onMove))
+    .onTouchesCancelled(eachFinger(onCancel))
+    .onTouchesUp((event, manager) => {
+      'worklet';
+      letEachGo(event, manager);
+      if (event.numberOfTouches > 0) return;
+      // To end without being active would cancel the press of a button on the board.
+      if (event.state === ACTIVE) manager.end();
+      else manager.fail();
+    });
+}
 
 function connect({ touches, isWatching, motion, scrollRef, onOutcome }) {
   const { board, scrolled, show } = motion;

@@ -1,11 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { useStore } from 'react-redux';
-import { useAttempt } from '../../hooks/useFeedback';
+import { useCallback, useMemo } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+import { useAttempt, useToast } from '../../hooks/useFeedback';
 import { selectIsEditing } from '../../redux/slices/routines/routinesSlice';
 import { moveTask } from '../../redux/slices/routines/routineTasks';
 import { toggleTask } from '../../redux/slices/routines/routineTicks';
-import { useTaskChange } from './useTaskChange';
+
+/** Dispatches a change from `routineTasks`, and shows the message that it returns, with its Undo. */
+export function useTaskChange() {
+  const dispatch = useDispatch();
+  const attempt = useAttempt();
+  const toast = useToast();
+  return useCallback(
+    (change) => {
+      const { message, undo } = dispatch(change);
+      if (message) toast(message, undo && { label: 'Undo', onPress: () => attempt(undo) });
+    },
+    [attempt, dispatch, toast],
+  );
+}
 
 /** What can be done to a task on the board, by its id. */
 export function useTaskActions() {

@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { EVERY_DAY } from '../../config/routines';
-import { taskProblems } from '../../domain/routines/tasks';
+import { suggestIcon, taskProblems } from '../../domain/routines/tasks';
 import { weekdaysOf } from '../../domain/routines/weekdays';
 import { useForm } from '../../hooks/useForm';
 import {
   selectColumnOf,
+  selectColumnOwners,
   selectOwnerId,
   selectTask,
 } from '../../redux/slices/routines/routineSelectors';
 import { selectShownSection } from '../../redux/slices/routines/routinesSlice';
 import { addTask, changeTask, deleteTask } from '../../redux/slices/routines/routineTasks';
-import { useTaskChange } from './useTaskChange';
+import { useTaskChange } from './useTaskActions';
 
 function startingValues(state, { taskId, ownerId }) {
   const task = selectTask(state, taskId);
@@ -30,6 +31,8 @@ export function useTaskEditor({ taskId, ownerId }) {
   );
   return {
     form,
+    owners: useSelector(selectColumnOwners),
+    icon: form.values.icon ?? suggestIcon(form.values.title),
     save: () =>
       form.saveWith(() => change(taskId ? changeTask(taskId, form.changes) : addTask(form.values))),
     remove: task && (() => form.finishWith(() => change(deleteTask(taskId)))),

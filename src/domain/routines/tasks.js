@@ -7,7 +7,7 @@ import { comparable, lineProblem } from '../../utils/text';
 import { bySortIndex } from '../family/members';
 import { dueOn, shareADay } from './weekdays';
 
-/** Stands where a child would for the tasks that anyone may do. */
+/** The owner of the tasks that anyone may do. */
 export const SHARED = { id: 'shared', name: 'Shared', color: EVERYONE_COLOR, icon: 'people' };
 
 export const sectionAt = (instant) => (minutesOf(instant) < EVENING_STARTS ? 'morning' : 'evening');
@@ -30,7 +30,7 @@ export function columnsOf(allTasks, owners, aliases, section, day) {
 }
 
 /** Another of these tasks that would show on the same day under the same title. */
-export const findDouble = (task, tasks) =>
+export const findDuplicate = (task, tasks) =>
   tasks.find(
     (other) =>
       other.id !== task.id &&
@@ -38,19 +38,19 @@ export const findDouble = (task, tasks) =>
       shareADay(other, task),
   );
 
-function doubleProblem(task, { owner, tasks }) {
-  const double = findDouble(task, tasks);
+function duplicateProblem(task, { owner, tasks }) {
+  const duplicate = findDuplicate(task, tasks);
   const stored = tasks.find(({ id }) => id === task.id);
-  // A task that has a double already can still be edited.
-  if (!double || (stored && findDouble(stored, [double]))) return undefined;
-  return `${owner.name} already has “${double.title}” in the ${task.section}.`;
+  // A task that has a duplicate already can still be edited.
+  if (!duplicate || (stored && findDuplicate(stored, [duplicate]))) return undefined;
+  return `${owner.name} already has “${duplicate.title}” in the ${task.section}.`;
 }
 
 /** A message per faulty field of a task that is to be saved in a column. */
 export const taskProblems = (task, column) => ({
   title:
     lineProblem('The title', task.title, LIMITS.taskTitle) ??
-    (column && doubleProblem(task, column)),
+    (column && duplicateProblem(task, column)),
   ownerId: !column && 'That child is no longer on the board. Choose another column.',
   weekdays: task.weekdays.length === 0 && 'Choose at least one day.',
 });

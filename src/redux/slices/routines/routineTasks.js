@@ -1,12 +1,12 @@
-// Changes to the tasks. Each returns what it has of `news` for the user, and an `undo` to dispatch.
+// Changes to the tasks. Each may return a `message` for the user, and an `undo` to dispatch.
 import { nanoid } from '@reduxjs/toolkit';
 import { nextSortIndex, SORT_GAP } from '../../../domain/family/members';
 import {
-  describeAbsence,
+  describeIfHidden,
   describeAdded,
-  describeHandover,
+  describeReassignment,
   describeMove,
-} from '../../../domain/routines/news';
+} from '../../../domain/routines/messages';
 import { editsForMove } from '../../../domain/routines/ordering';
 import { hasTitle, suggestIcon } from '../../../domain/routines/tasks';
 import { toWeekdaysField } from '../../../domain/routines/weekdays';
@@ -38,7 +38,7 @@ const appended = (state, section, { owner, tasks }, drafts) =>
   }));
 
 /** Describes a task as it now stands in its column. */
-function newsOf(state, id, describe) {
+function describeTask(state, id, describe) {
   const task = requireTask(state, id);
   return describe(task, requireColumn(state, task));
 }
@@ -47,7 +47,7 @@ export const addTask = (draft) => (dispatch, getState) => {
   const [task] = appended(getState(), draft.section, requireColumn(getState(), draft), [draft]);
   dispatch(saved(task));
   dispatch(showSection(task.section));
-  return { news: newsOf(getState(), task.id, describeAbsence) };
+  return { message: describeTask(getState(), task.id, describeIfHidden) };
 };
 
 /** Gives each owner those of the `tasks` that their column lacks. */
@@ -62,7 +62,7 @@ export const addChecklist =
     dispatch(saved(added));
     dispatch(showSection(section));
     return {
-      news: describeAdded(added, selectToday(getState())),
+      message: describeAdded(added, selectToday(getState())),
       undo: added.length > 0 ? () => dispatch(removed(added.map(({ id }) => id))) : undefined,
     };
   };
@@ -71,7 +71,7 @@ export const deleteTask = (id) => (dispatch, getState) => {
   const task = requireTask(getState(), id);
   dispatch(removed(id));
   return {
-    news: `Deleted “${task.title}”`,
+    message: `Deleted “${task.title}”`,
     undo() {
       requireColumn(getState(), task);
       dispatch(saved(task));
@@ -79,7 +79,7 @@ export const deleteTask = (id) => (dispatch, getState) => {
   };
 };
 
-/** Puts a task where it was in the state `before`, with the tick that leaving has cost it. */
+/** Puts a task where it was in the state `before`, with the tick that it lost by moving. */
 const putBack = (id, before) => (dispatch, getState) => {
   const task = requireTask(before, id);
   const index = requireColumn(before, task).tasks.indexOf(task);
@@ -101,8 +101,8 @@ export const changeTask = (id, fields) => (dispatch, getState) => {
   const isMove = !tasks.includes(task);
   dispatch(saved({ ...asStored(fields), id, ...(isMove && { sortIndex: nextSortIndex(tasks) }) }));
   dispatch(showSection(changed.section));
-  if (!isMove) return { news: newsOf(getState(), id, describeAbsence) };
-  return { news: newsOf(getState(), id, describeHandover), undo: putBack(id, before) };
+  if (!isMove) return { message: describeTask(getState(), id, describeIfHidden) };
+  return { message: describeTask(getState(), id, describeReassignment), undo: putBack(id, before) };
 };
 
 /**
@@ -116,5 +116,5 @@ export const moveTask = (id, ownerId, index) => (dispatch, getState) => {
   const edits = editsForMove(id, column, shown[index] ? tasks.indexOf(shown[index]) : Infinity);
   if (edits.length === 0) return {};
   dispatch(saved(edits));
-  return { news: newsOf(getState(), id, describeMove), undo: putBack(id, before) };
+  return { message: describeTask(getState(), id, describeMove), undo: putBack(id, before) };
 };

@@ -95,8 +95,8 @@ test('a checklist skips what each column has, however it was typed', async () =>
     tasks: [{ title: 'Brush teeth' }, { title: 'Pack bag' }],
     ownerIds: ['cleo', 'dev'],
   };
-  expect(store.dispatch(addChecklist(list)).news).toBe('Added 3 tasks');
-  expect(store.dispatch(addChecklist(list)).news).toBe('Those tasks are on the board already');
+  expect(store.dispatch(addChecklist(list)).message).toBe('Added 3 tasks');
+  expect(store.dispatch(addChecklist(list)).message).toBe('Those tasks are on the board already');
   expect(board(store)).toMatchObject({
     Cleo: [' brush  TEETH', 'Pack bag'],
     Dev: ['Brush teeth', 'Pack bag'],

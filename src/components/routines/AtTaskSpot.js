@@ -13,7 +13,7 @@ import { MotionContext } from './useMotion';
 const GLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
 
 /** A view that begins at `start` and then glides to its task's spot, or follows the finger. */
-const Placed = ({ taskId, start, isHeld, style, ...props }) => {
+const AtTaskSpot = ({ taskId, start, isHeld, style, ...props }) => {
   const { spots, heldSpot } = useContext(MotionContext);
   const glides = !useReducedMotion() && !isHeld;
   // Only the held card listens to the finger, so a drag's frames stay cheap.
@@ -40,4 +40,4 @@ const Placed = ({ taskId, start, isHeld, style, ...props }) => {
 
 const styles = StyleSheet.create({ placed: { position: 'absolute', left: 0, top: 0 } });
 
-export default Placed;
+export default AtTaskSpot;
