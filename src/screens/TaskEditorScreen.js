@@ -1,22 +1,19 @@
-import { StyleSheet } from 'react-native';
 import Button from '../components/common/Button';
 import Chip from '../components/common/Chip';
 import ChoiceField from '../components/common/ChoiceField';
-import Field from '../components/common/Field';
 import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
-import Tap from '../components/common/Tap';
+import SwatchField from '../components/common/SwatchField';
 import TextField from '../components/common/TextField';
 import WeekdaysField from '../components/common/WeekdaysField';
 import TaskPicture from '../components/routines/TaskPicture';
 import { useTaskEditor } from '../components/routines/useTaskEditor';
 import { EVERY_DAY, SCHOOL_DAYS, SECTIONS, TASK_ICONS, WEEKEND } from '../config/routines';
-import { EVERYONE_COLOR, RADIUS } from '../config/theme';
-import { themedStyles } from '../hooks/useTheme';
+import { EVERYONE_COLOR } from '../config/theme';
 import { isSame } from '../utils/collections';
 
 const SECTION_OPTIONS = SECTIONS.map(({ id, label, icon }) => ({ value: id, label, icon }));
-const PICTURES = Object.entries(TASK_ICONS);
+const PICTURES = Object.entries(TASK_ICONS).map(([name, value]) => ({ name, value }));
 
 /** A task's days: one of the usual sets, or any of the seven. */
 const DaysField = ({ weekdays, problem, onChange }) => (
@@ -35,27 +32,14 @@ const DaysField = ({ weekdays, problem, onChange }) => (
   </WeekdaysField>
 );
 
+const drawPicture = (icon) => <TaskPicture icon={icon} color={EVERYONE_COLOR} />;
+
 const PictureField = ({ value, onChange }) => {
-  const styles = useStyles();
   // A task from another device can have a picture that is not on offer here.
-  const isOffered = PICTURES.some(([, icon]) => icon === value);
+  const isOffered = PICTURES.some((picture) => picture.value === value);
+  const options = isOffered ? PICTURES : [{ name: 'Current picture', value }, ...PICTURES];
   return (
-    <Field label="Picture">
-      <Row wrap role="radiogroup" aria-label="Picture" style={styles.grid}>
-        {(isOffered ? PICTURES : [['Current picture', value], ...PICTURES]).map(([name, icon]) => (
-          <Tap
-            key={name}
-            role="radio"
-            aria-label={name}
-            aria-checked={icon === value}
-            onPress={() => onChange(icon)}
-            style={[styles.ring, icon === value && styles.chosen]}
-          >
-            <TaskPicture icon={icon} color={EVERYONE_COLOR} />
-          </Tap>
-        ))}
-      </Row>
-    </Field>
+    <SwatchField label="Picture" renderOption={drawPicture} {...{ options, value, onChange }} />
   );
 };
 
@@ -105,13 +89,5 @@ const TaskEditorScreen = ({ route }) => {
     </Sheet>
   );
 };
-
-const useStyles = themedStyles(({ colors }) =>
-  StyleSheet.create({
-    grid: { gap: 1 },
-    ring: { borderWidth: 3, borderColor: 'transparent', borderRadius: RADIUS.round },
-    chosen: { borderColor: colors.accent },
-  }),
-);
 
 export default TaskEditorScreen;
