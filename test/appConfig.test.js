@@ -41,6 +41,12 @@ test('the family’s data is included in device backups', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('true');
 });
 
+test('Android’s storage has room for a large family and its snapshot', () => {
+  expect(android.gradleProperties).toContainEqual(
+    expect.objectContaining({ key: 'AsyncStorage_db_size_in_MB', value: '64' }),
+  );
+});
+
 test('iOS has a scene manifest, without which a build with Xcode 27 crashes at launch', () => {
   const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
   expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);

@@ -1,4 +1,11 @@
 export { claimStorage } from './liveTab';
 export { describeProblem, isStorageFull } from './problems';
 export { readRecords, writeRecords } from './records';
-export { hasPendingTransaction, readSnapshot, recover, writeTransaction } from './transactions';
+export {
+  hasPendingTransaction,
+  readSnapshot,
+  recover,
+  returnToSnapshot,
+  writeInPlace,
+  writeTransaction,
+} from './transactions';

@@ -11,6 +11,7 @@ import Notice from '../common/Notice';
 import Row from '../common/Row';
 import SnapshotCard from '../records/SnapshotCard';
 import { useMakeRoom } from '../../hooks/useMakeRoom';
+import { useOwnFamily } from '../sample/useOwnFamily';
 import { usePickBackup } from './usePickBackup';
 
 const DataSettings = () => {
@@ -19,6 +20,8 @@ const DataSettings = () => {
   const pickBackup = usePickBackup();
   const makeRoom = useMakeRoom();
   const replaced = useSelector(selectSnapshot);
+  const isOwnFamily = useOwnFamily();
+  const save = async () => (await isOwnFamily()) && dispatch(saveBackup());
   return (
     <>
       <Card title="Your data">
@@ -28,7 +31,7 @@ const DataSettings = () => {
           Whoever has the file can read it.
         </Label>
         <Row wrap>
-          <Button label="Save a copy" onPress={() => submit(() => dispatch(saveBackup()))} />
+          <Button label="Save a copy" onPress={() => submit(save)} />
           <Button label="Restore a copy" onPress={pickBackup} />
           <Button {...makeRoom} />
         </Row>

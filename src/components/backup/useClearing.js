@@ -2,24 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { describeOld, recordsBefore, suggestedDay } from '../../domain/backup/clearing';
-import { useAsk, useToast } from '../../hooks/useFeedback';
+import { useToast } from '../../hooks/useFeedback';
 import { useSubmit } from '../../hooks/useSubmit';
 import { readEverything } from '../../redux/records/everything';
 import { selectToday } from '../../redux/slices/clock/clockSlice';
-import { clearBefore, saveBackup } from '../../redux/slices/backup/backups';
+import { clearBefore } from '../../redux/slices/backup/backups';
 import { listed } from '../../utils/text';
-
-const WAS_IT_SAVED = {
-  title: 'Did you save the copy?',
-  message: 'The app cannot tell whether the file was saved or sent.',
-  choices: [{ label: 'Yes, clear', kind: 'danger' }],
-};
+import { useSafetyBackup } from '../records/useSafetyBackup';
 
 /** The form that makes room. `old` says in words what is older than the chosen `day`. */
 export function useClearing() {
   const { dispatch, getState } = useStore();
   const navigation = useNavigation();
-  const ask = useAsk();
+  const saveBackup = useSafetyBackup('Yes, clear');
   const toast = useToast();
   const today = useSelector(selectToday);
   const { submit, isBusy, error } = useSubmit();
@@ -40,8 +35,8 @@ export function useClearing() {
 
   const clear = () =>
     submit(async () => {
-      const backedUp = await dispatch(saveBackup());
-      if (!(await ask(WAS_IT_SAVED))) return;
+      const backedUp = await saveBackup();
+      if (!backedUp) return;
       await dispatch(clearBefore(day, backedUp));
       toast(`Cleared ${old}.`);
       navigation.goBack();

@@ -1,12 +1,16 @@
 import { useSelector } from 'react-redux';
-import { cameByInvitation } from '../../domain/records/snapshots';
+import { holdsOnlyFamily } from '../../domain/records/snapshots';
 import { useAsk, useAttempt } from '../../hooks/useFeedback';
 import { selectSnapshot, restoreSnapshot } from '../../redux/slices/snapshot/snapshot';
 import Button from '../common/Button';
 
 function explain(replaced) {
-  if (!cameByInvitation(replaced)) {
-    return 'Everything that the app keeps on this device returns to how it was. What was added or changed since is lost, unless you save a copy first.';
+  if (!holdsOnlyFamily(replaced)) {
+    const hasBroughtBack = Object.keys(replaced.broughtBack ?? {}).length > 0;
+    const again = hasBroughtBack
+      ? ' What the restore brought back is deleted again, on every device.'
+      : '';
+    return `Everything that the app keeps on this device returns to how it was. What was added or changed since is lost, unless you save a copy first.${again}`;
   }
   const syncing = replaced.snapshot ? '' : ' If it synced, choose that calendar again afterwards.';
   return `It returns as it was before the invitation. The family that is here now is removed from this device, with any edits that have not reached another.${syncing}`;

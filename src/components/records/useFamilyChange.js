@@ -1,9 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
+import { isStorageFull } from '../../api/storage';
 import { useAsk, useToast } from '../../hooks/useFeedback';
+import { useStayWhileIdle } from '../../hooks/useIdle';
 import { useSubmit } from '../../hooks/useSubmit';
+import { selectFamily } from '../../redux/slices/family/family';
 import { selectStage } from '../../redux/slices/onboarding/onboarding';
-import { selectSnapshot } from '../../redux/slices/snapshot/snapshot';
+import { deleteSnapshot, selectSnapshot } from '../../redux/slices/snapshot/snapshot';
+import { useSafetyBackup } from './useSafetyBackup';
+
+class NoRoomForUndo extends Error {}
 
 const dropQuestion = ({ name, way }) => ({
   title: `Delete the copy of ${name}?`,
@@ -11,27 +17,66 @@ const dropQuestion = ({ name, way }) => ({
   choices: [{ label: 'Delete and continue', kind: 'danger' }],
 });
 
-/** For a sheet that merges, replaces or restores: `confirm(action, message)` does so, and closes. */
-export function useFamilyChange() {
+/**
+ * For a sheet that merges, replaces or restores. `change(options)` makes the thunk, with options as
+ * `replaceFamily` takes them. Gives the `sheet`'s props, and the `undoNote` to show in it.
+ */
+export function useFamilyChange({ label, change, doneMessage }) {
   const { dispatch, getState } = useStore();
   const navigation = useNavigation();
   const ask = useAsk();
   const toast = useToast();
+  const saveBackup = useSafetyBackup('Yes, go on');
+  const hasFamily = useSelector((state) => Boolean(selectFamily(state)));
   const { submit, isBusy, error } = useSubmit();
+  useStayWhileIdle(isBusy);
 
-  const confirm = (action, message) =>
-    submit(async () => {
-      // A family that was merged lives on, so only its Undo is lost.
-      const replaced = selectSnapshot(getState());
-      if (replaced && replaced.way !== 'merge' && !(await ask(dropQuestion(replaced)))) return;
+  async function changeAndClose(options) {
+    const stage = selectStage(getState());
+    await dispatch(change(options));
+    // Another stage has its own first screen, which closes every sheet.
+    if (selectStage(getState()) !== stage) return;
+    toast(doneMessage);
+    navigation.goBack();
+  }
 
-      const stage = selectStage(getState());
-      await dispatch(action);
-      // Another stage has its own first screen, which closes every sheet.
-      if (selectStage(getState()) !== stage) return;
-      toast(message);
-      navigation.goBack();
-    });
+  async function changeWithUndo() {
+    try {
+      await changeAndClose();
+    } catch (cause) {
+      if (!isStorageFull(cause)) throw cause;
+      if (!selectSnapshot(getState())) {
+        const message = 'Storage has no room to keep an Undo for this. Nothing was changed.';
+        throw new NoRoomForUndo(message, { cause });
+      }
+      // The earlier snapshot was to go anyway, and its room may be enough.
+      await dispatch(deleteSnapshot());
+      await changeWithUndo();
+    }
+  }
 
-  return { confirm, isBusy, error };
+  async function confirm() {
+    // A family that was merged lives on, so only its Undo is lost.
+    const snapshot = selectSnapshot(getState());
+    if (snapshot && snapshot.way !== 'merge' && !(await ask(dropQuestion(snapshot)))) return;
+    await changeWithUndo();
+  }
+
+  async function goOnWithoutUndo() {
+    if (!hasFamily || (await saveBackup())) await changeAndClose({ withoutUndo: true });
+  }
+
+  const lacksRoom = error instanceof NoRoomForUndo;
+  const goOn = {
+    label: hasFamily ? 'Save a copy and go on' : 'Go on without Undo',
+    onPress: () => submit(goOnWithoutUndo),
+  };
+  return {
+    sheet: {
+      action: { label, disabled: isBusy, onPress: () => submit(confirm) },
+      error,
+      errorAction: lacksRoom ? goOn : undefined,
+    },
+    undoNote: lacksRoom ? 'Only a saved copy leads back.' : 'You can undo that afterwards.',
+  };
 }

@@ -5,25 +5,26 @@ import {
   keepSampleFamily,
   selectIsSample,
 } from '../../redux/slices/sample/sampleFamily';
+import { selectSnapshot } from '../../redux/slices/snapshot/snapshot';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Label from '../common/Label';
 import Row from '../common/Row';
 
-const CONFIRMATION = {
+const confirmation = (snapshot) => ({
   title: 'Clear the sample family?',
-  message:
-    'This erases everything that the app keeps on this device, also what you added yourself.',
+  message: `This erases everything that the app keeps on this device: all its events and lists, also those that you added yourself${snapshot ? `, and the copy of ${snapshot.name}` : ''}.`,
   choices: [{ label: 'Clear everything', kind: 'danger' }],
-};
+});
 
 const SampleSettings = () => {
   const ask = useAsk();
   const attempt = useAttempt();
+  const snapshot = useSelector(selectSnapshot);
   if (!useSelector(selectIsSample)) return null;
 
   async function clear() {
-    if (await ask(CONFIRMATION)) attempt(clearSampleFamily());
+    if (await ask(confirmation(snapshot))) attempt(clearSampleFamily());
   }
 
   return (

@@ -8,6 +8,7 @@ import Label from '../common/Label';
 import Notice from '../common/Notice';
 import Row from '../common/Row';
 import SnapshotCard from '../records/SnapshotCard';
+import { useOwnFamily } from '../sample/useOwnFamily';
 import Participants from './Participants';
 import SyncChoice from './SyncChoice';
 
@@ -15,6 +16,8 @@ const SharingSection = () => {
   const dispatch = useDispatch();
   const pickInvitation = usePickInvitation();
   const { submit, error } = useSubmit();
+  const isOwnFamily = useOwnFamily();
+  const send = async () => (await isOwnFamily()) && dispatch(invite());
   return (
     <>
       <Card title="Sharing">
@@ -23,12 +26,7 @@ const SharingSection = () => {
           Whoever has the file can read it.
         </Label>
         <Row wrap>
-          <Button
-            kind="primary"
-            icon="share-outline"
-            label="Invite"
-            onPress={() => submit(() => dispatch(invite()))}
-          />
+          <Button kind="primary" icon="share-outline" label="Invite" onPress={() => submit(send)} />
           <Button icon="document-outline" label="Open an invitation" onPress={pickInvitation} />
         </Row>
         {error && <Notice message={error.message} />}

@@ -18,6 +18,7 @@ import Label from '../common/Label';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
 import PermissionCard from '../common/PermissionCard';
+import { useOwnFamily } from '../sample/useOwnFamily';
 
 const CONFIRMATION = {
   title: 'Stop syncing?',
@@ -62,6 +63,7 @@ const SyncStatus = () => {
 const SyncChoice = () => {
   const dispatch = useDispatch();
   const ask = useAsk();
+  const isOwnFamily = useOwnFamily();
   const { channel } = useSelector(selectSharing);
   const problem = useSelector(selectSyncProblem);
   const lacksAccess = useSelector((state) => selectLacksAccess(state, 'event'));
@@ -74,7 +76,7 @@ const SyncChoice = () => {
         'Whoever can see this calendar can read your family’s members, routines, recipes and meals. They travel in a few events that the calendar app shows and this app hides. iCloud may alert people when those change.',
       choices: [{ label: 'Use this calendar' }],
     });
-    if (isSure) dispatch(startSync(calendar));
+    if (isSure && (await isOwnFamily())) dispatch(startSync(calendar));
   }
 
   if (isBuiltIn('event')) {

@@ -3,6 +3,7 @@ import { dayOf } from '../../utils/days';
 import { readFamilyFile, BACKUP, writeFamilyFile } from '../records/familyFiles';
 import { BUILT_IN_TYPES, FAMILY_TYPES, readRecord } from '../records/recordTypes';
 import { toStamp } from '../records/stampsByPart';
+import { asOrdinaryFamily } from '../sharing/invitation';
 
 const LEFT_OUT = ['sharing', 'replacedFamily', 'deletedItems'];
 
@@ -28,5 +29,5 @@ export function writeBackup(everything, { deviceId, now }) {
 /** `{ savedAt, records }`, or an error that says what is wrong with the file. */
 export function readBackup(text) {
   const file = readFamilyFile(BACKUP, text, { types: BACKED_UP_TYPES, readOne: readRecord });
-  return { savedAt: Date.parse(file.savedAt) || null, records: file.records };
+  return { savedAt: Date.parse(file.savedAt) || null, records: asOrdinaryFamily(file) };
 }

@@ -1,7 +1,18 @@
 // What a backup becomes on this device, where its links may lead to other calendars and lists.
 import { linkedCalendarIds, shownCalendarIdsOf } from '../calendar/calendarLinks';
+import { memberAliases } from '../family/members';
+import {
+  familyOf,
+  isSameFamily,
+  living,
+  SHARED_TYPES,
+  singleOf,
+  withEventsOwed,
+} from '../records/everything';
+import { editRecord } from '../records/stamps';
+import { RETURN, timesOf, withReturnAt } from '../records/stampsByPart';
 import { mergeData } from '../sharing/merge';
-import { familyOf, isSameFamily, living, singleOf, withEventsOwed } from '../records/everything';
+import { withOwnCalendars } from '../sharing/sharedData';
 
 /** The backup with only the links that `keepsCalendar(id)` and `keepsList(id)` allow. */
 function withLinks(backup, keepsCalendar, keepsList) {
@@ -53,8 +64,54 @@ function tagsFor(held, backup) {
   ];
 }
 
-/** The records that restore a backup. `isBuiltIn(kind)` says which store this device uses. */
-export function restoredRecords(held, backup, isBuiltIn) {
+/** The backup's members, where those who were merged into another since stay merged. */
+function withMergesKept(held, backup) {
+  const aliases = memberAliases(held.members);
+  const isInBackup = (id) => living(backup.members).some((member) => member.id === id);
+  const merged = held.members.filter(
+    ({ id, mergedInto }) => mergedInto && (aliases.has(id) || isInBackup(mergedInto)),
+  );
+  const missing = living(held.members).filter(
+    ({ id }) => !isInBackup(id) && merged.some((one) => aliases.get(one.id) === id),
+  );
+  const byId = new Map([...backup.members, ...merged, ...missing].map((one) => [one.id, one]));
+  return withOwnCalendars([...byId.values()], backup.members);
+}
+
+const CONTENT_TYPES = SHARED_TYPES.filter((type) => type !== 'participants');
+
+/**
+ * The backup of the family that is `held`, made to last through syncing, and the records that it
+ * `bringsBack`, by type. Those count as edited `now`. All others keep the backup's stamps.
+ */
+export function outlastingDeletions(held, backup, now) {
+  if (!isSameFamily(held, backup)) return { records: backup, bringsBack: {} };
+  const records = { ...backup, members: withMergesKept(held, backup) };
+  const bringsBack = {};
+  for (const type of CONTENT_TYPES) {
+    const heldById = new Map(held[type].map((record) => [record.id, record]));
+    const deletedHere = living(records[type]).filter(({ id }) => heldById.get(id)?.deleted);
+    if (deletedHere.length > 0) bringsBack[type] = deletedHere;
+    records[type] = records[type].map((record) => {
+      const present = heldById.get(record.id);
+      if (record.deleted || !present) return record;
+      if (present.deleted) return editRecord(type, present, record, now);
+      // An earlier restore brought it back, and the deletion may still be on its way.
+      const returnedAt = timesOf(present).get(RETURN);
+      return returnedAt > Date.parse(record.updatedAt)
+        ? withReturnAt(type, record, returnedAt)
+        : record;
+    });
+  }
+  return { records, bringsBack };
+}
+
+/**
+ * The `records` that restoring a backup writes, and the `undo` notes. `isBuiltIn(kind)` says which
+ * store this device uses.
+ */
+export function planRestoring(held, saved, { isBuiltIn, now }) {
+  const { records: backup, bringsBack } = outlastingDeletions(held, saved, now);
   const isInBackup = (id) => backup.calendars.some((calendar) => calendar.id === id);
   const isLinkedHere = (id) => singleOf(held, 'settings').linkedListIds.includes(id);
   const linked = withLinks(
@@ -68,11 +125,15 @@ export function restoredRecords(held, backup, isBuiltIn) {
   const { knownCalendars } = singleOf(records, 'settings');
   const isJoining = links.length === 0 || links.some((id) => knownCalendars[id] === null);
   const staying = isSameFamily(held, backup) ? held.participants : [];
+  const ids = Object.entries(bringsBack).map(([type, list]) => [type, list.map(({ id }) => id)]);
   return {
-    ...records,
-    participants: mergeData({ participants: [...backup.participants, ...staying] }).participants,
-    sharing: [{ ...singleOf(held, 'sharing'), isJoining, isRestored: true }],
-    eventTags: tagsFor(held, backup),
-    deletedItems: [],
+    records: {
+      ...records,
+      participants: mergeData({ participants: [...backup.participants, ...staying] }).participants,
+      sharing: [{ ...singleOf(held, 'sharing'), isJoining, isRestored: true }],
+      eventTags: tagsFor(held, backup),
+      deletedItems: [],
+    },
+    undo: { broughtBack: Object.fromEntries(ids) },
   };
 }

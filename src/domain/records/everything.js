@@ -16,14 +16,18 @@ export const familyOf = (everything) => everything.family.at(-1);
 
 export const isSameFamily = (one, other) => familyOf(one)?.id === familyOf(other)?.id;
 
-/** The meals of `plan` that `other` does not have in the same version. */
-export function mealsNotIn(other, plan) {
-  const stamps = new Map(other.map((meal) => [meal.id, meal.updatedAt]));
-  return plan.filter((meal) => !meal.deleted && stamps.get(meal.id) !== meal.updatedAt);
-}
+const stampsById = (plan) => new Map(plan.map(({ id, updatedAt }) => [id, updatedAt]));
 
 /** The `plan` that takes the place of `before`. Each meal that differs needs a new event. */
 export function withEventsOwed(before, plan) {
-  const owed = new Set(mealsNotIn(before, plan));
-  return plan.map((meal) => (owed.has(meal) ? { ...meal, calendarEventId: null } : meal));
+  const stamps = stampsById(before);
+  const isNew = (meal) => !meal.deleted && stamps.get(meal.id) !== meal.updatedAt;
+  return plan.map((meal) => (isNew(meal) ? { ...meal, calendarEventId: null } : meal));
+}
+
+/** The meals of `before` for whose slots `plan` has nothing as recent. */
+export function droppedMeals(before, plan) {
+  const stamps = stampsById(plan);
+  const isOutlived = ({ id, updatedAt }) => Date.parse(stamps.get(id)) >= Date.parse(updatedAt);
+  return living(before).filter((meal) => !isOutlived(meal));
 }

@@ -79,6 +79,10 @@ export const FAMILY_TYPES = {
       name: [text],
       way: [oneOf(['merge', 'replace', 'restore', 'sample']), 'replace'],
       snapshot: [orNull(snapshot), null],
+      // The ids, by type, of the deleted records that a restore brought back.
+      broughtBack: [optional(mapOf(listOf(text)))],
+      // From the new ids that joining gave members to their former ones.
+      formerIds: [optional(mapOf(text))],
       // Version 1.0.0 has these instead of a snapshot.
       records: [isObject, {}],
     },
@@ -136,7 +140,12 @@ export const FAMILY_TYPES = {
   ),
   eventTags: local(
     'event members',
-    { eventId: [text], memberIds: [listOf(text), []] },
+    {
+      eventId: [text],
+      memberIds: [listOf(text), []],
+      // From the text of the event's marker to its members, where those have new ids.
+      markers: [optional(mapOf(listOf(text)))],
+    },
     (tag) => tag.eventId,
   ),
   routineTasks: shared('routines', {
@@ -193,6 +202,8 @@ export const FAMILY_TYPES = {
       wakeEnd: [clockText, '22:00'],
       dimAfterSec: [within(LIMITS.dimAfterSec), 120],
       mealCalendarId: [orNull(text), null],
+      // The families that were merged into this one.
+      formerIds: [optional(listOf(text))],
       shareStatus: [oneOf(['private', 'shared']), 'private'],
     },
     ['mealCalendarId'],

@@ -14,11 +14,12 @@ test('an edit that changes nothing, or only this device’s fields, is not stamp
   expect(editRecord('members', ana, { calendarIds: ['1'] }, NOW + 5).updatedAt).toBe(ana.updatedAt);
 });
 
-test('a restored record is later than its tombstone', () => {
+test('a record that is put back is later than its tombstone, and its fields are not', () => {
   const tombstone = { id: 'a', updatedAt: '2030-01-01T00:00:00.000Z', deleted: true };
   expect(editRecord('members', tombstone, ana, NOW)).toEqual({
     ...ana,
     updatedAt: '2030-01-01T00:00:00.001Z',
+    stamps: { all: ana.updatedAt, return: '2030-01-01T00:00:00.001Z' },
   });
 });
 

@@ -6,6 +6,9 @@ import { unique } from '../../utils/collections';
 export const ALL = 'all';
 const DELETION = 'deletion';
 
+/** A part without fields: when the record was put back. Like an edit, it undoes earlier deletions. */
+export const RETURN = 'return';
+
 const PART_OF_FIELD = new Map([
   ['ownerId', 'place'],
   ['section', 'place'],
@@ -63,6 +66,9 @@ export function withTimes({ stamps: replaced, ...record }, times) {
   const stamps = Object.fromEntries(listed.map(([part, time]) => [part, toStamp(time)]));
   return { ...record, updatedAt, stamps };
 }
+
+export const withReturnAt = (type, record, time) =>
+  withTimes(record, new Map([...timesOf(record), [partOf(type, RETURN), time]]));
 
 /** Builds a record from `{ part, time, fields }`. A later edit of its content undoes a deletion. */
 export function fromParts(id, parts) {

@@ -10,13 +10,18 @@ const LENGTH_MINUTES = 5;
 /** How long after its day a carrier still shows that its device is in use. */
 const DAYS_OF_GRACE = 3;
 
+/** How long after its day a carrier is still read, and answered. */
+const DAYS_READ = 28;
+
 /** The most days for which other devices go by what a device last wrote. */
-export const DAYS_HEARD = DAYS_AHEAD + DAYS_OF_GRACE;
+export const DAYS_HEARD = DAYS_AHEAD + DAYS_READ;
+
+const DAYS_AROUND = DAYS_AHEAD + DAYS_OF_GRACE;
 
 /** Where to look: around today, and where this device last left carriers, whatever its clock did. */
 export const carrierRanges = (today, carrierDay) => [
-  rangeOfDays(shiftDay(today, -4 * DAYS_AHEAD), 6 * DAYS_AHEAD),
-  ...(carrierDay ? [rangeOfDays(shiftDay(carrierDay, -DAYS_HEARD), 2 * DAYS_HEARD)] : []),
+  rangeOfDays(shiftDay(today, -DAYS_READ), DAYS_READ + 2 * DAYS_AHEAD),
+  ...(carrierDay ? [rangeOfDays(shiftDay(carrierDay, -DAYS_AROUND), 2 * DAYS_AROUND)] : []),
 ];
 
 /** The entries that are carriers, each with its `day` and what its notes say. */
@@ -27,6 +32,10 @@ export const findCarriers = (entries) =>
   });
 
 export const isRecent = ({ day }, today) => daysBetween(day, today) <= DAYS_OF_GRACE;
+
+/** Whether its device has not been in use lately, but may be one that is seldom opened. */
+export const isDormant = (carrier, today) =>
+  !isRecent(carrier, today) && daysBetween(carrier.day, today) <= DAYS_READ;
 
 /** The extra day allows for a journey to another time zone. */
 export function isWellDated({ day }, today) {

@@ -15,15 +15,20 @@ const ESSENTIALS = {
   favorites: ({ kind, label, payload }) => [kind, comparable(label), payload],
 };
 
+const isLater = (a, b) => Date.parse(a.updatedAt) > Date.parse(b.updatedAt);
+
 /** A Map from the id of each `own` record that the `invited` family has too, to its id there. */
 export function findDuplicates(own, invited, aliases) {
   const duplicates = new Map();
   for (const [type, essentialsOf] of Object.entries(ESSENTIALS)) {
     const keyOf = (record) => JSON.stringify(essentialsOf(record, aliases));
     const invitedIds = new Map(living(invited[type]).map((record) => [keyOf(record), record.id]));
+    const invitedById = new Map(invited[type].map((record) => [record.id, record]));
     for (const record of living(own[type])) {
-      const id = invitedIds.get(keyOf(record));
-      if (id && id !== record.id) duplicates.set(record.id, id);
+      // If that family knows the id, another device of this one has merged before.
+      const known = invitedById.get(record.id);
+      const id = known ? known.mergedInto : invitedIds.get(keyOf(record));
+      if (id && !(known && isLater(record, known))) duplicates.set(record.id, id);
     }
   }
   return duplicates;

@@ -1,9 +1,20 @@
 import { FAMILY } from '../../../test/household';
 import { dinner, invitationText, recipe } from '../../../test/invitations';
+import { recordsIn, released, releasedText } from '../../../test/released';
+import { markedMemberIds, splitMarker } from '../calendar/markers';
+import { memberAliases } from '../family/members';
+import { editRecord, tombstoneOf } from '../records/stamps';
 import { readRecord } from '../records/recordTypes';
 import { SAMPLE_FAMILY, SAMPLE_MEMBERS } from '../sample/family';
 import { readInvitation } from './invitation';
-import { findNamesakes, joinedRecords, joinFamily, waysToJoin } from './joining';
+import {
+  findNamesakes,
+  joinFamily,
+  membersLost,
+  planJoining,
+  readyToJoin,
+  waysToJoin,
+} from './joining';
 import { mergeData } from './merge';
 import { describeOverwrites } from './overwrites';
 import { bySharedType, living } from '../records/everything';
@@ -16,8 +27,9 @@ const testers = holding(FAMILY);
 const sample = holding({ family: [SAMPLE_FAMILY], members: SAMPLE_MEMBERS });
 const rivers = readInvitation(invitationText()).data;
 
-function join(held, invited, way) {
-  const namesakes = findNamesakes(held, invited, way);
+function join(stored, invited, way) {
+  const held = readyToJoin(stored, invited);
+  const namesakes = findNamesakes(held, invited);
   return joinFamily(held, invited, { way, namesakes, now: Date.parse('2027-06-15') });
 }
 
@@ -31,10 +43,15 @@ test.each([
     ['merge', 'replace'],
   ],
   ['the same family', holding(rivers), rivers, ['merge', 'replace']],
-  ['the sample', sample, rivers, ['replace', 'merge']],
-  ['a real family, invited to the sample', testers, sharedPart(sample), ['replace']],
+  [
+    'one member whom it lacks',
+    { ...testers, members: testers.members.slice(1, 2) },
+    rivers,
+    ['replace', 'merge'],
+  ],
+  ['the sample', sample, rivers, ['replace']],
 ])('sharing: the ways to accept with %s', (name, held, invited, ways) => {
-  expect(waysToJoin(held, invited)).toEqual(ways);
+  expect(waysToJoin(readyToJoin(held, invited), invited)).toEqual(ways);
 });
 
 test('sharing: nothing of the sample stays after a replace', () => {
@@ -133,11 +150,137 @@ test('sharing: what both families have is kept once, with its meals and ticks', 
     routineTasks: [brushing('theirs', 'r-ana', 'Brush teeth')],
     recipes: [recipe(3, { name: 'Toast' })],
   });
-  const namesakes = findNamesakes(held, invited, 'merge');
-  expect(joinedRecords(held, invited, { way: 'merge', namesakes, now: 0 })).toMatchObject({
-    routineTasks: [{ id: 'theirs' }, { id: 'bens' }],
-    recipes: [{ id: 'recipe-3' }, { id: 'recipe-2' }],
+  const namesakes = findNamesakes(held, invited);
+  expect(planJoining(held, invited, { way: 'merge', namesakes, now: 0 }).records).toMatchObject({
+    routineTasks: [{ id: 'theirs' }, { id: 'own', deleted: true }, { id: 'bens' }],
+    recipes: [{ id: 'recipe-3' }, { id: 'recipe-1', deleted: true }, { id: 'recipe-2' }],
     mealPlan: [{ recipeId: 'recipe-3' }],
     routineCompletions: [{ taskId: 'theirs' }],
+  });
+});
+
+test('sharing: a replace names the members who leave their events', () => {
+  const lost = membersLost(testers, join(testers, rivers, 'replace'));
+  expect(lost.map(({ name }) => name)).toEqual(['Ben', 'Cleo', 'Dev']);
+});
+
+const AFTERWARDS = Date.parse('2027-07-01');
+const namesIn = (records) =>
+  living(records)
+    .map(({ name }) => name)
+    .sort();
+
+const deleting = (held, type, id, now = AFTERWARDS) => ({
+  ...held,
+  [type]: held[type].map((record) => (record.id === id ? tombstoneOf(record, now) : record)),
+});
+
+test('sharing: a task that was given to a deleted member is named, and goes', () => {
+  const held = holding({
+    ...FAMILY,
+    routineTasks: [{ id: 'new', title: 'Feed the cat', ownerId: 'dev', ...LATER }],
+  });
+  const invited = sharedPart(deleting(testers, 'members', 'dev'));
+  expect(overwrites(held, invited)).toEqual([
+    'The member Dev is deleted',
+    'The task Feed the cat is deleted',
+  ]);
+  expect(living(join(held, invited, 'merge').routineTasks)).toEqual([]);
+});
+
+describe('sharing: a second device follows its family into another', () => {
+  const ours = holding({
+    ...FAMILY,
+    recipes: [recipe(1, { name: 'Flan' }), recipe(2, { name: 'Pie' }), recipe(0, { id: 'alike' })],
+    mealPlan: [dinner(16, 'Soup')],
+  });
+  const first = join(ours, rivers, 'merge');
+  const following = (second, invited) => join(second, sharedPart(invited), 'merge');
+
+  test('and ends up with the same records', () => {
+    expect(sharedPart(following(ours, first))).toEqual(sharedPart(first));
+  });
+
+  test.each([
+    ['recipes', 'recipe-1'],
+    ['recipes', 'recipe-0'],
+    ['mealPlan', dinner(16).id],
+    ['members', 'ben'],
+  ])('without bringing back what was deleted since: %s %s', (type, id) => {
+    const invited = deleting(first, type, id);
+    expect(living(sharedPart(following(ours, invited))[type])).toEqual(
+      living(sharedPart(invited)[type]),
+    );
+  });
+
+  test('with what either device deleted before', () => {
+    const invited = join(deleting(ours, 'recipes', 'recipe-1'), rivers, 'merge');
+    const merged = following(deleting(ours, 'recipes', 'recipe-2'), invited);
+    expect(namesIn(merged.recipes)).toEqual([recipe(0).name]);
+  });
+});
+
+describe('sharing: two families that version 1.1.0 kept from the sample', () => {
+  const okafors = readInvitation(releasedText('1.1.0/kept-sample-invitation.fccinvite')).data;
+  const stored = recordsIn(released('1.1.0/sample'));
+  // Their sample is the later one, and untouched.
+  const later = (type) =>
+    (stored[type] ?? []).map((record) => editRecord(type, undefined, record, AFTERWARDS));
+  const parkers = {
+    ...stored,
+    ...bySharedType(later),
+    family: [{ ...stored.family[0], id: 'parkers' }],
+    eventTags: [],
+  };
+  const plan = (held, invited, entries) => {
+    const namesakes = findNamesakes(readyToJoin(held, invited), invited);
+    return planJoining(held, invited, { way: 'merge', namesakes, entries, now: AFTERWARDS })
+      .records;
+  };
+  const merged = plan(parkers, okafors);
+
+  test('keep the people and recipes of both, and what is alike once', () => {
+    expect(namesIn(merged.members)).toEqual(['Ada', 'Leo', 'Maya', 'Ngozi', 'Tom', 'Zoe']);
+    const pancakes = living(merged.recipes).filter(({ name }) => name === 'Pancakes');
+    expect(pancakes.map(({ steps }) => steps.slice(0, 7))).toEqual(['Grandma', 'Whisk e']);
+    expect(living(merged.recipes)).toHaveLength(4);
+    for (const type of ['members', 'recipes', 'routineTasks', 'favorites']) {
+      expect(sharedPart(merged)[type]).toEqual(expect.arrayContaining(okafors[type]));
+    }
+  });
+
+  test('leave each event, task and tick with its person', () => {
+    const nameIn = ({ members }, id) =>
+      members.find((one) => one.id === memberAliases(members).get(id))?.name;
+    const peopleIn = (records) => [
+      ...records.events.map(({ notes }) =>
+        (markedMemberIds(splitMarker(notes)) ?? []).map((id) => nameIn(records, id)),
+      ),
+      ...records.routineCompletions.map(({ taskId }) =>
+        nameIn(records, living(records.routineTasks).find(({ id }) => id === taskId).ownerId),
+      ),
+    ];
+    expect(peopleIn(merged)).toEqual(peopleIn(parkers));
+    expect(peopleIn(merged).flat()).toContain('Maya');
+  });
+
+  test('are told apart in a device’s calendar by tags', () => {
+    const entries = [{ id: '7', calendarId: '3', notes: '[family: sample-maya, other]' }];
+    expect(plan(parkers, okafors, entries).eventTags).toMatchObject([
+      { eventId: '7', markers: { 'sample-maya, other': ['parkers-maya', 'other'] } },
+    ]);
+  });
+
+  test.each([
+    ['the other', okafors],
+    ['a third family', rivers],
+  ])('are not doubled when a second device follows a merge into %s', (name, invited) => {
+    const first = sharedPart(
+      deleting(plan(parkers, invited), 'recipes', 'sample-chickpea-curry', AFTERWARDS + 9),
+    );
+    const second = sharedPart(plan(parkers, first));
+    for (const type of ['members', 'recipes', 'routineTasks', 'favorites']) {
+      expect(living(second[type])).toEqual(living(first[type]));
+    }
   });
 });

@@ -12,12 +12,16 @@ const FIRST = {
 };
 
 const DELETE = 'delete';
+const DELETE_AND_UNDO = 'delete and undo';
 
 /** The record of a device that made these edits, each `[fields or DELETE, ms after the start]`. */
 const after = (type, ...edits) =>
   edits.reduce(
     (record, [edit, ms]) => {
       if (edit === DELETE) return tombstoneOf(record, START + ms);
+      if (edit === DELETE_AND_UNDO) {
+        return editRecord(type, tombstoneOf(record, START + ms), record, START + ms);
+      }
       const restored = record.deleted ? FIRST[type] : {};
       return editRecord(type, record, { ...restored, ...edit }, START + ms);
     },
@@ -50,7 +54,9 @@ describe.each([
 ])('sharing: the merge of %s', (type, edits) => {
   // Few times, in any order, so that ties and clocks that run behind are common.
   const version = fc
-    .array(fc.tuple(fc.constantFrom(DELETE, ...edits), fc.nat(5)), { maxLength: 4 })
+    .array(fc.tuple(fc.constantFrom(DELETE, DELETE_AND_UNDO, ...edits), fc.nat(5)), {
+      maxLength: 4,
+    })
     .map((history) => after(type, ...history));
   const join = (...versions) => merge(type, ...versions);
   const holds = (law) => fc.assert(fc.property(version, version, version, law), { numRuns: 300 });
@@ -130,6 +136,11 @@ test('sharing: a deletion loses only to a later edit of the content', () => {
   expect(kept('recipes', [DELETE, 2], [{ name: 'Pie' }, 2])).toEqual(after('recipes', [DELETE, 2]));
   const edit = [{ name: 'Pie' }, 3];
   expect(kept('recipes', [DELETE, 2], edit)).toEqual(after('recipes', edit));
+});
+
+test('sharing: undoing a deletion leaves an edit standing that was not heard of', () => {
+  const task = kept('routineTasks', [{ title: 'Brush' }, 1], [DELETE, 2], [DELETE_AND_UNDO, 2]);
+  expect([task.title, task.deleted]).toEqual(['Brush', undefined]);
 });
 
 test('sharing: a record whose stamps do not fit it counts as written whole', () => {

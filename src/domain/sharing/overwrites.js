@@ -54,13 +54,23 @@ const recordLines = (type, from, to) =>
 const dishOf = (meal, { recipes }) =>
   recipes.find(({ id }) => id === meal.recipeId)?.name ?? meal.text ?? '';
 
+const slotOf = ({ date, slot }) => `${formatDay(date)}, ${slot}`;
+
 const mealLines = (from, to) =>
   pairsOf('mealPlan', from, to).flatMap(([before, after]) => {
     const [was, is] = [dishOf(before, from), dishOf(after, to)];
     if (comparable(was) === comparable(is)) return [];
     const fate = after.deleted ? `${was} is cleared` : `${is} replaces ${was}`;
-    return `${formatDay(before.date)}, ${before.slot}: ${fate}`;
+    return `${slotOf(before)}: ${fate}`;
   });
+
+/** "The member Leo", "Thursday 17 June, dinner: Pie" and so on, for `some` of a family's `records`. */
+export const describeRecords = (some, records) => [
+  ...Object.keys(NOUNS).flatMap((type) =>
+    (some[type] ?? []).map((record) => `The ${NOUNS[type]} ${nameOf(record)}`),
+  ),
+  ...(some.mealPlan ?? []).map((meal) => `${slotOf(meal)}: ${dishOf(meal, records)}`),
+];
 
 /** A line for each thing that `merged` overwrites: here, and in another family's meal plan. */
 export const describeOverwrites = (held, invited, merged, hour12) => [

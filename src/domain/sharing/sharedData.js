@@ -4,7 +4,7 @@ import { LIMITS } from '../../config/limits';
 import { unique } from '../../utils/collections';
 import { byteLength, lengthProblem, tidy } from '../../utils/text';
 import { memberAliases } from '../family/members';
-import { bySharedType, living } from '../records/everything';
+import { bySharedType, living, SHARED_TYPES } from '../records/everything';
 import { FAMILY_TYPES, FORMAT_VERSION, readRecord } from '../records/recordTypes';
 import { withoutDeletedContent } from '../records/stampsByPart';
 
@@ -19,7 +19,7 @@ export const sharedPart = (held) =>
   bySharedType((type) => held[type].map((record) => withoutLocalFields(type, record)));
 
 /** The calendars of members who were joined with another go to that one. */
-function withOwnCalendars(members, heldMembers) {
+export function withOwnCalendars(members, heldMembers) {
   const aliases = memberAliases(members);
   return members.map((member) => {
     if (member.deleted) return member;
@@ -80,15 +80,22 @@ export function readSharedRecord(type, received) {
   return isValid ? withoutLocalFields(type, record) : null;
 }
 
-const storedBytes = (records) => byteLength(JSON.stringify({ v: FORMAT_VERSION, records }));
+/** The tasks of members who were deleted. A device gave them those before it heard of that. */
+export function orphanedTasks({ members, routineTasks }) {
+  const aliases = memberAliases(members);
+  const goneIds = members.map(({ id }) => id).filter((id) => !aliases.has(id));
+  return living(routineTasks).filter(({ ownerId }) => goneIds.includes(ownerId));
+}
 
-/** Throws if a type would grow past what one storage key can hold. */
-export function checkStorable(next, held = {}) {
-  for (const [type, records] of Object.entries(next)) {
-    const bytes = storedBytes(records);
+export const storedBytes = (records) => byteLength(JSON.stringify({ v: FORMAT_VERSION, records }));
+
+/** Throws if a merge would grow a type past what one storage key can hold. */
+export function checkStorable(merged, held) {
+  for (const type of SHARED_TYPES) {
+    const bytes = storedBytes(merged[type]);
     if (bytes > LIMITS.storedBytes && bytes > storedBytes(held[type])) {
       throw new Error(
-        `The ${FAMILY_TYPES[type].label} would pass the limit of ${LIMITS.storedBytes / 1e6} MB, so nothing was changed. Delete some recipes or meals first.`,
+        `The ${FAMILY_TYPES[type].label} would pass the limit of ${LIMITS.storedBytes / 1e6} MB. Delete some recipes or meals first.`,
       );
     }
   }

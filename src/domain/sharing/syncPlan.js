@@ -2,7 +2,7 @@
 // nobody else carries. That follows from the calendar alone, so whatever is lost is sent again.
 import { groupBy, unique, without } from '../../utils/collections';
 import { partCountOf } from './carrierNotes';
-import { isRecent, isWellDated } from './carriers';
+import { isDormant, isRecent, isWellDated } from './carriers';
 import { differsFromAll, digestOf, lackedBy } from './syncDigest';
 import { latestOfEachDevice, writeMessage } from './syncMessages';
 
@@ -11,6 +11,9 @@ const MESSAGE_CHARACTERS = 40_000;
 
 /** A device with this many carriers is told what has arrived, so that it can remove them. */
 const MANY_CARRIERS = 5;
+
+/** About four carriers. More is not kept in the calendar for a device that may be gone for good. */
+const DORMANT_CHARACTERS = 16_000;
 
 const idsOf = (versions) => new Set(versions.map(({ id }) => id));
 const idsIn = (messages) => idsOf(messages.flatMap((message) => message.versions));
@@ -23,9 +26,19 @@ function validMessages(own, versions, today) {
   return own.filter((one) => isWellDated(one, today) && !one.versions.some(isDeletedSince));
 }
 
+/** All that a dormant device lacks, or if that is much, what it lacked when it was last open. */
+function keptForDormant({ digest, sentAt }, versions) {
+  const lacked = lackedBy(digest, versions);
+  const characters = lacked.reduce((sum, { size }) => sum + size, 0);
+  return characters <= DORMANT_CHARACTERS ? lacked : lacked.filter(({ time }) => time <= sentAt);
+}
+
 /** What this device must carry. Of two that carry the same, the one with the lower id keeps it. */
-function owedVersions({ versions, others, carried, deviceId }) {
-  const lacked = latestOfEachDevice(others).flatMap(({ digest }) => lackedBy(digest, versions));
+function owedVersions({ versions, others, dormant, carried, deviceId }) {
+  const lacked = [
+    ...latestOfEachDevice(others).flatMap(({ digest }) => lackedBy(digest, versions)),
+    ...dormant.flatMap((message) => keptForDormant(message, versions)),
+  ];
   const byOthers = idsIn(others);
   const byLowerIds = idsIn(others.filter((message) => message.deviceId < deviceId));
   return unique(lacked).filter(({ id }) => !(carried.has(id) ? byLowerIds : byOthers).has(id));
@@ -61,9 +74,12 @@ function newestThatFit(versions) {
 export function planMessages({ versions, messages, deviceId, today }) {
   const own = messages.filter((one) => one.deviceId === deviceId);
   const others = messages.filter((one) => one.deviceId !== deviceId && isRecent(one, today));
+  const dormant = latestOfEachDevice(messages).filter(
+    (one) => one.deviceId !== deviceId && isDormant(one, today),
+  );
   const valid = validMessages(own, versions, today);
   const carried = idsIn(valid);
-  const owed = owedVersions({ versions, others, carried, deviceId });
+  const owed = owedVersions({ versions, others, dormant, carried, deviceId });
   const owedIds = idsOf(owed);
 
   const latest = own.at(-1);

@@ -6,6 +6,10 @@ import { isAheadOf } from './syncDigest';
 const CHECK =
   'Open the app there, and check that it syncs through this calendar and that both devices have the right date.';
 
+/** Whether another device has records that have yet to arrive. */
+export const isBehind = (messages, versions, today) =>
+  messages.some((one) => isRecent(one, today) && isAheadOf(one.digest, versions));
+
 /**
  * Why another device's edits do not arrive, or null if all do. `carriers` are those of the others,
  * `versions` what this device holds after reading the `messages`, and `expected` the participants
@@ -26,7 +30,7 @@ export function explainSilence({ carriers, messages, versions, expected, familyI
       : 'Another device’s sync events arrive damaged. If that goes on, choose another calendar.';
   }
 
-  if (messages.some((one) => isRecent(one, today) && isAheadOf(one.digest, versions))) {
+  if (isBehind(messages, versions, today)) {
     return 'Some edits have yet to arrive. Keep the app open here and on another device for a while.';
   }
 

@@ -6,12 +6,10 @@ import {
   readRecords,
   recover,
   writeRecords,
-  writeTransaction,
 } from '../../api/storage';
 import { FAMILY_TYPES, RECORD_TYPES } from '../../domain/records/recordTypes';
 import { coalesced, createQueue } from '../../utils/async';
 import { clockTicked } from '../slices/clock/clockSlice';
-import { readEverything } from './everything';
 import { changesBetween, recordsLoaded } from './recordSlice';
 import {
   transactionStarted,
@@ -57,7 +55,7 @@ const persisterOf = weakMapMemoize((dispatch, getState) => {
     return failure;
   }
 
-  function take(recordsByType) {
+  function show(recordsByType) {
     dispatch(recordsLoaded(recordsByType));
     for (const type of TYPES) if (recordsByType[type]) stored[type] = getState().records[type];
   }
@@ -75,7 +73,7 @@ const persisterOf = weakMapMemoize((dispatch, getState) => {
       loaded[type] = results[index].records;
       problems[type] = results[index].problem;
     }
-    take(loaded);
+    show(loaded);
     dispatch(loadFinished({ problems, isPending }));
   }
 
@@ -87,14 +85,16 @@ const persisterOf = weakMapMemoize((dispatch, getState) => {
     await load();
   }
 
-  async function runTransaction(prepare) {
+  async function saveOrThrow() {
+    const failure = await save();
+    if (failure) throw failure;
+  }
+
+  async function runTransaction(write) {
     dispatch(transactionStarted());
     try {
-      const { records, undo } = await prepare(await readEverything(getState()));
-      const failure = await save();
-      if (failure) throw failure;
       // This drops whatever was edited in the meantime, since it was an edit of the old records.
-      take(await writeTransaction(records, undo));
+      show(await write(saveOrThrow));
     } catch (cause) {
       throw new Error(`${cause.message} Nothing was changed.`, { cause });
     } finally {
@@ -105,7 +105,7 @@ const persisterOf = weakMapMemoize((dispatch, getState) => {
   return {
     markStale,
     settle: coalesced(settle, enqueue),
-    runTransaction: (prepare) => enqueue(() => runTransaction(prepare)),
+    runTransaction: (write) => enqueue(() => runTransaction(write)),
     synchronise: coalesced(async () => {
       const failure = await save();
       if (staleTypes.size > 0) await load();
@@ -120,11 +120,11 @@ const getPersister = () => (dispatch, getState) => persisterOf(dispatch, getStat
 export const whenSaved = () => (dispatch) => dispatch(getPersister()).synchronise();
 
 /**
- * Replaces several record types, all or none, and only then shows them. `prepare` gets everything
- * that is stored, by type, and gives `{ records, undo }` as `writeTransaction` takes them.
+ * Replaces several record types, and only then shows them. `write(save)` stores them and resolves
+ * with them by type. No other save runs meanwhile, unless it calls `save`.
  */
-export const runTransaction = (prepare) => (dispatch) =>
-  dispatch(getPersister()).runTransaction(prepare);
+export const runTransaction = (write) => (dispatch) =>
+  dispatch(getPersister()).runTransaction(write);
 
 /** Makes this the one browser tab that uses storage, and loads the records. */
 export const openStorage = () => (dispatch) =>

@@ -10,13 +10,14 @@ import {
   findCarriers,
 } from '../../../domain/sharing/carriers';
 import { addsTo, mergeData } from '../../../domain/sharing/merge';
-import { checkStorable, withLocalFields } from '../../../domain/sharing/sharedData';
+import { orphanedTasks, withLocalFields } from '../../../domain/sharing/sharedData';
 import { readMessages } from '../../../domain/sharing/syncMessages';
 import { planMessages } from '../../../domain/sharing/syncPlan';
-import { explainSilence } from '../../../domain/sharing/syncSilence';
+import { explainSilence, isBehind } from '../../../domain/sharing/syncSilence';
 import { coalesced } from '../../../utils/async';
 import { isSame } from '../../../utils/collections';
 import { MINUTE } from '../../../utils/days';
+import { records } from '../../records';
 import { recordsReplaced } from '../../records/recordSlice';
 import { loadFinished, selectIsSettled } from '../../records/storageSlice';
 import { checkAccess } from '../access/accessSlice';
@@ -108,10 +109,17 @@ const receive = (messages) => (dispatch, getState) => {
 
   const received = mergeData(...messages.map((message) => message.data));
   if (!addsTo(received, selectSharedData(state))) return;
-  const held = selectSharedRecords(state);
-  const next = withLocalFields(mergeData(selectSharedData(state), received), held);
-  checkStorable(next, held);
-  dispatch(recordsReplaced(next));
+  // What does not fit in storage waits in memory, like any edit that could not be saved.
+  const merged = mergeData(selectSharedData(state), received);
+  dispatch(recordsReplaced(withLocalFields(merged, selectSharedRecords(state))));
+};
+
+/** Waits until nothing more is on its way, since that may bring their members back. */
+const deleteOrphanedTasks = (messages) => (dispatch, getState) => {
+  const state = getState();
+  const ids = orphanedTasks(selectSharedRecords(state)).map(({ id }) => id);
+  if (ids.length === 0 || isBehind(messages, selectVersions(state), selectToday(state))) return;
+  dispatch(records.routineTasks.removed(ids));
 };
 
 /** `pace` remembers the last message. */
@@ -149,13 +157,10 @@ const sync = (pace) => async (dispatch, getState) => {
   if (!hasSameTask(getState(), state)) return {};
 
   const messages = messagesIn([...carriers.own, ...carriers.others], familyId);
-  try {
-    dispatch(receive(messages));
-  } finally {
-    // A failure to receive must not hold back this device's own edits.
-    dispatch(registerDevice());
-    await dispatch(send(carriers, messages, pace));
-  }
+  dispatch(receive(messages));
+  dispatch(deleteOrphanedTasks(messages));
+  dispatch(registerDevice());
+  await dispatch(send(carriers, messages, pace));
   const silence = explainSilence({
     carriers: carriers.others,
     messages,

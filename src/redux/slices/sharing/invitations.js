@@ -1,16 +1,17 @@
 import { shareFile } from '../../../api/files';
 import { checkFileSize, INVITATION } from '../../../domain/records/familyFiles';
-import { undoable } from '../../../domain/records/snapshots';
+import { toStamp } from '../../../domain/records/stampsByPart';
 import {
   INVITATION_FILE,
   readInvitation,
   writeInvitation,
 } from '../../../domain/sharing/invitation';
-import { joinedRecords } from '../../../domain/sharing/joining';
+import { clashingIds, planJoining } from '../../../domain/sharing/joining';
 import { records } from '../../records';
-import { runTransaction } from '../../records/persistence';
 import { isBuiltIn } from '../access/accessSlice';
 import { createCalendar, selectShownIds, showCalendar } from '../calendar/calendarLinks';
+import { readDeviceEntries } from '../sample/sampleFamily';
+import { replaceFamily } from '../snapshot/snapshot';
 import { checkAllLoaded, selectSharedData, sharingChanged, registerDevice } from './sharingSlice';
 
 /** A device has one open invitation, so that a cancelled share sheet leaves no trail of them. */
@@ -19,7 +20,7 @@ export const invite = () => (dispatch, getState) => {
   const device = dispatch(registerDevice());
   const id = `${device.id}-invitation`;
   const name = `Invitation from ${device.name}`;
-  const since = new Date().toISOString();
+  const since = toStamp(Date.now());
   dispatch(records.participants.saved({ id, name, status: 'invited', since }));
   return shareFile(INVITATION_FILE, writeInvitation({ id, data: selectSharedData(getState()) }));
 };
@@ -30,14 +31,14 @@ export async function readInvitationFile(file) {
   return readInvitation(await file.text());
 }
 
-/** `way` and `namesakes` are as `joinFamily` takes them. A refusal changes nothing. */
+/** `way` and `namesakes` are as `joinFamily` takes them, and `options` as `replaceFamily` does. */
 export const acceptInvitation =
-  ({ id, data }, { way, namesakes }) =>
+  ({ id, data }, { way, namesakes }, options) =>
   async (dispatch, getState) => {
-    const choices = { way, namesakes, now: Date.now() };
-    await dispatch(
-      runTransaction((held) => undoable(way, held, joinedRecords(held, data, choices))),
-    );
+    const hasClashes = clashingIds(selectSharedData(getState()), data).length > 0;
+    const entries = hasClashes ? await readDeviceEntries(getState()) : [];
+    const choices = { way, namesakes, entries, now: Date.now() };
+    await dispatch(replaceFamily(way, (held) => planJoining(held, data, choices), options));
     const device = dispatch(registerDevice());
     // Opening one's own invitation is no answer to it.
     const isAnswer = records.participants.selectOne(getState(), id)?.status === 'invited';

@@ -4,6 +4,7 @@ import { DEVICE_KIND, readDeviceId } from '../../../api/thisDevice';
 import { LIMITS } from '../../../config/limits';
 import { identityOf } from '../../../domain/calendar/calendarLinks';
 import { readRecord } from '../../../domain/records/recordTypes';
+import { toStamp } from '../../../domain/records/stampsByPart';
 import { byArrival } from '../../../domain/sharing/participants';
 import { bySharedType, SHARED_TYPES } from '../../../domain/records/everything';
 import { sharedPart } from '../../../domain/sharing/sharedData';
@@ -92,7 +93,7 @@ export const identifyDevice = () => (dispatch, getState) => {
 export const registerDevice = () => (dispatch, getState) => {
   const id = dispatch(identifyDevice());
   if (!records.participants.selectOne(getState(), id)) {
-    const since = new Date().toISOString();
+    const since = toStamp(Date.now());
     dispatch(records.participants.saved({ id, name: DEVICE_KIND, status: 'joined', since }));
   }
   dispatch(changeFamily({ shareStatus: 'shared' }));
