@@ -26,6 +26,17 @@
           background: #1a140f;
         }
       }
+      /* Nunito has no Greek, Hebrew or Arabic, for which a browser would fall back to a serif. */
+      @font-face {
+        font-family: 'Nunito-Medium';
+        src: local('Arial'), local('Roboto'), local('Liberation Sans');
+        unicode-range: U+0370-03FF, U+0590-06FF;
+      }
+      @font-face {
+        font-family: 'Nunito-Bold';
+        src: local('Arial Bold'), local('Roboto Bold'), local('Liberation Sans Bold');
+        unicode-range: U+0370-03FF, U+0590-06FF;
+      }
     </style>
   </head>
   <body>

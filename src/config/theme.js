@@ -62,7 +62,7 @@ export const LIGHT = {
     warning: '#B3261E',
     warningSoft: '#FBE5E0',
     meal: '#F4E3BC',
-    today: 'rgba(234, 200, 130, 0.16)',
+    today: 'rgba(234, 200, 130, 0.09)',
     now: '#E0442C',
   },
   shadow: '0px 1px 4px rgba(90, 66, 30, 0.14)',

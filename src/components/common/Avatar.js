@@ -9,7 +9,8 @@ import { glyphOf, ICON_FONT } from './iconFont';
 export const AvatarFace = ({ person, initials, icon, size, theme, style }) => {
   const { picture, color } = person;
   const ring = picture ? Math.max(1, Math.round(size / 16)) : 0;
-  const isShortText = picture || icon || [...initials].length === 1;
+  const isOneSign = icon || [...initials].length === 1;
+  const share = isOneSign ? 0.56 : 0.44;
   return (
     <Text
       aria-hidden
@@ -27,7 +28,7 @@ export const AvatarFace = ({ person, initials, icon, size, theme, style }) => {
           backgroundColor: picture ? theme.colors.raised : color,
           color: picture ? theme.colors.text : theme.colors.onFill,
           fontFamily: icon ? ICON_FONT : FONTS.bold,
-          fontSize: size * (isShortText ? 0.56 : 0.44),
+          fontSize: size * (picture ? 0.62 : share),
           lineHeight: size - 2 * ring,
         },
         style,
