@@ -25,6 +25,26 @@ export function editingRights(event, traits) {
   };
 }
 
+function copyMoveRefusal(copy, title, traits) {
+  if (!copy.isWritable) {
+    const message = `“${title}” is in a read-only calendar, so it cannot be moved.`;
+    return { message, offersCalendarApp: false };
+  }
+  if (copy.isInvited) {
+    const message = `“${title}” is someone else’s invitation, so only they can move it.`;
+    return { message, offersCalendarApp: true };
+  }
+  if (allowedScopes(copy, traits).times.includes('this')) return null;
+  const message = `On this device, only the calendar app can change one date of “${title}”.`;
+  return { message, offersCalendarApp: true };
+}
+
+/** Why none of an event's copies can be moved or handed over for one date, or null if one can. */
+export const moveRefusal = (event, traits) =>
+  copiesOf(event).every((copy) => copyMoveRefusal(copy, event.title, traits))
+    ? copyMoveRefusal(event, event.title, traits)
+    : null;
+
 const pluralDays = (weekdays) => listed(weekdays.map((weekday) => `${weekdayName(weekday)}s`));
 
 /** For a store that keeps each weekday of a rule as a series of its own. */

@@ -1,6 +1,7 @@
 // A favourite or a sentence fills a new event's form. `chosen` holds the fields that the user set
 // by hand, and those stay. What an earlier favourite or sentence filled in goes.
 import { identityOf, suitsMembers } from './calendarLinks';
+import { knownMemberIds } from './events';
 import { lengthOf, spanFields, timeFields } from './eventTimes';
 import { ruleStartingOn } from './repeatForm';
 
@@ -40,7 +41,7 @@ export function fieldsOfFavorite(favorite, form, chosen, { aliases, calendars, o
   const usual = JSON.parse(favorite.payload);
   const memberIds = chosen.memberIds?.length
     ? chosen.memberIds
-    : usual.memberIds.map((id) => aliases.get(id)).filter(Boolean);
+    : knownMemberIds(usual.memberIds, aliases);
   const calendar = calendars.find(
     (one) => identityOf(one) === usual.calendar && suitsMembers(one, owners, memberIds),
   );

@@ -1,9 +1,9 @@
 // The Event Editor's values, and what saving them changes in an entry. `memberIds` are those named
 // on the event, without the calendar's owners.
 import { LIMITS } from '../../config/limits';
-import { changedFields, unique } from '../../utils/collections';
+import { changedFields, isSame, unique, without } from '../../utils/collections';
 import { lengthProblem, lineProblem, tidy } from '../../utils/text';
-import { namedMemberIds } from './events';
+import { knownMemberIds, namedMemberIds } from './events';
 import {
   END_FIELDS,
   newTimeFields,
@@ -15,6 +15,7 @@ import {
   withEndTime,
   withStart,
 } from './eventTimes';
+import { handOver } from './handOver';
 import { notesWithMembers, splitMarker } from './markers';
 import { ruleAfterMove } from './recurrence';
 import { onFirstDay, ruleProblem, ruleStartingOn } from './repeatForm';
@@ -54,7 +55,7 @@ export function editedFields(form, original) {
   return Object.keys(changedFields({ ...original, rule }, form));
 }
 
-const includesAny = (edited, names) => names.some((name) => edited.includes(name));
+export const includesAny = (edited, names) => names.some((name) => edited.includes(name));
 
 function withStartDay(form, startDay, original) {
   const rule = editedFields(form, original).includes('rule')
@@ -70,6 +71,22 @@ export function withField(form, field, original) {
   if ('startMinutes' in field) return withStart(form, field);
   if ('endMinutes' in field) return withEndTime(form, field.endMinutes);
   return { ...form, ...field };
+}
+
+/** The edit that gives an event another `start` and `end`, or makes a `handOver`, or both. */
+export function rearrangingEdit(event, { start, end, handOver: between }, owners) {
+  const original = formOf(event);
+  const times = start === undefined ? original : timeFields({ start, end, allDay: event.allDay });
+  const isHandedOver = between && handOver(event, between, owners).isChanged;
+  const form = {
+    ...original,
+    ...times,
+    rule: savedRuleOn(original, times.startDay),
+    memberIds: isHandedOver
+      ? [...without(original.memberIds, between.from), between.to]
+      : original.memberIds,
+  };
+  return { form, original };
 }
 
 export const titleProblem = (title) => lineProblem('The title', title, LIMITS.title);
@@ -121,6 +138,14 @@ export function changedMemberIds(storedIds, { form, original }, aliases) {
   ]);
 }
 
+const storedMemberIds = (entry, tags) =>
+  namedMemberIds(entry, splitMarker(entry.notes), tags.get(entry.id), true);
+
+/** Whether an entry, as it is in the store now, still has the times and members of a shown `copy`. */
+export const isAsShown = (entry, copy, { aliases, tags }) =>
+  ['start', 'end', 'allDay'].every((name) => entry[name] === copy[name]) &&
+  isSame(knownMemberIds(storedMemberIds(entry, tags), aliases), copy.namedIds);
+
 /**
  * What to change in an entry, as it is in the store now, for an `edit`: a `form` and the `original`
  * that it began as. Everything else stays, also what somebody changed elsewhere meanwhile.
@@ -143,10 +168,9 @@ export function entryChanges(entry, edit, { aliases, tags }) {
     changes.end = includesAny(edited, END_FIELDS) ? end : entry.end;
   }
   if (includesAny(edited, ['notes', 'memberIds'])) {
-    const marker = splitMarker(entry.notes);
-    const storedIds = namedMemberIds(entry, marker, tags.get(entry.id), true);
+    const storedIds = storedMemberIds(entry, tags);
     changes.notes = notesWithMembers(
-      edited.includes('notes') ? form.notes : marker.text,
+      edited.includes('notes') ? form.notes : splitMarker(entry.notes).text,
       edited.includes('memberIds') ? changedMemberIds(storedIds, edit, aliases) : storedIds,
     );
   }

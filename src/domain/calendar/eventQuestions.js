@@ -1,9 +1,45 @@
 // Before an event is changed or deleted, the user says in which calendars, and how far along its
 // series. A `candidate` is `{ copy, calendarName, scopes }`, where `scopes` are those that are safe.
-import { listed } from '../../utils/text';
+// Its `followingWarning` names the later changes that "This and following" would replace.
+import { capitalised, listed, tidy } from '../../utils/text';
+import { namesOf, peopleOf } from '../family/members';
 import { announcedScope, otherWeekdaysNote } from './editingRights';
+import { editedFields, includesAny } from './eventForm';
+import { daysAndTimes } from './eventText';
+import { TIME_FIELDS, timesOf } from './eventTimes';
 
 const SCOPE_LABELS = { this: 'This event', following: 'This and following', all: 'All events' };
+
+const FIELD_NAMES = { title: 'title', memberIds: 'members', location: 'location', notes: 'notes' };
+
+const TO_DO = { move: 'move', give: 'give', change: 'change' };
+const DONE = { move: 'moved', give: 'gave', change: 'changed' };
+
+/** The members who take an event from others, or from Everyone. None if they only join it. */
+function takerIds(event, { form, original }) {
+  const isTaken =
+    event.memberIds.length === 0 || original.memberIds.some((id) => !form.memberIds.includes(id));
+  return isTaken ? form.memberIds.filter((id) => !original.memberIds.includes(id)) : [];
+}
+
+/** "Gave “Swim” to Tom, and moved it to Thu 17 Jun, 16:00 – 17:00". */
+export function describeEdit(event, edit, { members, hour12 }, verbs = DONE) {
+  const { form, original } = edit;
+  const edited = editedFields(form, original);
+  const names = edited.flatMap((name) => FIELD_NAMES[name] ?? []);
+  const takers = takerIds(event, edit);
+  const title = `“${tidy(form.title)}”`;
+  const clauses = [];
+  if (names.join() === 'members' && takers.length > 0) {
+    clauses.push(`${verbs.give} ${title} to ${namesOf(peopleOf(takers, members))}`);
+  } else if (names.length > 0) clauses.push(`${verbs.change} the ${listed(names)} of ${title}`);
+  if (includesAny(edited, TIME_FIELDS)) {
+    const verb = includesAny(edited, ['startDay', 'startMinutes']) ? verbs.move : verbs.change;
+    const when = daysAndTimes(timesOf(form), hour12);
+    clauses.push(`${verb} ${clauses.length > 0 ? 'it' : title} to ${when}`);
+  }
+  return capitalised(clauses.join(', and '));
+}
 
 /** The editor shows one copy's notes and location, so saving to all could replace others unseen. */
 function overwriteWarning(event, edited) {
@@ -22,6 +58,19 @@ export const saveQuestion = (event, rights, edited) => ({
   warning: overwriteWarning(event, edited),
   scope: announcedScope(event, rights),
 });
+
+/** For a move or a hand-over, which is for one date alone. */
+export function rearrangeQuestion(event, edit, wording, { asksFirst, hasGuests }) {
+  const action = describeEdit(event, edit, wording, TO_DO);
+  return {
+    title: `${action}?`,
+    verb: action.split(' ')[0],
+    kind: 'primary',
+    needsConfirming: asksFirst || hasGuests,
+    warning: hasGuests && 'It has guests, who may be told of the change.',
+    scope: 'this',
+  };
+}
 
 export const DELETE_QUESTION = {
   verb: 'Delete',
@@ -55,8 +104,8 @@ function whichCopies(candidates, possible) {
   };
 }
 
-const whichDates = ({ copy, scopes }) => ({
-  notes: ['This event repeats.', otherWeekdaysNote(copy)],
+const whichDates = ({ copy, scopes, followingWarning }) => ({
+  notes: ['This event repeats.', otherWeekdaysNote(copy), followingWarning],
   choices: scopes.map((scope) => ({ label: SCOPE_LABELS[scope], value: scope })),
 });
 
@@ -69,7 +118,7 @@ export async function chooseTargets(question, event, candidates, ask) {
   function put({ notes = [], choices }) {
     isConfirmed = true;
     return ask({
-      title: `${question.verb} “${event.title}”?`,
+      title: question.title ?? `${question.verb} “${event.title}”?`,
       message: [...notes, question.warning].filter(Boolean).join(' '),
       choices: choices.map((choice) => ({ ...choice, kind: question.kind })),
     });
@@ -84,7 +133,9 @@ export async function chooseTargets(question, event, candidates, ask) {
   let { scope } = question;
   for (const one of chosen) {
     const isSeries = one.copy.repeats && one.copy.isWritable;
-    if (isSeries && !one.scopes.includes(scope)) scope = await put(whichDates(one));
+    const isAnswered =
+      one.scopes.includes(scope) && !(scope === 'following' && one.followingWarning);
+    if (isSeries && !isAnswered) scope = await put(whichDates(one));
     if (isSeries && !scope) return null;
     targets.push({ ...one, scope: isSeries ? scope : 'this' });
   }

@@ -25,6 +25,10 @@ export function namedMemberIds(entry, marker, tag, isWritable) {
   return isWritable ? (marked ?? tagged) : (tagged ?? marked);
 }
 
+/** Of stored ids, those that name a member of this family, as that member's present id. */
+export const knownMemberIds = (ids, aliases) =>
+  (ids ?? []).map((id) => aliases.get(id)).filter(Boolean);
+
 /** iOS puts a place's name and its address on lines of their own. */
 const asOneLine = (location) => location.split('\n').map(tidy).filter(Boolean).join(', ');
 
@@ -33,9 +37,7 @@ function readEntry(entry, tag, { owners, aliases, writableIds }) {
   const marker = splitMarker(entry.notes);
   if (isMealOrCarrier(marker)) return null;
   const isWritable = writableIds.has(entry.calendarId);
-  const namedIds = (namedMemberIds(entry, marker, tag, isWritable) ?? [])
-    .map((id) => aliases.get(id))
-    .filter(Boolean);
+  const namedIds = knownMemberIds(namedMemberIds(entry, marker, tag, isWritable), aliases);
   const texts = {
     title: entry.title.trim() || UNTITLED,
     notes: isHtml(entry.notes) ? textOfHtml(marker.text) : marker.text,
@@ -57,6 +59,7 @@ function readEntry(entry, tag, { owners, aliases, writableIds }) {
     seriesId: entry.seriesId ?? entry.id,
     isDetached: entry.isDetached,
     isPrivate: entry.isPrivate,
+    isInvited: entry.isInvited,
     isWritable,
     namedIds,
     memberIds: unique([...(owners.get(entry.calendarId) ?? []), ...namedIds]),

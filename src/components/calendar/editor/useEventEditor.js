@@ -87,17 +87,22 @@ export function useEventEditor(event, slot, isOverToday) {
     attempt(() => form.change(fieldsOfFavorite(favorite, values, chosen.current, links)));
   }
 
-  /** Says where an entry went, if that is not on the screen beneath. */
-  function announce(entry) {
+  /** Offers Undo where there is one, and Show if the entry is not on the screen beneath. */
+  function announce({ entry, summary, undo }) {
     const today = selectToday(getState());
     const shown = isOverToday ? rangeOfDays(today) : rangeOfDays(selectShownWeek(getState()), 7);
-    if (touches(entry, shown)) return;
+    const isInView = touches(entry, shown);
+    if (isInView && !undo) return;
     const day = dayOf(entry.start);
     function show() {
       dispatch(showDay(day));
       navigate('Tabs', { screen: 'Week' }, { pop: true });
     }
-    toast(`Saved for ${dateInWords(day, today)}`, { label: 'Show', onPress: show });
+    toast(
+      undo ? summary : `Saved for ${dateInWords(day, today)}`,
+      undo && { label: 'Undo', onPress: () => attempt(undo) },
+      !isInView && { label: 'Show', onPress: show },
+    );
   }
 
   const saveTo = (target, fields) =>
@@ -105,7 +110,7 @@ export function useEventEditor(event, slot, isOverToday) {
       const edit = { form: { ...values, calendarId, ...fields }, original };
       const saved = await dispatch(saveEvent(target, edit, { ask }));
       if (!saved) return false;
-      announce(saved.entry);
+      announce(saved);
       if (saved.lacksRepeat) await attempt(editInCalendarApp(saved.entry));
       return true;
     });

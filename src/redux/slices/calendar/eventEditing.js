@@ -2,33 +2,45 @@
 // with, and `ask` puts a question to the user, as `useAsk` does.
 import { calendar } from '../../../api/calendar';
 import { copiesOf } from '../../../domain/calendar/copies';
-import { editingRights } from '../../../domain/calendar/editingRights';
+import { editingRights, moveRefusal } from '../../../domain/calendar/editingRights';
 import {
   changedMemberIds,
   editedFields,
   entryChanges,
+  isAsShown,
   newEntryOf,
+  rearrangingEdit,
 } from '../../../domain/calendar/eventForm';
 import {
   chooseTargets,
   DELETE_QUESTION,
+  describeEdit,
+  rearrangeQuestion,
   REPEAT_ELSEWHERE,
   saveQuestion,
 } from '../../../domain/calendar/eventQuestions';
 import { markedMemberIds, splitMarker } from '../../../domain/calendar/markers';
+import { describeReplaced } from '../../../domain/calendar/repeatText';
 import { allowedScopes, canRepeat, scopesForChanges } from '../../../domain/calendar/seriesScopes';
 import { collectionOptions } from '../../../utils/collectionOptions';
+import { isSame } from '../../../utils/collections';
 import { records } from '../../records';
-import { selectMemberAliases } from '../family/family';
-import { selectCalendars, selectShownCalendars } from './calendarLinks';
+import { selectToday } from '../clock/clockSlice';
+import { selectMemberAliases, selectMembers } from '../family/family';
+import { selectHour12 } from '../settings/settings';
+import { selectCalendars, selectOwners, selectShownCalendars } from './calendarLinks';
 import { calendarReadRequested, entryWritten } from './calendarSlice';
 
 const MOST_TAGS = 1000;
+
+const CHANGED_ELSEWHERE = 'This event was just changed in another app, so it was left as it is.';
 
 /** The copies that a save or a delete got through before it failed. The next try skips them. */
 const finishedCopies = new WeakSet();
 
 export const rightsFor = (event) => editingRights(event, calendar.traits);
+
+export const moveRefusalOf = (event) => moveRefusal(event, calendar.traits);
 
 /** What a shown calendar is called, told apart from any namesake. */
 export const selectCalendarName = (state, id) =>
@@ -39,6 +51,10 @@ const selectMemberLinks = (state) => ({
   aliases: selectMemberAliases(state),
   tags: records.eventTags.selectMap(state),
 });
+
+const selectWording = (state) => ({ members: selectMembers(state), hour12: selectHour12(state) });
+
+const selectTag = (state, { id }) => records.eventTags.selectOne(state, id);
 
 /** The oldest tags past the limit, apart from those of read-only events and of the weeks in view. */
 function selectSurplusTagIds(state) {
@@ -111,40 +127,93 @@ const createEvent = (form, ask) => async (dispatch) => {
   return { entry: dispatch(showWritten(entry)), lacksRepeat };
 };
 
-const updateCopy = (copy, edit, scope) => async (dispatch, getState) => {
-  const links = selectMemberLinks(getState());
+/** Resolves with the `entry`, and with what Undo needs: its `snapshot` and the tag's `former` value. */
+const updateCopy = (target, edit, changesFor) => async (dispatch, getState) => {
+  const { copy, scope } = target;
+  const former = selectTag(getState(), copy);
   if (!copy.isWritable) {
-    const storedIds = links.tags.get(copy.id)?.memberIds ?? copy.namedIds;
-    dispatch(saveTag(copy, changedMemberIds(storedIds, edit, links.aliases)));
-    return copy;
+    const storedIds = former?.memberIds ?? copy.namedIds;
+    dispatch(saveTag(copy, changedMemberIds(storedIds, edit, selectMemberAliases(getState()))));
+    return { ...target, entry: copy, tag: { former, written: selectTag(getState(), copy) } };
   }
-  const changesFor = (entry) => entryChanges(entry, edit, links);
-  return dispatch(showWritten(await calendar.updateEntry(copy, changesFor, scope), copy.key));
+  const { snapshot, ...entry } = await calendar.updateEntry(copy, changesFor(copy), scope);
+  dispatch(showWritten(entry, copy.key));
+  return { ...target, entry, snapshot, tag: { former, written: selectTag(getState(), copy) } };
 };
 
-const updateEvent = (event, edit, ask) => async (dispatch, getState) => {
-  const edited = editedFields(edit.form, edit.original);
-  const links = selectMemberLinks(getState());
-  const candidates = candidatesOf(getState(), event, (copy) => {
-    if (!copy.isWritable) return edited.join() === 'memberIds' ? ['all'] : [];
-    return scopesForChanges(copy, entryChanges(copy, edit, links), calendar.traits);
-  });
-  const question = saveQuestion(event, rightsFor(event), edited);
-  const targets = await chooseTargets(question, event, candidates, ask);
-  if (!targets) return null;
-  if (targets.length === 0) throw new Error('Save these changes one at a time.');
-  const entries = await writeEach(targets, ({ copy, scope }) =>
-    dispatch(updateCopy(copy, edit, scope)),
+const undoUpdates = (updates) =>
+  rereadingOnFailure((dispatch, getState) =>
+    writeEach(updates, async ({ copy, entry, snapshot, tag }) => {
+      const isTagAsWritten = isSame(selectTag(getState(), copy), tag.written);
+      if (snapshot) {
+        const restored = await calendar.restoreEntry(snapshot);
+        dispatch(entryWritten({ entry: restored, replacedKey: entry.key }));
+      } else if (!isTagAsWritten) throw new Error('Its members have been changed since.');
+      if (!isTagAsWritten) return;
+      const { saved, removed } = records.eventTags;
+      dispatch(tag.former ? saved(tag.former) : removed(copy.id));
+    }),
   );
-  return { entry: entries.at(-1) };
-};
+
+const updateEvent =
+  (event, edit, { ask, question, isRearranging }) =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const edited = editedFields(edit.form, edit.original);
+    const changesFor = (copy) => (entry) => {
+      const links = selectMemberLinks(getState());
+      if (isRearranging && !isAsShown(entry, copy, links)) throw new Error(CHANGED_ELSEWHERE);
+      return entryChanges(entry, edit, links);
+    };
+    const candidates = candidatesOf(state, event, (copy) => {
+      const isTagOnly = edited.join() === 'memberIds' && !(isRearranging && copy.repeats);
+      if (!copy.isWritable) return isTagOnly ? ['this'] : [];
+      if (isRearranging) return moveRefusalOf(copy) ? [] : ['this'];
+      const changes = entryChanges(copy, edit, selectMemberLinks(state));
+      return scopesForChanges(copy, changes, calendar.traits);
+    });
+    for (const one of candidates.filter(({ scopes }) => scopes.includes('following'))) {
+      const replaced = await calendar.replacedChanges(one.copy, changesFor(one.copy));
+      one.followingWarning = describeReplaced(replaced, selectToday(state));
+    }
+
+    const asked = question ?? saveQuestion(event, rightsFor(event), edited);
+    const targets = await chooseTargets(asked, event, candidates, ask);
+    if (!targets) return null;
+    if (targets.length === 0) throw new Error('Save these changes one at a time.');
+    const updates = await writeEach(targets, (one) => dispatch(updateCopy(one, edit, changesFor)));
+    const canUndo = updates.every(({ copy, snapshot }) => snapshot || !copy.isWritable);
+    return {
+      entry: updates.at(-1).entry,
+      summary: describeEdit(event, edit, selectWording(state)),
+      undo: canUndo ? undoUpdates(updates) : null,
+    };
+  };
 
 /**
- * Saves an edit of `event`, or without one a new event. Resolves with null if the user cancels,
- * and else with the `entry`; `lacksRepeat` says that the calendar app must still make it repeat.
+ * Saves an edit of `event`, or without one a new event. Resolves with null if the user cancels, and
+ * else with the `entry`. A change to one event or date adds a `summary` and the thunk to `undo` it.
+ * `lacksRepeat` says that the calendar app must still make a new event repeat.
  */
-export const saveEvent = (event, edit, { ask }) =>
-  rereadingOnFailure(event ? updateEvent(event, edit, ask) : createEvent(edit.form, ask));
+export const saveEvent = (event, edit, options) =>
+  rereadingOnFailure(
+    event ? updateEvent(event, edit, options) : createEvent(edit.form, options.ask),
+  );
+
+/**
+ * Saves a `change` of `{ start, end, handOver: { from, to } }` for this date alone, provided that
+ * the event is still as it was shown. Resolves like `saveEvent`, and with null if nothing can change.
+ */
+export const rearrangeEvent = (event, change, { ask, asksFirst }) =>
+  rereadingOnFailure(async (dispatch, getState) => {
+    const edit = rearrangingEdit(event, change, selectOwners(getState()));
+    if (moveRefusalOf(event) || editedFields(edit.form, edit.original).length === 0) return null;
+    const movable = copiesOf(event).filter((copy) => !moveRefusalOf(copy));
+    const hasGuests = (await Promise.all(movable.map(calendar.hasGuests))).includes(true);
+    const wording = selectWording(getState());
+    const question = rearrangeQuestion(event, edit, wording, { asksFirst, hasGuests });
+    return dispatch(saveEvent(event, edit, { ask, question, isRearranging: true }));
+  });
 
 /** Resolves with false if the user cancels. */
 export const removeEvent = (event, { ask }) =>
