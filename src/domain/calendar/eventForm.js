@@ -138,7 +138,8 @@ export function changedMemberIds(storedIds, { form, original }, aliases) {
   ]);
 }
 
-const storedMemberIds = (entry, tags) =>
+/** The ids that a writable entry names, or null if it never named any. */
+export const storedMemberIds = (entry, tags) =>
   namedMemberIds(entry, splitMarker(entry.notes), tags.get(entry.id), true);
 
 /** Whether an entry, as it is in the store now, still has the times and members of a shown `copy`. */

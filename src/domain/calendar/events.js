@@ -19,9 +19,11 @@ export const entryKey = ({ calendarId, id, start }) => `${calendarId}|${id}|${st
 
 /** The marker outranks this device's tag, except where the marker cannot be changed. */
 export function namedMemberIds(entry, marker, tag, isWritable) {
-  const marked = markedMemberIds(marker);
-  const isOwnTag = tag && (tag.calendarId ?? entry.calendarId) === entry.calendarId;
-  const tagged = isOwnTag ? tag.memberIds : null;
+  const ownTag = tag && (tag.calendarId ?? entry.calendarId) === entry.calendarId ? tag : null;
+  // A tag's `markers` translate a marker whose ids came to name other people when two families merged.
+  const isTranslated = ownTag?.markers && Object.hasOwn(ownTag.markers, marker.value);
+  const marked = isTranslated ? ownTag.markers[marker.value] : markedMemberIds(marker);
+  const tagged = ownTag?.memberIds ?? null;
   return isWritable ? (marked ?? tagged) : (tagged ?? marked);
 }
 

@@ -10,6 +10,7 @@ import {
   isAsShown,
   newEntryOf,
   rearrangingEdit,
+  storedMemberIds,
 } from '../../../domain/calendar/eventForm';
 import {
   chooseTargets,
@@ -19,7 +20,6 @@ import {
   REPEAT_ELSEWHERE,
   saveQuestion,
 } from '../../../domain/calendar/eventQuestions';
-import { markedMemberIds, splitMarker } from '../../../domain/calendar/markers';
 import { describeReplaced } from '../../../domain/calendar/repeatText';
 import { allowedScopes, canRepeat, scopesForChanges } from '../../../domain/calendar/seriesScopes';
 import { collectionOptions } from '../../../utils/collectionOptions';
@@ -56,14 +56,14 @@ const selectWording = (state) => ({ members: selectMembers(state), hour12: selec
 
 const selectTag = (state, { id }) => records.eventTags.selectOne(state, id);
 
-/** The oldest tags past the limit, apart from those of read-only events and of the weeks in view. */
+/** The oldest tags past the limit, of those that only repeat a marker and are not in view. */
 function selectSurplusTagIds(state) {
   const tags = records.eventTags.selectAll(state);
   if (tags.length < MOST_TAGS) return [];
   const writable = selectCalendars(state).filter((one) => one.isWritable);
   const idsInView = new Set(state.calendar.entries.map((entry) => entry.id));
   return tags
-    .filter((tag) => writable.some(({ id }) => id === tag.calendarId))
+    .filter((tag) => !tag.markers && writable.some(({ id }) => id === tag.calendarId))
     .map((tag) => tag.eventId)
     .filter((id) => !idsInView.has(id))
     .slice(0, -MOST_TAGS);
@@ -78,9 +78,9 @@ const saveTag = (entry, memberIds) => (dispatch, getState) => {
   dispatch(records.eventTags.saved({ eventId: entry.id, calendarId: entry.calendarId, memberIds }));
 };
 
-const showWritten = (entry, replacedKey) => (dispatch) => {
+const showWritten = (entry, replacedKey) => (dispatch, getState) => {
   dispatch(entryWritten({ entry, replacedKey }));
-  const memberIds = markedMemberIds(splitMarker(entry.notes));
+  const memberIds = storedMemberIds(entry, records.eventTags.selectMap(getState()));
   // A tag goes by id, which all occurrences share, so a repeating event has only its marker.
   if (memberIds && !entry.repeats) dispatch(saveTag(entry, memberIds));
   return entry;
