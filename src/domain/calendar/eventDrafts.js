@@ -2,7 +2,7 @@
 // by hand, and those stay. What an earlier favourite or sentence filled in goes.
 import { identityOf, suitsMembers } from './calendarLinks';
 import { knownMemberIds } from './events';
-import { lengthOf, spanFields, timeFields } from './eventTimes';
+import { lengthOf, spanFields, timeFields, withEndDaySettled } from './eventTimes';
 import { ruleStartingOn } from './repeatForm';
 
 /** What tapping a slot in the Week has chosen already. */
@@ -32,7 +32,7 @@ function timesOfFavorite(usual, form, chosen) {
   const startMinutes = hasChosenTime ? chosen.startMinutes : usual.startMinutes;
   return {
     allDay: chosen.allDay ?? usual.allDay,
-    ...spanFields(form.startDay, startMinutes, usual.length),
+    ...withEndDaySettled(spanFields(form.startDay, startMinutes, usual.length)),
   };
 }
 

@@ -1,7 +1,7 @@
 // The Event Editor's values, and what saving them changes in an entry. `memberIds` are those named
 // on the event, without the calendar's owners.
 import { LIMITS } from '../../config/limits';
-import { changedFields, isSame, unique, without } from '../../utils/collections';
+import { isSame, unique, without } from '../../utils/collections';
 import { lengthProblem, lineProblem, tidy } from '../../utils/text';
 import { knownMemberIds, namedMemberIds } from './events';
 import {
@@ -19,6 +19,16 @@ import { handOver } from './handOver';
 import { notesWithMembers, splitMarker } from './markers';
 import { ruleAfterMove } from './recurrence';
 import { onFirstDay, ruleProblem, ruleStartingOn } from './repeatForm';
+
+const FIELDS = unique([
+  'title',
+  ...TIME_FIELDS,
+  'rule',
+  'memberIds',
+  'location',
+  'calendarId',
+  'notes',
+]);
 
 export const formOf = (event) => ({
   title: event.title,
@@ -50,9 +60,9 @@ const savedRuleOn = ({ rule, startDay }, day) =>
  * only followed the start does not count, so that one occurrence can still move alone.
  */
 export function editedFields(form, original) {
-  if (!original) return Object.keys(form);
-  const rule = savedRuleOn(original, form.startDay);
-  return Object.keys(changedFields({ ...original, rule }, form));
+  if (!original) return FIELDS;
+  const unedited = { ...original, rule: savedRuleOn(original, form.startDay) };
+  return FIELDS.filter((name) => !isSame(unedited[name], form[name]));
 }
 
 export const includesAny = (edited, names) => names.some((name) => edited.includes(name));
@@ -69,6 +79,7 @@ export function withField(form, field, original) {
   if ('allDay' in field) return withAllDay(form, field.allDay);
   if ('startDay' in field) return withStartDay(form, field.startDay, original);
   if ('startMinutes' in field) return withStart(form, field);
+  if ('endDay' in field) return { ...form, ...field, isEndDaySet: true };
   if ('endMinutes' in field) return withEndTime(form, field.endMinutes);
   return { ...form, ...field };
 }

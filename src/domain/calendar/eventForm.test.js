@@ -66,10 +66,23 @@ test.each([
   ['15T22:00', '16T06:00', '11:00', '16'],
   ['15T16:00', '15T17:00', '04:30', '15'],
   ['15T10:00', '17T09:00', '11:00', '17'],
+  ['18T16:00', '19T10:00', '17:00', '19'],
+  ['18T20:00', '19T01:00', '23:00', '18'],
 ])('from %s to %s, the end time %s is on the %sth', (start, end, time, date) => {
   const form = formFor(`2027-06-${start}`, `2027-06-${end}`);
   const edited = withField(form, { endMinutes: fromClockText(time) });
   expect(timesOf(edited).end).toBe(at(`2027-06-${date}T${time}`));
+});
+
+test('the times that pass while an end time is typed do not move its day', () => {
+  const endAfter = (form, ...fields) => fields.reduce((now, field) => withField(now, field), form);
+  const typing = ['01:00', '17:00'].map((time) => ({ endMinutes: fromClockText(time) }));
+  const afternoon = formFor('2027-06-18T16:00', '2027-06-18T18:00');
+  const sleepover = formFor('2027-06-18T16:00', '2027-06-19T10:00');
+  expect(endAfter(afternoon, ...typing).endDay).toBe('2027-06-18');
+  expect(endAfter(sleepover, ...typing).endDay).toBe('2027-06-19');
+  expect(endAfter(afternoon, { endDay: '2027-06-19' }, ...typing).endDay).toBe('2027-06-19');
+  expect(endAfter(sleepover, { endDay: '2027-06-18' }, typing[0]).endDay).toBe('2027-06-18');
 });
 
 test('a change of members is made to each copy’s own, so none gains another copy’s', () => {

@@ -16,6 +16,9 @@ const USUAL_START = 9 * HOUR;
 /** A slip of am for pm always makes an event longer than this. */
 const LONGEST_NIGHT = 12 * HOUR;
 
+/** An event that is over by then belongs to the evening before. */
+const LAST_SMALL_HOUR = 5 * HOUR;
+
 export const START_FIELDS = ['allDay', 'startDay', 'startMinutes'];
 export const END_FIELDS = ['allDay', 'endDay', 'endMinutes'];
 export const TIME_FIELDS = [...START_FIELDS, ...END_FIELDS];
@@ -31,20 +34,26 @@ export function spanFields(startDay, startMinutes, length) {
   return { startDay, startMinutes, endDay: shiftDay(startDay, days), endMinutes };
 }
 
+/** Marks an end on a later day as meant, as a sleepover's is, unless it is only a late evening's. */
+export const withEndDaySettled = (times) => ({
+  ...times,
+  isEndDaySet: times.endDay > times.startDay && times.endMinutes > LAST_SMALL_HOUR,
+});
+
 /** The fields for an event's or a draft's times. */
 export function timeFields({ start, end, allDay }) {
   const startDay = dayOf(start);
   if (allDay) {
     const endDay = lastDayOf({ start: +start, end: +end });
-    return { allDay, ...spanFields(startDay, USUAL_START, HOUR), endDay };
+    return withEndDaySettled({ allDay, ...spanFields(startDay, USUAL_START, HOUR), endDay });
   }
-  return {
+  return withEndDaySettled({
     allDay,
     startDay,
     startMinutes: minutesOf(start),
     endDay: dayOf(end),
     endMinutes: minutesOf(end),
-  };
+  });
 }
 
 /** Without `minutes`, a new event starts at the next full hour today and at 9:00 on another day. */
@@ -69,10 +78,10 @@ export const withStart = (
   ...spanFields(startDay, startMinutes, lengthOf(form)),
 });
 
-/** In an event of less than a day, the end's day follows its time: 20:00 to 01:00 ends tomorrow. */
+/** Until the end's day is set, it follows the end's time: 20:00 to 01:00 ends tomorrow. */
 export function withEndTime(form, endMinutes) {
   const timed = { ...form, endMinutes };
-  if (lengthOf(form) >= DAY_MINUTES) return timed;
+  if (form.isEndDaySet || lengthOf(form) >= DAY_MINUTES) return timed;
   if (endMinutes > form.startMinutes) return { ...timed, endDay: form.startDay };
   const overnight = { ...timed, endDay: shiftDay(form.startDay, 1) };
   return endMinutes === 0 || lengthOf(overnight) <= LONGEST_NIGHT ? overnight : timed;
