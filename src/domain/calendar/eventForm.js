@@ -16,6 +16,7 @@ import {
   withStart,
 } from './eventTimes';
 import { handOver } from './handOver';
+import { escapeNotes } from './htmlNotes';
 import { notesWithMembers, splitMarker } from './markers';
 import { ruleAfterMove } from './recurrence';
 import { onFirstDay, ruleProblem, ruleStartingOn } from './repeatForm';
@@ -131,7 +132,10 @@ export const lockedMemberIds = (form, calendarIds, owners) =>
 export const newEntryOf = (form) => ({
   title: tidy(form.title),
   location: tidy(form.location),
-  notes: notesWithMembers(form.notes, form.memberIds.length > 0 ? form.memberIds : null),
+  notes: notesWithMembers(
+    escapeNotes(form.notes),
+    form.memberIds.length > 0 ? form.memberIds : null,
+  ),
   rule: form.rule,
   ...timesOf(onFirstDay(form)),
 });
@@ -182,7 +186,7 @@ export function entryChanges(entry, edit, { aliases, tags }) {
   if (includesAny(edited, ['notes', 'memberIds'])) {
     const storedIds = storedMemberIds(entry, tags);
     changes.notes = notesWithMembers(
-      edited.includes('notes') ? form.notes : splitMarker(entry.notes).text,
+      edited.includes('notes') ? escapeNotes(form.notes) : splitMarker(entry.notes).text,
       edited.includes('memberIds') ? changedMemberIds(storedIds, edit, aliases) : storedIds,
     );
   }

@@ -1,5 +1,8 @@
+import fc from 'fast-check';
 import { fromClockText } from '../../utils/days';
-import { entryChanges, formOf, formProblems, newForm, withField } from './eventForm';
+import { entryChanges, formOf, formProblems, newEntryOf, newForm, withField } from './eventForm';
+import { deriveEvents } from './events';
+import { isHtml } from './htmlNotes';
 import { timesOf, withAllDay, withStart } from './eventTimes';
 
 const at = (text) => new Date(text).getTime();
@@ -96,4 +99,46 @@ test('a change of members is made to each copy’s own, so none gains another co
   const changed = (notes) => entryChanges({ notes }, edit, { aliases, tags: new Map() });
   expect(changed('[family: old-a, who]')).toEqual({ notes: '[family: c, who]' });
   expect(changed('Hat\n[family: b]')).toEqual({ notes: 'Hat\n[family: c, b]' });
+});
+
+test('any typed notes read back as typed, in a new event and in a changed one', () => {
+  const links = {
+    owners: new Map(),
+    aliases: new Map([['a', 'a']]),
+    tags: new Map(),
+    writableIds: new Set(['home']),
+  };
+  const shown = (entry) => deriveEvents([{ ...entry, calendarId: 'home' }], links)[0].notes;
+  const pieces = [
+    '<br>',
+    '</p>',
+    '<!--',
+    '-->',
+    '<',
+    '\u2060',
+    '&amp;',
+    '\n',
+    ' ',
+    '[family: a]',
+    'é',
+  ];
+  let likeHtml = 0;
+  fc.assert(
+    fc.property(
+      fc.string({ unit: fc.constantFrom(...pieces) }),
+      fc.subarray(['a']),
+      (notes, memberIds) => {
+        const original = formFor('2027-06-15T10:00', '2027-06-15T11:00', { notes: 'Old' });
+        const form = { ...original, notes, memberIds };
+        const stored = newEntryOf(original);
+        expect(shown(newEntryOf(form))).toBe(notes);
+        expect(shown({ ...stored, ...entryChanges(stored, { form, original }, links) })).toBe(
+          notes,
+        );
+        if (isHtml(notes)) likeHtml += 1;
+      },
+    ),
+    { seed: 1, numRuns: 300, examples: [['Use <br> here. <!-- gate code 4711', []]] },
+  );
+  expect(likeHtml).toBeGreaterThan(100);
 });

@@ -7,7 +7,7 @@ import { touches } from '../../utils/intervals';
 import { tidy } from '../../utils/text';
 import { flagConflicts } from './conflicts';
 import { uniteCopies } from './copies';
-import { isHtml, textOfHtml } from './htmlNotes';
+import { isHtml, textOfHtml, unescapeNotes } from './htmlNotes';
 import { isMealOrCarrier, markedMemberIds, splitMarker } from './markers';
 
 export const UNTITLED = 'Untitled';
@@ -42,7 +42,7 @@ function readEntry(entry, tag, { owners, aliases, writableIds }) {
   const namedIds = knownMemberIds(namedMemberIds(entry, marker, tag, isWritable), aliases);
   const texts = {
     title: entry.title.trim() || UNTITLED,
-    notes: isHtml(entry.notes) ? textOfHtml(marker.text) : marker.text,
+    notes: unescapeNotes(isHtml(entry.notes) ? textOfHtml(marker.text) : marker.text),
     location: entry.location ? asOneLine(entry.location) : '',
   };
   const shown = entry.isPrivate ? PRIVATE_TEXTS : texts;

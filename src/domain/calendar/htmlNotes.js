@@ -10,8 +10,9 @@ const TAG_END = '(?:\\s+[\\w:-]+\\s*=[^<>]*|\\s*/?)>';
 const tagsOf = (names) => `</?(?:${names})${TAG_END}`;
 
 const SIGN_OF_HTML = new RegExp(`${tagsOf('br')}|</(?:${BLOCKS}|${INLINE})>`, 'i');
+// One that is never closed runs to the end, and is kept as text.
 const UNSEEN = new RegExp(
-  `<!--[^]*?(?:-->|$)|<!doctype[^<>]*>|<(head|style|script)${TAG_END}[^]*?(?:</\\1>|$)`,
+  `<!--[^]*?(?:-->|($))|<!doctype[^<>]*>|<(head|style|script)${TAG_END}[^]*?(?:</\\2>|($))`,
   'gi',
 );
 const LINK = /<a\s[^<>]*?href="(http[^"<>]*)"[^<>]*>([^<>]*)<\/a>/gi;
@@ -27,12 +28,17 @@ const characterOf = (entity, decimal, hex, name) =>
     ? NAMED_CHARACTERS[name.toLowerCase()]
     : String.fromCodePoint(decimal ? Number(decimal) : parseInt(hex, 16));
 
+/** "<" and an invisible word joiner, which no app takes for the start of a tag. */
+const TYPED_BRACKET = '<\u2060';
+
 export const isHtml = (notes) => SIGN_OF_HTML.test(notes);
 
 /** The text of notes in HTML. A link keeps its address, which editing the text would lose. */
 export const textOfHtml = (html) =>
   html
-    .replace(UNSEEN, '')
+    .replace(UNSEEN, (part, openComment, tag, openTag) =>
+      (openComment ?? openTag) === '' ? part : '',
+    )
     .replace(LINK, (link, address, words) => (words === address ? words : `${words} (${address})`))
     .replace(/<\/t[dh]>(?=<t[dh])/gi, ' ')
     .replace(INLINE_TAG, '')
@@ -41,3 +47,9 @@ export const textOfHtml = (html) =>
     .replace(ENTITY, characterOf)
     .replace(/\n{3,}/g, '\n\n')
     .trim();
+
+/** Typed notes as they are stored, so that they read back as typed even if they look like HTML. */
+export const escapeNotes = (text) =>
+  isHtml(text) || text.includes(TYPED_BRACKET) ? text.replaceAll('<', TYPED_BRACKET) : text;
+
+export const unescapeNotes = (text) => text.replaceAll(TYPED_BRACKET, '<');

@@ -13,6 +13,8 @@ test.each([
     'Hi',
   ],
   ['Ask <head teacher><br>by Friday', 'Ask <head teacher>\nby Friday'],
+  ['Use <br> here. <!-- gate code 4711', 'Use \n here. <!-- gate code 4711'],
+  ['One<br><style> two', 'One\n<style> two'],
   ['<table><tr><td>Room</td><td>4</td></tr></table>', 'Room 4'],
   ['<p>Kit <TBC>, ask <a@example.com></p>', 'Kit <TBC>, ask <a@example.com>'],
 ])('%j reads as %j', (html, text) => {
