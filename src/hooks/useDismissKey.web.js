@@ -7,7 +7,9 @@ export function useDismissKey(isActive, onDismiss) {
   useEffect(() => {
     if (!isActive) return undefined;
     const listener = (event) => {
-      if (event.key === 'Escape' && listeners.at(-1) === listener) onDismiss();
+      // Safari ends the composing before it reports the key, and marks that key with code 229.
+      const isComposing = event.isComposing || event.keyCode === 229;
+      if (event.key === 'Escape' && !isComposing && listeners.at(-1) === listener) onDismiss();
     };
     listeners.push(listener);
     // In the capture phase, because text inputs stop their keys from bubbling.
