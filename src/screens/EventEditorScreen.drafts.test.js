@@ -99,6 +99,22 @@ test('a sentence is not lost without a question, and one that is refused does no
   expect(device.events).toMatchObject([{ title: 'Something' }]);
 });
 
+test('a sentence beside a typed title is filled in before anything is saved', async () => {
+  await openEditor('Add event');
+  type('Title', 'Swim');
+  type(SENTENCE, 'Cleo Thursday 4pm');
+  await save();
+  expect(device.events).toEqual([]);
+  await save();
+  expect(labels()).toEqual(['Swim, Thu 17 Jun, 16:00 – 17:00, Cleo']);
+});
+
+test('a refused sentence names the cause', async () => {
+  await openEditor('Add event');
+  await fillIn('Ben gym Monday 6:30');
+  expectText("Couldn't understand, please fill in manually. Add am or pm to the time.");
+});
+
 test('a birthday is a yearly all-day series, or goes to the calendar app if the store cannot make one', async () => {
   await openEditor('Add event');
   await fillIn('Gran’s birthday every Aug 30');

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { describeDraft, table } from '../../../test/labelled/drafts';
-import { parseEvent } from './parseEvent';
+import { causeOfRefusal, parseEvent } from './parseEvent';
 
 const members = ['Zoë', 'Max', 'May', 'Mum', 'Dad', 'Will'].map((name) => ({ id: name, name }));
 
+const OPTIONS = { now: new Date(2027, 5, 9, 10), members, dayFirst: true };
+
 /** Reads the text on Wednesday 9 June 2027 at 10:00. */
-const parse = (text, options) =>
-  parseEvent(text, { now: new Date(2027, 5, 9, 10), members, dayFirst: true, ...options });
+const parse = (text, options) => parseEvent(text, { ...OPTIONS, ...options });
 
 const DAYS = table(`
   swim practice Thursday 4pm => swim practice | 10 Jun 16:00-17:00
@@ -231,6 +232,25 @@ test.each([
   expect(parse(text)).toBeNull();
 });
 
+test.each([
+  ['Dad gym Monday 6:30', 'Add am or pm to the time.'],
+  ['cinema Friday at 8', 'Add am or pm to the time.'],
+  ['Max Friday 4pm', 'Say what the event is.'],
+  [`${'swim '.repeat(90)}Friday 4pm`, 'A sentence can have at most 400 characters.'],
+  ['dentist Monday or Tuesday', undefined],
+])('the cause of refusing "%s" is %j', (text, cause) => {
+  expect(parse(text)).toBeNull();
+  expect(causeOfRefusal(text, OPTIONS)).toBe(cause);
+});
+
+test('the form’s title serves only a sentence that has none', () => {
+  expect(parse('Max Friday 4pm', { title: 'Swim' })).toMatchObject({
+    title: 'Swim',
+    memberIds: ['Max'],
+  });
+  expect(parse('piano Friday 4pm', { title: 'Swim' }).title).toBe('piano');
+});
+
 test('a rule has the fields that the editor takes, and a single event has none', () => {
   expect(parse('swim every other Sun and Mon until 20 July').rule).toEqual({
     frequency: 'weekly',
@@ -247,12 +267,16 @@ test('a sentence with a repeat in it is never a single event', () => {
     ...`every week, every 3 weeks, weekly, fortnightly, each month, every other day, on Mondays,
       twice a week, every year, weekdays, quarterly, every term, daily`.split(/,\s+/),
   );
+  let series = 0;
   fc.assert(
     fc.property(fc.constantFrom(...READABLE), repeats, fc.boolean(), ([text], repeat, isFirst) => {
-      expect(parse(isFirst ? `${repeat} ${text}` : `${text} ${repeat}`)?.rule).not.toBeNull();
+      const draft = parse(isFirst ? `${repeat} ${text}` : `${text} ${repeat}`);
+      expect(draft?.rule).not.toBeNull();
+      if (draft) series += 1;
     }),
-    { numRuns: 1000 },
+    { seed: 1, numRuns: 1000 },
   );
+  expect(series).toBeGreaterThan(200);
 });
 
 test.each([
@@ -309,11 +333,14 @@ test('any text gives null, or a titled event that ends after it starts', () => {
   const words = fc.constantFrom(...READABLE.flatMap(([text]) => text.split(' ')));
   const jumble = fc.array(words, { maxLength: 9 }).map((parts) => parts.join(' '));
   const stutter = fc.tuple(words, fc.nat(200)).map(([word, count]) => `${word} `.repeat(count));
+  let read = 0;
   fc.assert(
     fc.property(fc.oneof(jumble, stutter, fc.string({ unit: 'binary' })), (text) => {
       const draft = parse(text);
       expect(draft === null || (draft.title !== '' && draft.end > draft.start)).toBe(true);
+      if (draft) read += 1;
     }),
-    { numRuns: 3000 },
+    { seed: 1, numRuns: 3000 },
   );
+  expect(read).toBeGreaterThan(100);
 });

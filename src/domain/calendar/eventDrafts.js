@@ -55,9 +55,20 @@ export function fieldsOfFavorite(favorite, form, chosen, { aliases, calendars, o
   };
 }
 
+/** A sentence that names one day and nothing of its time leaves a time that was set by hand. */
+function timesOfSentence(draft, form, chosen) {
+  const times = timeFields(draft);
+  const hasChosenEnd = 'endMinutes' in chosen;
+  const hasChosenTime = !chosen.allDay && (chosen.startMinutes !== undefined || hasChosenEnd);
+  if (draft.saysTime || !hasChosenTime || times.endDay > times.startDay) return times;
+  const length = lengthOf(hasChosenEnd ? form : times);
+  const span = spanFields(times.startDay, chosen.startMinutes ?? form.startMinutes, length);
+  return withEndDaySettled({ allDay: false, ...span });
+}
+
 /** `draft` is what a sentence was read as. What it names outranks what was chosen. */
 export function fieldsOfSentence(draft, form, chosen) {
-  const times = timeFields(draft);
+  const times = timesOfSentence(draft, form, chosen);
   const chosenRule = chosen.rule ? ruleStartingOn(form, times.startDay) : null;
   return {
     title: draft.title,

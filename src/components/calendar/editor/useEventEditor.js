@@ -35,6 +35,7 @@ import { selectShownWeek, showDay } from '../../../redux/slices/week/weekSlice';
 import { unique } from '../../../utils/collections';
 import { dayOf, rangeOfDays } from '../../../utils/days';
 import { touches } from '../../../utils/intervals';
+import { tidy } from '../../../utils/text';
 
 /**
  * The Event Editor's state and commands, for an existing `event` or a new one in `slot`. It is a
@@ -54,10 +55,10 @@ export function useEventEditor(event, slot, isOverToday) {
   // The fields that the user set by hand, which a favourite or a sentence leaves alone.
   const chosen = useRef(chosenBySlot(slot));
   const [isDraft, setIsDraft] = useState(false);
-  const [refusedSentence, setRefusedSentence] = useState(null);
+  const [refusal, setRefusal] = useState(null);
 
   const { values } = form;
-  const isRefused = values.sentence === refusedSentence;
+  const isRefused = refusal !== null && values.sentence === refusal.sentence;
   // Until the user picks a calendar, it follows the members.
   const calendarId = values.calendarId ?? suggestCalendar(calendars, owners, values.memberIds)?.id;
   const calendarIds = event?.copies?.map((copy) => copy.calendarId) ?? [calendarId];
@@ -69,16 +70,22 @@ export function useEventEditor(event, slot, isOverToday) {
   }
 
   function fillFromSentence() {
-    const draft = assistant.parseEvent(values.sentence, {
+    const { sentence } = values;
+    const context = {
       now: Date.now(),
       day: chosen.current.startDay ?? form.initial.startDay,
+      title: tidy(chosen.current.title ?? ''),
       members: selectMembers(getState()),
       weekStartsOn: selectWeekStartsOn(getState()),
-    });
-    setRefusedSentence(draft ? null : values.sentence);
-    if (!draft) return;
-    form.change({ ...fieldsOfSentence(draft, values, chosen.current), sentence: '' });
-    setIsDraft(true);
+    };
+    const draft = assistant.parseEvent(sentence, context);
+    if (draft) {
+      form.change({ ...fieldsOfSentence(draft, values, chosen.current), sentence: '' });
+      setIsDraft(true);
+    } else {
+      const cause = assistant.causeOfRefusal(sentence, context);
+      setRefusal({ sentence, message: cause ? `${NOT_UNDERSTOOD}. ${cause}` : NOT_UNDERSTOOD });
+    }
   }
 
   function fillFromFavorite(favorite) {
@@ -116,7 +123,7 @@ export function useEventEditor(event, slot, isOverToday) {
     });
 
   function save() {
-    if (values.sentence?.trim() && !isRefused && !chosen.current.title) fillFromSentence();
+    if (values.sentence?.trim() && !isRefused) fillFromSentence();
     else if (editedFields(values, original).length > 0) saveTo(event);
     else form.finishWith(() => {});
   }
@@ -135,7 +142,7 @@ export function useEventEditor(event, slot, isOverToday) {
     lockedIds,
     memberIds: unique([...lockedIds, ...values.memberIds]),
     isDraft,
-    sentenceProblem: isRefused ? NOT_UNDERSTOOD : undefined,
+    sentenceProblem: isRefused ? refusal.message : undefined,
     choose,
     fillFromSentence,
     fillFromFavorite,

@@ -48,21 +48,12 @@ export function readWhen(sentence, context) {
   const delay = readDelay(sentence);
   const clues = readClues(sentence, context, repeat);
   const lasts = readLength(sentence);
-  take(sentence, MARK.other, 'all[- ]day');
+  const saysAllDay = take(sentence, MARK.other, 'all[- ]day').length > 0;
   const dayPart = readDayPart(sentence);
   const times = readTimes(sentence);
   const isTimed = times.length > 0 || delay !== undefined;
   const duration = isTimed ? readDuration(sentence) : undefined;
   const span = readSpan(sentence, clues);
   const saysFrom = repeat.length > 0 && take(sentence, MARK.other, FROM).length > 0;
-  return {
-    ...span,
-    saysFrom,
-    repeat,
-    delay,
-    lasts,
-    dayPart,
-    times,
-    duration,
-  };
+  return { ...span, saysFrom, saysAllDay, repeat, delay, lasts, dayPart, times, duration };
 }

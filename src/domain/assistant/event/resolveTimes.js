@@ -34,7 +34,7 @@ function usualStartOf({ readings, endReadings }, earliest) {
   return endReadings && firstFrom(endReadings, start + 1) > DAY_MINUTES ? readings[0] : start;
 }
 
-function startOf(time, { title, dayPart, earliest }) {
+function startOf(time, { title, dayPart, earliest, guessesHour }) {
   const { readings, endReadings } = time;
   if (readings.length === 1) {
     // "Friday night at 1am" is on Saturday.
@@ -49,7 +49,7 @@ function startOf(time, { title, dayPart, earliest }) {
   const from = saidFrom(dayPart) ?? certainFrom(title);
   if (from) return firstFrom(readings, from);
   const start = usualStartOf(time, earliest);
-  return isDoubtful(title, start) ? undefined : start;
+  return !guessesHour && isDoubtful(title, start) ? undefined : start;
 }
 
 /** A time on the last of several days, which its start says nothing about. */
@@ -61,10 +61,10 @@ export const resolveLastTime = ({ readings }) =>
  * for an impossible or doubtful time. `earliest` is the present minute for an event that is said to
  * be today.
  */
-export function resolveTimes(time, { title, dayPart = '', earliest }) {
+export function resolveTimes(time, { dayPart = '', ...context }) {
   const { readings, endReadings } = time;
   if (!readings?.length || endReadings?.length === 0) return null;
-  const start = startOf(time, { title, dayPart, earliest });
+  const start = startOf(time, { ...context, dayPart });
   if (start === undefined || contradicts(dayPart, start)) return null;
   if (!endReadings) return { start };
 

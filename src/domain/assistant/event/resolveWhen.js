@@ -72,12 +72,12 @@ function isHeldDaily({ clues, lastClues, times }, { first, last }, clock) {
 
 function atTime(said, context) {
   const { clues, lastClues, times, dayPart } = said;
-  const { now, today, title } = context;
+  const { now, today } = context;
   const tomorrow = shiftDay(today, 1);
   const isToday = clues.length > 0 && clues.every((clue) => clue.next(tomorrow) === today);
   const clock = resolveTimes(
     { endReadings: times[1]?.endReadings, ...times[0] },
-    { title, dayPart, earliest: isToday && said.repeat.length === 0 ? minutesOf(now) : 0 },
+    { ...context, dayPart, earliest: isToday && said.repeat.length === 0 ? minutesOf(now) : 0 },
   );
   const days = clock && daysOf(said, context, clock.start < minutesOf(now) ? tomorrow : today);
   if (!days || times.length > 2) return null;
