@@ -50,6 +50,16 @@ describe('a starred event', () => {
     expect(disk.records('favorites')).toMatchObject([{ deleted: true }]);
   });
 
+  test('is not a namesake for somebody else, which can be starred beside it', async () => {
+    type('Title', 'Swim');
+    await press('Dev', 'checkbox');
+    await answer('Add to favourites', 'Swim (Cleo, 16:00)');
+    await press('Dev', 'checkbox');
+    await press('Cleo', 'checkbox');
+    await press('Remove from favourites');
+    expect(disk.records('favorites').map(({ deleted }) => Boolean(deleted))).toEqual([true, false]);
+  });
+
   test('leaves the time, the members and the calendar that the user chose', async () => {
     await pick('Start time', '2027-06-15T11:00');
     await press('Dev', 'checkbox');

@@ -1,5 +1,9 @@
 // A favourite or a sentence fills a new event's form. `chosen` holds the fields that the user set
 // by hand, and those stay. What an earlier favourite or sentence filled in goes.
+import { unique } from '../../utils/collections';
+import { formatMinutes } from '../../utils/format';
+import { comparable } from '../../utils/text';
+import { namesOf, peopleOf } from '../family/members';
 import { identityOf, suitsMembers } from './calendarLinks';
 import { knownMemberIds } from './events';
 import { lengthOf, spanFields, timeFields, withEndDaySettled } from './eventTimes';
@@ -25,6 +29,32 @@ export const favoriteOf = (form, memberIds, calendar) => ({
     calendar: calendar && identityOf(calendar),
   }),
 });
+
+/**
+ * Whose a favourite event is and when, which tells it from others of its name. Null for one from
+ * another device that cannot be read, which then goes by its name alone.
+ */
+export function occasionOf(favorite, aliases) {
+  try {
+    const { memberIds, allDay, startMinutes } = JSON.parse(favorite.payload);
+    return {
+      memberIds: unique(knownMemberIds(memberIds, aliases)).sort(),
+      startMinutes: allDay ? null : startMinutes,
+    };
+  } catch {
+    return null;
+  }
+}
+
+/** What a favourite is called among `favorites`. Namesakes add whose they are, and when. */
+export function favoriteName(favorite, favorites, { aliases, members, hour12 }) {
+  const namesakes = favorites.filter((one) => comparable(one.label) === comparable(favorite.label));
+  const occasion = namesakes.length > 1 && occasionOf(favorite, aliases);
+  if (!occasion) return favorite.label;
+  const { memberIds, startMinutes } = occasion;
+  const time = Number.isFinite(startMinutes) ? formatMinutes(startMinutes, hour12) : 'all day';
+  return `${favorite.label} (${namesOf(peopleOf(memberIds, members))}, ${time})`;
+}
 
 function timesOfFavorite(usual, form, chosen) {
   if ('endMinutes' in chosen || 'endDay' in chosen) return {};

@@ -1,14 +1,16 @@
 // The two ways to fill a new event's form in one go: a sentence and a favourite.
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { favoriteOf } from '../../../domain/calendar/eventDrafts';
+import { favoriteName, favoriteOf } from '../../../domain/calendar/eventDrafts';
 import { titleProblem } from '../../../domain/calendar/eventForm';
 import { selectCalendars } from '../../../redux/slices/calendar/calendarLinks';
+import { selectMemberAliases, selectMembers } from '../../../redux/slices/family/family';
 import {
-  selectFavorite,
   selectFavorites,
+  selectIsFavorite,
   toggleFavorite,
 } from '../../../redux/slices/favorites/favorites';
+import { selectHour12 } from '../../../redux/slices/settings/settings';
 import Button from '../../common/Button';
 import Field from '../../common/Field';
 import Row from '../../common/Row';
@@ -34,6 +36,9 @@ export const SentenceField = ({ value, problem, onChange, onFill }) => (
 /** The starred events; a tap passes one on. */
 export const FavoritePicker = ({ onPick }) => {
   const favorites = useSelector((state) => selectFavorites(state, 'event'));
+  const aliases = useSelector(selectMemberAliases);
+  const members = useSelector(selectMembers);
+  const hour12 = useSelector(selectHour12);
   if (favorites.length === 0) return null;
   return (
     <Field label="Favourites">
@@ -42,7 +47,7 @@ export const FavoritePicker = ({ onPick }) => {
           <Button
             key={favorite.id}
             icon="star"
-            label={favorite.label}
+            label={favoriteName(favorite, favorites, { aliases, members, hour12 })}
             onPress={() => onPick(favorite)}
           />
         ))}
@@ -55,7 +60,7 @@ export const FavoriteToggle = ({ form }) => {
   const dispatch = useDispatch();
   const calendar = useSelector(selectCalendars).find(({ id }) => id === form.calendarId);
   const favorite = favoriteOf(form.values, form.memberIds, calendar);
-  const isStarred = useSelector((state) => Boolean(selectFavorite(state, 'event', favorite.label)));
+  const isStarred = useSelector((state) => selectIsFavorite(state, favorite));
   return (
     <Button
       icon={isStarred ? 'star' : 'star-outline'}
