@@ -19,6 +19,7 @@ import {
   withField,
 } from '../../../domain/calendar/eventForm';
 import { dateInWords } from '../../../domain/calendar/eventText';
+import { namesOf, peopleOf } from '../../../domain/family/members';
 import { useAsk, useAttempt, useToast } from '../../../hooks/useFeedback';
 import { useForm } from '../../../hooks/useForm';
 import { selectOwners, selectTargetCalendars } from '../../../redux/slices/calendar/calendarLinks';
@@ -31,7 +32,7 @@ import {
 import { selectNow, selectToday } from '../../../redux/slices/clock/clockSlice';
 import { selectMemberAliases, selectMembers } from '../../../redux/slices/family/family';
 import { selectWeekStartsOn } from '../../../redux/slices/settings/settings';
-import { selectShownWeek, showDay } from '../../../redux/slices/week/weekSlice';
+import { selectChosenMember, selectShownWeek, showDay } from '../../../redux/slices/week/weekSlice';
 import { unique } from '../../../utils/collections';
 import { dayOf, rangeOfDays } from '../../../utils/days';
 import { touches } from '../../../utils/intervals';
@@ -63,6 +64,7 @@ export function useEventEditor(event, slot, isOverToday) {
   const calendarId = values.calendarId ?? suggestCalendar(calendars, owners, values.memberIds)?.id;
   const calendarIds = event?.copies?.map((copy) => copy.calendarId) ?? [calendarId];
   const lockedIds = lockedMemberIds(values, calendarIds, owners);
+  const memberIds = unique([...lockedIds, ...values.memberIds]);
 
   function choose(field) {
     chosen.current = { ...chosen.current, ...field };
@@ -98,15 +100,18 @@ export function useEventEditor(event, slot, isOverToday) {
   function announce({ entry, summary, undo }) {
     const today = selectToday(getState());
     const shown = isOverToday ? rangeOfDays(today) : rangeOfDays(selectShownWeek(getState()), 7);
-    const isInView = touches(entry, shown);
+    const chip = isOverToday ? undefined : selectChosenMember(getState());
+    const isForOthers = chip && !memberIds.includes(chip.id);
+    const isInView = touches(entry, shown) && !isForOthers;
     if (isInView && !undo) return;
     const day = dayOf(entry.start);
     function show() {
       dispatch(showDay(day));
       navigate('Tabs', { screen: 'Week' }, { pop: true });
     }
+    const names = namesOf(peopleOf(memberIds, selectMembers(getState())));
     toast(
-      undo ? summary : `Saved for ${dateInWords(day, today)}`,
+      undo ? summary : `Saved for ${isForOthers ? `${names} on ` : ''}${dateInWords(day, today)}`,
       undo && { label: 'Undo', onPress: () => attempt(undo) },
       !isInView && { label: 'Show', onPress: show },
     );
@@ -140,7 +145,7 @@ export function useEventEditor(event, slot, isOverToday) {
     calendarId,
     calendarIds,
     lockedIds,
-    memberIds: unique([...lockedIds, ...values.memberIds]),
+    memberIds,
     isDraft,
     sentenceProblem: isRefused ? refusal.message : undefined,
     choose,
