@@ -32,7 +32,12 @@ import {
 import { selectNow, selectToday } from '../../../redux/slices/clock/clockSlice';
 import { selectMemberAliases, selectMembers } from '../../../redux/slices/family/family';
 import { selectWeekStartsOn } from '../../../redux/slices/settings/settings';
-import { selectChosenMember, selectShownWeek, showDay } from '../../../redux/slices/week/weekSlice';
+import {
+  selectChosenMember,
+  selectShownWeek,
+  showDay,
+  widenOverlap,
+} from '../../../redux/slices/week/weekSlice';
 import { unique } from '../../../utils/collections';
 import { dayOf, rangeOfDays } from '../../../utils/days';
 import { touches } from '../../../utils/intervals';
@@ -122,6 +127,7 @@ export function useEventEditor(event, slot, isOverToday) {
       const edit = { form: { ...values, calendarId, ...fields }, original };
       const saved = await dispatch(saveEvent(target, edit, { ask }));
       if (!saved) return false;
+      dispatch(widenOverlap(saved.entry));
       announce(saved);
       if (saved.lacksRepeat) await attempt(editInCalendarApp(saved.entry));
       return true;
