@@ -123,6 +123,7 @@ test('an event changes calendar only where the store can move it whole', async (
   else expect(screen.queryByRole('radio')).toBeNull();
   await save();
   expect(device.events[0].calendarId).toBe(isIos ? 'home' : 'ana-calendar');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
 test('of a read-only event only the members change, on this device', async () => {
@@ -133,6 +134,11 @@ test('of a read-only event only the members change, on this device', async () =>
   await openEditor(/^Dentist/, { calendars, events: [dentist({ calendarId: 'home' })] });
   expect(screen.getByLabelText('Title').props.readOnly).toBe(true);
   expect(screen.queryByRole('button', { name: 'Delete event' })).toBeNull();
+  await press('Cleo', 'checkbox');
+  await save();
+  await answer('Undo');
+  expect(blocks()[0].label).toMatch(/, Everyone$/);
+  await openEvent(/^Dentist/);
   await press('Cleo', 'checkbox');
   await save();
   expect(sentUpdates()).toEqual([]);
@@ -278,6 +284,49 @@ test('a save outside the shown week says where it went, and leads there', async 
   expectText('Saved for 12 October');
   await answer('Show');
   expect(blocks()).toMatchObject([{ label: 'Fair, Tue 12 Oct, 10:00 – 11:00, Everyone' }]);
+});
+
+test('a save that the chosen member’s week hides says whose it is, and leads there', async () => {
+  await openApp();
+  await openWeek();
+  await press('Only Cleo', 'checkbox');
+  await openEvent('Add event');
+  type('Title', 'Gym');
+  await press('Cleo', 'checkbox');
+  await press('Ben', 'checkbox');
+  await save();
+  expectText('Saved for Ben on 15 June');
+  await answer('Show');
+  expect(blocks()).toMatchObject([{ label: 'Gym, Tue 15 Jun, 10:00 – 11:00, Ben' }]);
+});
+
+test('a save that leaves an overlap shows both side by side, on any day', async () => {
+  const gala = storedEvent('Gala', '2027-06-18T10:30', '2027-06-18T12:00');
+  await openEditor(/^Dentist/, { events: [dentist(), gala] });
+  await pick('Start date', '2027-06-18T12:00');
+  await save();
+  expect(screen.getByRole('button', { name: /^Friday 18 June/, expanded: true })).toBeOnTheScreen();
+});
+
+test('a save says what changed, and Undo brings back what was stored', async () => {
+  const stored = dentist({
+    notes: '<p>Floss</p>',
+    location: 'Smile\n1 High St',
+    alarms: [{ relativeOffset: -30 }],
+  });
+  await openEditor(/^Dentist/, { events: [stored] });
+  type('Location', 'Clinic');
+  type('Notes', 'Brush');
+  await press('Cleo', 'checkbox');
+  await pick('Start date', '2027-10-12T12:00');
+  await save();
+  expectText(
+    'Changed the members, location and notes of “Dentist”, and moved it to Tue 12 Oct, 10:00 – 11:00',
+  );
+  expect(screen.getByRole('button', { name: 'Show' })).toBeOnTheScreen();
+  await answer('Undo');
+  expect(device.events).toEqual([stored]);
+  expect(blocks()[0].label).toBe('Dentist, Tue 15 Jun, 10:00 – 11:00, Ana');
 });
 
 test('old tags that only back up a marker go, but none of a read-only or a shown event', async () => {
