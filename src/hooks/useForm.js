@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { changedFields } from '../utils/collections';
 import { useAsk } from './useFeedback';
 import { useStayWhileIdle } from './useIdle';
@@ -31,6 +31,16 @@ export function useForm(initialValues, findProblems) {
     if (isFinished.current || (await ask(DISCARD))) navigation.dispatch(data.action);
   });
 
+  /** Takes the fields to set, or a function from the current values to those. */
+  const change = useCallback(
+    (fields) =>
+      setValues((current) => ({
+        ...current,
+        ...(typeof fields === 'function' ? fields(current) : fields),
+      })),
+    [],
+  );
+
   /** Runs a task and closes the sheet. The form stays if the task fails, or resolves with false. */
   const finishWith = (task) =>
     submit(async () => {
@@ -54,12 +64,7 @@ export function useForm(initialValues, findProblems) {
     problems: wasSubmitted ? findProblems(values) : {},
     isBusy,
     error,
-    /** Takes the fields to set, or a function from the current values to those. */
-    change: (fields) =>
-      setValues((current) => ({
-        ...current,
-        ...(typeof fields === 'function' ? fields(current) : fields),
-      })),
+    change,
     finishWith,
     /** Like `finishWith`, if no field has a problem. */
     saveWith: (task) => check() && finishWith(task),

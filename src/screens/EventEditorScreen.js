@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import CalendarAppButton from '../components/calendar/editor/CalendarAppButton';
 import ClashLine from '../components/calendar/editor/ClashLine';
@@ -7,8 +8,7 @@ import {
   FavoriteToggle,
   SentenceField,
 } from '../components/calendar/editor/DraftFields';
-import { CalendarField, MembersField, TimeFields } from '../components/calendar/editor/EventFields';
-import RepeatField from '../components/calendar/editor/RepeatField';
+import { DetailFields, RepeatRow, TimeFields } from '../components/calendar/editor/EventFields';
 import { useEventEditor } from '../components/calendar/editor/useEventEditor';
 import Button from '../components/common/Button';
 import Card from '../components/common/Card';
@@ -17,7 +17,7 @@ import Label from '../components/common/Label';
 import Row from '../components/common/Row';
 import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
-import { clashDraftOf } from '../domain/calendar/clashes';
+import { SPACE } from '../config/theme';
 import { explainLimits } from '../domain/calendar/editingRights';
 import { selectEvent } from '../redux/slices/calendar/eventSelectors';
 import { selectAssistantOn } from '../redux/slices/settings/settings';
@@ -36,103 +36,69 @@ const Limits = ({ event, rights }) => {
   );
 };
 
-/** The fields below the times. */
-const Details = ({ event, form }) => {
-  const { values, problems, rights, choose } = form;
-  const showsWords = !event?.isPrivate;
-  return (
-    <>
-      <RepeatField form={form} event={event} isLocked={!rights.rule} highlighted={form.isDraft} />
-      <MembersField
-        memberIds={values.memberIds}
-        lockedIds={form.lockedIds}
-        onChange={(memberIds) => choose({ memberIds })}
-      />
-      {showsWords && (
-        <TextField
-          label="Location"
-          value={values.location}
-          problem={problems.location}
-          readOnly={!rights.text}
-          onChangeText={(location) => choose({ location })}
-        />
-      )}
-      <CalendarField
-        calendarIds={form.calendarIds}
-        isLocked={!rights.calendar}
-        onChange={(calendarId) => choose({ calendarId })}
-      />
-      {showsWords && (
-        <TextField
-          multiline
-          label="Notes"
-          value={values.notes}
-          problem={problems.notes}
-          readOnly={!rights.text}
-          onChangeText={(notes) => choose({ notes })}
-        />
-      )}
-      <Row wrap spread>
-        {showsWords && <FavoriteToggle form={form} />}
-        {rights.remove && (
-          <Button kind="warning" icon="trash-outline" label="Delete event" onPress={form.remove} />
-        )}
-      </Row>
-    </>
-  );
-};
-
 const Editor = ({ event, slot, isOverToday }) => {
   const hasAssistant = useSelector(selectAssistantOn);
-  const form = useEventEditor(event, slot, isOverToday);
-  const { values, problems, rights, memberIds, isDraft, choose, save } = form;
-  const canClash = memberIds.length > 0 && !values.allDay;
+  const editor = useEventEditor(event, slot, isOverToday);
+  // The title and the times are painted first, and the rest in the next render.
+  const showsAll = useDeferredValue(true, false);
+  const { form, save } = editor;
+  const { values, problems, rights, memberIds, isDraft, choose } = form;
+  const canClash = showsAll && memberIds.length > 0 && !values.allDay;
 
   return (
     <Sheet
+      isWide
       title={event ? 'Edit event' : 'New event'}
       action={{
         label: rights.isWholeSeries ? 'Save all events' : 'Save',
-        disabled: form.isBusy,
+        disabled: editor.isBusy,
         onPress: save,
       }}
       fitsContent={false}
-      footer={
-        canClash && (
-          <ClashLine draft={clashDraftOf(values, form.original, memberIds)} event={event} />
-        )
-      }
-      error={form.error}
-      errorAction={form.errorAction}
+      footer={canClash && <ClashLine draft={{ ...values, memberIds }} event={event} />}
+      error={editor.error}
+      errorAction={editor.errorAction}
     >
       {event && <Limits event={event} rights={rights} />}
       {!event && hasAssistant && (
         <SentenceField
           value={values.sentence}
-          problem={form.sentenceProblem}
-          onChange={(sentence) => form.change({ sentence })}
-          onFill={form.fillFromSentence}
+          problem={problems.sentence}
+          onChange={editor.typeSentence}
+          onFill={editor.fillFromSentence}
         />
       )}
-      {!event && <FavoritePicker onPick={form.fillFromFavorite} />}
-      <TextField
-        label="Title"
-        value={values.title}
-        problem={problems.title}
-        hint={isDraft ? 'This is a draft. Check it, then tap Save.' : undefined}
-        highlighted={isDraft}
-        readOnly={!rights.text}
-        onChangeText={(title) => choose({ title })}
-        onSubmitEditing={save}
-      />
-      <TimeFields
-        form={values}
-        problem={problems.end}
-        highlighted={isDraft}
-        disabled={!rights.times}
-        onChange={choose}
-      />
-      <Details event={event} form={form} />
+      {!event && <FavoritePicker onPick={editor.fillFromFavorite} />}
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <TextField
+            label="Title"
+            value={values.title}
+            problem={problems.title}
+            hint={isDraft ? 'This is a draft. Check it, then tap Save.' : undefined}
+            highlighted={isDraft}
+            readOnly={!rights.text}
+            onChangeText={(title) => choose({ title })}
+            onSubmitEditing={save}
+          />
+          <TimeFields form={form} />
+          {showsAll && <RepeatRow event={event} form={form} />}
+        </View>
+        <View style={styles.column}>{showsAll && <DetailFields event={event} form={form} />}</View>
+      </View>
+      {showsAll && (
+        <Row wrap spread>
+          {!event?.isPrivate && <FavoriteToggle form={form} />}
+          {rights.remove && (
+            <Button
+              kind="warning"
+              icon="trash-outline"
+              label="Delete event"
+              onPress={editor.remove}
+            />
+          )}
+        </Row>
+      )}
     </Sheet>
   );
 };
@@ -155,5 +121,11 @@ const EventEditorScreen = ({ route: { params } }) => {
   }
   return <Editor event={event} slot={params} isOverToday={params.isOverToday} />;
 };
+
+const styles = StyleSheet.create({
+  // Side by side where both fit, so that a landscape tablet shows the whole form.
+  columns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.l, columnGap: 2 * SPACE.l },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 400, minWidth: 0, gap: SPACE.l },
+});
 
 export default EventEditorScreen;

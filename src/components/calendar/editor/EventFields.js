@@ -1,4 +1,6 @@
+// The editor's fields, in groups that are not drawn again while a save closes the sheet.
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACE } from '../../../config/theme';
@@ -7,7 +9,7 @@ import { selectTargetCalendars } from '../../../redux/slices/calendar/calendarLi
 import { selectCalendarName } from '../../../redux/slices/calendar/eventEditing';
 import { selectMembers } from '../../../redux/slices/family/family';
 import { collectionOptions } from '../../../utils/collectionOptions';
-import { toggled } from '../../../utils/collections';
+import { isSame, toggled } from '../../../utils/collections';
 import { listed } from '../../../utils/text';
 import Chip from '../../common/Chip';
 import ChoiceField from '../../common/ChoiceField';
@@ -17,6 +19,8 @@ import MomentInput from '../../common/MomentInput';
 import Notice from '../../common/Notice';
 import Row from '../../common/Row';
 import SwitchRow from '../../common/SwitchRow';
+import TextField from '../../common/TextField';
+import RepeatField from './RepeatField';
 
 /** One end of an event. Without `minutes` it has no time. */
 const Moment = ({ name, day, minutes, problem, onDay, onMinutes, ...state }) => {
@@ -39,38 +43,53 @@ const Moment = ({ name, day, minutes, problem, onDay, onMinutes, ...state }) => 
   );
 };
 
-export const TimeFields = ({ form, problem, onChange, ...state }) => (
-  <>
-    <Row wrap style={styles.moments}>
-      <Moment
-        {...state}
-        name="Start"
-        day={form.startDay}
-        minutes={form.allDay ? null : form.startMinutes}
-        onDay={(startDay) => onChange({ startDay })}
-        onMinutes={(startMinutes) => onChange({ startMinutes })}
+export const TimeFields = memo(function TimeFields({ form }) {
+  const { values, problems, rights, choose } = form;
+  const state = { highlighted: form.isDraft, disabled: !rights.times };
+  return (
+    <>
+      <Row wrap style={styles.moments}>
+        <Moment
+          {...state}
+          name="Start"
+          day={values.startDay}
+          minutes={values.allDay ? null : values.startMinutes}
+          onDay={(startDay) => choose({ startDay })}
+          onMinutes={(startMinutes) => choose({ startMinutes })}
+        />
+        <Moment
+          {...state}
+          name="End"
+          day={values.endDay}
+          minutes={values.allDay ? null : values.endMinutes}
+          problem={problems.end}
+          onDay={(endDay) => choose({ endDay })}
+          onMinutes={(endMinutes) => choose({ endMinutes })}
+        />
+      </Row>
+      <SwitchRow
+        label="All day"
+        value={values.allDay}
+        disabled={!rights.allDay}
+        onChange={(allDay) => choose({ allDay })}
       />
-      <Moment
-        {...state}
-        name="End"
-        day={form.endDay}
-        minutes={form.allDay ? null : form.endMinutes}
-        problem={problem}
-        onDay={(endDay) => onChange({ endDay })}
-        onMinutes={(endMinutes) => onChange({ endMinutes })}
-      />
-    </Row>
-    <SwitchRow
-      label="All day"
-      value={form.allDay}
-      disabled={state.disabled}
-      onChange={(allDay) => onChange({ allDay })}
+    </>
+  );
+}, isSame);
+
+export const RepeatRow = memo(function RepeatRow({ event, form }) {
+  return (
+    <RepeatField
+      form={form}
+      event={event}
+      isLocked={!form.rights.rule}
+      highlighted={form.isDraft}
     />
-  </>
-);
+  );
+}, isSame);
 
 /** Who an event is for. `lockedIds` are members whom its calendar makes part of it. */
-export const MembersField = ({ memberIds, lockedIds, onChange }) => {
+const MembersField = ({ memberIds, lockedIds, onChange }) => {
   const members = useSelector(selectMembers);
 
   function hint() {
@@ -103,14 +122,15 @@ export const MembersField = ({ memberIds, lockedIds, onChange }) => {
 };
 
 /** The calendar that takes the event. With copies there are several `calendarIds`. */
-export const CalendarField = ({ calendarIds, isLocked, onChange }) => {
+const CalendarField = ({ calendarIds, isLocked, onChange }) => {
   const { navigate } = useNavigation();
   const names = useSelector((state) =>
     listed(calendarIds.map((id) => selectCalendarName(state, id))),
   );
   const targets = useSelector(selectTargetCalendars);
 
-  if (isLocked) {
+  const isOnlyOne = targets.length === 1 && targets[0].id === calendarIds[0];
+  if (isLocked || isOnlyOne) {
     return (
       <Field label={calendarIds.length > 1 ? 'Calendars' : 'Calendar'}>
         <Label>{names}</Label>
@@ -134,6 +154,44 @@ export const CalendarField = ({ calendarIds, isLocked, onChange }) => {
     />
   );
 };
+
+export const DetailFields = memo(function DetailFields({ event, form }) {
+  const { values, problems, rights, choose } = form;
+  const showsWords = !event?.isPrivate;
+  return (
+    <>
+      <MembersField
+        memberIds={values.memberIds}
+        lockedIds={form.lockedIds}
+        onChange={(memberIds) => choose({ memberIds })}
+      />
+      {showsWords && (
+        <TextField
+          label="Location"
+          value={values.location}
+          problem={problems.location}
+          readOnly={!rights.text}
+          onChangeText={(location) => choose({ location })}
+        />
+      )}
+      <CalendarField
+        calendarIds={form.calendarIds}
+        isLocked={!rights.calendar}
+        onChange={(calendarId) => choose({ calendarId })}
+      />
+      {showsWords && (
+        <TextField
+          multiline
+          label="Notes"
+          value={values.notes}
+          problem={problems.notes}
+          readOnly={!rights.text}
+          onChangeText={(notes) => choose({ notes })}
+        />
+      )}
+    </>
+  );
+}, isSame);
 
 const styles = StyleSheet.create({
   moments: { alignItems: 'flex-start', gap: SPACE.l },

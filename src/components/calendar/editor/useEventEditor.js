@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { assistant } from '../../../api/assistant';
 import { GoneError } from '../../../api/collections';
@@ -43,10 +43,7 @@ import { dayOf, rangeOfDays } from '../../../utils/days';
 import { touches } from '../../../utils/intervals';
 import { tidy } from '../../../utils/text';
 
-/**
- * The Event Editor's state and commands, for an existing `event` or a new one in `slot`. It is a
- * `useForm`, with what follows from its values.
- */
+/** The Event Editor's `form` and its commands, for an existing `event` or a new one in `slot`. */
 export function useEventEditor(event, slot, isOverToday) {
   const { dispatch, getState } = useStore();
   const { navigate } = useNavigation();
@@ -63,7 +60,7 @@ export function useEventEditor(event, slot, isOverToday) {
   const [isDraft, setIsDraft] = useState(false);
   const [refusal, setRefusal] = useState(null);
 
-  const { values } = form;
+  const { values, change } = form;
   const isRefused = refusal !== null && values.sentence === refusal.sentence;
   // Until the user picks a calendar, it follows the members.
   const calendarId = values.calendarId ?? suggestCalendar(calendars, owners, values.memberIds)?.id;
@@ -71,10 +68,14 @@ export function useEventEditor(event, slot, isOverToday) {
   const lockedIds = lockedMemberIds(values, calendarIds, owners);
   const memberIds = unique([...lockedIds, ...values.memberIds]);
 
-  function choose(field) {
-    chosen.current = { ...chosen.current, ...field };
-    form.change((current) => withField(current, field, original));
-  }
+  /** Sets one field by hand. */
+  const choose = useCallback(
+    (field) => {
+      chosen.current = { ...chosen.current, ...field };
+      change((current) => withField(current, field, original));
+    },
+    [change, original],
+  );
 
   function fillFromSentence() {
     const { sentence } = values;
@@ -87,7 +88,7 @@ export function useEventEditor(event, slot, isOverToday) {
     };
     const draft = assistant.parseEvent(sentence, context);
     if (draft) {
-      form.change({ ...fieldsOfSentence(draft, values, chosen.current), sentence: '' });
+      change({ ...fieldsOfSentence(draft, values, chosen.current), sentence: '' });
       setIsDraft(true);
     } else {
       const cause = assistant.causeOfRefusal(sentence, context);
@@ -98,7 +99,7 @@ export function useEventEditor(event, slot, isOverToday) {
   function fillFromFavorite(favorite) {
     const links = { aliases: selectMemberAliases(getState()), calendars, owners };
     // A favourite from another device may be unreadable.
-    attempt(() => form.change(fieldsOfFavorite(favorite, values, chosen.current, links)));
+    attempt(() => change(fieldsOfFavorite(favorite, values, chosen.current, links)));
   }
 
   /** Offers Undo where there is one, and Show if the entry is not on the screen beneath. */
@@ -145,16 +146,20 @@ export function useEventEditor(event, slot, isOverToday) {
   const saveAsNew = () => saveTo(undefined, event.repeats && { rule: null });
 
   return {
-    ...form,
-    original,
-    rights: rightsFor(event),
-    calendarId,
-    calendarIds,
-    lockedIds,
-    memberIds,
-    isDraft,
-    sentenceProblem: isRefused ? refusal.message : undefined,
-    choose,
+    form: {
+      values,
+      problems: { ...form.problems, sentence: isRefused ? refusal.message : undefined },
+      rights: rightsFor(event),
+      calendarId,
+      calendarIds,
+      lockedIds,
+      memberIds,
+      isDraft,
+      choose,
+    },
+    isBusy: form.isBusy,
+    error: form.error,
+    typeSentence: (sentence) => change({ sentence }),
     fillFromSentence,
     fillFromFavorite,
     save,
