@@ -81,7 +81,7 @@ const Editor = ({ event, slot, isOverToday }) => {
             onChangeText={(title) => choose({ title })}
             onSubmitEditing={save}
           />
-          <TimeFields form={form} />
+          <TimeFields event={event} form={form} />
           {showsAll && <RepeatRow event={event} form={form} />}
         </View>
         <View style={styles.column}>{showsAll && <DetailFields event={event} form={form} />}</View>

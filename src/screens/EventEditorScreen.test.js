@@ -117,6 +117,18 @@ test('all-day can be switched on and off again', async () => {
   expect(blocks()[0].label).toBe('Dentist, Tue 15 Jun, 9:00 – 10:00, Ana');
 });
 
+test('all-day cannot be switched on a date of a series, and the calendar app is offered', async () => {
+  await openEditor(/^Dentist/, { events: [dentist({ recurrenceRule: { frequency: 'weekly' } })] });
+  expect(screen.getByRole('switch', { name: /^All day/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Open in the calendar app' })).toBeOnTheScreen();
+});
+
+test('a calendar is no choice while it is the only one', async () => {
+  await openEditor('Add event', { calendars: CALENDARS.slice(0, 1) });
+  expectText('Home');
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
 test('an event changes calendar only where the store can move it whole', async () => {
   await openEditor(/^Dentist/, { events: [dentist()] });
   if (isIos) await press('Home', 'radio');

@@ -4,7 +4,14 @@ import { weekdayName } from '../../utils/weekdays';
 import { copiesOf } from './copies';
 import { allowedScopes } from './seriesScopes';
 
-const NEW_EVENT = { text: true, times: true, rule: true, calendar: true, remove: false };
+const NEW_EVENT = {
+  text: true,
+  times: true,
+  allDay: true,
+  rule: true,
+  calendar: true,
+  remove: false,
+};
 
 /** Which parts of an event, or of a new one, can be changed in at least one of its copies. */
 export function editingRights(event, traits) {
@@ -12,10 +19,11 @@ export function editingRights(event, traits) {
   const allowed = copiesOf(event)
     .filter((copy) => copy.isWritable)
     .map((copy) => allowedScopes(copy, traits));
-  const may = (job) => allowed.some((scopes) => scopes[job].length > 0);
+  const may = (change) => allowed.some((scopes) => scopes[change].length > 0);
   return {
     text: may('text') && !event.isPrivate,
     times: may('times'),
+    allDay: may('allDay'),
     rule: may('rule'),
     calendar: may('calendar') && !event.copies,
     remove: may('remove'),

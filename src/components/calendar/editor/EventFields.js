@@ -20,6 +20,7 @@ import Notice from '../../common/Notice';
 import Row from '../../common/Row';
 import SwitchRow from '../../common/SwitchRow';
 import TextField from '../../common/TextField';
+import CalendarAppButton from './CalendarAppButton';
 import RepeatField from './RepeatField';
 
 /** One end of an event. Without `minutes` it has no time. */
@@ -43,9 +44,10 @@ const Moment = ({ name, day, minutes, problem, onDay, onMinutes, ...state }) => 
   );
 };
 
-export const TimeFields = memo(function TimeFields({ form }) {
+export const TimeFields = memo(function TimeFields({ event, form }) {
   const { values, problems, rights, choose } = form;
   const state = { highlighted: form.isDraft, disabled: !rights.times };
+  const switchesElsewhere = rights.times && !rights.allDay;
   return (
     <>
       <Row wrap style={styles.moments}>
@@ -69,10 +71,12 @@ export const TimeFields = memo(function TimeFields({ form }) {
       </Row>
       <SwitchRow
         label="All day"
+        detail={switchesElsewhere && 'For a series, switch this in the calendar app.'}
         value={values.allDay}
         disabled={!rights.allDay}
         onChange={(allDay) => choose({ allDay })}
       />
+      {switchesElsewhere && <CalendarAppButton event={event} label="Open in the calendar app" />}
     </>
   );
 }, isSame);

@@ -19,6 +19,7 @@ import {
   withField,
 } from '../../../domain/calendar/eventForm';
 import { dateInWords } from '../../../domain/calendar/eventText';
+import { withWeekStart } from '../../../domain/calendar/recurrence';
 import { namesOf, peopleOf } from '../../../domain/family/members';
 import { useAsk, useAttempt, useToast } from '../../../hooks/useFeedback';
 import { useForm } from '../../../hooks/useForm';
@@ -29,6 +30,7 @@ import {
   rightsFor,
   saveEvent,
 } from '../../../redux/slices/calendar/eventEditing';
+import { selectRuleWeekStart } from '../../../redux/slices/calendar/eventSelectors';
 import { selectNow, selectToday } from '../../../redux/slices/clock/clockSlice';
 import { selectMemberAliases, selectMembers } from '../../../redux/slices/family/family';
 import { selectWeekStartsOn } from '../../../redux/slices/settings/settings';
@@ -88,7 +90,8 @@ export function useEventEditor(event, slot, isOverToday) {
     };
     const draft = assistant.parseEvent(sentence, context);
     if (draft) {
-      change({ ...fieldsOfSentence(draft, values, chosen.current), sentence: '' });
+      const rule = withWeekStart(draft.rule, selectRuleWeekStart(getState()));
+      change({ ...fieldsOfSentence({ ...draft, rule }, values, chosen.current), sentence: '' });
       setIsDraft(true);
     } else {
       const cause = assistant.causeOfRefusal(sentence, context);
