@@ -192,8 +192,3 @@ export function entryChanges(entry, edit, { aliases, tags }) {
   }
   return changes;
 }
-
-export const changeTest =
-  (form, original) =>
-  (...names) =>
-    includesAny(editedFields(form, original), names);

@@ -14,9 +14,6 @@ export const UNTITLED = 'Untitled';
 
 const PRIVATE_TEXTS = { title: 'Private', notes: '', location: '' };
 
-/** The occurrences of a repeating event share an id, so the start is part of the key. */
-export const entryKey = ({ calendarId, id, start }) => `${calendarId}|${id}|${start}`;
-
 /** The marker outranks this device's tag, except where the marker cannot be changed. */
 export function namedMemberIds(entry, marker, tag, isWritable) {
   const ownTag = tag && (tag.calendarId ?? entry.calendarId) === entry.calendarId ? tag : null;

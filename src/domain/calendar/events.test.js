@@ -1,4 +1,4 @@
-import { deriveEvents, entryKey } from './events';
+import { deriveEvents } from './events';
 import { memberAliases } from '../family/members';
 
 const MEMBERS = [
@@ -31,7 +31,7 @@ function entryOf(fields, index) {
     allDay: false,
     ...fields,
   };
-  return { ...entry, key: entryKey(entry) };
+  return { ...entry, key: `${entry.calendarId}|${entry.id}|${entry.start}` };
 }
 
 const derive = (entries, tags = new Map()) =>
