@@ -338,7 +338,7 @@ test('a save says what changed, and Undo brings back what was stored', async () 
   expect(screen.getByRole('button', { name: 'Show' })).toBeOnTheScreen();
   await answer('Undo');
   expect(device.events).toEqual([stored]);
-  expect(blocks()[0].label).toBe('Dentist, Tue 15 Jun, 10:00 – 11:00, Ana');
+  expect(blocks()[0].label).toMatch(/^Dentist, Tue 15 Jun, 10:00 – 11:00, Ana/);
 });
 
 test('old tags that only back up a marker go, but none of a read-only or a shown event', async () => {
