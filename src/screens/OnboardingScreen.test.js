@@ -121,7 +121,7 @@ test('a whole family is entered on the members’ step, and the calendar choices
   for (const name of ['Maya', 'Tom', 'Rex', 'Zoe', 'Leo', 'Lily', ' zoë']) {
     type('Name', name);
     if (name === 'Leo') await press(/^Child/, 'switch');
-    await press('Add another member');
+    await press('Add another');
   }
   expect(screen.getByText(/Zoe is already in the family/)).toBeOnTheScreen();
   type('Name', '');

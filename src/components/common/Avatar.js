@@ -10,7 +10,7 @@ export const AvatarFace = ({ person, initials, icon, size, theme, style }) => {
   const { picture, color } = person;
   const ring = picture ? Math.max(1, Math.round(size / 16)) : 0;
   const isOneSign = icon || [...initials].length === 1;
-  const share = isOneSign ? 0.56 : 0.44;
+  const textSize = size * (isOneSign ? 0.56 : 0.44);
   return (
     <Text
       aria-hidden
@@ -28,7 +28,7 @@ export const AvatarFace = ({ person, initials, icon, size, theme, style }) => {
           backgroundColor: picture ? theme.colors.raised : color,
           color: picture ? theme.colors.text : theme.colors.onFill,
           fontFamily: icon ? ICON_FONT : FONTS.bold,
-          fontSize: size * (picture ? 0.62 : share),
+          fontSize: picture ? size / 2 + 2 : textSize,
           lineHeight: size - 2 * ring,
         },
         style,

@@ -45,7 +45,12 @@ const MemberFields = ({ member, nameProblem, childNote, onChange, onSubmit }) =>
       options={PICTURES}
       value={member.picture ?? null}
       onChange={(picture) => onChange({ picture })}
-      renderOption={(picture) => <Avatar person={{ ...member, picture }} />}
+      renderOption={(picture) => (
+        <Avatar
+          person={{ ...member, picture }}
+          icon={picture || member.name ? undefined : 'person'}
+        />
+      )}
     />
   </>
 );

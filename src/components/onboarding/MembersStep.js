@@ -35,7 +35,7 @@ const MembersStep = ({ answers: { members }, onChange, onDone }) => {
       {entered.map((member) => (
         <Row key={member.name}>
           <Avatar person={member} />
-          <Label style={styles.name}>{member.name}</Label>
+          <Label style={styles.fill}>{member.name}</Label>
           <Button
             iconOnly
             icon="close"
@@ -52,12 +52,14 @@ const MembersStep = ({ answers: { members }, onChange, onDone }) => {
         onChange={(fields) => onChange({ members: [...entered, { ...last, ...fields }] })}
         onSubmit={addAnother}
       />
-      <Button icon="add" label="Add another member" onPress={addAnother} />
-      <Button kind="primary" label="Continue" onPress={finish} />
+      <Row wrap>
+        <Button icon="add" label="Add another" onPress={addAnother} />
+        <Button kind="primary" label="Continue" onPress={finish} style={styles.fill} />
+      </Row>
     </>
   );
 };
 
-const styles = StyleSheet.create({ name: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flexGrow: 1, flexShrink: 1 } });
 
 export default MembersStep;
