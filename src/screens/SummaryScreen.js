@@ -13,6 +13,7 @@ import { selectNow, selectToday } from '../redux/slices/clock/clockSlice';
 import { selectAgenda } from '../redux/slices/calendar/eventSelectors';
 import { selectMembers } from '../redux/slices/family/family';
 import { selectHour12 } from '../redux/slices/settings/settings';
+import { leftToRight } from '../utils/direction';
 
 const SummaryScreen = () => {
   const agenda = useSelector((state) => selectAgenda(state, selectToday(state), 7));
@@ -29,10 +30,10 @@ const SummaryScreen = () => {
         const person = members.find(({ id }) => id === memberId) ?? EVERYONE;
         return (
           <Row key={memberId} style={styles.row}>
-            <Avatar person={person} />
+            <Avatar person={person} icon={person === EVERYONE ? 'people' : undefined} />
             <View style={styles.text}>
               <Label heading={2}>{person.name}</Label>
-              <Label>{sentence}</Label>
+              <Label>{leftToRight(sentence)}</Label>
             </View>
           </Row>
         );

@@ -1,82 +1,182 @@
+import { useNavigation } from '@react-navigation/native';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
-import { RADIUS, SPACE } from '../../config/theme';
+import { useDispatch, useSelector } from 'react-redux';
+import { MESSAGE_ROOM } from '../../config/messages';
+import { SPACE } from '../../config/theme';
 import { daysAndTimes } from '../../domain/calendar/eventText';
-import { describeFreeAdults } from '../../domain/week/freeAdults';
-import { themedStyles } from '../../hooks/useTheme';
+import { handOver } from '../../domain/calendar/handOver';
+import { adultsToGiveTo, describeFreeAdults } from '../../domain/week/freeAdults';
+import { useIsTablet } from '../../hooks/useTheme';
+import { selectOwners } from '../../redux/slices/calendar/calendarLinks';
 import { selectEvents } from '../../redux/slices/calendar/eventSelectors';
 import { selectMembers } from '../../redux/slices/family/family';
 import { selectHour12 } from '../../redux/slices/settings/settings';
+import { selectShownAgenda, selectShownConflicts } from '../../redux/slices/week/weekSelectors';
+import { goToDay } from '../../redux/slices/week/weekSlice';
+import { dayOf } from '../../utils/days';
+import { leftToRight } from '../../utils/direction';
+import { formatTime } from '../../utils/format';
 import { spanOf } from '../../utils/intervals';
+import { useRearrange } from '../calendar/useRearrange';
+import Avatar from '../common/Avatar';
+import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Row from '../common/Row';
 import EventRow from './EventRow';
-import { useWeekActions } from './useWeekActions';
 
-const ALL_TIME = { start: -Infinity, end: Infinity };
-
-const Heading = ({ conflict: { memberId, events } }) => {
-  const member = useSelector(selectMembers).find(({ id }) => id === memberId);
+const Heading = ({ section: { member, conflict }, onShow }) => {
+  const when = daysAndTimes(spanOf(conflict.events), useSelector(selectHour12));
   return (
-    <View style={useStyles().heading}>
-      <Label heading={2} size="large">{`${member?.name} is double-booked`}</Label>
-      <Label size="small" tone="quiet">
-        {daysAndTimes(spanOf(events), useSelector(selectHour12))}
-      </Label>
+    <Row style={styles.heading}>
+      <Avatar person={member} size={36} />
+      <View style={styles.words}>
+        <Label heading={2} size="large">
+          {leftToRight(`${member.name} is double-booked`)}
+        </Label>
+        <Label size="small" tone="quiet">
+          {when}
+        </Label>
+      </View>
+      <Button
+        kind="plain"
+        label="Show"
+        aria-label={`Show ${member.name}, ${when}`}
+        onPress={onShow}
+      />
+    </Row>
+  );
+};
+
+/** The ways to give one of the double-booked `member`'s events to another adult. */
+const HandOvers = ({ event, member, onOpen }) => {
+  const { rearrange } = useRearrange();
+  const owners = useSelector(selectOwners);
+  const adults = adultsToGiveTo(
+    event,
+    member,
+    useSelector(selectEvents),
+    useSelector(selectMembers),
+  );
+  if (adults.length === 0) return null;
+  const swapWith = (adult) => ({ from: member.id, to: adult.id });
+
+  if (handOver(event, swapWith(adults[0]), owners).isLinked) {
+    return (
+      <Row style={styles.handOvers}>
+        <Label size="small" tone="quiet" style={styles.words}>
+          {leftToRight(
+            `This is in ${member.name}’s own calendar, so it cannot be given away here.`,
+          )}
+        </Label>
+        <Button label="Edit" aria-label={`Edit ${event.title}`} onPress={onOpen} />
+      </Row>
+    );
+  }
+  return (
+    <Row wrap style={styles.handOvers}>
+      {adults.map((adult) => (
+        <Button
+          key={adult.id}
+          kind="primary"
+          icon="arrow-redo"
+          label={`Give to ${adult.name}`}
+          aria-label={`Give to ${adult.name}: ${event.title}`}
+          onPress={() => rearrange(event, { handOver: swapWith(adult) })}
+        />
+      ))}
+    </Row>
+  );
+};
+
+const ConflictEvent = ({ event, member, onOpen }) => {
+  const hour12 = useSelector(selectHour12);
+  return (
+    <View style={styles.event}>
+      <EventRow
+        event={event}
+        when={formatTime(event.start, hour12)}
+        whenBelow={formatTime(event.end, hour12)}
+        hasConflict
+        onOpen={onOpen}
+      />
+      <HandOvers event={event} member={member} onOpen={onOpen} />
     </View>
   );
 };
 
 const FreeAdults = ({ conflict }) => {
-  const styles = useStyles();
   const words = describeFreeAdults(conflict, useSelector(selectEvents), useSelector(selectMembers));
   if (!words) return null;
   return (
     <Row style={styles.free}>
       <Icon name="people-outline" tone="quiet" />
-      <Label style={styles.words}>{words}</Label>
+      <Label style={styles.words}>{leftToRight(words)}</Label>
     </Row>
   );
 };
 
-/** Each conflict's events, and under them the adults who could take one over. */
-const ConflictList = ({ conflicts }) => {
-  const { openEvent } = useWeekActions();
+/** The conflicts of the week on screen. Opening one makes its day wide, to show it side by side. */
+const ConflictList = () => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
+  const week = useSelector(selectShownAgenda);
+  const members = useSelector(selectMembers);
+  const sections = useSelector(selectShownConflicts).map((conflict) => ({
+    key: `${conflict.memberId} ${conflict.events[0].key}`,
+    conflict,
+    member: members.find(({ id }) => id === conflict.memberId),
+    data: conflict.events,
+  }));
+
+  /** The overlap begins with the second event, which may lie just beyond the week's edge. */
+  function widenDayOf({ events }) {
+    dispatch(goToDay(dayOf(Math.min(Math.max(events[1].start, week.start), week.end - 1))));
+  }
+
+  function show(conflict) {
+    widenDayOf(conflict);
+    navigation.goBack();
+  }
+
+  function open(conflict, event) {
+    widenDayOf(conflict);
+    navigation.navigate('EventEditor', { eventKey: event.key });
+  }
+
   return (
     <SectionList
-      sections={conflicts.map((conflict) => ({
-        key: `${conflict.memberId} ${conflict.events[0].key}`,
-        conflict,
-        data: conflict.events,
-      }))}
-      renderSectionHeader={({ section }) => <Heading conflict={section.conflict} />}
-      renderItem={({ item }) => (
-        <EventRow event={item} range={ALL_TIME} hasConflict onOpen={openEvent} />
+      sections={sections}
+      renderSectionHeader={({ section }) => (
+        <Heading section={section} onShow={() => show(section.conflict)} />
+      )}
+      renderItem={({ item, section: { member, conflict } }) => (
+        <ConflictEvent event={item} member={member} onOpen={() => open(conflict, item)} />
       )}
       renderSectionFooter={({ section }) => <FreeAdults conflict={section.conflict} />}
       stickySectionHeadersEnabled={false}
       initialNumToRender={16}
+      windowSize={5}
       ListEmptyComponent={<EmptyState icon="checkmark" title="No conflicts this week" />}
-      contentContainerStyle={{ paddingHorizontal: SPACE.l, paddingBottom: SPACE.l + bottom }}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: isTablet ? SPACE.l : MESSAGE_ROOM + bottom },
+      ]}
     />
   );
 };
 
-const useStyles = themedStyles(({ colors }) =>
-  StyleSheet.create({
-    heading: { marginTop: SPACE.l, marginBottom: SPACE.xs },
-    free: {
-      marginVertical: SPACE.xs,
-      padding: SPACE.m,
-      borderRadius: RADIUS.card,
-      backgroundColor: colors.raised,
-    },
-    words: { flex: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.l },
+  heading: { gap: SPACE.m, marginTop: SPACE.l, marginBottom: SPACE.s },
+  words: { flex: 1 },
+  event: { marginBottom: SPACE.xs },
+  handOvers: { justifyContent: 'flex-end', marginVertical: 6, paddingLeft: SPACE.m },
+  free: { padding: SPACE.s },
+});
 
 export default ConflictList;

@@ -1,42 +1,37 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { RADIUS, SPACE, TEXT_SIZES, TOUCH_SIZE } from '../../config/theme';
-import { sum } from '../../domain/week/boxes';
-import { textWidth } from '../../utils/fitText';
-import { useInitials } from '../../hooks/useInitials';
-import { useIsTablet, useTheme } from '../../hooks/useTheme';
+import { themedStyles, useIsTablet } from '../../hooks/useTheme';
 import { selectMembers } from '../../redux/slices/family/family';
 import { dayWidened, memberChosen, selectChosenMember } from '../../redux/slices/week/weekSlice';
-import { inkOf, lineOf, tintOf } from '../../utils/color';
+import { textWidth } from '../../utils/fitText';
+import Avatar from '../common/Avatar';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
 
 const GAP = SPACE.xs;
-const BORDER = 1.5;
-const ROOMY = { size: 'body', padding: SPACE.m };
-const SNUG = { size: 'small', padding: 6 };
+const FACE = { besideName: 24, alone: 34 };
+const PADDING = { left: 7, between: 5, right: 9 };
 
 /** The width of a row of chips that show the members' names. */
-export function chipsWidth(members, fontScale, { size, padding } = SNUG) {
-  const widthOf = ({ name }) =>
-    textWidth(name, TEXT_SIZES[size] * fontScale) + 2 * (padding + BORDER);
-  return sum(members.map((member) => Math.max(TOUCH_SIZE, widthOf(member)) + GAP)) - GAP;
+function chipsWidth(members, fontScale) {
+  const frame = PADDING.left + FACE.besideName + PADDING.between + PADDING.right + GAP;
+  const widthOf = ({ name }) => frame + textWidth(name, TEXT_SIZES.body * fontScale);
+  return members.reduce((width, member) => width + widthOf(member), -GAP);
 }
 
 /**
- * A tap on a member shows them alone; another shows everybody again. Every chip is whole: where
- * names do not fit the `room`, initials stand for them, and those flow onto another line.
+ * A tap on a member shows them alone; another shows everybody again. Where the names do not fit
+ * the `room`, the avatars stand alone, and those flow onto another line.
  */
 const MemberChips = ({ room }) => {
+  const styles = useStyles();
   const dispatch = useDispatch();
-  const theme = useTheme();
   const isTablet = useIsTablet();
   const { fontScale } = useWindowDimensions();
   const members = useSelector(selectMembers);
   const chosen = useSelector(selectChosenMember);
-  const initialsOf = useInitials();
-  const named = [ROOMY, SNUG].find((look) => chipsWidth(members, fontScale, look) <= room);
-  const { size, padding } = named ?? SNUG;
+  const hasNames = chipsWidth(members, fontScale) <= room;
 
   function choose(memberId) {
     dispatch(memberChosen(memberId));
@@ -45,15 +40,9 @@ const MemberChips = ({ room }) => {
   }
 
   return (
-    <View style={styles.chips}>
+    <View style={[styles.chips, !hasNames && styles.wrapping]}>
       {members.map((member) => {
         const isChosen = member === chosen;
-        const look = {
-          paddingHorizontal: padding,
-          borderColor: lineOf(member.color, theme),
-          backgroundColor: isChosen ? member.color : tintOf(member.color, theme),
-        };
-        const color = isChosen ? theme.colors.onFill : inkOf(member.color, theme);
         return (
           <Tap
             key={member.id}
@@ -61,11 +50,22 @@ const MemberChips = ({ room }) => {
             aria-label={`Only ${member.name}`}
             aria-checked={isChosen}
             onPress={() => choose(isChosen ? null : member.id)}
-            style={[styles.chip, look]}
+            style={[
+              styles.chip,
+              hasNames && styles.named,
+              isChosen && { backgroundColor: member.color },
+            ]}
           >
-            <Label bold size={size} style={{ color }}>
-              {named ? member.name : initialsOf(member)}
-            </Label>
+            <Avatar
+              person={member}
+              icon={isChosen && !member.picture ? 'checkmark' : undefined}
+              size={hasNames ? FACE.besideName : FACE.alone}
+            />
+            {hasNames && (
+              <Label bold tone={isChosen ? 'onFill' : 'text'}>
+                {member.name}
+              </Label>
+            )}
           </Tap>
         );
       })}
@@ -73,16 +73,23 @@ const MemberChips = ({ room }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  chips: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  chip: {
-    minWidth: TOUCH_SIZE,
-    minHeight: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: BORDER,
-    borderRadius: RADIUS.round,
-  },
-});
+const useStyles = themedStyles(({ colors, shadow }) =>
+  StyleSheet.create({
+    chips: { flexDirection: 'row', gap: GAP },
+    wrapping: { flexShrink: 1, flexWrap: 'wrap' },
+    chip: {
+      minWidth: TOUCH_SIZE,
+      minHeight: TOUCH_SIZE,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: PADDING.between,
+      borderRadius: RADIUS.round,
+      backgroundColor: colors.raised,
+      boxShadow: shadow,
+    },
+    named: { paddingLeft: PADDING.left, paddingRight: PADDING.right },
+  }),
+);
 
 export default MemberChips;

@@ -1,6 +1,8 @@
+// Which other adults could settle a conflict by taking one of its events over.
 import { overlaps, spanOf } from '../../utils/intervals';
 import { counted, listed } from '../../utils/text';
-import { belongsTo } from '../family/members';
+import { companionsOf } from '../family/company';
+import { belongsTo, EVERYONE } from '../family/members';
 
 const TITLES_NAMED = 3;
 
@@ -9,24 +11,47 @@ const titlesOf = (events) =>
     ? counted(events.length, 'event')
     : listed(events.map((event) => event.title));
 
-function describeAdult(adult, conflict, nearby) {
-  const own = nearby.filter((event) => belongsTo(event, adult.id));
-  const isBusyFor = (event) =>
-    own.some((other) => other === event || (!other.allDay && overlaps(other, event)));
-  const freeFor = conflict.events.filter((event) => !isBusyFor(event));
-  if (freeFor.length === 0) return [];
-  const when = freeFor.length === conflict.events.length ? 'then' : `for ${titlesOf(freeFor)}`;
-  // An all-day event never conflicts, but it may well mean that they are away.
-  const allDay = own.filter((event) => event.allDay);
-  return `${adult.name} is free ${when}${allDay.length > 0 ? `, but has ${titlesOf(allDay)} all day` : ''}.`;
+const isFreeFor = (adult, event, events) =>
+  !belongsTo(event, adult.id) &&
+  !events.some((other) => !other.allDay && overlaps(other, event) && belongsTo(other, adult.id));
+
+/** The adults to whom the double-booked `member` could give an event: one with a child in it. */
+export function adultsToGiveTo(event, member, events, members) {
+  if (member.isChild || companionsOf(event, member, members).length === 0) return [];
+  return members.filter((adult) => !adult.isChild && isFreeFor(adult, event, events));
 }
 
-/** Says which other adults have nothing else during a conflict's events, and so could take one over. */
+/**
+ * Says which other adults have nothing else during a conflict's events. Their all-day events and
+ * Everyone's events never conflict, but may well keep them away, so it mentions those.
+ */
 export function describeFreeAdults(conflict, events, members) {
   const adults = members.filter(({ id, isChild }) => !isChild && id !== conflict.memberId);
   if (adults.length === 0) return '';
   const span = spanOf(conflict.events);
   const nearby = events.filter((event) => overlaps(event, span));
-  const sentences = adults.flatMap((adult) => describeAdult(adult, conflict, nearby));
-  return sentences.join(' ') || 'No adult is free then.';
+  const during = (some, person) =>
+    nearby.filter(
+      (other) => belongsTo(other, person.id) && some.some((one) => overlaps(one, other)),
+    );
+
+  const free = adults
+    .map((adult) => ({
+      adult,
+      freeFor: conflict.events.filter((one) => isFreeFor(adult, one, nearby)),
+    }))
+    .filter(({ freeFor }) => freeFor.length > 0);
+  if (free.length === 0) return 'No adult is free then.';
+
+  const sentences = free.map(({ adult, freeFor }) => {
+    const when = freeFor.length === conflict.events.length ? 'then' : `for ${titlesOf(freeFor)}`;
+    const allDay = during(freeFor, adult);
+    return `${adult.name} is free ${when}${allDay.length > 0 ? `, but has ${titlesOf(allDay)} all day` : ''}.`;
+  });
+  const shared = during(
+    free.flatMap(({ freeFor }) => freeFor),
+    EVERYONE,
+  );
+  if (shared.length > 0) sentences.push(`Everyone has ${titlesOf(shared)} at that time.`);
+  return sentences.join(' ');
 }

@@ -1,63 +1,53 @@
-// The week as a list. Knowing each row's height lets the list open at today without drawing the days before.
-import { SPACE, TEXT_SIZES, TOUCH_SIZE } from '../../config/theme';
-import { LIST_ROW } from '../../config/week';
+// What the list and the planner show of a day.
 import { instantOf } from '../../utils/days';
 import { conflictsFor } from '../calendar/conflicts';
-import { eventsFor, isBanner, mealPiecesOf } from './dayLayout';
-import { fitText } from '../../utils/fitText';
-import { namesOn } from './tiles';
+import { EVERYONE } from '../family/members';
+import { slotById } from '../meals/plan';
+import { eventsFor, isBanner } from './dayLayout';
 
-/** A day's rows, each with an `event` or a `meal`: banners first, then the rest by time. */
-export function rowsOfDay(agenda, chosen) {
-  const events = eventsFor(agenda.events, chosen).map((event) => ({
-    key: `${agenda.day} ${event.key}`,
+/** A day with more events than this shows only its first few, and counts the rest. */
+const MOST_EVENTS_IN_FULL = 30;
+const FIRST_FEW = { list: 8, cell: 3 };
+
+/** A day's rows, each with an `event` or a `meal`: all-day events first, then the rest by time. */
+export function rowsOfDay(agenda, person) {
+  const events = eventsFor(agenda.events, person).map((event) => ({
+    key: event.key,
     event,
-    hasConflict: conflictsFor(event, chosen),
+    hasConflict: conflictsFor(event, person),
     start: isBanner(event) ? Number.MIN_SAFE_INTEGER : event.start,
   }));
-  const meals = mealPiecesOf(agenda).map(({ meal, start }) => ({
-    key: `${agenda.day} ${meal.slot}`,
+  const meals = agenda.meals.map((meal) => ({
+    key: meal.slot,
     meal,
-    start: instantOf(agenda.day, start),
+    start: instantOf(agenda.day, slotById(meal.slot).minutes),
   }));
-  return [...events, ...meals].sort((a, b) => a.start - b.start).map((row) => ({ ...row, agenda }));
+  return [...events, ...meals].sort((a, b) => a.start - b.start);
 }
 
-function heightOf({ event, meal, hasConflict }, view) {
-  const { rowWidth, fontScale } = view;
-  const { timeWidth, barWidth, markWidth, namesShare, lineHeights } = LIST_ROW;
-  const fit = (text, width, size) => fitText(text, { width }, [TEXT_SIZES[size] * fontScale]);
-  const names = fit(event ? namesOn(event, view) : 'Breakfast', rowWidth * namesShare, 'small');
-  const marks = [hasConflict, event?.repeats, meal].filter(Boolean).length * (markWidth + SPACE.s);
-  const taken = timeWidth * fontScale + barWidth + marks + names.width + 3 * SPACE.s;
-  const title = fit((event ?? meal).title, rowWidth - taken, 'body');
-  const words = title.lines * lineHeights.title + (event?.location ? lineHeights.note : 0);
-  const tallest = Math.max(words, Math.max(2, names.lines) * lineHeights.note);
-  return Math.max(TOUCH_SIZE, Math.ceil(tallest * fontScale) + 2 * LIST_ROW.paddingY);
+/** The `rows` to draw and those that are only `counted`. A count never stands for a single row. */
+function shortened(rows, eventCount, few) {
+  const most = eventCount > MOST_EVENTS_IN_FULL && rows.length > few + 1 ? few : rows.length;
+  return { rows: rows.slice(0, most), counted: rows.slice(most) };
 }
 
-/** For each day a `heading`, its rows and a `foot`, each with its `top` and `height`. */
-export function rowsOfWeek(agendas, view) {
-  const rows = agendas.flatMap((agenda) => {
-    const own = rowsOfDay(agenda, view.chosen);
-    const part = (kind, height) => ({ key: `${agenda.day} ${kind}`, kind, agenda, height });
-    return [
-      { ...part('heading', Math.ceil(26 * view.fontScale) + SPACE.m), isEmpty: own.length === 0 },
-      ...own.map((row) => ({ ...row, kind: 'entry', height: heightOf(row, view) })),
-      part('foot', SPACE.m + SPACE.s),
-    ];
+/** A day of the list, for the chosen member or for all. */
+export function listOfDay(agenda, chosen) {
+  const rows = rowsOfDay(agenda, chosen);
+  return shortened(rows, rows.length - agenda.meals.length, FIRST_FEW.list);
+}
+
+/**
+ * A day of the planner: a cell for each member, and one for Everyone that also holds the meals.
+ * An event is in the cell of each of its members, and `isSpoken` in the first that draws it.
+ */
+export function cellsOfDay(agenda, members) {
+  const spoken = new Set();
+  return [...members, EVERYONE].map((person) => {
+    const own = rowsOfDay({ ...agenda, meals: person === EVERYONE ? agenda.meals : [] }, person);
+    const { rows, counted } = shortened(own, agenda.events.length, FIRST_FEW.cell);
+    const marked = rows.map((row) => ({ ...row, isSpoken: !spoken.has(row.key) }));
+    for (const { key } of rows) spoken.add(key);
+    return { person, rows: marked, counted };
   });
-  let bottom = 0;
-  return rows.map((row) => {
-    const top = bottom;
-    bottom += row.height;
-    return { ...row, top };
-  });
-}
-
-/** The index of today's heading, or of an earlier row if the list cannot scroll that far. */
-export function openingIndex(rows, viewHeight) {
-  const today = rows.find((row) => row.agenda.isToday) ?? rows[0];
-  const furthest = rows.at(-1).top + rows.at(-1).height - viewHeight;
-  return rows.findIndex((row) => row.top >= Math.min(today.top, furthest));
 }
