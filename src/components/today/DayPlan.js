@@ -1,19 +1,63 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { Fragment } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { SPACE } from '../../config/theme';
-import { belongsTo, EVERYONE } from '../../domain/family/members';
+import { listConflicts } from '../../domain/calendar/conflicts';
+import { peopleIn } from '../../domain/family/company';
+import { plansOf, previewOf, SEPARATOR } from '../../domain/today/dayPlan';
+import { themedStyles, useIsTablet, useTheme } from '../../hooks/useTheme';
 import { selectLacksAccess } from '../../redux/slices/access/accessSlice';
 import { selectCalendarError, selectHasRead } from '../../redux/slices/calendar/calendarSlice';
-import { selectToday } from '../../redux/slices/clock/clockSlice';
 import { selectAgenda } from '../../redux/slices/calendar/eventSelectors';
+import { selectToday } from '../../redux/slices/clock/clockSlice';
 import { selectMembers } from '../../redux/slices/family/family';
 import { selectMealsOfDay } from '../../redux/slices/meals/mealSelectors';
+import { selectHour12 } from '../../redux/slices/settings/settings';
+import { showDay } from '../../redux/slices/week/weekSlice';
+import { inkOf } from '../../utils/color';
+import { shiftDay } from '../../utils/days';
+import { leftToRight } from '../../utils/direction';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import EmptyState from '../common/EmptyState';
+import Icon from '../common/Icon';
+import Label from '../common/Label';
 import PermissionCard from '../common/PermissionCard';
+import Tap from '../common/Tap';
+import ConflictBadge from '../week/ConflictBadge';
 import PersonPlan from './PersonPlan';
+
+/** The text sizes and spacing of a chip, the width of "+N", and the size of tomorrow's line. */
+const TABLET_SIZES = {
+  title: 22,
+  over: 17,
+  note: 16,
+  height: 60,
+  padding: 12,
+  gap: 10,
+  count: 52,
+  tomorrow: 18,
+  textLines: 1,
+};
+const PHONE_SIZES = {
+  title: 16,
+  over: 14,
+  note: 14,
+  height: 49,
+  padding: 10,
+  gap: 8,
+  count: 44,
+  tomorrow: 16,
+  textLines: 2,
+};
+
+const NAME_WIDTH = 150;
+const TOMORROW_HEIGHT = 64;
+const MOST_LINES = 4;
+
+/** What the badge and the arrow take of tomorrow's line. */
+const TOMORROW_MARKS = 64;
 
 /** "Nothing planned" is said only of a day that was read without fault. */
 const NoEvents = ({ agenda }) => {
@@ -42,36 +86,135 @@ const NoEvents = ({ agenda }) => {
   );
 };
 
-/** Today's events, member by member. */
-const DayPlan = () => {
+/** One line for what tomorrow brings. It leads to that day in the Week. */
+const Tomorrow = ({ today, room }) => {
+  const styles = useStyles();
+  const theme = useTheme();
+  const dispatch = useDispatch();
+  const { navigate } = useNavigation();
+  const isTablet = useIsTablet();
+  const members = useSelector(selectMembers);
+  const hour12 = useSelector(selectHour12);
+  const agenda = useSelector((state) => selectAgenda(state, shiftDay(today, 1)));
+  const isKnown = useSelector(
+    (state) => selectHasRead(state, agenda) && !selectCalendarError(state),
+  );
+  if (!isKnown && agenda.events.length === 0) return null;
+
+  const { named, rest } = previewOf(agenda, hour12, {
+    width: room.width - TOMORROW_MARKS,
+    size: room.sizes.tomorrow * room.fontScale,
+  });
+  const hasConflict = listConflicts(agenda.events).length > 0;
+  const spoken = named.map(({ event, time }) => [time, event.title].filter(Boolean).join(' '));
+
+  function open() {
+    dispatch(showDay(agenda.day));
+    navigate('Week');
+  }
+
+  return (
+    <Tap
+      aria-label={`Tomorrow: ${[...spoken, rest, hasConflict && 'conflict'].filter(Boolean).join(', ')}`}
+      onPress={open}
+      style={styles.tomorrow}
+    >
+      <View style={[styles.words, isTablet && styles.sideBySide]}>
+        <Label bold size="large" tone="quiet" style={isTablet && { width: room.nameWidth }}>
+          Tomorrow
+        </Label>
+        <Label
+          tone="quiet"
+          numberOfLines={2}
+          style={[styles.line, { fontSize: room.sizes.tomorrow }]}
+        >
+          {named.map(({ event, time }, index) => {
+            const fontSize = room.sizes.tomorrow;
+            const color = inkOf(peopleIn(event, members)[0].color, theme);
+            return (
+              <Fragment key={event.key}>
+                {index > 0 && SEPARATOR}
+                {time && <Label style={{ fontSize, color }}>{`${time} `}</Label>}
+                <Label bold style={{ fontSize }}>
+                  {leftToRight(event.title)}
+                </Label>
+              </Fragment>
+            );
+          })}
+          {named.length > 0 && rest && SEPARATOR}
+          {rest}
+        </Label>
+      </View>
+      {hasConflict && <ConflictBadge testID="tomorrow-conflict" size={24} />}
+      <Icon name="chevron-forward" size={22} />
+    </Tap>
+  );
+};
+
+/** The room for a row's chips, when `rows` of them share a card of this `width` and `height`. */
+function roomOf({ width, height }, rows, isTablet, fontScale) {
+  const sizes = isTablet ? TABLET_SIZES : PHONE_SIZES;
+  const nameWidth = isTablet ? NAME_WIDTH * Math.min(fontScale, 1.5) : 0;
+  const rowHeight = (height - TOMORROW_HEIGHT) / rows - SPACE.s;
+  const lines = Math.floor(rowHeight / (sizes.height * fontScale + sizes.gap));
+  return {
+    sizes,
+    fontScale,
+    nameWidth,
+    width: width - 2 * SPACE.l - nameWidth,
+    lines: Math.min(Math.max(1, lines), MOST_LINES),
+  };
+}
+
+/** Today's events, a row a member, in a card of this `width` that should not outgrow this `height`. */
+const DayPlan = ({ width, height }) => {
+  const styles = useStyles();
+  const isTablet = useIsTablet();
+  const { fontScale } = useWindowDimensions();
   const lacksAccess = useSelector((state) => selectLacksAccess(state, 'event'));
   const agenda = useSelector((state) => selectAgenda(state, selectToday(state)));
   const members = useSelector(selectMembers);
 
   if (lacksAccess) return <PermissionCard kind="event" />;
-  const plans = [...members, EVERYONE]
-    .map((person) => ({
-      person,
-      events: agenda.events.filter((event) => belongsTo(event, person.id)),
-    }))
-    .filter(({ person, events }) => person !== EVERYONE || events.length > 0);
+  const plans = plansOf(agenda, members);
+  const room = roomOf({ width, height }, plans.length, isTablet, fontScale);
 
   return (
-    <Card style={[styles.card, (agenda.events.length === 0 || plans.length > 2) && styles.filling]}>
+    <Card style={styles.card}>
       {agenda.events.length === 0 ? (
         <NoEvents agenda={agenda} />
       ) : (
         plans.map((plan, index) => (
-          <PersonPlan key={plan.person.id} {...plan} dayRange={agenda} isFirst={index === 0} />
+          <PersonPlan
+            key={plan.person.id}
+            {...plan}
+            day={agenda}
+            room={room}
+            isFirst={index === 0}
+          />
         ))
       )}
+      <Tomorrow today={agenda.day} room={room} />
     </Card>
   );
 };
 
-const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: SPACE.xs },
-  filling: { flexGrow: 1 },
-});
+const useStyles = themedStyles(({ colors }) =>
+  StyleSheet.create({
+    card: { flexGrow: 1, gap: 0, paddingTop: SPACE.xs, paddingBottom: 0 },
+    tomorrow: {
+      minHeight: TOMORROW_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.s,
+      paddingVertical: SPACE.s,
+      borderTopWidth: 1,
+      borderColor: colors.line,
+    },
+    words: { flex: 1 },
+    sideBySide: { flexDirection: 'row', alignItems: 'center' },
+    line: { flexShrink: 1 },
+  }),
+);
 
 export default DayPlan;

@@ -9,12 +9,14 @@ import Label from '../common/Label';
 import Row from '../common/Row';
 import TodayCard from './TodayCard';
 
+const LONGEST_LARGE_TITLE = 18;
 const NO_MEALS = 'No meals planned';
 
 const MealsCard = () => {
   const dispatch = useDispatch();
-  const isTablet = useIsTablet();
   const meals = useSelector((state) => selectMealsOfDay(state, selectToday(state)));
+  const isLarge = useIsTablet() && meals.every(({ title }) => title.length <= LONGEST_LARGE_TITLE);
+  const size = isLarge ? 'title' : 'large';
   const summary = meals.map(({ slot, title }) => `${slot}, ${title}`).join('; ');
   return (
     <TodayCard
@@ -24,13 +26,13 @@ const MealsCard = () => {
       summary={summary || NO_MEALS}
       onOpen={() => dispatch(returnedToToday())}
     >
-      <View>
+      <View style={styles.meals}>
         {meals.map(({ slot, title }) => (
-          <Row key={slot}>
+          <Row key={slot} wrap style={styles.meal}>
             <Label tone="quiet" style={styles.slot}>
               {slotById(slot).label}
             </Label>
-            <Label bold size={isTablet ? 'title' : 'large'} numberOfLines={1} style={styles.title}>
+            <Label bold size={size} numberOfLines={3} style={styles.title}>
               {title}
             </Label>
           </Row>
@@ -45,6 +47,11 @@ const MealsCard = () => {
   );
 };
 
-const styles = StyleSheet.create({ slot: { minWidth: 72 }, title: { flex: 1 } });
+const styles = StyleSheet.create({
+  meals: { gap: 4 },
+  meal: { alignItems: 'baseline', rowGap: 0 },
+  slot: { minWidth: 72 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+});
 
 export default MealsCard;

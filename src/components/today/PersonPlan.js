@@ -1,44 +1,118 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { SPACE } from '../../config/theme';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { RADIUS, SPACE, TOUCH_SIZE } from '../../config/theme';
 import { describeEvent, timesOnDay } from '../../domain/calendar/eventText';
 import { EVERYONE } from '../../domain/family/members';
-import { themedStyles, useIsTablet } from '../../hooks/useTheme';
+import { fitChips, noteOf, stagesOf } from '../../domain/today/dayPlan';
+import { themedStyles, useIsTablet, useTheme } from '../../hooks/useTheme';
+import { selectNow } from '../../redux/slices/clock/clockSlice';
+import { selectMembers } from '../../redux/slices/family/family';
 import { selectHour12 } from '../../redux/slices/settings/settings';
 import { weekReset } from '../../redux/slices/week/weekSlice';
+import { tintOf } from '../../utils/color';
+import { leftToRight } from '../../utils/direction';
 import Avatar from '../common/Avatar';
 import Label from '../common/Label';
-import Row from '../common/Row';
 import Tap from '../common/Tap';
-import EventChip from './EventChip';
+import ConflictBadge from '../week/ConflictBadge';
 
-const LONGEST_LARGE_NAME = 8;
+const LONGEST_LARGE_NAME = 7;
 
-/** One person's events on a day, as coloured chips. It opens the Week. */
-const PersonPlan = ({ person, events, dayRange, isFirst }) => {
+const TONES = { over: 'quiet', current: 'onFill', later: 'text', allDay: 'text' };
+
+const EventChip = memo(function EventChip({ event, stage, note, hasConflict, color, sizes }) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { navigate } = useNavigation();
+  const isOver = stage === 'over';
+  const fill = stage === 'current' ? color : tintOf(color, theme);
+  const tone = TONES[stage];
+  return (
+    <Tap
+      testID={`${stage}-chip`}
+      aria-label={describeEvent({ ...event, conflict: hasConflict }, note, isOver && 'over')}
+      onPress={() => navigate('EventEditor', { eventKey: event.key, isOverToday: true })}
+      style={[
+        styles.chip,
+        { minHeight: sizes.height, paddingHorizontal: sizes.padding - 1 },
+        !isOver && { backgroundColor: fill, borderColor: fill },
+      ]}
+    >
+      <Label
+        bold={!isOver}
+        tone={tone}
+        numberOfLines={sizes.textLines}
+        style={{ fontSize: isOver ? sizes.over : sizes.title }}
+      >
+        {event.title}
+      </Label>
+      <Label tone={tone} numberOfLines={sizes.textLines} style={{ fontSize: sizes.note }}>
+        {leftToRight(note)}
+      </Label>
+      {hasConflict && (
+        <ConflictBadge testID="conflict-mark" size={isOver ? 18 : 24} style={styles.badge} />
+      )}
+    </Tap>
+  );
+});
+
+/**
+ * One person's events today, as chips in the `room` that a row has. `clashing` holds those that
+ * double-book them. A minute's tick draws the row again only when an event starts or ends.
+ */
+const PersonPlan = ({ person, events, clashing, day, room, isFirst }) => {
   const styles = useStyles();
   const dispatch = useDispatch();
   const { navigate } = useNavigation();
   const isTablet = useIsTablet();
+  const members = useSelector(selectMembers);
   const hour12 = useSelector(selectHour12);
-  const when = (event) => timesOnDay(event, dayRange, hour12);
-  const summary = events
-    .map((event) => describeEvent(event, when(event), event.location))
-    .join('; ');
+  const stages = useSelector((state) => stagesOf(events, day, selectNow(state)), shallowEqual);
+
+  const chips = events.map((event, index) => ({
+    event,
+    stage: stages[index],
+    note: noteOf(event, stages[index], { person, members, day, hour12 }),
+  }));
+  const { shown, more } = fitChips(chips, room);
+  const hidesConflict = chips.some(
+    ({ event, stage }) =>
+      stage !== 'over' && clashing.has(event) && !shown.some((chip) => chip.event === event),
+  );
+  const summary = events.map((event) =>
+    describeEvent(
+      { ...event, conflict: clashing.has(event) },
+      timesOnDay(event, day, hour12),
+      event.location,
+    ),
+  );
 
   function openWeek() {
     dispatch(weekReset());
     navigate('Week');
   }
 
+  // A button cannot hold buttons, so the name stands for the row with keyboards and screen readers.
   return (
     <Tap
-      aria-label={`${person.name}: ${summary || 'free today'}`}
+      testID="person-row"
+      role="none"
+      accessible={false}
+      tabIndex={-1}
       onPress={openWeek}
-      style={[styles.plan, isTablet && styles.sideBySide, !isFirst && styles.divided]}
+      style={[
+        styles.row,
+        (isTablet || events.length === 0) && styles.sideBySide,
+        !isFirst && styles.divided,
+      ]}
     >
-      <Row style={isTablet && styles.person}>
+      <Tap
+        aria-label={`${person.name}: ${summary.join('; ') || 'free today'}`}
+        onPress={openWeek}
+        style={[styles.person, isTablet && { width: room.nameWidth }]}
+      >
         <Avatar
           person={person}
           icon={person === EVERYONE ? 'people' : undefined}
@@ -52,29 +126,80 @@ const PersonPlan = ({ person, events, dayRange, isFirst }) => {
         >
           {person.name}
         </Label>
-      </Row>
-      <Row wrap style={[styles.chips, isTablet && styles.name]}>
-        {events.map((event) => (
-          <EventChip key={event.key} event={event} when={when(event)} color={person.color} />
+      </Tap>
+      <View
+        style={[
+          styles.chips,
+          { gap: room.sizes.gap },
+          isTablet && styles.beside,
+          room.lines > 1 && styles.wrapping,
+        ]}
+      >
+        {shown.map(({ event, stage, note }) => (
+          <EventChip
+            key={event.key}
+            {...{ event, stage, note }}
+            hasConflict={clashing.has(event)}
+            color={person.color}
+            sizes={room.sizes}
+          />
         ))}
+        {more > 0 && (
+          <Tap
+            aria-label={`+${more} more for ${person.name}${hidesConflict ? ', conflict' : ''}`}
+            onPress={() => navigate('Day', { day: day.day, personId: person.id })}
+            style={[
+              styles.chip,
+              styles.count,
+              { minWidth: room.sizes.count, minHeight: room.sizes.height },
+            ]}
+          >
+            <Label bold size="large">{`+${more}`}</Label>
+            {hidesConflict && (
+              <ConflictBadge testID="conflict-mark" size={24} style={styles.badge} />
+            )}
+          </Tap>
+        )}
         {events.length === 0 && (
-          <Label size={isTablet ? 'large' : 'body'} tone="quiet">
+          <Label size={isTablet ? 'large' : 'body'} tone="quiet" style={!isTablet && styles.free}>
             Free today
           </Label>
         )}
-      </Row>
+      </View>
     </Tap>
   );
 };
 
 const useStyles = themedStyles(({ colors }) =>
   StyleSheet.create({
-    plan: { flexGrow: 1, gap: SPACE.s, paddingVertical: SPACE.m },
+    row: { flexGrow: 1, paddingVertical: SPACE.s, outlineWidth: 0, outlineStyle: 'solid' },
     sideBySide: { flexDirection: 'row', alignItems: 'center' },
     divided: { borderTopWidth: 1, borderColor: colors.line },
-    person: { width: 176, gap: SPACE.m },
-    name: { flex: 1, minWidth: 0 },
-    chips: { alignItems: 'stretch', gap: SPACE.m },
+    person: {
+      flexShrink: 1,
+      minWidth: TOUCH_SIZE,
+      minHeight: TOUCH_SIZE,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      paddingRight: SPACE.xs,
+    },
+    name: { flexShrink: 1 },
+    chips: { flexDirection: 'row' },
+    beside: { flex: 1 },
+    wrapping: { flexWrap: 'wrap' },
+    chip: {
+      flexShrink: 1,
+      maxWidth: '100%',
+      justifyContent: 'center',
+      paddingVertical: 3,
+      borderWidth: 1,
+      borderColor: colors.line,
+      borderRadius: RADIUS.card,
+    },
+    count: { flexShrink: 0, alignItems: 'center', borderColor: colors.outline },
+    badge: { position: 'absolute', top: -9, right: -9 },
+    free: { marginLeft: SPACE.s },
   }),
 );
 

@@ -18,7 +18,7 @@ const TodayCard = ({ tab, icon, title, summary, onOpen, children }) => {
   }
 
   return (
-    <Card aria-label={`${title}: ${summary}`} onPress={open}>
+    <Card aria-label={`${title}: ${summary}`} onPress={open} style={styles.card}>
       <Row>
         <Icon name={icon} size={22} tone="accent" />
         <Label bold size="large" tone="quiet" style={styles.title}>
@@ -31,6 +31,6 @@ const TodayCard = ({ tab, icon, title, summary, onOpen, children }) => {
   );
 };
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, gap: 8 }, title: { flex: 1 } });
 
 export default TodayCard;
