@@ -1,56 +1,66 @@
-import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import Button from '../components/common/Button';
-import Label from '../components/common/Label';
-import Row from '../components/common/Row';
+import { useCallback, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import ScrollArea from '../components/common/ScrollArea';
 import Sheet from '../components/common/Sheet';
-import MonthGrid from '../components/week/MonthGrid';
-import { monthOf, weeksOfMonth } from '../domain/week/month';
-import { selectToday } from '../redux/slices/clock/clockSlice';
-import { selectWeekStartsOn } from '../redux/slices/settings/settings';
-import { goToDay, selectShownWeek, selectWideDay } from '../redux/slices/week/weekSlice';
-import { shiftMonth } from '../utils/days';
-import { formatDay } from '../utils/format';
+import TextField from '../components/common/TextField';
+import FoundEvents from '../components/week/FoundEvents';
+import MonthPicker from '../components/week/MonthPicker';
+import { SPACE } from '../config/theme';
+import { useIsTablet } from '../hooks/useTheme';
+import { goToDay, returnedToToday, showDay } from '../redux/slices/week/weekSlice';
 
-/** A month at a time, from which a tap on any day goes to its week. */
+/** A month's height. A floating sheet keeps it for the results too, so that the field stays still. */
+const BODY_HEIGHT = 424;
+
+/** Goes to the week of any day, or of an event that is found by its title or place. */
 const MonthScreen = ({ navigation }) => {
   const dispatch = useDispatch();
-  const today = useSelector(selectToday);
-  const [month, setMonth] = useState(monthOf(useSelector(selectWideDay)));
+  const isTablet = useIsTablet();
+  const { fontScale } = useWindowDimensions();
+  const [query, setQuery] = useState('');
 
-  function choose(day) {
-    dispatch(goToDay(day));
-    navigation.goBack();
-  }
-
-  const arrow = (icon, label, count) => (
-    <Button
-      iconOnly
-      repeatable
-      icon={icon}
-      label={label}
-      onPress={() => setMonth((shown) => shiftMonth(shown, count))}
-    />
+  const leaveWith = useCallback(
+    (action) => {
+      dispatch(action);
+      navigation.goBack();
+    },
+    [dispatch, navigation],
   );
+  const showFound = useCallback((day) => leaveWith(showDay(day)), [leaveWith]);
 
   return (
-    <Sheet title="Go to a week" action={{ label: 'Today', onPress: () => choose(today) }}>
-      <Row spread>
-        {arrow('chevron-back', 'Previous month', -1)}
-        <Label heading={2} size="title" aria-live="polite" style={{ flexShrink: 1 }}>
-          {formatDay(month, 'MMMM yyyy')}
-        </Label>
-        {arrow('chevron-forward', 'Next month', 1)}
-      </Row>
-      <MonthGrid
-        month={month}
-        weeks={weeksOfMonth(month, useSelector(selectWeekStartsOn))}
-        today={today}
-        shownWeek={useSelector(selectShownWeek)}
-        onChoose={choose}
+    <Sheet
+      title="Go to a week"
+      action={{ label: 'Today', onPress: () => leaveWith(returnedToToday()) }}
+      scrolls={false}
+      fitsContent
+    >
+      <TextField
+        hideLabel
+        label="Find an event"
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+        enterKeyHint="search"
+        clearButtonMode="while-editing"
+        style={styles.field}
       />
+      <View style={isTablet ? { height: BODY_HEIGHT * fontScale, flexShrink: 1 } : styles.filling}>
+        <FoundEvents query={query} onChoose={showFound}>
+          <ScrollArea contentStyle={styles.picker}>
+            <MonthPicker onChoose={(day) => leaveWith(goToDay(day))} />
+          </ScrollArea>
+        </FoundEvents>
+      </View>
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: SPACE.l, paddingTop: SPACE.l },
+  filling: { flex: 1 },
+  picker: { paddingBottom: SPACE.l },
+});
 
 export default MonthScreen;
