@@ -246,16 +246,20 @@ test.each([1, 1.33125, 2.625])(
 );
 
 describe('whichever day is the wide one on a tablet', () => {
-  /** The share of a week's titles that are whole, with each day in turn as the wide one. */
-  function sharesWhole({ members: names, children, events }) {
-    const members = names.map((name) => ({ id: name, name, isChild: children.includes(name) }));
-    const meals = [{ slot: 'dinner', title: 'Sausages and mash' }];
-    const days = [0, 1, 2, 3, 4, 5, 6].map((day) =>
+  const weekOf = ({ members, children, events }) => ({
+    members: members.map((name) => ({ id: name, name, isChild: children.includes(name) })),
+    days: [0, 1, 2, 3, 4, 5, 6].map((day) =>
       events
         .filter(([on]) => on === day)
         .map(([, from, to, title, memberIds]) => at(from, to, { title, memberIds }))
         .sort(byStart),
-    );
+    ),
+  });
+
+  /** The share of a week's titles that are whole, with each day in turn as the wide one. */
+  function sharesWhole(plan) {
+    const { members, days } = weekOf(plan);
+    const meals = [{ slot: 'dinner', title: 'Sausages and mash' }];
     const wholeIn = (column) =>
       days.map(
         (day) =>
@@ -265,12 +269,29 @@ describe('whichever day is the wide one on a tablet', () => {
       );
     const captioned = wholeIn(CAPTIONED);
     return wholeIn(WIDE).map(
-      (wide, day) => (sum(captioned) - captioned[day] + wide) / events.length,
+      (wide, day) => (sum(captioned) - captioned[day] + wide) / plan.events.length,
     );
   }
 
   test('every title of the school week and the week of lifts is whole', () => {
     expect([SCHOOL_WEEK, LIFTS_WEEK].flatMap(sharesWhole)).toEqual(Array(14).fill(1));
+  });
+
+  test('two overlapping events that are added for any member sit side by side, with badges', () => {
+    const plans = [SCHOOL_WEEK, LIFTS_WEEK, ...[1, 2, 3, 4].map(weekWithLifts)];
+    for (const { members, days } of plans.map(weekOf)) {
+      for (const [day, { id }] of days.flatMap((one) => members.map((member) => [one, member]))) {
+        const added = [at('10:00', '11:00'), at('10:30', '11:30')].map((event) => ({
+          ...event,
+          title: 'Added',
+          memberIds: [id],
+        }));
+        const placed = place([...day, ...added].sort(byStart), WIDE, { members });
+        const [first, second] = eventsOf(placed).filter(({ event }) => event.title === 'Added');
+        expect([first.hasConflict, second.hasConflict]).toEqual([true, true]);
+        expect(Math.abs(first.left - second.left)).toBeGreaterThan(first.width);
+      }
+    }
   });
 
   test('95% of the titles of seeded weeks with lifts and shifts are whole', () => {

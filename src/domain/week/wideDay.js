@@ -1,117 +1,13 @@
 // A wide day: a column of cards for each lane, with the meals in the gaps.
 import { DAY_MINUTES } from '../../utils/days';
-import { textWidth } from '../../utils/fitText';
 import { conflictsFor } from '../calendar/conflicts';
-import { EVERYONE } from '../family/members';
-import { bottomOf, covers, firstFree, rightOf, spread, sum } from './boxes';
-import { badgeRise, countCard, eventCard, mealCard, widthsWanted, wordsBoxOf } from './cards';
+import { bottomOf, covers, firstFree, rightOf, spread } from './boxes';
+import { badgeRise, countCard, eventCard, mealCard, wordsBoxOf } from './cards';
 import { anchorOf, mostDriftAmong, namingRangeOf } from './dayLayout';
-
-/** Of a card's share of its column, the points left free before it and after it. */
-const MARGIN = { left: 2, right: 1 };
-const MARGINS = MARGIN.left + MARGIN.right;
-
-/** Widths at the usual text size: a card with two letters and an ellipsis, one with a word, and the most that one asks for. */
-const NARROWEST_CARD = 34;
-const LEGIBLE_CARD = 60;
-const WIDEST_ASK = 110;
+import { MARGIN, MARGINS, slotCount, spreadLanes } from './laneWidths';
 
 /** The minutes that a meal moves to keep clear of the cards. */
 const MEAL_DRIFT = 75;
-
-export const HEAD_AVATAR = 20;
-
-/** The width of a column's head, with its avatar alone or with the name beside it. */
-export const headWidth = (name, { textScale, cardSizes }) =>
-  (HEAD_AVATAR + 6) * textScale + (name ? textWidth(name, cardSizes.title.drawn) + 2 : 0);
-
-/** The most pieces of a cluster that run at one time. */
-function mostAtOnce(cluster) {
-  const ends = cluster.map(({ end }) => end).sort((a, b) => a - b);
-  let ended = 0;
-  return cluster.reduce((most, { start }, index) => {
-    while (ends[ended] <= start) ended++;
-    return Math.max(most, index + 1 - ended);
-  }, 0);
-}
-
-/** For each piece in each lane, the shares of the lane that its card would like. Hopeless crowds ask nothing. */
-function cardsWanted({ lanes, agenda, width }, view) {
-  const shareFor = (wanted) => Math.min(wanted, WIDEST_ASK * view.textScale) + MARGINS + 0.5;
-  return lanes.flatMap((lane) =>
-    lane.clusters
-      .filter((cluster) => cluster.length * NARROWEST_CARD * view.textScale <= width)
-      .flatMap((cluster) => {
-        const atOnce = mostAtOnce(cluster);
-        return cluster.map((piece) => {
-          const [words, note, oneLine] = widthsWanted(piece, lane.person, agenda, view).map(
-            shareFor,
-          );
-          return { lane, piece, size: cluster.length, atOnce, words, note, oneLine };
-        });
-      }),
-  );
-}
-
-/**
- * The widths that the lanes ask for, as lists of `{ lane, width }`, the most pressing list first.
- * Every event should be readable in one of its lanes before any is readable in all.
- */
-function widthsAsked(lanes, cards, view) {
-  const narrowest = NARROWEST_CARD * view.textScale + 0.5;
-  const forCards = (widthOf) => cards.map((card) => ({ ...card, width: widthOf(card) }));
-  const forEvents = (widthOf) => {
-    const widestFirst = forCards(widthOf).sort((a, b) => b.width - a.width);
-    return [...new Map(widestFirst.map((ask) => [ask.piece, ask])).values()];
-  };
-  const forLanes = (some, widthOf) => some.map((lane) => ({ lane, width: widthOf(lane) }));
-  const nameWidth = ({ person }) => headWidth(person !== EVERYONE && person.name, view);
-  const busy = lanes.filter((lane) => lane.depth > 0);
-  return [
-    forLanes(busy, (lane) => Math.min(lane.depth, 2) * narrowest),
-    forEvents((card) => card.atOnce * card.words),
-    forCards((card) => card.atOnce * narrowest),
-    forEvents((card) => card.size * card.words),
-    forCards((card) => card.size * narrowest),
-    forCards((card) => card.size * card.words),
-    forCards((card) => card.size * card.note),
-    forLanes(busy, nameWidth),
-    forCards((card) => card.size * card.oneLine),
-    forLanes(lanes, nameWidth),
-  ];
-}
-
-/**
- * The `lanes` side by side. Each gets what it asks while there is room, and the busy ones most of
- * the rest. `isReadable` says whether a piece's words then fit its share of some lane.
- */
-function spreadLanes(day, view) {
-  const { lanes, width } = day;
-  if (lanes.length === 1)
-    return { lanes: [{ ...lanes[0], left: 0, width }], isReadable: () => true };
-
-  const cards = cardsWanted(day, view);
-  const granted = new Map(lanes.map((lane) => [lane, headWidth('', view)]));
-  let spare = width - sum([...granted.values()]);
-  for (const asks of widthsAsked(lanes, cards, view)) {
-    for (const ask of asks.sort((a, b) => a.width - b.width)) {
-      const more = ask.width - granted.get(ask.lane);
-      if (more <= 0 || more > spare) continue;
-      granted.set(ask.lane, ask.width);
-      spare -= more;
-    }
-  }
-  const claims = lanes.map(({ depth }) => 0.2 + Math.min(depth, 4));
-  const unit = Math.max(0, spare) / sum(claims);
-  const weights = lanes.map((lane, index) => granted.get(lane) + unit * claims[index]);
-  const readable = cards.filter(
-    ({ lane, size, words }) => size * words <= weights[lanes.indexOf(lane)],
-  );
-  return {
-    lanes: spread(weights, width).map((column, index) => ({ ...lanes[index], ...column })),
-    isReadable: (piece) => readable.some((card) => card.piece === piece),
-  };
-}
 
 /** An event's card in a `slot`, below the cards above it. Null if that would be too far down. */
 function placeCard(piece, slot, lane, day, view) {
@@ -135,11 +31,8 @@ function placeCard(piece, slot, lane, day, view) {
   const wordsTop = Math.max(free, Math.min(anchor, latest));
   const top = Math.max(free, Math.min(start, wordsTop));
   const bottom = Math.max(end - 1, wordsTop + card.height);
-  if (
-    wordsTop - anchor > mostDriftAmong(day.pieces) * minuteHeight ||
-    bottom > DAY_MINUTES * minuteHeight
-  )
-    return null;
+  const isAdrift = wordsTop - anchor > mostDriftAmong(day.pieces) * minuteHeight;
+  if (isAdrift || bottom > DAY_MINUTES * minuteHeight) return null;
 
   const barTop = Math.max(start, slot.highestBar);
   return {
@@ -152,35 +45,31 @@ function placeCard(piece, slot, lane, day, view) {
   };
 }
 
+/** The part of a placed card that nothing may cover. */
+function wordsAndBadgeOf(card, { cardSizes }) {
+  const words = wordsBoxOf(card);
+  if (card.kind !== 'event' || !card.hasConflict) return words;
+  const top = card.top - badgeRise(cardSizes);
+  return { ...words, top, height: bottomOf(words) - top };
+}
+
 /** The cards with a "+N" in the first gap between their words. With no gap, it counts those that it covers too. */
 function withCount(cards, counted, lane, view) {
   const room = { width: lane.width - MARGINS, person: lane.person };
   const { width, height } = countCard(counted, room, view);
   const last = namingRangeOf(counted[0]).end * view.minuteHeight - height;
   const wanted = Math.min(anchorOf(counted[0]) * view.minuteHeight, last);
-  const words = cards.map(wordsBoxOf);
-  const tops = [wanted, ...words.map(bottomOf).filter((top) => top > wanted && top <= last)];
+  const words = cards.map((card) => wordsAndBadgeOf(card, view));
+  const below = words.map((box) => bottomOf(box) + 1);
+  const tops = [wanted, ...below.filter((top) => top > wanted && top <= last)];
   const boxes = tops.map((top) => ({ left: lane.left + MARGIN.left, top, width, height }));
   const box = firstFree(boxes, words) ?? boxes[0];
-  const isCovered = (card) => covers(box, wordsBoxOf(card));
+  const isCovered = (card) => covers(box, wordsAndBadgeOf(card, view));
   const pieces = [...counted, ...cards.filter(isCovered).map((card) => card.piece)];
   return [
     ...cards.filter((card) => !isCovered(card)),
     { ...countCard(pieces, room, view), ...box },
   ];
-}
-
-/**
- * The number of slots in which a cluster stands side by side: one for each piece, which makes them
- * `column / clusterSize` wide. Only if an event could then be read nowhere do pieces that follow
- * one another share a slot. A crowd gets as many slots as have room for a word.
- */
-function slotCount(cluster, lane, { isReadable }, view) {
-  const fitting = (width) => Math.floor(lane.width / (width * view.textScale));
-  const most = fitting(NARROWEST_CARD);
-  if (cluster.length <= most && cluster.every(isReadable)) return cluster.length;
-  const atOnce = mostAtOnce(cluster);
-  return atOnce <= most ? atOnce : Math.max(Math.min(1, most), fitting(LEGIBLE_CARD));
 }
 
 /** A lane's cards, and a "+N" for the pieces that found no slot, along with those already `counted`. */
@@ -216,11 +105,7 @@ function placeLane(lane, day, view, counted = []) {
 function placeMeal(piece, cards, day, view) {
   const wanted = piece.start * view.minuteHeight;
   const meal = mealCard(piece, day.width - MARGINS, view);
-  const rise = badgeRise(view.cardSizes);
-  const withBadge = (box) => ({ ...box, top: box.top - rise, height: box.height + rise });
-  const words = cards.map((card) =>
-    (card.hasConflict ? withBadge : (box) => box)(wordsBoxOf(card)),
-  );
+  const words = cards.map((card) => wordsAndBadgeOf(card, view));
 
   const clearOf = (taken, lefts, drift) => {
     const boxes = [wanted, ...taken.flatMap((box) => [bottomOf(box), box.top - meal.height])]

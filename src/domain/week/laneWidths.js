@@ -1,0 +1,122 @@
+// How a wide day's width is shared out: among its lanes, and in a lane among events that overlap.
+import { textWidth } from '../../utils/fitText';
+import { EVERYONE } from '../family/members';
+import { spread, sum } from './boxes';
+import { widthsWanted } from './cards';
+
+/** Of a card's share of its column, the points left free before it and after it. */
+export const MARGIN = { left: 2, right: 1 };
+export const MARGINS = MARGIN.left + MARGIN.right;
+
+/** Widths at the usual text size: a card with two letters and an ellipsis, one with a word, and the most that one asks for. */
+const NARROWEST_CARD = 34;
+const LEGIBLE_CARD = 60;
+const WIDEST_ASK = 110;
+
+export const HEAD_AVATAR = 20;
+
+/** The width of a column's head, with its avatar alone or with the name beside it. */
+export const headWidth = (name, { textScale, cardSizes }) =>
+  (HEAD_AVATAR + 6) * textScale + (name ? textWidth(name, cardSizes.title.drawn) + 2 : 0);
+
+/** The most pieces of a cluster that run at one time. */
+function mostAtOnce(cluster) {
+  const ends = cluster.map(({ end }) => end).sort((a, b) => a - b);
+  let ended = 0;
+  return cluster.reduce((most, { start }, index) => {
+    while (ends[ended] <= start) ended++;
+    return Math.max(most, index + 1 - ended);
+  }, 0);
+}
+
+/** For each piece in each lane, the shares of the lane that its card would like. Hopeless crowds ask nothing. */
+function cardsWanted({ lanes, agenda, width }, view) {
+  const shareFor = (wanted) => Math.min(wanted, WIDEST_ASK * view.textScale) + MARGINS + 0.5;
+  return lanes.flatMap((lane) =>
+    lane.clusters
+      .filter((cluster) => cluster.length * NARROWEST_CARD * view.textScale <= width)
+      .flatMap((cluster) => {
+        const atOnce = mostAtOnce(cluster);
+        return cluster.map((piece) => {
+          const [words, note, oneLine] = widthsWanted(piece, lane.person, agenda, view).map(
+            shareFor,
+          );
+          return { lane, piece, size: cluster.length, atOnce, words, note, oneLine };
+        });
+      }),
+  );
+}
+
+/**
+ * The widths that the lanes ask for, as lists of `{ lane, width }`, the most pressing list first.
+ * Every event should be readable in one of its lanes before any is readable in all.
+ */
+function widthsAsked(lanes, cards, view) {
+  const narrowest = NARROWEST_CARD * view.textScale + 0.5;
+  const forCards = (widthOf) => cards.map((card) => ({ ...card, width: widthOf(card) }));
+  const forEvents = (widthOf) => {
+    const widestFirst = forCards(widthOf).sort((a, b) => b.width - a.width);
+    return [...new Map(widestFirst.map((ask) => [ask.piece, ask])).values()];
+  };
+  const forLanes = (some, widthOf) => some.map((lane) => ({ lane, width: widthOf(lane) }));
+  const nameWidth = ({ person }) => headWidth(person !== EVERYONE && person.name, view);
+  const busy = lanes.filter((lane) => lane.depth > 0);
+  return [
+    forLanes(busy, (lane) => Math.min(lane.depth, 2) * narrowest),
+    forCards((card) => Math.min(card.atOnce, 3) * narrowest),
+    forEvents((card) => card.atOnce * card.words),
+    forCards((card) => card.atOnce * narrowest),
+    forEvents((card) => card.size * card.words),
+    forCards((card) => card.size * narrowest),
+    forCards((card) => card.size * card.words),
+    forCards((card) => card.size * card.note),
+    forLanes(busy, nameWidth),
+    forCards((card) => card.size * card.oneLine),
+    forLanes(lanes, nameWidth),
+  ];
+}
+
+/**
+ * The `lanes` side by side. Each gets what it asks while there is room, and the busy ones most of
+ * the rest. `isReadable` says whether a piece's words then fit its share of some lane.
+ */
+export function spreadLanes(day, view) {
+  const { lanes, width } = day;
+  if (lanes.length === 1)
+    return { lanes: [{ ...lanes[0], left: 0, width }], isReadable: () => true };
+
+  const cards = cardsWanted(day, view);
+  const granted = new Map(lanes.map((lane) => [lane, headWidth('', view)]));
+  let spare = width - sum([...granted.values()]);
+  for (const asks of widthsAsked(lanes, cards, view)) {
+    for (const ask of asks.sort((a, b) => a.width - b.width)) {
+      const more = ask.width - granted.get(ask.lane);
+      if (more <= 0 || more > spare) continue;
+      granted.set(ask.lane, ask.width);
+      spare -= more;
+    }
+  }
+  const claims = lanes.map(({ depth }) => 0.2 + Math.min(depth, 4));
+  const unit = Math.max(0, spare) / sum(claims);
+  const weights = lanes.map((lane, index) => granted.get(lane) + unit * claims[index]);
+  const readable = cards.filter(
+    ({ lane, size, words }) => size * words <= weights[lanes.indexOf(lane)],
+  );
+  return {
+    lanes: spread(weights, width).map((column, index) => ({ ...lanes[index], ...column })),
+    isReadable: (piece) => readable.some((card) => card.piece === piece),
+  };
+}
+
+/**
+ * The number of slots in which a cluster stands side by side: one for each piece, which makes them
+ * `column / clusterSize` wide. Only if an event could then be read nowhere do pieces that follow
+ * one another share a slot. A crowd gets as many slots as have room for a word.
+ */
+export function slotCount(cluster, lane, { isReadable }, view) {
+  const fitting = (width) => Math.floor(lane.width / (width * view.textScale));
+  const most = fitting(NARROWEST_CARD);
+  if (cluster.length <= most && cluster.every(isReadable)) return cluster.length;
+  const atOnce = mostAtOnce(cluster);
+  return atOnce <= most ? atOnce : Math.max(Math.min(1, most), fitting(LEGIBLE_CARD));
+}
