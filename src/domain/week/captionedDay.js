@@ -1,10 +1,9 @@
 // A narrow day: its lanes as thin rails. A captioned one has a card for each event beside them.
 import { BADGE_SIZE } from '../../config/week';
 import { conflictsFor } from '../calendar/conflicts';
-import { firstFree, spread, sum } from './boxes';
+import { firstFree, spread, stack, sum } from './boxes';
 import { badgeRise, countCard, eventCard, mealCard } from './cards';
 import { anchorOf, mostDriftAmong, namingRangeOf } from './dayLayout';
-import { stack } from './stack';
 
 const RAIL_WIDTH = 4;
 const WIDEST_TRACK = 21;

@@ -1,4 +1,4 @@
-import { stack } from './stack';
+import { stack } from './boxes';
 
 const item = (wanted, bounds) => ({ wanted, height: 30, least: 0, most: 1000, ...bounds });
 
