@@ -4,7 +4,7 @@ import { tagsForMarkers, withNewIds } from '../records/newIds';
 import { SAMPLE_FAMILY } from './family';
 
 /** Every sample has the same ids, and version 1.1.0 left them to the families that it kept. */
-const SAMPLE_PREFIX = 'sample-';
+const SAMPLE_ID = /^(sample|shared)-/;
 
 export const isSample = (records) => familyOf(records)?.id === SAMPLE_FAMILY.id;
 
@@ -31,11 +31,10 @@ export const sharedIdsOf = (records) =>
   SHARED_TYPES.flatMap((type) => records[type].map(({ id }) => id));
 
 export const sampleIdsOf = (records) =>
-  sharedIdsOf({ ...records, family: [] }).filter((id) => id.startsWith(SAMPLE_PREFIX));
+  sharedIdsOf({ ...records, family: [] }).filter((id) => SAMPLE_ID.test(id));
 
 /** Made from the family's id, so that each of its devices arrives at the same one. */
-export const ownIdOf = (sampleId, familyId) =>
-  `${familyId}-${sampleId.slice(SAMPLE_PREFIX.length)}`;
+export const ownIdOf = (sampleId, familyId) => `${familyId}-${sampleId.replace(/^sample-/, '')}`;
 
 /** The records with these sample ids made the family's own. `entries` are the device calendars'. */
 export function withOwnIds(held, sampleIds, entries = []) {

@@ -3,7 +3,7 @@ import { readBackup, writeBackup } from '../backup/backupFile';
 import { familyOf } from '../records/everything';
 import { readInvitation } from '../sharing/invitation';
 import { mergeData } from '../sharing/merge';
-import { asOwnFamily, isSample, sampleIdsOf, withoutSample } from './leaving';
+import { asOwnFamily, isSample, withoutSample } from './leaving';
 import { sampleRecords } from './records';
 
 const SAMPLES = [
@@ -16,11 +16,15 @@ test.each(SAMPLES)(
   'the sample of %s is kept under new ids, which all its parts follow',
   (name, sample) => {
     const kept = asOwnFamily(sample, 'ours');
-    expect(sampleIdsOf(sample).length).toBeGreaterThan(30);
+    const { members, routineTasks, recipes, favorites } = kept;
+    const ids = [members, routineTasks, recipes, favorites].flat().map(({ id }) => id);
+    expect(ids.length).toBeGreaterThan(30);
+    expect(ids.filter((id) => !id.startsWith('ours-'))).toEqual([]);
     const named = JSON.stringify(kept).match(/sample-(?!calendar|list)[\w-]+/g);
     expect(named).toBeNull();
     const asBefore = JSON.stringify(kept)
       .replaceAll('"ours"', '"sample-family"')
+      .replaceAll('ours-shared-', 'shared-')
       .replaceAll('ours-', 'sample-');
     expect(JSON.parse(asBefore)).toEqual(sample);
   },
