@@ -10,22 +10,10 @@ async function read(type) {
   return records;
 }
 
-const TRAITS = {
-  isBuiltIn: true,
-  managesCollections: true,
-  allDayEncoding: 'utc',
-  movesEvents: true,
-  movesSeries: true,
-  editsOneOccurrence: true,
-  rewritesRules: true,
-  repeatsAllDay: true,
-  seriesPerWeekday: false,
-};
-
 const api = createBuiltInStore({ read, write: writeRecords });
 
 /** The built-in store, saved on this device. */
 export const SAVED_STORE = {
-  ...plainStore(api, TRAITS, toBuiltInFields),
+  ...plainStore(api, {}, toBuiltInFields),
   deleteReminders: api.deleteReminders,
 };

@@ -37,6 +37,7 @@ const recurrenceRule = having({
   endDate: ifGiven(instant),
   // From 1 (Sunday) to 7.
   daysOfTheWeek: ifGiven(listOf(having({ dayOfTheWeek: whole(1, 7) }))),
+  firstDayOfTheWeek: ifGiven(whole(1, 7)),
 });
 const changedOccurrence = having({
   startDate: optional(instant),
@@ -230,6 +231,7 @@ export const BUILT_IN_TYPES = {
     // A series; see domain/calendar/series.js.
     recurrenceRule: [ifGiven(recurrenceRule)],
     timeZone: [ifGiven(isZone)],
+    wallTimes: [optional(listOf(instant))],
     exceptions: [optional(exceptions)],
     nextId: [optional(text)],
   }),
