@@ -25,6 +25,17 @@ const dinner = (day, text, fields) => ({
   ...fields,
 });
 
+/** Meals of the year 2020 that fill their storage key to its last byte. */
+function fullMealPlan() {
+  const meals = Array.from({ length: 20 }, (_, index) => {
+    const date = `2020-01-${10 + index}`;
+    const fields = { id: `${date}:dinner`, date, recipeId: null, calendarEventId: null };
+    return dinner(10, 'x'.repeat(74_000), fields);
+  });
+  meals[0].text += 'x'.repeat(1_500_000 - JSON.stringify({ v: 1, records: meals }).length);
+  return meals;
+}
+
 const RIVERS = {
   family: [{ id: familyId, name: 'The Rivers', shareStatus: 'shared', updatedAt }],
   members: [
@@ -45,4 +56,4 @@ const invitationText = (records, fields) =>
     ...fields,
   });
 
-module.exports = { RIVERS, dinner, invitationText, recipe, recipes };
+module.exports = { RIVERS, dinner, fullMealPlan, invitationText, recipe, recipes };

@@ -32,7 +32,9 @@ function loadModules(flavour) {
       ...require('../src/redux/slices/meals/mealSelectors'),
       ...require('../src/redux/slices/meals/mealsSlice'),
       ...require('../src/redux/slices/meals/recipes'),
+      ...require('../src/redux/slices/routines/routineTasks'),
       ...require('../src/redux/slices/sample/sampleFamily'),
+      ...require('../src/redux/slices/settings/settings'),
       ...require('../src/redux/slices/sharing/invitations'),
       ...require('../src/redux/slices/sharing/sharingSlice'),
       ...require('../src/redux/records/storageSlice'),
@@ -127,16 +129,16 @@ export async function goOnline(phones, { alter, rounds = 3 } = {}) {
   }
 }
 
+export const startClock = (now = '2027-06-15T09:00') =>
+  jest.useFakeTimers({ now: new Date(now), doNotFake: ['nextTick', 'queueMicrotask'] });
+
 /** Ids decide which phone carries what, so fixed ones make every run alike. */
 const fixDeviceId = ({ files }, index) =>
   files.texts.set(`${files.api.Paths.cache}/device-id`, `phone-000${index}`);
 
 /** The first phone has the test family and invites the others. All then sync, and are in step. */
 export async function formFamily(phones, stored) {
-  jest.useFakeTimers({
-    now: new Date('2027-06-15T09:00'),
-    doNotFake: ['nextTick', 'queueMicrotask'],
-  });
+  startClock();
   const [host, ...guests] = phones;
   await host.install({ ...FAMILY, ...stored });
   fixDeviceId(host, 0);

@@ -104,6 +104,7 @@ test('sharing: a replace can be undone, also after a restart', async () => {
   await openFamily({ stored: { recipes: [recipe(7)] } });
   await pick(invitationText());
   await press('Replace', 'radio');
+  shows(/does not have Ben, Cleo and Dev. Their events stay, but are no longer theirs/);
   await press('Accept');
   expect(names()).toEqual(['ANA', 'Kit']);
   await restartApp();
@@ -120,9 +121,13 @@ test('sharing: a replace can be undone, also after a restart', async () => {
 test('sharing: a file that the app is opened with is shown, at start-up and later', async () => {
   Linking.getInitialURL.mockResolvedValue(files.offer(invitationText()));
   await openApp();
-  Linking.getInitialURL.mockResolvedValue(null);
   await pass();
   shows('The Rivers');
+
+  // Android recreates the activity, for a new font size say, and tells of the same file again.
+  await restartApp();
+  Linking.getInitialURL.mockResolvedValue(null);
+  expect(screen.queryByText('The Rivers')).toBeNull();
 
   const url = files.offer('%PDF-1.7', 'file:///inbox/letter.pdf');
   await act(async () =>
@@ -242,13 +247,22 @@ test('sharing: deleting the copy leaves nothing of the replaced family', async (
   expect([...disk.values.values()].join()).not.toMatch(/Testers|Cleo/);
 });
 
-test('sharing: without room for the copy, a replace is refused', async () => {
+test('sharing: without room for the snapshot, a replace offers to save a copy and go on', async () => {
   await openFamily({ stored: { recipes: [recipe(7, { steps: 'x'.repeat(2000) })] } });
   const before = new Map(disk.values);
   disk.capacity = disk.used() + 100;
   await accept(invitationText(), 'Replace');
-  shows('The disk is full. Nothing was changed.');
+  shows('Storage has no room to keep an Undo for this. Nothing was changed.');
+  expect(screen.queryByText(/You can undo/)).toBeNull();
+  await press('Save a copy and go on');
+  await press('Cancel');
   expect(disk.values).toEqual(before);
+
+  await press('Save a copy and go on');
+  await press('Yes, go on');
+  expect(files.shared.at(-1)).toMatch('The Testers');
+  expect(names()).toEqual(['ANA', 'Kit']);
+  expect(screen.queryByText('Undo the replace')).toBeNull();
 });
 
 test('sharing: a replace made by version 1.0.0 can be undone', async () => {

@@ -4,7 +4,7 @@ import { device, isIos } from '../../test/device';
 import { disk } from '../../test/disk';
 import { files } from '../../test/files';
 import { FAMILY, storedEvent } from '../../test/household';
-import { dinner } from '../../test/invitations';
+import { dinner, recipe } from '../../test/invitations';
 import { KITCHEN, reminder } from '../../test/kitchen';
 import { readDeviceId } from '../api/thisDevice';
 import { MINUTE } from '../utils/days';
@@ -69,6 +69,28 @@ test('on the same phone a restore keeps the confirmed links, and can be undone',
   await press('Undo the restore');
   await press('Go back');
   expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+test('the sheet names what was deleted since and comes back', async () => {
+  const family = [{ ...FAMILY.family[0], shareStatus: 'shared' }];
+  const copy = await saveBackup({ family, recipes: [recipe(1, { name: 'Flan' })] });
+  disk.fill({ recipes: [{ id: 'recipe-1', deleted: true, updatedAt: '2027-06-14' }] });
+  await restartApp();
+  await press('Settings', 'tab');
+  files.offer(copy);
+  await press('Restore a copy');
+  shows('Deleted since, and coming back on every device');
+  shows('• The recipe Flan');
+});
+
+test('a second restore takes the room of the first one’s snapshot', async () => {
+  const copy = await saveBackup({ recipes: [recipe(1, { steps: 'x'.repeat(9000) })] });
+  await restore(copy);
+  disk.capacity = disk.used() + 2000;
+  await restore(copy);
+  await press('Delete and continue');
+  expect(screen.queryByText(/no room/)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Undo the restore' })).toBeOnTheScreen();
 });
 
 test('a damaged or oversized copy changes nothing', async () => {

@@ -1,5 +1,5 @@
 import { calendar } from '../../../../test/household';
-import { recipes, invitationText } from '../../../../test/invitations';
+import { fullMealPlan, invitationText, recipe, recipes } from '../../../../test/invitations';
 import { asHtml, createPhone, deliver, formFamily, goOnline, wait } from '../../../../test/phones';
 import { SAMPLE_FAMILY } from '../../../domain/sample/family';
 import { readInvitation } from '../../../domain/sharing/invitation';
@@ -84,6 +84,66 @@ test('sharing: a deleted record returns only if someone edited it later', async 
     ]);
   }
 });
+
+test('sharing: undoing a deletion keeps another phone’s unheard edit', async () => {
+  await formFamily([ana, ben], { routineTasks: [{ id: 'wash', title: 'Wash', ownerId: 'cleo' }] });
+  await ben.run(ben.records.routineTasks.saved({ id: 'wash', title: 'Shower' }));
+  const task = ana.select((state) => ana.records.routineTasks.selectOne(state, 'wash'));
+  await wait([ana], 1);
+  await ana.run(ana.records.routineTasks.removed('wash'));
+  await ana.run(ana.records.routineTasks.saved(task));
+  await goOnline([ana, ben]);
+  expect(ben.saved()).toEqual(ana.saved());
+  expect(ana.find('routineTasks', 'wash').title).toBe('Shower');
+});
+
+test('sharing: a task that was given to a deleted child goes too', async () => {
+  await formFamily([ana, ben]);
+  await ana.run(ana.deleteMember('dev'));
+  await ben.run(ben.records.routineTasks.saved({ id: 'new', title: 'Wash', ownerId: 'dev' }));
+  await goOnline([ana, ben]);
+  expect(ben.saved()).toEqual(ana.saved());
+  expect(ana.saved().routineTasks).toMatchObject([{ deleted: true }]);
+});
+
+test('sharing: a full meal plan holds up no other edit, and asks for room', async () => {
+  await formFamily([ana, wall]);
+  wall.disk.fill({ mealPlan: fullMealPlan() });
+  await wall.restart();
+  await ana.run(ana.planMeal({ date: '2027-06-16', slot: 'dinner', text: 'Soup' }));
+  await ana.rename('ben', 'Benny');
+  await goOnline([ana, wall], { rounds: 2 });
+  expect(wall.find('members', 'ben').name).toBe('Benny');
+  expect(wall.select(wall.selectIsFull)).toBe(true);
+
+  await wall.run(wall.clearBefore('2021-01-01', await wall.select(wall.readEverything)));
+  expect(wall.disk.records('mealPlan')).toMatchObject([{ text: 'Soup' }]);
+});
+
+test.each([
+  [14, 'short', 'at once', 0],
+  [30, 'short', 'at once', 0],
+  [30, 'long', 'an opening later', 1],
+])(
+  'sharing: a phone that is opened for a moment every %i days gets %s recipes %s',
+  async (days, length, when, openingsLate) => {
+    const steps = 'Stir. '.repeat(length === 'long' ? 400 : 100);
+    await formFamily([wall, ben]);
+    const added = [0];
+    for (let day = 1; day <= 2 * days; day++) {
+      await wait([], DAY_MINUTES);
+      if (day % 3 === 0) await wall.run(wall.saveRecipe(recipe(day, { steps })));
+      await wait([wall]);
+      if (day % days > 0) continue;
+      deliver(wall, ben);
+      await wait([ben]);
+      deliver(ben, wall);
+      added.unshift(wall.saved().recipes.length);
+      expect(ben.saved().recipes.length).toBeGreaterThanOrEqual(added[openingsLate]);
+    }
+    expect(ben.saved().recipes.length).toBeGreaterThanOrEqual(9);
+  },
+);
 
 test('sharing: linking a calendar never undoes another device’s rename', async () => {
   await formFamily(phones);

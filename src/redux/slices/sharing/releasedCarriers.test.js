@@ -1,5 +1,5 @@
 // A family updates one device at a time, so these phones start from what version 1.1.0 left.
-import { createPhone, goOnline, wait } from '../../../../test/phones';
+import { createPhone, goOnline, startClock, wait } from '../../../../test/phones';
 import { recordsIn, released } from '../../../../test/released';
 
 const [android, iphone] = [createPhone('android', '3'), createPhone('ios', 'A1-F3')];
@@ -18,12 +18,7 @@ async function update(phone, { storage, deviceId, events }, others) {
   await phone.restart();
 }
 
-beforeEach(() => {
-  jest.useFakeTimers({
-    now: new Date('2027-06-15T10:00'),
-    doNotFake: ['nextTick', 'queueMicrotask'],
-  });
-});
+beforeEach(() => void startClock('2027-06-15T10:00'));
 
 test('sharing: an updated phone takes in the carriers of version 1.1.0, and finds no difference left', async () => {
   await update(android, oldAndroid, oldIphone);
