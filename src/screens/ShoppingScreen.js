@@ -28,7 +28,7 @@ const ShoppingScreen = () => {
   return (
     <View style={styles.columns}>
       <ScrollArea style={styles.controls}>{controls}</ScrollArea>
-      <ItemList listId={list.id} style={styles.items} />
+      <ItemList listId={list.id} />
     </View>
   );
 };
@@ -36,7 +36,6 @@ const ShoppingScreen = () => {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   controls: { width: '42%', flexGrow: 0, flexShrink: 0 },
-  items: { flex: 1 },
 });
 
 export default ShoppingScreen;

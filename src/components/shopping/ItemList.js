@@ -12,6 +12,7 @@ import Label from '../common/Label';
 import ListArea from '../common/ListArea';
 import Row from '../common/Row';
 import ItemRow from './ItemRow';
+import { SwipeArea } from './Swipe';
 
 const DeleteChecked = () => {
   const ask = useAsk();
@@ -45,24 +46,25 @@ const drawLine = ({ item: line }) =>
   );
 
 /** A list's items by category, under a `header` that scrolls with them. */
-const ItemList = ({ listId, header, style }) => {
+const ItemList = ({ listId, header }) => {
   const lines = useSelector((state) => selectLines(state, listId));
   const isEmpty = lines.length === 0 || lines[0].heading === CHECKED_OFF;
   return (
-    <ListArea
-      data={lines}
-      keyExtractor={keyOf}
-      renderItem={drawLine}
-      style={style}
-      header={
-        <>
-          {header}
-          {isEmpty && (
-            <EmptyState icon="cart-outline" title="List is empty" message="Add what you need." />
-          )}
-        </>
-      }
-    />
+    <SwipeArea>
+      <ListArea
+        data={lines}
+        keyExtractor={keyOf}
+        renderItem={drawLine}
+        header={
+          <>
+            {header}
+            {isEmpty && (
+              <EmptyState icon="cart-outline" title="List is empty" message="Add what you need." />
+            )}
+          </>
+        }
+      />
+    </SwipeArea>
   );
 };
 

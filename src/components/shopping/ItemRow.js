@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { SPACE, TOUCH_SIZE } from '../../config/theme';
@@ -10,12 +10,11 @@ import { changeItem, selectIsStarred } from '../../redux/slices/shopping/shoppin
 import { selectItem, selectShownList } from '../../redux/slices/shopping/shoppingSlice';
 import Button from '../common/Button';
 import CheckRow from '../common/CheckRow';
-import Row from '../common/Row';
 import Star from '../common/Star';
-import SwipeToDelete from './SwipeToDelete';
+import { SwipeRow } from './Swipe';
 import { useDeleteItem } from './useDeleteItem';
 
-const ItemCheck = ({ id, unlessSwiped }) => {
+const ItemCheck = ({ id }) => {
   const attempt = useAttempt();
   const item = useSelector((state) => selectItem(state, id));
   if (!item) return null;
@@ -25,13 +24,13 @@ const ItemCheck = ({ id, unlessSwiped }) => {
       detail={item.note}
       checked={item.completed}
       disabled={item.isUnsaved}
-      onChange={unlessSwiped(() => attempt(changeItem(item, { completed: !item.completed })))}
+      onChange={(completed) => attempt(changeItem(item, { completed }))}
       style={styles.check}
     />
   );
 };
 
-function selectLooks(state, id) {
+function selectRow(state, id) {
   const item = selectItem(state, id);
   return (
     item && {
@@ -48,43 +47,33 @@ const ItemRow = ({ id }) => {
   const { navigate } = useNavigation();
   const attempt = useAttempt();
   const deleteItem = useDeleteItem();
-  const looks = useSelector((state) => selectLooks(state, id), shallowEqual);
-  // A browser ends a drag of the mouse with a click.
-  const isSwiped = useRef(false);
-
+  const row = useSelector((state) => selectRow(state, id), shallowEqual);
   const currentItem = () => selectItem(store.getState(), id);
-  const unlessSwiped = (act) => () => isSwiped.current || act();
+  // The item may have gone from its list during the swipe.
+  const remove = () => currentItem() && deleteItem(currentItem());
 
-  if (!looks) return null;
+  if (!row) return null;
   return (
-    <SwipeToDelete
-      enabled={!looks.isLocked}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableClose={() => (isSwiped.current = false)}
-      onDelete={() => deleteItem(currentItem())}
-    >
-      <Row style={styles.row}>
-        <ItemCheck id={id} unlessSwiped={unlessSwiped} />
-        <Star
-          name={looks.title}
-          isStarred={looks.isStarred}
-          onPress={unlessSwiped(() => attempt(toggleFavorite(toFavorite(currentItem()))))}
-        />
-        <Button
-          iconOnly
-          kind="plain"
-          icon="ellipsis-horizontal"
-          label={`Edit ${looks.title}`}
-          disabled={looks.isLocked}
-          onPress={unlessSwiped(() => navigate('ItemEditor', { item: currentItem() }))}
-        />
-      </Row>
-    </SwipeToDelete>
+    <SwipeRow isLocked={row.isLocked} onDelete={remove}>
+      <ItemCheck id={id} />
+      <Star
+        name={row.title}
+        isStarred={row.isStarred}
+        onPress={() => attempt(toggleFavorite(toFavorite(currentItem())))}
+      />
+      <Button
+        iconOnly
+        kind="plain"
+        icon="ellipsis-horizontal"
+        label={`Edit ${row.title}`}
+        disabled={row.isLocked}
+        onPress={() => navigate('ItemEditor', { item: currentItem() })}
+      />
+    </SwipeRow>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { gap: 0, paddingRight: SPACE.xs },
   check: {
     flex: 1,
     minHeight: TOUCH_SIZE + SPACE.s,
