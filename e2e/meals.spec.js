@@ -74,3 +74,14 @@ test('on a phone, Meals opens with today in view', async ({ page }) => {
   await button(page, 'Meals: No meals planned').tap();
   await expect(tonight).toBeInViewport({ ratio: 1 });
 });
+
+test('on a phone, Meals keeps its place while another tab shows', async ({ page }) => {
+  await page.setViewportSize(PHONE);
+  await openApp(page, '/meals', { now: '2027-06-14T09:00:00+01:00' });
+  const sunday = button(page, 'Dinner, Sunday 20 June: not planned');
+  await expect(sunday).not.toBeInViewport({ ratio: 1 });
+  await sunday.scrollIntoViewIfNeeded();
+  await openTab(page, 'Shopping');
+  await openTab(page, 'Meals');
+  await expect(sunday).toBeInViewport({ ratio: 1 });
+});

@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -12,10 +12,10 @@ import MealCalendarNotice from '../components/meals/MealCalendarNotice';
 import WeekArrows from '../components/week/WeekArrows';
 import { MEAL_SLOTS } from '../config/meals';
 import { RADIUS, SPACE } from '../config/theme';
-import { useIsTabShown } from '../hooks/useIsTabShown';
 import { themedStyles, useIsTablet } from '../hooks/useTheme';
 import { selectToday } from '../redux/slices/clock/clockSlice';
 import { selectMealsOfDay } from '../redux/slices/meals/mealSelectors';
+import { selectTodayRequests, todaysMealsRequested } from '../redux/slices/meals/mealsSlice';
 import { returnedToToday, selectShownWeek, selectThisWeek } from '../redux/slices/week/weekSlice';
 import { daysFrom } from '../utils/days';
 import { formatDay, formatWeek } from '../utils/format';
@@ -88,26 +88,28 @@ const MealDay = ({ date, isToday, onLayout }) => {
 };
 
 /**
- * Scrolls a page of `days` so that it shows today, when its tab opens and on a new day.
- * Turning the week or planning a meal leaves the page where it is.
+ * Scrolls a page of `days` so that it shows today: when it first opens, on a new day, and when
+ * today's meals are asked for. Otherwise the page stays where it is, also while its tab sleeps.
  */
 function useTodayInView(days, today) {
   const ref = useRef(null);
-  const isShown = useIsTabShown(useRoute());
+  const occasion = `${today} ${useSelector(selectTodayRequests)}`;
+  const revealedFor = useRef(null);
   const [pageHeight, setPageHeight] = useState(0);
   const [layouts, setLayouts] = useState({});
   const isLaidOut = pageHeight > 0 && Object.keys(layouts).length === days.length;
 
-  const reveal = useEffectEvent((date) => {
-    const day = layouts[days.indexOf(date)];
-    if (!day) return;
+  const reveal = useEffectEvent(() => {
+    const day = layouts[days.indexOf(today)];
+    if (!day || revealedFor.current === occasion) return;
+    revealedFor.current = occasion;
     const showsFromTop = day.y + day.height <= pageHeight;
     ref.current.scrollTo({ y: showsFromTop ? 0 : day.y - SPACE.l, animated: false });
   });
 
   useEffect(() => {
-    if (isShown && isLaidOut) reveal(today);
-  }, [isShown, isLaidOut, today]);
+    if (isLaidOut) reveal();
+  }, [isLaidOut, occasion]);
 
   return {
     pageProps: { ref, onLayout: ({ nativeEvent }) => setPageHeight(nativeEvent.layout.height) },
@@ -124,6 +126,11 @@ const MealsScreen = () => {
   const isThisWeek = useSelector(selectThisWeek) === week;
   const days = daysFrom(week, 7);
   const { pageProps, noteDayLayout } = useTodayInView(days, today);
+
+  function backToToday() {
+    dispatch(returnedToToday());
+    dispatch(todaysMealsRequested());
+  }
 
   const actions = (
     <>
@@ -148,9 +155,7 @@ const MealsScreen = () => {
           onLayout={({ nativeEvent }) => noteDayLayout(index, nativeEvent.layout)}
         />
       ))}
-      {!isThisWeek && (
-        <Button kind="plain" label="Back to today" onPress={() => dispatch(returnedToToday())} />
-      )}
+      {!isThisWeek && <Button kind="plain" label="Back to today" onPress={backToToday} />}
     </Page>
   );
 };

@@ -59,6 +59,18 @@ describe('with a recipe planned for tonight', () => {
     expect(screen.getByText('Simmer.')).toBeOnTheScreen();
   });
 
+  test('the slot’s field follows a rename of its recipe', async () => {
+    await press(TONIGHT);
+    await press('Show recipe');
+    await press('Edit');
+    type('Name', 'Leek soup');
+    await press('Save');
+    await press('Close');
+    expect(screen.getByLabelText('Meal')).toHaveDisplayValue('Leek soup');
+    await press('Save');
+    expect(disk.records('mealPlan')).toMatchObject([{ text: 'Leek soup', recipeId: 'Soup' }]);
+  });
+
   test('Undo brings a cleared meal back, with its recipe and its event', async () => {
     await press(TONIGHT);
     await press('Clear meal');
@@ -78,6 +90,32 @@ describe('with a recipe planned for tonight', () => {
     expect(screen.queryByText('Undo')).toBeNull();
     expect(disk.records('mealPlan')).toMatchObject([{ text: 'Pie' }]);
   });
+});
+
+test('a recipe’s name typed into a slot leads to the recipe, and can be typed on', async () => {
+  await openMeals();
+  await press(/^Lunch, Friday/);
+  type('Meal', 'pancakes ');
+  expect(screen.getByLabelText('Meal').props.value).toBe('pancakes ');
+  type('Meal', 'pancakes and jam');
+  expect(screen.getByRole('button', { name: 'Show recipe' })).toBeDisabled();
+  type('Meal', 'pancakes');
+  await press('Save');
+  expect(disk.records('mealPlan')).toMatchObject([{ text: 'Pancakes', recipeId: 'Pancakes' }]);
+});
+
+test('a second recipe of the same name is saved only after a warning', async () => {
+  await openMeals();
+  await press('Recipes');
+  await press('New recipe');
+  type('Name', ' pancakes');
+  await press('Save');
+  expect(screen.getByText('You already have a recipe called “Pancakes”')).toBeOnTheScreen();
+  await press('Keep editing');
+  expect(disk.records('recipes')).toHaveLength(1);
+  await press('Save');
+  await press('Save anyway');
+  expect(disk.records('recipes')).toHaveLength(2);
 });
 
 test('the meal week across a clock change has each day once', async () => {

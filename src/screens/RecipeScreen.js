@@ -7,6 +7,7 @@ import Sheet from '../components/common/Sheet';
 import AddIngredientsButton from '../components/meals/AddIngredientsButton';
 import { describeRecipe } from '../domain/meals/recipes';
 import { useAsk } from '../hooks/useFeedback';
+import { useStayWhileIdle } from '../hooks/useIdle';
 import { deleteRecipe, selectRecipe } from '../redux/slices/meals/recipes';
 
 const RecipeScreen = ({ route, navigation }) => {
@@ -14,6 +15,8 @@ const RecipeScreen = ({ route, navigation }) => {
   const dispatch = useDispatch();
   const ask = useAsk();
   const recipe = useSelector((state) => selectRecipe(state, recipeId));
+  // Someone may be cooking from it.
+  useStayWhileIdle(true);
 
   if (!recipe) {
     return (

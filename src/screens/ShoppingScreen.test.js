@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { openKitchen, pass, press, restartApp, setAppState, type } from '../../test/app';
 import { device, isIos } from '../../test/device';
 import { disk } from '../../test/disk';
+import { CALENDARS, FAMILY } from '../../test/household';
 import { KITCHEN, list, recipe, reminder } from '../../test/kitchen';
 import { TOAST_MS } from '../config/messages';
 
@@ -100,6 +103,104 @@ describe('a deleted item', () => {
   });
 });
 
+describe('a swipe', () => {
+  async function swipe(name, distance, state = State.END) {
+    fireEvent(box(name), 'startShouldSetResponderCapture');
+    const at = { translationX: -distance, velocityX: 0 };
+    const events = [{ ...at, state: State.ACTIVE }, at, { ...at, state }];
+    await act(async () => fireGestureHandler(getByGestureTestId('swipe'), events));
+    await pass();
+  }
+
+  const ITEMS = ['Eggs', 'Jam', 'Milk'].map((title) => reminder(title));
+  beforeEach(() => openKitchen('Shopping', { reminders: ITEMS }));
+
+  test('deletes nothing if it is short or the system cancels it', async () => {
+    await swipe('Milk', 60);
+    await swipe('Milk', 200, State.CANCELLED);
+    expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+  });
+
+  test('shares its Undo with those just before it', async () => {
+    await swipe('Milk', 200);
+    await pass(TOAST_MS - 2000);
+    await swipe('Eggs', 200);
+    await pass(TOAST_MS - 2000);
+    expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+    expect(screen.getByText('Deleted “Milk” and “Eggs”')).toBeOnTheScreen();
+    await press('Undo');
+    await pass(TOAST_MS);
+    expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+    expect(held()).toEqual(ITEMS);
+  });
+
+  test('has an Undo of its own once the earlier one has lapsed', async () => {
+    await swipe('Milk', 200);
+    await pass(TOAST_MS + 1000);
+    await swipe('Eggs', 200);
+    expect(screen.getByText('Deleted “Eggs”')).toBeOnTheScreen();
+    await press('Undo');
+    expect(box('Eggs')).toBeOnTheScreen();
+    expect(held()).toEqual(ITEMS.slice(0, 2));
+  });
+});
+
+test('a row mounts few components, and a check-off redraws only its checkbox', async () => {
+  const reminders = Array.from({ length: 12 }, (_, index) => reminder(`Item ${index}`));
+  await openKitchen('Shopping', { reminders });
+  const components = () => screen.UNSAFE_root.findAll(() => true);
+  const propsBefore = new Map(components().map((one) => [one, one.props]));
+  await press('Item 3', 'checkbox');
+  const redrawn = components().filter((one) => propsBefore.get(one) !== one.props);
+  expect(box('Item 3')).toBeChecked();
+  expect(redrawn.length).toBeLessThanOrEqual(16);
+
+  await add('Item 12');
+  expect(box('Item 12')).toBeOnTheScreen();
+  expect(components().length - propsBefore.size).toBeLessThanOrEqual(50);
+});
+
+test('half-typed text outlasts a visit to another tab, and the list is up to date', async () => {
+  await openKitchen('Shopping');
+  type('Add an item', 'Oat m');
+  await press('Meals', 'tab');
+  await press('Recipes');
+  await press(/^Pancakes/);
+  await press('Add ingredients to shopping');
+  await press('Close');
+  await press('Close');
+  await press('Shopping', 'tab');
+  expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('Oat m');
+  expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+});
+
+test('the chosen list outlasts a restart, and Paste note names it', async () => {
+  await openKitchen('Shopping', {
+    calendars: [...KITCHEN.calendars, list('market', 'Market')],
+    settings: [{ ...KITCHEN.settings[0], linkedListIds: ['groceries', 'market'] }],
+  });
+  await press('Market', 'radio');
+  await restartApp();
+  await press('Shopping', 'tab');
+  await press('Paste note');
+  expect(screen.getByText(/The ticked rows go to “Market”/)).toBeOnTheScreen();
+  type('Note', 'can you get leeks');
+  await pass();
+  await press('Add 1 item');
+  expect(held()).toMatchObject([{ title: 'leeks', calendarId: 'market' }]);
+});
+
+test('a favourite follows its item to another category', async () => {
+  await openKitchen('Shopping', { reminders: [reminder('Milk', { notes: '[dairy]' })] });
+  await press('Star Milk');
+  await press('Edit Milk');
+  await press('Drinks', 'radio');
+  await press('Save');
+  await press('Milk', 'checkbox');
+  await press('Add Milk');
+  expect(held()).toMatchObject([{ completed: true }, { title: 'Milk', notes: '[drinks]' }]);
+});
+
 test('Delete all removes the checked items alone, from the built-in store in one write', async () => {
   const checked = ['Jam', 'Oats', 'Rice'].map((title) => reminder(title, { completed: true }));
   await openKitchen('Shopping', { reminders: [reminder('Milk'), ...checked] });
@@ -192,6 +293,17 @@ describe('a recipe’s ingredients', () => {
     const ingredients = ['100 g', '50 g'].map((qty) => ({ name: 'Sugar', qty }));
     await addIngredients({ recipes: [recipe('Pancakes', [], { ingredients })] });
     expect(held()).toMatchObject([{ title: 'Sugar', notes: '[pantry] 100 g + 50 g' }]);
+  });
+
+  test('are added to a list that is made for them, and not if none is', async () => {
+    await addIngredients({ calendars: CALENDARS, settings: FAMILY.settings });
+    await press('Close');
+    expect(screen.getByText(/^Nothing was added/)).toBeOnTheScreen();
+    await press('Add ingredients to shopping');
+    await press('Create');
+    await press('Close');
+    expect(screen.getByText('Added 3 items to Groceries.')).toBeOnTheScreen();
+    expect(held()).toHaveLength(3);
   });
 
   onIos('are counted truly if the store refuses one', async () => {

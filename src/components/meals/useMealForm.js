@@ -1,13 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { mealTextProblem } from '../../domain/meals/plan';
-import { searchRecipes } from '../../domain/meals/recipes';
+import { findRecipeNamed, searchRecipes } from '../../domain/meals/recipes';
 import { useToast } from '../../hooks/useFeedback';
 import { useForm } from '../../hooks/useForm';
 import { updateMealCalendar } from '../../redux/slices/meals/mealCalendar';
 import { selectMeal } from '../../redux/slices/meals/mealSelectors';
 import { clearMeal, planMeal } from '../../redux/slices/meals/mealsSlice';
 import { selectRecipe, selectRecipes } from '../../redux/slices/meals/recipes';
+import { comparable } from '../../utils/text';
 
 const findProblems = ({ text }) => ({ text: mealTextProblem(text) });
 
@@ -17,10 +18,16 @@ export function useMealForm(date, slot) {
   const toast = useToast();
   const meal = useSelector((state) => selectMeal(state, date, slot));
   const recipes = useSelector(selectRecipes);
-  const form = useForm({ text: meal?.title ?? '', recipeId: meal?.recipeId ?? null }, findProblems);
+  const recipeIdFor = (text) => findRecipeNamed(recipes, text)?.id ?? null;
+  const form = useForm(() => {
+    const text = meal?.title ?? '';
+    return { text, recipeId: meal?.recipeId ?? recipeIdFor(text) };
+  }, findProblems);
   const recipe = useSelector((state) => selectRecipe(state, form.values.recipeId));
   const [query, setQuery] = useState('');
   const matches = useMemo(() => searchRecipes(recipes, query), [recipes, query]);
+  // The field follows a rename of the recipe, but is not respelt while its name is being typed.
+  const showsRecipeName = recipe && comparable(recipe.name) !== comparable(query);
 
   /** The plan changes at once. The calendar follows, and a failure there is shown. */
   function changePlan(change, undo) {
@@ -41,12 +48,12 @@ export function useMealForm(date, slot) {
   }
 
   function type(text) {
-    form.change({ text, recipeId: null });
+    form.change({ text, recipeId: recipeIdFor(text) });
     setQuery(text);
   }
 
   return {
-    text: form.values.text,
+    text: showsRecipeName ? recipe.name : form.values.text,
     problem: form.problems.text,
     error: form.error,
     isPlanned: Boolean(meal),
@@ -56,7 +63,8 @@ export function useMealForm(date, slot) {
     type,
     /** Takes a recipe, or null to go back to what was typed. */
     choose: (chosen) => form.change({ text: chosen?.name ?? query, recipeId: chosen?.id ?? null }),
-    save: () => form.saveWith(() => plan(form.values)),
+    save: () =>
+      form.saveWith(() => plan({ text: recipe?.name ?? form.values.text, recipeId: recipe?.id })),
     clear: () => form.finishWith(clear),
   };
 }

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { SPACE } from '../../config/theme';
 import { fromFavorite, itemTitleProblem } from '../../domain/shopping/items';
 import { useAttempt } from '../../hooks/useFeedback';
+import { useStayWhileIdle } from '../../hooks/useIdle';
 import { useSaveError } from '../../hooks/useMakeRoom';
 import { useIsTablet } from '../../hooks/useTheme';
 import { isBuiltIn } from '../../redux/slices/access/accessSlice';
@@ -40,6 +41,7 @@ const ItemAdder = ({ listId }) => {
   const isValid = !itemTitleProblem(title);
   const suggested = useSelector((state) => isValid && selectSuggestedCategory(state, title));
   const category = draft.category ?? suggested;
+  useStayWhileIdle(title !== '');
 
   function type(text) {
     setDraft(text ? { ...draft, title: text } : BLANK);

@@ -1,14 +1,19 @@
 import { useDispatch } from 'react-redux';
-import { useAttempt, useToast } from '../../hooks/useFeedback';
-import { deleteItem, undoDelete } from '../../redux/slices/shopping/itemDeleting';
+import { describeDeleted } from '../../domain/shopping/items';
+import { useToast } from '../../hooks/useFeedback';
+import { deleteItem, undoDeletes } from '../../redux/slices/shopping/itemDeleting';
+import { selectUndoableItems } from '../../redux/slices/shopping/shoppingSlice';
 
-/** Deletes an item and offers to undo that. */
+/** Deletes an item, and offers one Undo for all that were deleted in a row. */
 export function useDeleteItem() {
   const dispatch = useDispatch();
-  const attempt = useAttempt();
   const toast = useToast();
   return (item) => {
-    dispatch(deleteItem(item));
-    toast(`Deleted “${item.title}”`, { label: 'Undo', onPress: () => attempt(undoDelete(item)) });
+    const items = dispatch(deleteItem(item));
+    toast(describeDeleted(items), {
+      label: 'Undo',
+      onPress: () => dispatch(undoDeletes(items)),
+      isValid: (state) => selectUndoableItems(state).length >= items.length,
+    });
   };
 }

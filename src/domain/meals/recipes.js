@@ -63,5 +63,10 @@ export function searchRecipes(recipes, query) {
   return wanted ? recipes.filter((recipe) => comparable(recipe.name).includes(wanted)) : recipes;
 }
 
+export function findRecipeNamed(recipes, name) {
+  const wanted = comparable(name);
+  return recipes.find((recipe) => comparable(recipe.name) === wanted);
+}
+
 export const describeRecipe = ({ servings, ingredients }) =>
   `${counted(servings, 'serving')} · ${counted(ingredients.length, 'ingredient')}`;

@@ -8,7 +8,7 @@ import { UNTITLED } from '../calendar/events';
 export const NO_CATEGORY = 'other';
 export const CHECKED_OFF = 'checked off';
 
-const SKIPPED_NAMED = 4;
+const MOST_NAMED = 4;
 
 const PREFIX = new RegExp(`^\\s*\\[(${CATEGORIES.join('|')})\\]`, 'i');
 
@@ -63,18 +63,22 @@ export function toReminderChanges(reminder, { category, note, ...fields }) {
   return fields;
 }
 
-function describeSkipped(items) {
-  const names = items.slice(0, SKIPPED_NAMED).map((item) => tidy(item.title));
-  if (items.length > names.length) names.push(`${items.length - names.length} more`);
-  return `Skipped ${listed(names)}: already on the list.`;
+/** "A and B", or "A, B, C, D and 2 more". */
+function inWords(names) {
+  const more = names.length - MOST_NAMED;
+  return listed(more > 0 ? [...names.slice(0, MOST_NAMED), `${more} more`] : names);
 }
+
+export const describeDeleted = (items) =>
+  `Deleted ${inWords(items.map(({ title }) => `“${title}”`))}`;
 
 /** Says how adding several items to a list went. */
 export function describeAdded({ count, skipped = [], error }, list) {
   const added = `Added ${counted(count, 'item')} to ${list.title}.`;
   if (error) return `${added} The rest could not be added. ${error.message}`;
   if (count === 0) return `${added} Everything is on it already.`;
-  return skipped.length > 0 ? `${added} ${describeSkipped(skipped)}` : added;
+  const names = skipped.map((item) => tidy(item.title));
+  return skipped.length > 0 ? `${added} Skipped ${inWords(names)}: already on the list.` : added;
 }
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);

@@ -12,17 +12,24 @@ import { selectSettings, settingsChanged } from '../settings/settings';
 
 const mealsSlice = createSlice({
   name: 'meals',
-  initialState: { calendarError: null },
+  initialState: { calendarError: null, todayRequests: 0 },
   reducers: {
     mealWriteFinished(state, { payload: errorMessage }) {
       state.calendarError = errorMessage;
     },
+    /** Makes the Meals tab scroll to today. */
+    todaysMealsRequested(state) {
+      state.todayRequests += 1;
+    },
   },
-  selectors: { selectMealCalendarError: (state) => state.calendarError },
+  selectors: {
+    selectMealCalendarError: (state) => state.calendarError,
+    selectTodayRequests: (state) => state.todayRequests,
+  },
 });
 
-export const { mealWriteFinished } = mealsSlice.actions;
-export const { selectMealCalendarError } = mealsSlice.selectors;
+export const { mealWriteFinished, todaysMealsRequested } = mealsSlice.actions;
+export const { selectMealCalendarError, selectTodayRequests } = mealsSlice.selectors;
 
 export const selectMealCalendarId = (state) => selectFamily(state)?.mealCalendarId ?? null;
 

@@ -2,13 +2,16 @@
 // hidden at first, and deleted from its list once its Undo has lapsed.
 import { reminders } from '../../../api/reminders';
 import { TOAST_MS } from '../../../config/messages';
+import { groupBy } from '../../../utils/collections';
 import { records } from '../../records';
 import {
   deleteFailed,
   itemsDeleted,
   selectHasListed,
-  selectItem,
+  selectUndoableItems,
   shoppingReadRequested,
+  undoEnded,
+  undoOffered,
 } from './shoppingSlice';
 
 /** The toast comes a moment after the delete, and its Undo must work to the last. */
@@ -16,13 +19,18 @@ const UNDO_MS = TOAST_MS + 500;
 
 const { saved, removed, selectAll, selectOne } = records.deletedItems;
 
-export const deleteItem = ({ id, listId }) => saved({ id, listId });
+/** Hides an item. Returns all that its Undo covers: those deleted just before it are included. */
+export const deleteItem =
+  ({ id, listId }) =>
+  (dispatch, getState) => {
+    dispatch(saved({ id, listId }));
+    dispatch(undoOffered(id));
+    return selectUndoableItems(getState());
+  };
 
-export const undoDelete = (item) => (dispatch, getState) => {
-  dispatch(removed(item.id));
-  if (!selectItem(getState(), item.id)) {
-    throw new Error(`“${item.title}” cannot be shown again: it or its list has gone since.`);
-  }
+export const undoDeletes = (items) => (dispatch) => {
+  dispatch(removed(items.map(({ id }) => id)));
+  dispatch(undoEnded());
 };
 
 const deleteFromList = (listId, isUnwanted) => async (dispatch) => {
@@ -36,26 +44,33 @@ const deleteFromList = (listId, isUnwanted) => async (dispatch) => {
 export const deleteCheckedItems = (listId) => (dispatch, getState) =>
   dispatch(deleteFromList(listId, ({ id, completed }) => completed && !selectOne(getState(), id)));
 
-const finishDelete = (item) => async (dispatch) => {
-  try {
-    await dispatch(deleteFromList(item.listId, ({ id }) => id === item.id));
-  } catch (error) {
-    dispatch(deleteFailed(error.message));
+/** Deletes the hidden items from their lists. Those that cannot be deleted show again. */
+const finishDeletes = () => async (dispatch, getState) => {
+  dispatch(undoEnded());
+  for (const [listId, items] of groupBy(selectAll(getState()), (item) => item.listId)) {
+    const ids = items.map(({ id }) => id);
+    try {
+      await dispatch(deleteFromList(listId, ({ id }) => ids.includes(id)));
+    } catch (error) {
+      dispatch(deleteFailed(error.message));
+    }
+    dispatch(removed(ids));
   }
-  dispatch(removed(item.id));
 };
 
-export function finishLapsedDeletes({ dispatch, getState }, listen) {
+export function finishLapsedDeletes({ dispatch }, listen) {
   listen({
     actionCreator: saved,
-    async effect({ payload: [item] }, { condition }) {
-      const isUndone = await condition((action, state) => !selectOne(state, item.id), UNDO_MS);
-      if (!isUndone) dispatch(finishDelete(item));
+    async effect(action, { cancelActiveListeners, delay }) {
+      // Each delete starts the wait again, for all of them.
+      cancelActiveListeners();
+      await delay(UNDO_MS);
+      dispatch(finishDeletes());
     },
   });
   // Those that were pending when the app last stopped.
   listen({
     predicate: (action, state, previous) => selectHasListed(state) && !selectHasListed(previous),
-    effect: () => selectAll(getState()).forEach((item) => dispatch(finishDelete(item))),
+    effect: () => dispatch(finishDeletes()),
   });
 }

@@ -2,9 +2,10 @@ import { createSelector, nanoid } from '@reduxjs/toolkit';
 import { assistant } from '../../../api/assistant';
 import { reminders } from '../../../api/reminders';
 import { combineDuplicates, openAmong, titleWithAmount } from '../../../domain/shopping/duplicates';
-import { NO_CATEGORY, toItem, toReminderDetails } from '../../../domain/shopping/items';
+import { NO_CATEGORY, toFavorite, toItem, toReminderDetails } from '../../../domain/shopping/items';
 import { comparable } from '../../../utils/text';
-import { selectFavorites } from '../favorites/favorites';
+import { records } from '../../records';
+import { selectFavorite, selectFavorites } from '../favorites/favorites';
 import { selectAssistantOn } from '../settings/settings';
 import { readLists } from './shoppingLists';
 import { saveItem, selectItemsOfList, shoppingReadRequested } from './shoppingSlice';
@@ -32,9 +33,12 @@ export const addUnlessOpen = (listId, item) => (dispatch, getState) => {
   return dispatch(addItem(listId, item));
 };
 
-/** Changes any of `title`, `category`, `note` and `completed`. */
-export const changeItem = (item, changes) => (dispatch) =>
-  dispatch(saveItem({ item: { ...item, ...changes }, changes })).unwrap();
+/** Changes any of `title`, `category`, `note` and `completed`. Its favourite follows a new category. */
+export const changeItem = (item, changes) => async (dispatch, getState) => {
+  const saved = await dispatch(saveItem({ item: { ...item, ...changes }, changes })).unwrap();
+  const favorite = changes.category && selectFavorite(getState(), 'item', saved.title);
+  if (favorite) dispatch(records.favorites.saved({ id: favorite.id, ...toFavorite(saved) }));
+};
 
 /** Adds items in order until one fails. Resolves with the `count` added, and that `error`. */
 export const addItems = (listId, items) => async (dispatch) => {

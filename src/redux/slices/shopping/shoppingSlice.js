@@ -11,7 +11,7 @@ import { isSame, keepUnchanged } from '../../../utils/collections';
 import { BY_CONTENT } from '../../memoize';
 import { records } from '../../records';
 import { accessFound } from '../access/accessSlice';
-import { selectSettings } from '../settings/settings';
+import { selectSettings, settingsChanged } from '../settings/settings';
 
 export const shoppingReadRequested = createAction('shopping/readRequested');
 
@@ -32,6 +32,7 @@ const NONE = [];
 /**
  * `lists` is null until read. `items` are what the store holds, and `unsaved` are the changes shown
  * ahead of it, each `{ requestId, item }`. `justCheckedIds` keep their places until the list is left.
+ * `undoableIds` are the deleted items that the current Undo would bring back.
  */
 const initialState = {
   lists: null,
@@ -39,7 +40,7 @@ const initialState = {
   readListIds: NONE,
   unsaved: NONE,
   justCheckedIds: NONE,
-  chosenListId: null,
+  undoableIds: NONE,
   error: null,
   deleteError: null,
 };
@@ -78,8 +79,11 @@ const shoppingSlice = createSlice({
     deleteErrorSeen(state) {
       state.deleteError = null;
     },
-    listChosen(state, { payload }) {
-      state.chosenListId = payload;
+    undoOffered(state, { payload: id }) {
+      state.undoableIds.push(id);
+    },
+    undoEnded(state) {
+      state.undoableIds = NONE;
     },
     listLeft(state) {
       state.justCheckedIds = NONE;
@@ -110,14 +114,20 @@ export const {
   itemsDeleted,
   deleteFailed,
   deleteErrorSeen,
-  listChosen,
+  undoOffered,
+  undoEnded,
   listLeft,
 } = shoppingSlice.actions;
+
+export const listChosen = (id) => settingsChanged({ chosenListId: id });
 
 export const selectShoppingError = (state) => state.shopping.error;
 export const selectDeleteError = (state) => state.shopping.deleteError;
 export const selectLists = (state) => state.shopping.lists ?? NONE;
 export const selectLinkedListIds = (state) => selectSettings(state).linkedListIds;
+
+export const selectUndoableItems = ({ shopping: { items, undoableIds } }) =>
+  undoableIds.flatMap((id) => items.find((item) => item.id === id) ?? []);
 
 export const selectHasListed = (state) => state.shopping.lists !== null;
 
@@ -130,7 +140,7 @@ export const selectLinkedLists = createSelector(
 
 export function selectShownList(state) {
   const lists = selectLinkedLists(state);
-  return lists.find((list) => list.id === state.shopping.chosenListId) ?? lists[0];
+  return lists.find((list) => list.id === selectSettings(state).chosenListId) ?? lists[0];
 }
 
 /** The items of all linked lists in their order, as they will be once every change is saved. */
