@@ -109,7 +109,7 @@ test('thirty days on the wall: the right date each morning, and nothing piles up
     await openTab(page, 'Week');
     await expect(page.getByRole('button', { name: /^Walk, .*19:00 – 20:00/ })).toHaveCount(7);
     await expect(blocks(page, `Event ${day} 9,`)).toBeVisible();
-    for (const name of ['Show as a list', 'Show as a grid', /choose a week$/, 'Close']) {
+    for (const name of ['Show as a planner', 'Show as a grid', /choose a week$/, 'Close']) {
       await button(page, name).tap();
     }
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
