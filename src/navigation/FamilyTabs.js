@@ -11,7 +11,7 @@ import Toast from '../components/common/Toast';
 import { SPACE } from '../config/theme';
 import { useIsTabShown } from '../hooks/useIsTabShown';
 import { themedStyles, useIsTablet } from '../hooks/useTheme';
-import { TABS } from './screens';
+import { SHEETS, TABS } from './screens';
 
 const Tabs = createBottomTabNavigator();
 
@@ -87,17 +87,27 @@ const TabFrame = ({ route, children }) => {
 const frameTab = (props) => <TabFrame {...props} />;
 const drawTabBar = (props) => <TabBar {...props} />;
 
-const FamilyTabs = () => (
-  <Tabs.Navigator
-    tabBar={drawTabBar}
-    screenLayout={frameTab}
-    screenOptions={{ headerShown: false }}
-  >
-    {TABS.map(({ name, getComponent }) => (
-      <Tabs.Screen key={name} name={name} getComponent={getComponent} />
-    ))}
-  </Tabs.Navigator>
-);
+/** By then the first screen, and the Week behind it, have been drawn. */
+const LOAD_EDITOR_AFTER_MS = 2500;
+
+const FamilyTabs = () => {
+  useEffect(() => {
+    const timer = setTimeout(SHEETS.EventEditor, LOAD_EDITOR_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Tabs.Navigator
+      tabBar={drawTabBar}
+      screenLayout={frameTab}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS.map(({ name, getComponent }) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
+      ))}
+    </Tabs.Navigator>
+  );
+};
 
 const useStyles = themedStyles(({ colors }) =>
   StyleSheet.create({

@@ -15,6 +15,9 @@ import ScrollArea from './ScrollArea';
 import Toast from './Toast';
 import { FaultyFieldsContext, useProblemScroll } from './useProblemScroll';
 
+/** Apart from the sheet, so that opening and closing do not draw the sheet's contents again. */
+const ScreenOverlay = (props) => <Overlay isActive={useIsFocused()} {...props} />;
+
 /**
  * The frame of a modal screen. `action` holds the main button's props; it and the `error` stay in
  * view above the keyboard. With `scrolls={false}` the child is a list that scrolls by itself.
@@ -46,10 +49,9 @@ const Sheet = ({
   }
 
   return (
-    <Overlay
+    <ScreenOverlay
       label={title}
       fills={!isTablet}
-      isActive={useIsFocused()}
       onDismiss={goBack}
       style={[styles.panel, isWide && styles.wide, !fitsContent && styles.tall]}
     >
@@ -78,7 +80,7 @@ const Sheet = ({
       </View>
       {footer && <View style={{ paddingBottom: inset }}>{footer}</View>}
       {isTablet && <Toast style={styles.belowPanel} />}
-    </Overlay>
+    </ScreenOverlay>
   );
 };
 

@@ -20,6 +20,9 @@ const Toast = ({ inset = 0, style }) => {
   const toast = useContext(ToastContext);
   const isShown = useIsFocused() && toast !== null;
 
+  // On a phone, two buttons beside the words would leave those a narrow column.
+  const wraps = isShown && toast.actions.length > 1;
+
   function act(action) {
     toast.close();
     action.onPress();
@@ -27,7 +30,11 @@ const Toast = ({ inset = 0, style }) => {
 
   return (
     <View style={[styles.place, style]}>
-      <Row style={isShown && [styles.toast, { marginBottom: SPACE.s + inset }]}>
+      <Row
+        style={
+          isShown && [styles.toast, wraps && styles.wrapping, { marginBottom: SPACE.s + inset }]
+        }
+      >
         <View role="status" style={styles.message}>
           {isShown && <Label tone="background">{leftToRight(toast.message)}</Label>}
         </View>
@@ -66,6 +73,7 @@ const useStyles = themedStyles(({ colors, liftedShadow }) =>
       backgroundColor: colors.text,
       boxShadow: liftedShadow,
     },
+    wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingVertical: SPACE.s },
     message: { flexShrink: 1, marginRight: SPACE.s },
     close: {
       width: TOUCH_SIZE,

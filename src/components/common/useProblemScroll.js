@@ -20,19 +20,18 @@ export function useFaultyField(isFaulty) {
 const topWithin = (content) => (field) =>
   new Promise((resolve) => field.measureLayout(content, (left, top) => resolve(top)));
 
-/** After each `noteAttempt()`, scrolls to the first of the fields that then show a problem. */
+/** `noteAttempt()` scrolls to the first of the fields that show a problem once they are drawn. */
 export function useProblemScroll() {
   const scrollRef = useRef(null);
   const [faultyFields] = useState(() => new Set());
-  const [attempts, setAttempts] = useState(0);
 
-  useEffect(() => {
+  function showFirstProblem() {
     const area = scrollRef.current;
     if (!area || faultyFields.size === 0) return;
     Promise.all([...faultyFields].map(topWithin(area.getInnerViewRef()))).then((tops) =>
       scrollRef.current?.scrollTo({ y: Math.min(...tops) - SPACE.l, animated: false }),
     );
-  }, [attempts, faultyFields]);
+  }
 
-  return { scrollRef, faultyFields, noteAttempt: () => setAttempts(attempts + 1) };
+  return { scrollRef, faultyFields, noteAttempt: () => requestAnimationFrame(showFirstProblem) };
 }
