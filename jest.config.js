@@ -19,11 +19,6 @@ const phone = (platform, ...skipped) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
-  // Metro takes this from its source, where the worklets plugin can find the gesture's callbacks.
-  moduleNameMapper: {
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setupRules.js', '<rootDir>/test/setupPhone.js'],
   testMatch: ['<rootDir>/src/**/*.test.js'],

@@ -6,7 +6,7 @@ import { lineOf } from '../../utils/color';
 import { glyphOf, ICON_FONT } from './iconFont';
 
 /** An Avatar without hooks, for the week's grid, which draws hundreds. It is a single view. */
-export const AvatarFace = ({ person, initials, icon, size, theme, style }) => {
+export const AvatarFace = ({ person, initials, icon = person.icon, size, theme, style }) => {
   const { picture, color } = person;
   const ring = picture ? Math.max(1, Math.round(size / 16)) : 0;
   const isOneSign = icon || [...initials].length === 1;

@@ -14,7 +14,7 @@ const ListArea = ({ header, ...props }) => {
       // Clipping would take the focus from a field in the header.
       removeClippedSubviews={false}
       initialNumToRender={14}
-      // Two screens either side. The default of ten would mount hundreds of swipeable rows.
+      // Two screens either side. The default of ten would mount hundreds of rows.
       windowSize={5}
       ListHeaderComponent={header && <>{header}</>}
       ListHeaderComponentStyle={styles.header}

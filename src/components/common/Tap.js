@@ -4,14 +4,14 @@ import { useTapGuard } from '../../hooks/useTapGuard';
 
 /**
  * Anything that can be tapped. It dims while pressed. A double tap counts once, unless the control
- * is `repeatable`, as a paging arrow is.
+ * is `repeatable`, as a paging arrow is. One that `opensNothing` spares the app a cover over the spot.
  */
-const Tap = ({ role = 'button', repeatable, style, disabled, onPress, ...props }) => {
+const Tap = ({ role = 'button', repeatable, opensNothing, style, disabled, onPress, ...props }) => {
   const admitTap = useTapGuard();
 
   function press(event) {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    if (admitTap({ x, y, repeatable })) onPress(event);
+    if (admitTap({ x, y, repeatable, opensNothing })) onPress(event);
   }
 
   // In a browser, Pressable answers the Space key for buttons only.

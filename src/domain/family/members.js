@@ -3,7 +3,7 @@ import { EVERYONE_COLOR, MEMBER_COLORS } from '../../config/theme';
 import { comparable, lineProblem, listed } from '../../utils/text';
 
 /** Stands where a member would for events that belong to nobody in particular. */
-export const EVERYONE = { id: 'everyone', name: 'Everyone', color: EVERYONE_COLOR };
+export const EVERYONE = { id: 'everyone', name: 'Everyone', color: EVERYONE_COLOR, icon: 'people' };
 
 /** The Week and the routine board each have a column that is no member's. */
 const COMMON_COLUMNS = [EVERYONE, { name: 'Shared' }];
