@@ -6,6 +6,7 @@ import { SPACE } from '../../config/theme';
 import { listConflicts } from '../../domain/calendar/conflicts';
 import { peopleIn } from '../../domain/family/company';
 import { plansOf, previewOf, SEPARATOR } from '../../domain/today/dayPlan';
+import { roomOf, TOMORROW_HEIGHT } from '../../domain/today/room';
 import { themedStyles, useIsTablet, useTheme } from '../../hooks/useTheme';
 import { selectLacksAccess } from '../../redux/slices/access/accessSlice';
 import { selectCalendarError, selectHasRead } from '../../redux/slices/calendar/calendarSlice';
@@ -27,34 +28,6 @@ import PermissionCard from '../common/PermissionCard';
 import Tap from '../common/Tap';
 import ConflictBadge from '../week/ConflictBadge';
 import PersonPlan from './PersonPlan';
-
-/** The text sizes and spacing of a chip, the width of "+N", and the size of tomorrow's line. */
-const TABLET_SIZES = {
-  title: 22,
-  over: 17,
-  note: 16,
-  height: 60,
-  padding: 12,
-  gap: 10,
-  count: 52,
-  tomorrow: 18,
-  textLines: 1,
-};
-const PHONE_SIZES = {
-  title: 16,
-  over: 14,
-  note: 14,
-  height: 49,
-  padding: 10,
-  gap: 8,
-  count: 44,
-  tomorrow: 16,
-  textLines: 2,
-};
-
-const NAME_WIDTH = 150;
-const TOMORROW_HEIGHT = 64;
-const MOST_LINES = 4;
 
 /** What the badge and the arrow take of tomorrow's line. */
 const TOMORROW_MARKS = 64;
@@ -101,9 +74,10 @@ const Tomorrow = ({ today, room }) => {
   );
   if (!isKnown && agenda.events.length === 0) return null;
 
+  const fontSize = room.sizes.text;
   const { named, rest } = previewOf(agenda, hour12, {
     width: room.width - TOMORROW_MARKS,
-    size: room.sizes.tomorrow * room.fontScale,
+    size: fontSize * room.fontScale,
   });
   const hasConflict = listConflicts(agenda.events).length > 0;
   const spoken = named.map(({ event, time }) => [time, event.title].filter(Boolean).join(' '));
@@ -120,16 +94,11 @@ const Tomorrow = ({ today, room }) => {
       style={styles.tomorrow}
     >
       <View style={[styles.words, isTablet && styles.sideBySide]}>
-        <Label bold size="large" tone="quiet" style={isTablet && { width: room.nameWidth }}>
+        <Label bold tone="quiet" style={[{ fontSize }, isTablet && { width: room.nameWidth }]}>
           Tomorrow
         </Label>
-        <Label
-          tone="quiet"
-          numberOfLines={2}
-          style={[styles.line, { fontSize: room.sizes.tomorrow }]}
-        >
+        <Label tone="quiet" numberOfLines={2} style={[styles.line, { fontSize }]}>
           {named.map(({ event, time }, index) => {
-            const fontSize = room.sizes.tomorrow;
             const color = inkOf(peopleIn(event, members)[0].color, theme);
             return (
               <Fragment key={event.key}>
@@ -151,21 +120,6 @@ const Tomorrow = ({ today, room }) => {
   );
 };
 
-/** The room for a row's chips, when `rows` of them share a card of this `width` and `height`. */
-function roomOf({ width, height }, rows, isTablet, fontScale) {
-  const sizes = isTablet ? TABLET_SIZES : PHONE_SIZES;
-  const nameWidth = isTablet ? NAME_WIDTH * Math.min(fontScale, 1.5) : 0;
-  const rowHeight = (height - TOMORROW_HEIGHT) / rows - SPACE.s;
-  const lines = Math.floor(rowHeight / (sizes.height * fontScale + sizes.gap));
-  return {
-    sizes,
-    fontScale,
-    nameWidth,
-    width: width - 2 * SPACE.l - nameWidth,
-    lines: Math.min(Math.max(1, lines), MOST_LINES),
-  };
-}
-
 /** Today's events, a row a member, in a card of this `width` that should not outgrow this `height`. */
 const DayPlan = ({ width, height }) => {
   const styles = useStyles();
@@ -177,7 +131,12 @@ const DayPlan = ({ width, height }) => {
 
   if (lacksAccess) return <PermissionCard kind="event" />;
   const plans = plansOf(agenda, members);
-  const room = roomOf({ width, height }, plans.length, isTablet, fontScale);
+  const room = roomOf(
+    { width, height },
+    plans.map(({ person }) => person),
+    isTablet,
+    fontScale,
+  );
 
   return (
     <Card style={styles.card}>

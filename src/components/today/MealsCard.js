@@ -4,6 +4,7 @@ import { slotById } from '../../domain/meals/plan';
 import { useIsTablet } from '../../hooks/useTheme';
 import { selectToday } from '../../redux/slices/clock/clockSlice';
 import { selectMealsOfDay } from '../../redux/slices/meals/mealSelectors';
+import { todaysMealsRequested } from '../../redux/slices/meals/mealsSlice';
 import { returnedToToday } from '../../redux/slices/week/weekSlice';
 import Label from '../common/Label';
 import Row from '../common/Row';
@@ -18,13 +19,19 @@ const MealsCard = () => {
   const isLarge = useIsTablet() && meals.every(({ title }) => title.length <= LONGEST_LARGE_TITLE);
   const size = isLarge ? 'title' : 'large';
   const summary = meals.map(({ slot, title }) => `${slot}, ${title}`).join('; ');
+
+  function showToday() {
+    dispatch(returnedToToday());
+    dispatch(todaysMealsRequested());
+  }
+
   return (
     <TodayCard
       tab="Meals"
       icon="restaurant"
       title="Meals"
       summary={summary || NO_MEALS}
-      onOpen={() => dispatch(returnedToToday())}
+      onOpen={showToday}
     >
       <View style={styles.meals}>
         {meals.map(({ slot, title }) => (

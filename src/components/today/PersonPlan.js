@@ -5,7 +5,8 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../config/theme';
 import { describeEvent, timesOnDay } from '../../domain/calendar/eventText';
 import { EVERYONE } from '../../domain/family/members';
-import { fitChips, noteOf, stagesOf } from '../../domain/today/dayPlan';
+import { fitChips, notesOf, stagesOf } from '../../domain/today/dayPlan';
+import { NAME_GAP } from '../../domain/today/room';
 import { themedStyles, useIsTablet, useTheme } from '../../hooks/useTheme';
 import { selectNow } from '../../redux/slices/clock/clockSlice';
 import { selectMembers } from '../../redux/slices/family/family';
@@ -13,12 +14,11 @@ import { selectHour12 } from '../../redux/slices/settings/settings';
 import { weekReset } from '../../redux/slices/week/weekSlice';
 import { tintOf } from '../../utils/color';
 import { leftToRight } from '../../utils/direction';
+import { textWidth } from '../../utils/fitText';
 import Avatar from '../common/Avatar';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
 import ConflictBadge from '../week/ConflictBadge';
-
-const LONGEST_LARGE_NAME = 7;
 
 const TONES = { over: 'quiet', current: 'onFill', later: 'text', allDay: 'text' };
 
@@ -26,6 +26,7 @@ const EventChip = memo(function EventChip({ event, stage, note, hasConflict, col
   const styles = useStyles();
   const theme = useTheme();
   const { navigate } = useNavigation();
+  const lines = useIsTablet() ? 1 : 2;
   const isOver = stage === 'over';
   const fill = stage === 'current' ? color : tintOf(color, theme);
   const tone = TONES[stage];
@@ -43,12 +44,12 @@ const EventChip = memo(function EventChip({ event, stage, note, hasConflict, col
       <Label
         bold={!isOver}
         tone={tone}
-        numberOfLines={sizes.textLines}
+        numberOfLines={lines}
         style={{ fontSize: isOver ? sizes.over : sizes.title }}
       >
         {event.title}
       </Label>
-      <Label tone={tone} numberOfLines={sizes.textLines} style={{ fontSize: sizes.note }}>
+      <Label tone={tone} numberOfLines={lines} style={{ fontSize: sizes.note }}>
         {leftToRight(note)}
       </Label>
       {hasConflict && (
@@ -71,10 +72,13 @@ const PersonPlan = ({ person, events, clashing, day, room, isFirst }) => {
   const hour12 = useSelector(selectHour12);
   const stages = useSelector((state) => stagesOf(events, day, selectNow(state)), shallowEqual);
 
+  const { sizes } = room;
+  const nameRoom = room.nameWidth - sizes.avatar - NAME_GAP - SPACE.xs;
+  const fitsLarge = !isTablet || textWidth(person.name, sizes.name * room.fontScale) <= nameRoom;
   const chips = events.map((event, index) => ({
     event,
     stage: stages[index],
-    note: noteOf(event, stages[index], { person, members, day, hour12 }),
+    ...notesOf(event, stages[index], { person, members, day, hour12 }),
   }));
   const { shown, more } = fitChips(chips, room);
   const hidesConflict = chips.some(
@@ -116,13 +120,12 @@ const PersonPlan = ({ person, events, clashing, day, room, isFirst }) => {
         <Avatar
           person={person}
           icon={person === EVERYONE ? 'people' : undefined}
-          size={isTablet ? 44 : 32}
+          size={sizes.avatar}
         />
         <Label
           bold
-          size={isTablet && person.name.length <= LONGEST_LARGE_NAME ? 'title' : 'large'}
           numberOfLines={2}
-          style={styles.name}
+          style={[styles.name, { fontSize: fitsLarge ? sizes.name : sizes.text }]}
         >
           {person.name}
         </Label>
@@ -130,7 +133,7 @@ const PersonPlan = ({ person, events, clashing, day, room, isFirst }) => {
       <View
         style={[
           styles.chips,
-          { gap: room.sizes.gap },
+          { gap: sizes.gap },
           isTablet && styles.beside,
           room.lines > 1 && styles.wrapping,
         ]}
@@ -141,18 +144,14 @@ const PersonPlan = ({ person, events, clashing, day, room, isFirst }) => {
             {...{ event, stage, note }}
             hasConflict={clashing.has(event)}
             color={person.color}
-            sizes={room.sizes}
+            sizes={sizes}
           />
         ))}
         {more > 0 && (
           <Tap
             aria-label={`+${more} more for ${person.name}${hidesConflict ? ', conflict' : ''}`}
             onPress={() => navigate('Day', { day: day.day, personId: person.id })}
-            style={[
-              styles.chip,
-              styles.count,
-              { minWidth: room.sizes.count, minHeight: room.sizes.height },
-            ]}
+            style={[styles.chip, styles.count, { minWidth: sizes.count, minHeight: sizes.height }]}
           >
             <Label bold size="large">{`+${more}`}</Label>
             {hidesConflict && (
@@ -161,7 +160,7 @@ const PersonPlan = ({ person, events, clashing, day, room, isFirst }) => {
           </Tap>
         )}
         {events.length === 0 && (
-          <Label size={isTablet ? 'large' : 'body'} tone="quiet" style={!isTablet && styles.free}>
+          <Label tone="quiet" style={[{ fontSize: sizes.text }, !isTablet && styles.free]}>
             Free today
           </Label>
         )}
@@ -181,10 +180,10 @@ const useStyles = themedStyles(({ colors }) =>
       minHeight: TOUCH_SIZE,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 10,
+      gap: NAME_GAP,
       paddingRight: SPACE.xs,
     },
-    name: { flexShrink: 1 },
+    name: { flexShrink: 1, minWidth: 0 },
     chips: { flexDirection: 'row' },
     beside: { flex: 1 },
     wrapping: { flexWrap: 'wrap' },

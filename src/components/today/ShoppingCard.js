@@ -34,7 +34,7 @@ const ShoppingCard = () => {
     <TodayCard
       tab="Shopping"
       icon="cart"
-      title={count > ITEMS_SHOWN ? `Shopping · ${count} to buy` : 'Shopping'}
+      title={count > ITEMS_SHOWN ? `Shopping · ${count}\u00a0to\u00a0buy` : 'Shopping'}
       summary={items.map((item) => item.title).join(', ') || emptyText}
       onOpen={() => count > 0 && dispatch(listChosen(items[0].listId))}
     >

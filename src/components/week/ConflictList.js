@@ -3,17 +3,19 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { MESSAGE_ROOM } from '../../config/messages';
-import { SPACE } from '../../config/theme';
+import { RADIUS, SPACE } from '../../config/theme';
 import { daysAndTimes } from '../../domain/calendar/eventText';
 import { handOver } from '../../domain/calendar/handOver';
+import { peopleIn } from '../../domain/family/company';
 import { adultsToGiveTo, describeFreeAdults } from '../../domain/week/freeAdults';
-import { useIsTablet } from '../../hooks/useTheme';
+import { useIsTablet, useTheme } from '../../hooks/useTheme';
 import { selectOwners } from '../../redux/slices/calendar/calendarLinks';
 import { selectEvents } from '../../redux/slices/calendar/eventSelectors';
 import { selectMembers } from '../../redux/slices/family/family';
 import { selectHour12 } from '../../redux/slices/settings/settings';
 import { selectShownAgenda, selectShownConflicts } from '../../redux/slices/week/weekSelectors';
 import { goToDay } from '../../redux/slices/week/weekSlice';
+import { tintOf } from '../../utils/color';
 import { dayOf } from '../../utils/days';
 import { leftToRight } from '../../utils/direction';
 import { formatTime } from '../../utils/format';
@@ -91,10 +93,13 @@ const HandOvers = ({ event, member, onOpen }) => {
   );
 };
 
+/** An event with its hand-overs on the same card, so that it is plain which one is given. */
 const ConflictEvent = ({ event, member, onOpen }) => {
   const hour12 = useSelector(selectHour12);
+  const [{ color }] = peopleIn(event, useSelector(selectMembers));
+  const backgroundColor = tintOf(color, useTheme());
   return (
-    <View style={styles.event}>
+    <View style={[styles.event, { backgroundColor }]}>
       <EventRow
         event={event}
         when={formatTime(event.start, hour12)}
@@ -174,8 +179,8 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.l },
   heading: { gap: SPACE.m, marginTop: SPACE.l, marginBottom: SPACE.s },
   words: { flex: 1 },
-  event: { marginBottom: SPACE.xs },
-  handOvers: { justifyContent: 'flex-end', marginVertical: 6, paddingLeft: SPACE.m },
+  event: { marginBottom: SPACE.xs, borderRadius: RADIUS.card },
+  handOvers: { justifyContent: 'flex-end', padding: SPACE.s, paddingTop: 0, paddingLeft: SPACE.m },
   free: { padding: SPACE.s },
 });
 

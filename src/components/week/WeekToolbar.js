@@ -104,7 +104,7 @@ const ViewSwitch = () => {
   return (
     <Button
       iconOnly
-      {...(isList ? { icon: 'calendar-outline', label: 'Show as a grid' } : second)}
+      {...(isList ? { icon: 'grid-outline', label: 'Show as a grid' } : second)}
       onPress={() => dispatch(settingsChanged({ weekAsList: !isList }))}
     />
   );

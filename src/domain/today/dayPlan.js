@@ -8,6 +8,8 @@ import { belongsTo, EVERYONE, namesOf } from '../family/members';
 
 const fillsDay = (event, day) => event.allDay || (event.start <= day.start && event.end >= day.end);
 
+const startsWithin = (event, day) => !fillsDay(event, day) && event.start >= day.start;
+
 /** A day's events with those that fill it first. */
 const allDayFirst = (events, day) => [
   ...events.filter((event) => fillsDay(event, day)),
@@ -50,12 +52,16 @@ function othersIn(event, person, members) {
   return members.filter((member) => member !== person && event.memberIds.includes(member.id));
 }
 
-/** The line under a chip's title: "16:30 – 17:15 with Leo", or only the start once it is over. */
-export function noteOf(event, stage, { person, members, day, hour12 }) {
+/**
+ * The `note` under a chip's title, such as "16:30 – 17:15 with Leo", and the `briefNote` that only
+ * gives the start. What is over needs no more than that.
+ */
+export function notesOf(event, stage, { person, members, day, hour12 }) {
   const times = timesOnDay(event, day, hour12);
-  if (stage === 'over') return event.start < day.start ? times : formatTime(event.start, hour12);
+  const briefNote = startsWithin(event, day) ? formatTime(event.start, hour12) : times;
   const others = othersIn(event, person, members);
-  return others.length > 0 ? `${times} with ${namesOf(others)}` : times;
+  const note = others.length > 0 ? `${times} with ${namesOf(others)}` : times;
+  return { note: stage === 'over' ? briefNote : note, briefNote };
 }
 
 function widthOf({ event, stage, note }, { sizes, fontScale }) {
@@ -73,21 +79,18 @@ function linesFor(widths, { width, sizes: { gap } }) {
   return lines;
 }
 
-/** What is over goes first, then the evening's events. What is current goes last. */
-function inOrderOfGivingWay(chips) {
-  const at = (stage) => chips.filter((chip) => chip.stage === stage);
-  const [soonest, ...later] = at('later');
-  const ahead = [...at('current'), soonest, ...at('allDay'), ...later].filter(Boolean);
-  return [...at('over'), ...ahead.reverse()];
-}
-
 /**
- * Of chips, each `{ event, stage, note }`, those `shown` on the room's `lines`, and how many `more`
- * are still to come. Room that is left over adds the places to their notes.
+ * Of chips, each an `event` with its `stage` and notes, those `shown` on the room's `lines`, and
+ * how many `more` are still to come. Until they fit, what is over goes, then later events' notes
+ * turn brief, and then the last events are counted. Room that is left over adds the places.
  */
 export function fitChips(chips, room) {
-  const shown = new Map(chips.map((chip) => [chip.event, { ...chip, width: widthOf(chip, room) }]));
+  const shown = new Map();
   let more = 0;
+
+  function show(chip, note) {
+    shown.set(chip, { ...chip, note, width: widthOf({ ...chip, note }, room) });
+  }
 
   function fits() {
     const widths = [...shown.values()].map(({ width }) => width);
@@ -95,19 +98,19 @@ export function fitChips(chips, room) {
     return linesFor(widths, room) <= room.lines;
   }
 
-  const order = inOrderOfGivingWay(chips);
-  for (const { event, stage } of order) {
-    if (shown.size === 1 || fits()) break;
-    shown.delete(event);
-    if (stage !== 'over') more += 1;
-  }
-  for (const { event, stage, note } of order.reverse()) {
-    const plain = shown.get(event);
-    if (!plain || stage === 'over' || !event.location) continue;
-    const placed = { ...plain, note: `${note} · ${event.location}` };
-    placed.width = widthOf(placed, room);
-    shown.set(event, placed);
-    if (placed.width > room.width || !fits()) shown.set(event, plain);
+  const mustGiveWay = () => shown.size > 1 && !fits();
+  const at = (stage) => chips.filter((chip) => chip.stage === stage);
+  const ahead = [...at('current'), ...at('allDay'), ...at('later')];
+
+  for (const chip of chips) show(chip, chip.note);
+  for (const chip of at('over')) if (mustGiveWay()) shown.delete(chip);
+  for (const chip of at('later').reverse()) if (mustGiveWay()) show(chip, chip.briefNote);
+  for (const chip of [...ahead].reverse()) if (mustGiveWay() && shown.delete(chip)) more += 1;
+
+  for (const chip of ahead.filter((one) => one.event.location && shown.has(one))) {
+    const { note } = shown.get(chip);
+    show(chip, `${note} · ${chip.event.location}`);
+    if (shown.get(chip).width > room.width || !fits()) show(chip, note);
   }
   return { shown: [...shown.values()], more };
 }
@@ -124,8 +127,7 @@ export function previewOf(agenda, hour12, { width, size }) {
   const named = [];
   let line = '';
   for (const event of events) {
-    const hasStart = !fillsDay(event, agenda) && event.start >= agenda.start;
-    const time = hasStart ? formatTime(event.start, hour12) : '';
+    const time = startsWithin(event, agenda) ? formatTime(event.start, hour12) : '';
     line += `${time} ${event.title}${SEPARATOR}`;
     if (named.length > 0 && textWidth(line + restAfter(named.length + 1), size) > width) break;
     named.push({ event, time });

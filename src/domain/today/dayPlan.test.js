@@ -5,12 +5,13 @@ import { touches } from '../../utils/intervals';
 import { flagConflicts } from '../calendar/conflicts';
 import { agendaOf } from '../calendar/events';
 import { EVERYONE } from '../family/members';
-import { fitChips, noteOf, plansOf, previewOf, stagesOf } from './dayPlan';
+import { fitChips, notesOf, plansOf, previewOf, stagesOf } from './dayPlan';
+import { roomOf } from './room';
 
 const DATE = '2027-06-15';
 const DAY = rangeOfDays(DATE);
 const [ANA, , CLEO] = MEMBERS;
-const SIZES = { title: 22, over: 17, note: 16, padding: 12, gap: 10, count: 52 };
+const ROOM = roomOf({ width: 765, height: 640 }, MEMBERS.slice(0, 6), true, 1);
 
 const at = (title, from, to, fields) =>
   eventAt(`${DATE}T${from}`, `${DATE}T${to}`, { title, ...fields });
@@ -23,17 +24,17 @@ const EVENTS = [
   at('Choir', '19:00', '20:00'),
 ];
 
-const noteFor = (event, stage, person = ANA) =>
-  noteOf(event, stage, { person, members: MEMBERS, day: DAY, hour12: false });
+const notesFor = (event, stage, person = ANA) =>
+  notesOf(event, stage, { person, members: MEMBERS, day: DAY, hour12: false });
 
-function fit(events, now, width, lines = 1) {
+function fit(events, now, width) {
   const stages = stagesOf(events, DAY, now);
   const chips = events.map((event, index) => ({
     event,
     stage: stages[index],
-    note: noteFor(event, stages[index]),
+    ...notesFor(event, stages[index]),
   }));
-  return { chips, ...fitChips(chips, { width, lines, sizes: SIZES, fontScale: 1 }) };
+  return { chips, ...fitChips(chips, { ...ROOM, width }) };
 }
 
 test.each([
@@ -52,14 +53,17 @@ test.each([
   ['', EVERYONE, 'current', '16:00 – 17:00'],
   ['ac', ANA, 'over', '16:00'],
 ])('%#: a chip says who comes, until it is over', (ids, person, stage, note) => {
-  expect(noteFor(at('Swim', '16:00', '17:00', { memberIds: [...ids] }), stage, person)).toBe(note);
+  expect(notesFor(at('Swim', '16:00', '17:00', { memberIds: [...ids] }), stage, person).note).toBe(
+    note,
+  );
 });
 
 test.each([
   [900, 'Bins Run Office(Mill Lane) Call Choir', 0],
   [620, 'Bins Run Office Call Choir', 0],
   [540, 'Bins Office Call Choir', 0],
-  [460, 'Bins Office Call', 1],
+  [490, 'Bins Office Call Choir', 0],
+  [390, 'Bins Office', 2],
   [60, 'Office', 3],
 ])('in %d pt, places give way first, then what is over, then the rest', (width, titles, count) => {
   const { shown, more } = fit(EVENTS, instantOf(DATE, 10 * 60), width);
@@ -84,7 +88,10 @@ test('whatever is to come is shown or counted, the next event shows, and a line 
         const firstCurrent = (list) => list.find(({ stage }) => stage === 'current')?.event;
         expect(ahead(shown).length + more).toBe(ahead(chips).length);
         expect(firstCurrent(shown)).toBe(firstCurrent(chips));
-        const taken = shown.reduce((sum, chip) => sum + chip.width + SIZES.gap, -SIZES.gap);
+        const taken = shown.reduce(
+          (sum, chip) => sum + chip.width + ROOM.sizes.gap,
+          -ROOM.sizes.gap,
+        );
         expect(shown.length <= 1 || taken <= width).toBe(true);
         crowdedRows += Number(more > 0);
       },

@@ -52,6 +52,10 @@ export function describeFreeAdults(conflict, events, members) {
     free.flatMap(({ freeFor }) => freeFor),
     EVERYONE,
   );
-  if (shared.length > 0) sentences.push(`Everyone has ${titlesOf(shared)} at that time.`);
+  const mentions = [
+    [shared.filter((event) => !event.allDay), 'at that time'],
+    [shared.filter((event) => event.allDay), 'all day'],
+  ].flatMap(([some, when]) => (some.length > 0 ? `${titlesOf(some)} ${when}` : []));
+  if (mentions.length > 0) sentences.push(`Everyone has ${mentions.join(', and ')}.`);
   return sentences.join(' ');
 }

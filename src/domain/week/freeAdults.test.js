@@ -20,6 +20,10 @@ test.each([
     'Ben is free then, but has Fair all day.',
   ],
   [[at('Lunch', '11:15', '13:00', '')], 'Ben is free then. Everyone has Lunch at that time.'],
+  [
+    [at('Bins', '00:00', '24:00', '', { allDay: true }), at('Tea', '10:00', '10:10', '')],
+    'Ben is free then. Everyone has Tea at that time, and Bins all day.',
+  ],
   [[at('Lunch', '11:30', '13:00', '')], 'Ben is free then.'],
   [
     [at('Lunch', '11:15', '13:00', ''), at('Gym', '11:00', '12:00', 'b')],
