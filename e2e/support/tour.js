@@ -8,7 +8,7 @@ const choose = (name) => (page) => page.getByRole('radio', { name, exact: true }
 const fill = (label, text) => (page) => page.getByLabel(label, { exact: true }).last().fill(text);
 
 async function restoreOwnCopy(page) {
-  const { text } = await download(button(page, 'Save a copy'));
+  const { text } = await download(button(page, 'Keep it and go on'));
   await upload(button(page, 'Restore a copy'), text);
 }
 
@@ -47,7 +47,8 @@ const TOURS = {
     ['starter checklist', 'Close', /starter checklist/i],
     ['Settings', 'Close', tab('Settings')],
     ['make room', 'Make room'],
-    ['restore', 'Close', restoreOwnCopy],
+    ['keeping the sample', 'Close', 'Save a copy'],
+    ['restore', restoreOwnCopy],
     ['calendars', 'Close', /^Calendars/],
     ['calendar editor', /^Rename or delete Sample/],
     ['family', 'Close', 'Close', /^Family/],
