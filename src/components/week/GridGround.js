@@ -39,9 +39,9 @@ const EmptySlots = ({ view }) => {
   }
 
   function open() {
-    const { day, index, start, person, rail } = slot.current;
+    const { day, index, start, person, card } = slot.current;
     if (day.form === 'slim') view.actions.widenDay(index);
-    else if (rail) view.actions.openEvent(rail.piece.event);
+    else if (card?.event) view.actions.openEvent(card.event);
     else view.actions.addEvent(day.agenda.day, start, person);
   }
 

@@ -1,21 +1,23 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 import { RADIUS } from '../../config/theme';
 import { DAYTIME, DAYTIME_MARGIN } from '../../config/week';
 import { rightOf } from '../../domain/week/boxes';
-import { extraBannerHeight } from '../../domain/week/gridSizes';
 import { countOutside } from '../../domain/week/slots';
 import { useReducedMotion } from '../../hooks/useTheme';
-import { selectBanners } from '../../redux/slices/week/weekSelectors';
+import { selectHoursHeight } from '../../redux/slices/week/weekSelectors';
 import { selectShownWeek, selectWeekResets } from '../../redux/slices/week/weekSlice';
 import { DAY_MINUTES } from '../../utils/days';
 import { formatDay } from '../../utils/format';
 import { counted } from '../../utils/text';
 import Icon from '../common/Icon';
 import Tap from '../common/Tap';
+import CarriedEvent from './CarriedEvent';
 import GridGround from './GridGround';
 import GridText from './GridText';
+import { useEventDrag } from './useEventDrag';
 import { usePlacedWeek } from './usePlacedWeek';
 
 const FIRST_MINUTE = DAYTIME.start - DAYTIME_MARGIN;
@@ -31,8 +33,7 @@ const EdgeHints = ({ view, topMinute, onReveal }) => {
   const { colors } = view.theme;
   const week = useSelector(selectShownWeek);
   const { days } = usePlacedWeek(week, view);
-  const rows = useSelector((state) => selectBanners(state, week).rows);
-  const minutes = (view.hoursHeight - extraBannerHeight(rows, view)) / view.minuteHeight;
+  const minutes = useSelector((state) => selectHoursHeight(state, week, view)) / view.minuteHeight;
   const bottom = topMinute + minutes;
   const visible = {
     start: topMinute > 0 ? topMinute + GLIMPSE : 0,
@@ -108,25 +109,32 @@ function useHourScroll({ minuteHeight, hoursHeight }) {
   return { scrollProps, exactTop, topMinute, scrollTo };
 }
 
-/** The 24 hours, which scroll together with the pages in `children`. */
+/** The 24 hours, which scroll together with the pages in `children`, and the drag above them. */
 const HourGrid = ({ view, children }) => {
   const isAnimated = !useReducedMotion();
-  const { scrollProps, topMinute, scrollTo } = useHourScroll(view);
+  const { scrollProps, exactTop, topMinute, scrollTo } = useHourScroll(view);
+  const { ref, gesture, hold, motion } = useEventDrag(view, exactTop);
 
   return (
     <View style={styles.fill}>
-      <ScrollView
-        role="group"
-        aria-label="Hours"
-        tabIndex={0}
-        showsVerticalScrollIndicator={false}
-        style={styles.scroller}
-        {...scrollProps}
-      >
-        <GridGround view={view} />
-        {children}
-      </ScrollView>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View ref={ref} collapsable={false} style={styles.fill}>
+          <ScrollView
+            role="group"
+            aria-label="Hours"
+            tabIndex={0}
+            showsVerticalScrollIndicator={false}
+            scrollEnabled={!hold}
+            style={styles.scroller}
+            {...scrollProps}
+          >
+            <GridGround view={view} />
+            {children}
+          </ScrollView>
+        </View>
+      </GestureDetector>
       <EdgeHints view={view} topMinute={topMinute} onReveal={(top) => scrollTo(top, isAnimated)} />
+      {hold && <CarriedEvent hold={hold} motion={motion} view={view} />}
     </View>
   );
 };

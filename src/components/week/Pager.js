@@ -168,7 +168,7 @@ const DrawnWeeks = ({ width, view, children }) => {
 };
 
 /** Each page is moved by itself, because Android gives no touch to a child outside its parent. */
-const Slot = memo(function Slot({ slot, position, width, isShown, Page, week, view }) {
+const Slot = memo(function Slot({ slot, position, width, isShown, fitsPage, Page, week, view }) {
   const slide = useAnimatedStyle(() => {
     const pagesAhead = slotOf(slot - position.get() + 1) - 1;
     return { transform: [{ translateX: withinOnePage(pagesAhead) * width }] };
@@ -180,22 +180,25 @@ const Slot = memo(function Slot({ slot, position, width, isShown, Page, week, vi
       aria-hidden={!isShown || undefined}
       // In a browser, an animated view loses this from its style.
       pointerEvents="box-none"
-      style={[StyleSheet.absoluteFill, slide]}
+      style={[!(fitsPage && isShown) && StyleSheet.absoluteFill, slide]}
     >
       <Page week={week} view={view} />
     </Animated.View>
   );
 });
 
-const Slots = ({ Page }) =>
-  useContext(PagesContext).map(({ page, ...props }) => (
-    <Slot key={slotOf(page)} slot={slotOf(page)} Page={Page} {...props} />
+const Slots = (shared) =>
+  useContext(PagesContext).map(({ page, ...own }) => (
+    <Slot key={slotOf(page)} slot={slotOf(page)} {...shared} {...own} />
   ));
 
-/** The drawn weeks, each as a `Page`, in its parent from `left` on. A Pager can have several. */
-export const Pages = ({ Page, left = 0 }) => (
-  <View style={[StyleSheet.absoluteFill, styles.window, { left }]}>
-    <Slots Page={Page} />
+/**
+ * The drawn weeks, each as a `Page`, from `left` on. They fill their parent, or with `fitsPage` are
+ * as tall as the page on screen. A Pager can have several.
+ */
+export const Pages = ({ left = 0, ...props }) => (
+  <View style={[!props.fitsPage && StyleSheet.absoluteFill, styles.window, { marginLeft: left }]}>
+    <Slots {...props} />
   </View>
 );
 

@@ -51,7 +51,7 @@ describe('the forms of a day', () => {
     await press('Friday 18 June');
     expect(wideDay()).toHaveAccessibleName('Tuesday 15 June, today');
     await press('Tuesday 15 June, today');
-    expect(wideDay()).toBeNull();
+    expect(wideDay()).toHaveAccessibleName('Tuesday 15 June, today');
   });
 
   test('on a phone both members of an event show, and it is read out once', async () => {
@@ -60,7 +60,7 @@ describe('the forms of a day', () => {
     expect(rails().map(({ backgroundColor }) => backgroundColor)).toEqual(['#7A47B8', '#17796B']);
     expect(screen.getAllByLabelText(/^Swim/)).toHaveLength(1);
     await press('Thursday 17 June');
-    expect(within(button(/^Swim/)).getByText('Cleo, Dev')).toBeOnTheScreen();
+    expect(within(button(/^Swim/)).getByText('16:00 Cleo and Dev')).toBeOnTheScreen();
   });
 
   test('a count opens the whole day, which follows an edit', async () => {

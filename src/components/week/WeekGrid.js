@@ -1,42 +1,42 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { extraBannerHeight } from '../../domain/week/gridSizes';
-import { selectBanners } from '../../redux/slices/week/weekSelectors';
-import { selectShownWeek } from '../../redux/slices/week/weekSlice';
+import { selectHoursHeight } from '../../redux/slices/week/weekSelectors';
 import DayCards from './DayCards';
+import DayLines from './DayLines';
 import HourGrid from './HourGrid';
 import Pager, { Pages } from './Pager';
 import { useGridView } from './useGridView';
 import { usePlacedWeek } from './usePlacedWeek';
 import WeekHead from './WeekHead';
 
-const WeekDays = memo(function WeekDays({ week, view }) {
+const DaysPage = memo(function DaysPage({ week, view }) {
   const { days } = usePlacedWeek(week, view);
   return days.map((day, index) => <DayCards key={index} day={day} view={view} />);
 });
 
-/** As tall as the banners of the week on screen need. Nothing else depends on their number. */
-const HeadRoom = ({ view, children }) => {
-  const week = useSelector(selectShownWeek);
-  const rows = useSelector((state) => selectBanners(state, week).rows);
+const HeadPage = memo(function HeadPage({ week, view }) {
+  const hoursHeight = useSelector((state) => selectHoursHeight(state, week, view));
   return (
-    <View testID="week-heads" style={{ height: view.headHeight + extraBannerHeight(rows, view) }}>
-      {children}
+    <View style={{ height: view.height - hoursHeight }}>
+      <WeekHead week={week} view={view} />
     </View>
   );
-};
+});
 
 /** The weeks' heads, and under them their days on one grid of hours. */
 const WeekGrid = ({ size }) => {
   const view = useGridView(size);
   return (
     <Pager width={view.pageWidth} view={view}>
-      <HeadRoom view={view}>
-        <Pages Page={WeekHead} left={view.gutterWidth} />
-      </HeadRoom>
+      <View>
+        <View style={[StyleSheet.absoluteFill, { left: view.gutterWidth }]}>
+          <DayLines view={view} isInHead />
+        </View>
+        <Pages fitsPage Page={HeadPage} left={view.gutterWidth} />
+      </View>
       <HourGrid view={view}>
-        <Pages Page={WeekDays} left={view.gutterWidth} />
+        <Pages Page={DaysPage} left={view.gutterWidth} />
       </HourGrid>
     </Pager>
   );

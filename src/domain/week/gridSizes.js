@@ -23,7 +23,7 @@ export function gridSizes({ width, height }, { isTablet, fontScale }) {
   const hoursHeight = height - headHeight;
   return {
     textScale,
-    headHeight,
+    height,
     hoursHeight,
     headerHeight: header * textScale,
     bannerHeight: BANNER_HEIGHT * textScale,
@@ -32,6 +32,3 @@ export function gridSizes({ width, height }, { isTablet, fontScale }) {
     minuteHeight: Math.max(hoursHeight / minutes, (LEAST_HOUR_HEIGHT * textScale) / 60),
   };
 }
-
-/** What a week's second and third row of banners take from the part that scrolls. */
-export const extraBannerHeight = (rows, { bannerHeight }) => Math.max(0, rows - 1) * bannerHeight;

@@ -4,31 +4,34 @@ import { isBanner } from './dayLayout';
 
 const SLOT_MINUTES = 30;
 
-/**
- * What lies at a point of a week of placed days: the `day` and its `index`, the half hour's `start`,
- * the `person` whose column it is, the `rail` if one is there, and the `box` that a press lights up.
- */
-export function slotAt(days, x, y, { minuteHeight, chosen }) {
+const spans = (box, x) => box.left <= x && x < rightOf(box);
+
+/** The `day` at a point of a week of placed days, its `index`, and the `card` or rail there, if any. */
+export function cardAt(days, x, y) {
   const index = days.findLastIndex(({ column }) => column.left <= Math.max(0, x));
   const day = days[index];
-  const { left, width } = day.column;
-  const isUnder = (box) => box.left <= x - left && x - left < rightOf(box);
-  const lane = day.lanes.find(isUnder);
-  const across = lane ?? { left: 0, width };
+  // A slim day's rails are too thin to aim at.
+  const boxes = day.form === 'slim' ? [] : [...day.rails, ...day.cards];
+  const isUnder = (box) => spans(box, x - day.column.left) && box.top <= y && y < bottomOf(box);
+  return { day, index, card: boxes.findLast(isUnder) };
+}
+
+/**
+ * What `cardAt` finds at a point, with the half hour's `start`, the `person` whose column it is, and
+ * the `box` that a press lights up.
+ */
+export function slotAt(days, x, y, { minuteHeight, chosen }) {
+  const found = cardAt(days, x, y);
+  const { column, lanes } = found.day;
+  const lane = lanes.find((one) => spans(one, x - column.left));
   const start = Math.floor(y / minuteHeight / SLOT_MINUTES) * SLOT_MINUTES;
-  return {
-    day,
-    index,
-    start,
-    person: chosen ?? lane?.person,
-    rail: day.rails.find((rail) => isUnder(rail) && rail.top <= y && y < bottomOf(rail)),
-    box: {
-      left: left + across.left,
-      top: start * minuteHeight,
-      width: across.width,
-      height: SLOT_MINUTES * minuteHeight,
-    },
+  const box = {
+    left: column.left + (lane?.left ?? 0),
+    top: start * minuteHeight,
+    width: (lane ?? column).width,
+    height: SLOT_MINUTES * minuteHeight,
   };
+  return { ...found, start, person: chosen ?? lane?.person, box };
 }
 
 /** How many of a day's pieces lie wholly before, and wholly after, the visible minutes. */

@@ -3,15 +3,22 @@ import { conflictsWithin } from '../../../domain/calendar/conflicts';
 import { agendaOf } from '../../../domain/calendar/events';
 import { layoutBanners } from '../../../domain/week/banners';
 import { daysFrom } from '../../../utils/days';
+import { byStart } from '../../../utils/intervals';
 import { BY_CONTENT, perDate } from '../../memoize';
 import { selectAgenda, selectEvents } from '../calendar/eventSelectors';
 import { selectToday } from '../clock/clockSlice';
 import { selectMealFinder } from '../meals/mealSelectors';
-import { selectChosenMember, selectShownWeek } from './weekSlice';
+import { selectChosenMember, selectDrops, selectShownWeek } from './weekSlice';
 
 const weekAgendaSelector = (week) => (state) => selectAgenda(state, week, 7);
 
 export const selectShownAgenda = (state) => selectAgenda(state, selectShownWeek(state), 7);
+
+/** A dropped event stays where it was dropped while it is saved. */
+const withDrops = ({ events }, drops) =>
+  Object.keys(drops).length === 0
+    ? events
+    : events.map((one) => (drops[one.key] ? { ...one, ...drops[one.key] } : one)).sort(byStart);
 
 /**
  * The agenda of each day of a week, with its `meals` and whether it `isToday`. A day keeps its
@@ -20,7 +27,7 @@ export const selectShownAgenda = (state) => selectAgenda(state, selectShownWeek(
 export const selectDaysOfWeek = perDate((week) => {
   const makers = daysFrom(week, 7).map((day) =>
     lruMemoize(
-      ({ events }, mealsOf, today) => ({
+      (events, mealsOf, today) => ({
         ...agendaOf(events, day, 1),
         meals: mealsOf(day),
         isToday: day === today,
@@ -28,8 +35,9 @@ export const selectDaysOfWeek = perDate((week) => {
       BY_CONTENT.memoizeOptions,
     ),
   );
+  const selectWeekEvents = createSelector([weekAgendaSelector(week), selectDrops], withDrops);
   return createSelector(
-    [weekAgendaSelector(week), selectMealFinder, selectToday],
+    [selectWeekEvents, selectMealFinder, selectToday],
     (...inputs) => makers.map((make) => make(...inputs)),
     BY_CONTENT,
   );
@@ -38,6 +46,12 @@ export const selectDaysOfWeek = perDate((week) => {
 export const selectBanners = perDate((week) =>
   createSelector([weekAgendaSelector(week), selectChosenMember], layoutBanners, BY_CONTENT),
 );
+
+/** The height of a week's scrolling part. A second and third row of banners shorten it. */
+export function selectHoursHeight(state, week, { hoursHeight, bannerHeight }) {
+  const { rows } = selectBanners(state, week);
+  return hoursHeight - Math.max(0, rows - 1) * bannerHeight;
+}
 
 const selectConflictsOfWeek = perDate((week) =>
   createSelector(

@@ -7,8 +7,11 @@ import { clockTicked, selectToday } from '../clock/clockSlice';
 import { selectMembers } from '../family/family';
 import { selectSettings, selectWeekStartsOn } from '../settings/settings';
 
-/** Where a field is null, the Week follows today, widens the usual day and shows every member. */
-const initialState = { pagedTo: null, wideIndex: null, memberId: null, resets: 0 };
+/**
+ * Where a field is null, the Week follows today, widens the usual day and shows every member.
+ * `drops` holds, by key, the new times and members of dropped events that are still being saved.
+ */
+const initialState = { pagedTo: null, wideIndex: null, memberId: null, resets: 0, drops: {} };
 
 const weekSlice = createSlice({
   name: 'week',
@@ -23,6 +26,12 @@ const weekSlice = createSlice({
     memberChosen(state, { payload }) {
       state.memberId = payload;
     },
+    eventDropped(state, { payload: { key, start, end, memberIds } }) {
+      state.drops[key] = { start, end, memberIds };
+    },
+    dropSettled(state, { payload: key }) {
+      delete state.drops[key];
+    },
     returnedToToday(state) {
       state.pagedTo = null;
       state.wideIndex = null;
@@ -36,7 +45,8 @@ const weekSlice = createSlice({
     }),
 });
 
-export const { dayWidened, memberChosen, returnedToToday, weekReset } = weekSlice.actions;
+export const { dayWidened, dropSettled, eventDropped, memberChosen, returnedToToday, weekReset } =
+  weekSlice.actions;
 
 export const selectThisWeek = createSelector(selectToday, selectWeekStartsOn, weekStartOf);
 
@@ -56,6 +66,8 @@ export const selectIsAwayFromToday = (state) => state.week.pagedTo !== null;
 
 /** Changes whenever the Week should scroll back to the daytime. */
 export const selectWeekResets = (state) => state.week.resets;
+
+export const selectDrops = (state) => state.week.drops;
 
 export const selectIsList = (state) => selectSettings(state).weekAsList;
 
