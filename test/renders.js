@@ -2,6 +2,7 @@
 const PERFORMED_WORK = 1;
 
 const counts = { commits: 0, components: 0 };
+let afterCommit;
 
 function countFrom(first) {
   for (let fiber = first; fiber; fiber = fiber.sibling) {
@@ -17,12 +18,15 @@ global.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
   onCommitFiberRoot(renderer, root) {
     counts.commits += 1;
     countFrom(root.current);
+    afterCommit?.();
   },
 };
 
-/** The `commits` that an action causes, and the `components` that they draw. */
-export async function rendersDuring(action) {
+/** The `commits` that an action causes, and the `components` that they draw. `onCommit` sees each. */
+export async function rendersDuring(action, onCommit) {
+  afterCommit = onCommit;
   Object.assign(counts, { commits: 0, components: 0 });
   await action();
+  afterCommit = undefined;
   return { ...counts };
 }
