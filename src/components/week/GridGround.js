@@ -10,6 +10,7 @@ import { formatMinutes } from '../../utils/format';
 import Tap from '../common/Tap';
 import DayLines from './DayLines';
 import GridText from './GridText';
+import { WhileResting } from './Pager';
 import { placedWeekOf } from './usePlacedWeek';
 
 const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
@@ -52,6 +53,7 @@ const EmptySlots = ({ view }) => {
       tabIndex={-1}
       testID="empty-slots"
       onPressIn={pressIn}
+      onPressMove={() => setLit(null)}
       onPressOut={() => setLit(null)}
       onPress={open}
       style={styles.slots}
@@ -81,7 +83,9 @@ const GridGround = ({ view }) => {
         {RULED_HOURS.map((hour) => (
           <View key={hour} style={[styles.hour, { top: hour * height, height: height + 1 }]} />
         ))}
-        <DayLines view={view} />
+        <WhileResting>
+          <DayLines view={view} />
+        </WhileResting>
         <EmptySlots view={view} />
       </View>
     </>

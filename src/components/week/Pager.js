@@ -23,6 +23,7 @@ import { useTabStops } from './useTabStops';
 
 const SWIPE_STARTS_AFTER = 14;
 const SHARE_THAT_TURNS = 0.2;
+const SHARE_THAT_FADES = 0.05;
 /** A flick counts as far as it would carry on in this many seconds. */
 const FLICK_SECONDS = 0.15;
 const SETTLE = { duration: 180 };
@@ -201,6 +202,18 @@ export const Pages = ({ left = 0, ...props }) => (
     <Slots {...props} />
   </View>
 );
+
+/** Shows what lies still under the pages only while they rest, so that no line crosses their words. */
+export const WhileResting = ({ left = 0, children }) => {
+  const { position } = useContext(PagingContext);
+  const fade = useAnimatedStyle(() => {
+    const share = Math.abs(position.get() - Math.round(position.get()));
+    return { opacity: Math.max(0, 1 - share / SHARE_THAT_FADES) };
+  });
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, { left }, fade]}>{children}</Animated.View>
+  );
+};
 
 /**
  * Fills its parent with weeks that are `width` wide. Each is a memoised `Page` of `{ week, view }`,

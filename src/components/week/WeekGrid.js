@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectHoursHeight } from '../../redux/slices/week/weekSelectors';
 import DayCards from './DayCards';
 import DayLines from './DayLines';
 import HourGrid from './HourGrid';
-import Pager, { Pages } from './Pager';
+import Pager, { Pages, WhileResting } from './Pager';
 import { useGridView } from './useGridView';
 import { usePlacedWeek } from './usePlacedWeek';
 import WeekHead from './WeekHead';
@@ -30,9 +30,9 @@ const WeekGrid = ({ size }) => {
   return (
     <Pager width={view.pageWidth} view={view}>
       <View>
-        <View style={[StyleSheet.absoluteFill, { left: view.gutterWidth }]}>
+        <WhileResting left={view.gutterWidth}>
           <DayLines view={view} isInHead />
-        </View>
+        </WhileResting>
         <Pages fitsPage Page={HeadPage} left={view.gutterWidth} />
       </View>
       <HourGrid view={view}>

@@ -93,7 +93,11 @@ function dragGesture({ press, grip, finger, landing }, { onDown, onLift, onEnd }
     })
     .onTouchesUp((event) => {
       'worklet';
-      if (pressedFingerIn(event)) end(landing.get());
+      const touch = pressedFingerIn(event);
+      if (!touch) return;
+      // A browser does not report the move by which a finger leaves the view.
+      const isInside = press.get().stage === 'lifted' && landingAt(grip.get(), touch) !== null;
+      end(isInside ? landing.get() : null);
     })
     .onFinalize(() => {
       'worklet';
@@ -105,15 +109,52 @@ function dragGesture({ press, grip, finger, landing }, { onDown, onLift, onEnd }
 const isCurrent = (hold, state, view) =>
   hold?.view === view && hold.week === selectShownWeek(state);
 
+/** JavaScript's side of the gesture. */
+function dragListeners({ store, view, exactTop, grip, setLifted, rearrange, explainRefusal }) {
+  let pressed = null;
+  return {
+    onDown(point, count) {
+      const state = store.getState();
+      const week = selectShownWeek(state);
+      const found = holdAt(placedWeekOf(state, week, view).days, point, view, {
+        scrolled: exactTop.current * view.minuteHeight,
+        height: selectHoursHeight(state, week, view),
+      });
+      if (!found || selectDrops(state)[found.event.key]) return;
+      pressed = { ...found, week, view };
+      grip.set({ ...found.grip, count });
+    },
+
+    onLift() {
+      if (pressed && moveRefusalOf(pressed.event)) {
+        explainRefusal(pressed.event);
+        pressed = null;
+      }
+      setLifted(pressed);
+    },
+
+    async onEnd(landing) {
+      setLifted(null);
+      const state = store.getState();
+      const change = landing && isCurrent(pressed, state, view) ? changeOf(pressed, landing) : {};
+      if (Object.keys(change).length === 0) return;
+      const { event } = pressed;
+      store.dispatch(eventDropped(eventAfter(event, change, selectOwners(state))));
+      await rearrange(event, change, { asksFirst: selectSettings(state).hubMode });
+      store.dispatch(dropSettled(event.key));
+    },
+  };
+}
+
 /**
  * The `gesture` and `ref` for the view around the hours, whose first minute on screen is in the ref
- * `topMinute`. While an event is lifted there is a `hold`, and `motion` has its finger and landing.
+ * `exactTop`. While an event is lifted there is a `hold`, and `motion` has its finger and landing.
  */
-export function useEventDrag(view, topMinute) {
+export function useEventDrag(view, exactTop) {
   const store = useStore();
-  const { rearrange, explainRefusal } = useRearrange();
+  const rearranging = useRearrange();
   const [lifted, setLifted] = useState(null);
-  const pressed = useRef(null);
+  const hold = useSelector((state) => (isCurrent(lifted, state, view) ? lifted : null));
   const press = useSharedValue(NO_PRESS);
   const grip = useSharedValue(null);
   const finger = useSharedValue({ x: 0, y: 0 });
@@ -121,41 +162,14 @@ export function useEventDrag(view, topMinute) {
   const ref = useRef(null);
   useBrowserDrag(ref, { isHeld: () => press.get().stage === 'lifted' });
 
-  const hold = useSelector((state) => (isCurrent(lifted, state, view) ? lifted : null));
-
-  const gesture = useMemo(() => {
-    function onDown(point, count) {
-      const state = store.getState();
-      const week = selectShownWeek(state);
-      const found = holdAt(placedWeekOf(state, week, view).days, point, view, {
-        scrolled: topMinute.current * view.minuteHeight,
-        height: selectHoursHeight(state, week, view),
-      });
-      if (!found || selectDrops(state)[found.event.key]) return;
-      pressed.current = { ...found, week, view };
-      grip.set({ ...found.grip, count });
-    }
-
-    function onLift() {
-      const { event } = pressed.current;
-      if (moveRefusalOf(event)) explainRefusal(event);
-      else setLifted(pressed.current);
-    }
-
-    async function onEnd(finalLanding) {
-      setLifted(null);
-      const state = store.getState();
-      const { event } = pressed.current;
-      if (!finalLanding || moveRefusalOf(event) || !isCurrent(pressed.current, state, view)) return;
-      const change = changeOf(pressed.current, finalLanding);
-      if (Object.keys(change).length === 0) return;
-      store.dispatch(eventDropped(eventAfter(event, change, selectOwners(state))));
-      await rearrange(event, change, { asksFirst: selectSettings(state).hubMode });
-      store.dispatch(dropSettled(event.key));
-    }
-
-    return dragGesture({ press, grip, finger, landing }, { onDown, onLift, onEnd });
-  }, [store, view, topMinute, rearrange, explainRefusal, press, grip, finger, landing]);
+  const gesture = useMemo(
+    () =>
+      dragGesture(
+        { press, grip, finger, landing },
+        dragListeners({ store, view, exactTop, grip, setLifted, ...rearranging }),
+      ),
+    [store, view, exactTop, rearranging, press, grip, finger, landing],
+  );
 
   return { ref, gesture, hold, motion: { finger, landing } };
 }

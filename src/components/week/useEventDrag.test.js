@@ -61,7 +61,7 @@ function newFinger(id = 0) {
     isHeld: () => manager.activate.mock.calls.length > 0,
     down: (start) => report('onTouchesDown', start),
     move: (next) => report('onTouchesMove', next),
-    lift: () => report('onTouchesUp'),
+    lift: (last) => report('onTouchesUp', last),
     cancel: () => report('onFinalize'),
     async up() {
       await report('onTouchesUp');
@@ -210,6 +210,7 @@ test('on the wall a drop asks first', async () => {
 test('a drop outside, where it began, after a turn or by a cancelled touch changes nothing', async () => {
   await showWeek();
   await drag({ ...pointAt(17, 17.5), y: -20 });
+  await (await carry(pointAt(17, 17.5))).lift({ ...pointAt(17, 17.5), y: 900 });
   await drag(pointAt(15, 16.5, 'Ana'));
   await (await carry(pointAt(17, 17.5))).cancel();
   const finger = await carry(pointAt(17, 17.5));
