@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import CheckRow from '../components/common/CheckRow';
 import Field from '../components/common/Field';
@@ -7,6 +8,7 @@ import ListArea from '../components/common/ListArea';
 import Sheet from '../components/common/Sheet';
 import TextField from '../components/common/TextField';
 import { usePastedNote } from '../components/shopping/usePastedNote';
+import { SPACE } from '../config/theme';
 import { describeRow } from '../domain/shopping/notePreview';
 import { selectShownList } from '../redux/slices/shopping/shoppingSlice';
 import { counted } from '../utils/text';
@@ -14,7 +16,11 @@ import { counted } from '../utils/text';
 /** A row that is too long for an item shows whole, and cannot be ticked. */
 const PreviewRow = memo(function PreviewRow({ row, isTicked, onTick }) {
   return row.problem ? (
-    <Field problem={row.isDoubtful ? undefined : row.problem} hint={row.problem}>
+    <Field
+      problem={row.isDoubtful ? undefined : row.problem}
+      hint={row.problem}
+      style={styles.tooLong}
+    >
       <Label>{row.title}</Label>
     </Field>
   ) : (
@@ -60,5 +66,7 @@ const PasteNoteScreen = () => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({ tooLong: { paddingVertical: SPACE.s } });
 
 export default PasteNoteScreen;

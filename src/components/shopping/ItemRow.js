@@ -20,6 +20,7 @@ const ItemCheck = ({ id }) => {
   if (!item) return null;
   return (
     <CheckRow
+      opensNothing
       label={item.title}
       detail={item.note}
       checked={item.completed}

@@ -49,6 +49,7 @@ test.each([
   ['milk, and salt and pepper', ['milk', 'salt and pepper']],
   ['Shopping list:\nDairy: milk, milk', ['milk', 'milk']],
   ['2 - 3 onions', ['2 - 3 onions']],
+  ['bread, wholemeal\nwine, if on offer', ['bread, wholemeal', 'wine, if on offer']],
   ['apples, 6', ['apples, 6']],
   ['2 cloves garlic, minced', ['2 cloves garlic, minced']],
   ['onion, finely chopped, chopped tomatoes', ['onion, finely chopped', 'chopped tomatoes']],
@@ -122,6 +123,9 @@ test.each([
   ['Dairy\nmilk\n\nBoots\nplasters', '☐ Dairy ☑ milk ☐ Boots ☑ plasters'],
   ['Tacos: mince, salsa\nShoelaces:', '☐ Tacos ☑ mince ☑ salsa ☐ Shoelaces'],
   ['tea https://shop.example/a,b?c', '☑ tea ☐ https://shop.example/a,b?c'],
+  ['Method\nFry it.\nWe also need foil', '☐ Method ☐ Fry it. ☐ We also need ☑ foil'],
+  ['milk - not needed\nForget me not seeds', '✓ milk - not needed ☑ Forget me not seeds'],
+  ['Dairy\nmilk\n\nSnacks\napples', '☐ Dairy ☑ milk ☐ Snacks ☑ apples'],
   ['coffee (got it)\ntea', '✓ coffee (got it) ☑ tea'],
 ])('the rows of %j are %s', (text, rows) => {
   const markOf = ({ isDone, isDoubtful }) => (isDone && '✓') || (isDoubtful && '☐') || '☑';

@@ -9,7 +9,7 @@ const GREETING = anyOf(
   'hi hey hiya hello morning ok(?:ay)? oh sorry yes no love babe hun mum dad x',
 );
 const ASKING = anyOf(`(?:can|could|would|will)_(?:you|u|we|someone)(?:_please|_also)?_[a-z]+(?:_up)?
-  get(?!_well) grab(?!_bag) buy pick_up fetch add bring(?:_home)? forg[eo]t remember needs? wants?
+  get(?!_well) grab(?!_bag) buy pick_up fetch add bring(?:_home)? don't_forget forgot remember needs? wants?
   do_with out_of (?:low|short)_on finished the_last(?:_of)? (?:there's|have|got)_no no(?=_.*_left)
   (?:shops?|store)_for if_(?:they|you)_(?:have|see)`);
 const REFUSING = anyOf(`(?:don't|do_not)_(?:get|buy|need|want|bother) no_need not_needed

@@ -21,7 +21,7 @@ const AISLES = Object.entries({
 // The other words that headings are made of: shops, places, occasions and the list itself.
 const WORD = anyOf(`${AISLES.map(({ words }) => words.source).join(' ')} ${WEEKDAY}
   tesco sainsbury.?s asda aldi lidl waitrose morrisons co-?op costco walmart target (?:super)?market
-  fridge chilled deli fish baby pets? today tomorrow week(?:ly|end)? breakfast lunch dinner party
+  fridge chilled deli fish baby kids pets? today tomorrow week(?:ly|end)? lunch(?:es)? dinner party
   shop(?:ping)? grocer(?:y|ies) list to_(?:buy|get) my our the this for from big fresh goods aisle`);
 const HEADING_WORDS = new RegExp(`^(?:${WORD}(?: |$))+(?:(?:and|&) \\w+)?$|^\\w+ list\\b`, 'i');
 const RECIPE_FACT = anyOf('serves makes yields? (?:prep|cook|total)(?:_time)?');
@@ -31,6 +31,7 @@ const RECIPE_PART = new RegExp(
 );
 const SPOONFUL = /[\d¼-¾] ?(?:tsp|tbsp|teaspoon|tablespoon|cup)s?\b/i;
 const STEPS = /^(?:method|instructions|directions|steps)$/i;
+const ALSO_NEED = /^(?:(?:we|i|also|and|oh) )+need\b/i;
 const BOUGHT = /^(?:(?:we|i|already) )*(?:have|got|bought|done|checked|completed)(?: already)?$/i;
 const MARKUP = /^#+ |^[*_=-]+ ?[^*_=]+[*_=]+$|^--.*--$/;
 const LABELLED = /^(?:([^:]+(?=:$)|[^:,]{1,40}):(?!\d)|([^:,]{1,40}?) [-–—] ) ?(.*)/;
@@ -52,15 +53,16 @@ function isBareHeading(lines, index, { isInSection, hasGroups }) {
   if (leadsBullets(line, next)) return hasGroups || isKnown(text) || !isListed(text);
   if (line.hasBullet) return false;
   const startsGroup = index === 0 || line.isAfterGap;
+  if (startsGroup && hasGroups) return true;
   if (isKnown(text)) {
     const aisle = aisleOf(text);
-    const fitsNext = aisle !== undefined && categoryOf(next.text, aisle) === aisle;
+    const fitsNext = aisle && !isKnown(next.text) && categoryOf(next.text, aisle) === aisle;
     // Any two of these signs will do.
     return [fitsNext, startsGroup || isInSection, !namesItem(text)].filter(Boolean).length > 1;
   }
-  if (index > 0) return startsGroup && hasGroups;
+  if (index > 0) return false;
   const isRecipe = lines.length > 3 && lines.some((one) => SPOONFUL.test(one.text));
-  return hasGroups || RECIPE_PART.test(next.text) || (isRecipe && !isListed(text));
+  return RECIPE_PART.test(next.text) || (isRecipe && !isListed(text));
 }
 
 /** The "Frozen" of "Frozen: berries, peas", but not the "Milk" of "Milk: 2 pints". */
@@ -100,7 +102,10 @@ export function underHeadings(lines) {
   let section;
   let isAfterHeading = false;
   return lines.map((line, index) => {
-    if (line.isAfterGap && !isAfterHeading && !section?.isSteps) section = undefined;
+    const hasEnded = section?.isSteps
+      ? ALSO_NEED.test(line.text)
+      : line.isAfterGap && !isAfterHeading;
+    if (hasEnded) section = undefined;
     const layout = { isInSection: Boolean(section), hasGroups };
     const bare = isBareHeading(lines, index, layout) ? line.text : '';
     const { label = bare, rest = '', hasColon } = splitLabel(line.text) ?? {};

@@ -5,10 +5,13 @@ import { isPlural } from '../../../utils/plurals';
 import { categoryOf } from './categoryOf';
 import { isListed, namesItem } from './lookup';
 
-const QUALITY = anyOf(`[a-z]{2,20}[^e\\W]ed (?:fine|rough|thin|fresh)ly beaten ground optional large
-  medium small big ripe red green yellow black blue white brown whole semi organic fresh frozen soft
-  plain mild mature lean any (?:bone|skin|seed)less (?:full|low)[-_]fat [a-z]+[-_]free free[-_]range`);
-const REMARK_WORD = anyOf(`for to or not at in with without about like cut plus preferably ideally
+const QUALITY =
+  anyOf(`[a-z]{2,20}[^e\\W]ed (?:fine|rough|thin|thick|coarse|fresh|light)ly very extra
+  beaten torn ground optional large medium small big ripe red green yellow black blue pink white brown
+  whole(?:meal)? semi organic fresh frozen cold soft plain mild mature lean greek any urgent lots
+  (?:bone|skin|seed)(?:less|[-_](?:in|on)) (?:full|low)[-_]fat [a-z]+[-_]free free[-_]range non[-_]\\w+`);
+const REMARK_WORD =
+  anyOf(`for to or not if at in with without about like cut plus preferably ideally
   size age zest_and_juice$ room_temperature`);
 const FLAVOURED = anyOf(`crisps chips pizza soup squash juice pie quiche sauce sausages dip dressing
   yogh?urts? cookies bagels bars tea vinegar cake muffins pasta tortellini`);

@@ -19,7 +19,8 @@ const LETTER_BULLET = /^[xo] /i;
 const DASHED_NUMBER = /^\d{1,3} - (?!\d)/;
 const TICK = /[✓✔✅☑☒x](?!\) )|\(x/i;
 const TICK_AT_END = / ?[✓✔✅☑]\ufe0f?$/;
-const SAID_DONE = /(?:\(|- )(?:done|bought|(?:already )?(?:got|have)(?: it| some)?)\)?$/i;
+const SAID_DONE =
+  /(?:\(|- )(?:done|bought|not needed|don.?t need|(?:already )?(?:got|have)(?: it| some)?)\)?$/i;
 const STRUCK = /^~+([^~]+)~+$/;
 
 /** A line or an item without its bullet, number or tick, and whether it is marked as done. */
