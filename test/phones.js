@@ -96,6 +96,27 @@ export function createPhone(flavour, calendarId) {
   return phone;
 }
 
+/** Returns a function that takes these phones and the clock back to now, and restarts the phones. */
+export function bookmark(phones) {
+  const now = Date.now();
+  const states = phones.map(({ disk, files, device }) => ({
+    values: [...disk.values],
+    texts: [...files.texts],
+    events: [...device.events],
+  }));
+  return async () => {
+    jest.setSystemTime(now);
+    for (const [index, phone] of phones.entries()) {
+      const { values, texts, events } = states[index];
+      phone.disk.reset();
+      phone.disk.values = new Map(values);
+      phone.files.texts = new Map(texts);
+      Object.assign(phone.device, { events: [...events], refuses: () => false });
+      await phone.restart();
+    }
+  };
+}
+
 /** Notes as Google's editor stores them. */
 export const asHtml = (text) =>
   `<html-blob><p>${text.replaceAll('\n', '&nbsp;</p>\r\n<p>').replace(/[\w-]{90}/g, '$&<wbr>\r\n')}</p></html-blob>`;

@@ -17,24 +17,28 @@ const EXPLANATION = 'Keeps Family Command Center in step between your devices. P
 const BODY = /\{((\d+)\.(\d+)\.(\d+)\.(\d+)\.([\w-]+))\.(\d+)\}/;
 const MARKUP = /<[^<>]*>|&#?\w+;|[\s\u00ad\u200b]/g;
 
+const { imul } = Math;
+const { fromCharCode } = String;
+
 /** FNV-1a. It finds accidents, not forgeries: whoever can write to the calendar is family. */
 export function checksumOf(text) {
   let hash = 0x811c9dc5;
-  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  for (let at = 0; at < text.length; at++) hash = imul(hash ^ text.charCodeAt(at), 0x01000193);
   return hash >>> 0;
 }
 
 /** JSON in characters that no calendar service rewrites. */
 export function toPayload(data) {
   const bytes = new TextEncoder().encode(JSON.stringify(data));
-  const binary = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+  const binary = Array.from(bytes, (byte) => fromCharCode(byte)).join('');
   return btoa(binary).replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
 }
 
 export function fromPayload(payload) {
   const base64 = payload.replaceAll('-', '+').replaceAll('_', '/');
   const binary = atob(base64.padEnd(Math.ceil(base64.length / 4) * 4, '='));
-  return JSON.parse(new TextDecoder().decode(Uint8Array.from(binary, (one) => one.charCodeAt(0))));
+  const bytes = new Uint8Array(binary.length).map((_, at) => binary.charCodeAt(at));
+  return JSON.parse(new TextDecoder().decode(bytes));
 }
 
 export const partCountOf = (payload) => Math.ceil(payload.length / PART_LENGTH);

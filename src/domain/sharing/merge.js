@@ -8,7 +8,11 @@ import { bySharedType, SHARED_TYPES } from '../records/everything';
 
 const withSortedKeys = (key, value) =>
   isObject(value)
-    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    ? Object.fromEntries(
+        Object.keys(value)
+          .sort()
+          .map((name) => [name, value[name]]),
+      )
     : value;
 
 /** Plain data as a text that does not depend on the order of its fields. */

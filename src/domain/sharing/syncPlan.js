@@ -13,7 +13,7 @@ const MESSAGE_CHARACTERS = 40_000;
 const MANY_CARRIERS = 5;
 
 /** About four carriers. More is not kept in the calendar for a device that may be gone for good. */
-const DORMANT_CHARACTERS = 16_000;
+const DORMANT_CHARACTERS = 14_000;
 
 const idsOf = (versions) => new Set(versions.map(({ id }) => id));
 const idsIn = (messages) => idsOf(messages.flatMap((message) => message.versions));

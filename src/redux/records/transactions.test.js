@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 import { dinner, invitationText, RIVERS } from '../../../test/invitations';
 import { list, recipe, reminder } from '../../../test/kitchen';
-import { createPhone, formFamily, goOnline } from '../../../test/phones';
+import { bookmark, createPhone, formFamily, goOnline } from '../../../test/phones';
 import { readBackup, writeBackup } from '../../domain/backup/backupFile';
 import { readInvitation } from '../../domain/sharing/invitation';
 
@@ -55,9 +55,12 @@ function stopAfter(writes) {
   return () => count;
 }
 
+/** Goes back to just before the change. */
+let rewind;
+
 /** Runs a change under a mishap, and checks the phones once it has passed. */
 async function survive(change, outcomes, mishap) {
-  await prepare(change);
+  await rewind();
   const others = () => Promise.all([tester, river].map(contentOf));
   const untouched = await others();
 
@@ -86,6 +89,8 @@ describe.each(Object.keys(CHANGES))(
 
     beforeEach(async () => {
       await prepare(change);
+      rewind = bookmark([tester, phone, river]);
+      await rewind();
       const before = await contentOf(phone);
       const countWrites = stopAfter(Infinity);
       await phone.run(CHANGES[change]());
