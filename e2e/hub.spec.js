@@ -1,6 +1,8 @@
 const { hubRecords } = require('../test/household');
-const { button, expect, openApp, openTab, test } = require('./support/app');
+const { storedTasks } = require('../test/routines');
+const { NOW, button, expect, openApp, openTab, test } = require('./support/app');
 const { centreOf, fingerOn } = require('./support/finger');
+const { stopClock, task } = require('./support/routines');
 
 const cover = (page) => button(page, 'Wake the screen');
 
@@ -22,6 +24,27 @@ test('check 9: the hub dims on Today after 30 s, and the touch that restores it 
   await page.touchscreen.tap(x, y);
   await expect(page).toHaveURL('/meals');
 });
+
+for (const [state, now] of [
+  ['dimmed', NOW],
+  ['night', '2027-06-15T22:00:00+01:00'],
+]) {
+  test(`a double tap on the ${state} screen only wakes it`, async ({ page }) => {
+    const section = state === 'night' ? 'evening' : 'morning';
+    const routineTasks = storedTasks('cleo', ['Wash', 'Dress'], { section });
+    await openApp(page, '/routines', { now, stored: { ...hubRecords(), routineTasks } });
+    await stopClock(page);
+    await page.clock.runFor(1000);
+    await expect(cover(page)).toBeVisible();
+    const { x, y } = await centreOf(page.getByTestId('routine-task').first());
+    for (const waitMs of [250, 500]) {
+      await page.touchscreen.tap(x, y);
+      await page.clock.runFor(waitMs);
+    }
+    await task(page, 'Dress').tap();
+    await expect(page.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Dress, Cleo');
+  });
+}
 
 test('typing counts as input, and a swipe wakes the hub over a sheet', async ({ page }) => {
   await openApp(page, '/today', { stored: hubRecords() });

@@ -9,6 +9,7 @@ const {
   openBoard,
   scrollOf,
   shownTasks,
+  stopClock,
   task,
   topOf,
 } = require('./support/routines');
@@ -88,7 +89,12 @@ test('a drop outside the board cancels, and a slow press is a tap', async ({ pag
   await expect.poll(() => centreOf(task(page, 'Wash'))).toEqual(home);
   expect(await storedRecords(page, 'routineTasks')).toEqual(TASKS);
 
-  await (await lift(page, 'Dress')).up();
+  await stopClock(page);
+  await finger.down(await centreOf(task(page, 'Dress')));
+  await page.clock.runFor(1500);
+  await expect(page.getByTestId('drop-mark')).toBeVisible();
+  await finger.up();
+  await page.clock.resume();
   await expect(task(page, 'Dress')).toBeChecked();
   await button(page, 'Add task for Dev').click({ delay: 600 });
   await expect(page.getByRole('dialog', { name: 'New task' })).toBeVisible();
@@ -221,6 +227,24 @@ test.describe('on a phone', () => {
       .toEqual([12, 15, 13, 14].map((number) => `Task ${number}, Cleo`));
     expect(await scrollOf(page)).toBe(scroll);
     await expectNoTicks(page);
+  });
+
+  test('a task goes to a sibling by their pinned name, or by waiting over the tab bar', async ({
+    page,
+  }) => {
+    await openBoard(page, storedTasks('cleo', numberedTitles(9)));
+    let finger = await lift(page, 'Task 1');
+    await finger.moveTo(await centreOf(button(page, 'Go to Dev, Nothing today')));
+    await finger.up();
+    await expect(task(page, 'Task 1, Dev')).toBeInViewport({ ratio: 1 });
+
+    await button(page, 'Go to Cleo, 0 of 8').tap();
+    await expect.poll(() => scrollOf(page)).toBe(0);
+    finger = await lift(page, 'Task 2');
+    await finger.moveTo({ x: 195, y: PHONE.height - 8 });
+    await expect(button(page, 'Add task for Shared')).toBeInViewport();
+    await finger.up();
+    await expect(task(page, 'Task 2, Shared')).toBeInViewport({ ratio: 1 });
   });
 
   test('the list scrolls by itself at its edge, to an empty column far below', async ({ page }) => {

@@ -1,8 +1,8 @@
 const { childrenWith, numberedTitles, storedTasks } = require('../test/routines');
-const { PHONE, button, expect, openApp, test } = require('./support/app');
+const { PHONE, button, expect, openApp, openTab, test } = require('./support/app');
 const { expectAccessible } = require('./support/axe');
 const { fingerOn } = require('./support/finger');
-const { openBoard, scrollOf, task } = require('./support/routines');
+const { openBoard, scrollOf, task, topOf } = require('./support/routines');
 
 const PORTRAIT = { width: 820, height: 1180 };
 const FIVE = ['Cleo', 'Dev', 'Eli', 'Fern', 'Gus'];
@@ -86,4 +86,27 @@ test('the message about a deletion leaves "Add task" within reach', async ({ pag
   await expect(button(page, 'Add task for Dev')).toBeInViewport({ ratio: 1 });
   await button(page, 'Add task for Dev').tap({ timeout: 3000 });
   await expect(page.getByRole('dialog', { name: 'New task' })).toBeVisible();
+});
+
+test('a new task is scrolled into view, and neither a message nor another tab moves the board', async ({
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openBoard(page, storedTasks('cleo', numberedTitles(12)));
+  await button(page, 'Add task for Dev').tap();
+  await page.getByLabel('Title').fill('Swim kit');
+  await page.getByRole('checkbox', { name: 'Cleo', exact: true }).tap();
+  await button(page, 'Save').tap();
+  const added = task(page, 'Swim kit, Cleo');
+  await expect(added).toBeInViewport({ ratio: 1 });
+
+  await scrollToEnd(page);
+  const top = await topOf(added);
+  await page.clock.fastForward(10_000);
+  await expect(button(page, 'Undo')).toHaveCount(0);
+  expect(await topOf(added)).toBe(top);
+
+  await openTab(page, 'Today');
+  await openTab(page, 'Routines');
+  expect(await topOf(added)).toBe(top);
 });

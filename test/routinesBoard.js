@@ -15,9 +15,6 @@ export const routineTasks = [
 export const AT_START = ['Wash, Cleo', 'Dress, Cleo', 'Eat, Dev'];
 export const VIEW_HEIGHT = 600;
 
-/** A scroll view takes a finger that has moved this far up or down. */
-const SCROLL_SLOP = isIos ? 10 : 8;
-
 export const scrollView = () => screen.getByTestId('routine-board');
 export const task = (name) => screen.getByRole('checkbox', { name });
 export const cards = () => screen.queryAllByTestId('routine-task');
@@ -47,24 +44,33 @@ export function pointOn(control, right = 0, down = 0) {
 
 const inWindow = (touch) => ({ ...touch, absoluteX: touch.x, absoluteY: touch.y + 70 });
 
-/** Fingers are numbered in the order in which they land. */
-export function newHand() {
+/** Fingers are numbered in the order in which they land. `calls` lists what the gesture asked for. */
+export function newHand({ pointerType = PointerType.TOUCH } = {}) {
   const fingers = new Map();
+  const calls = [];
   let count = 0;
   let state = State.BEGAN;
-  const finish = () => (state = State.BEGAN);
-  const manager = { activate: () => (state = State.ACTIVE), end: finish, fail: finish };
+  const call = (name, next) => () => {
+    calls.push(name);
+    state = next;
+  };
+  const manager = {
+    activate: call('activate', State.ACTIVE),
+    end: call('end', State.BEGAN),
+    fail: call('fail', State.BEGAN),
+  };
+
+  function send(handler, touches, fields) {
+    const event = { state, pointerType, numberOfTouches: fingers.size, ...fields };
+    gestureHandlers()[handler]({ ...event, changedTouches: touches.map(inWindow) }, manager);
+  }
 
   /** iOS reports the fingers of one instant together, Android one by one. */
   async function report(handler, touches, change) {
     await act(async () => {
       for (const changedTouches of isIos ? [touches] : touches.map((touch) => [touch])) {
         changedTouches.forEach(change);
-        const event = { state, pointerType: PointerType.TOUCH, numberOfTouches: fingers.size };
-        gestureHandlers()[handler](
-          { ...event, changedTouches: changedTouches.map(inWindow) },
-          manager,
-        );
+        send(handler, changedTouches);
       }
     });
     await pass(20);
@@ -72,33 +78,31 @@ export function newHand() {
   const track = (touch) => fingers.set(touch.id, touch);
   const forget = ({ id }) => fingers.delete(id);
 
-  const hand = {
-    hasScrolled: false,
-    down: (...points) =>
-      report(
+  return {
+    calls,
+    async down(...points) {
+      await report(
         'onTouchesDown',
-        points.map((point) => ({ ...point, id: count++, startY: point.y })),
+        points.map((point) => ({ ...point, id: count++ })),
         track,
-      ),
-    async move(point, id = count - 1) {
-      if (!fingers.has(id)) return;
-      const touch = { ...fingers.get(id), ...point };
-      await report('onTouchesMove', [touch], track);
-      const canScroll = state !== State.ACTIVE && scrollView().props.scrollEnabled;
-      hand.hasScrolled = canScroll && Math.abs(touch.y - touch.startY) > SCROLL_SLOP;
-      if (hand.hasScrolled) await hand.cancel();
+      );
+      return count - 1;
     },
+    move: (point, id = count - 1) => report('onTouchesMove', [{ ...point, id }], track),
     /** Lifts one finger, or all. */
     async up({ id, settleMs = 400 } = {}) {
       const lifted = [...fingers.values()].filter((touch) => touch.id === (id ?? touch.id));
-      if (lifted.length > 0) await report('onTouchesUp', lifted, forget);
+      await report('onTouchesUp', lifted, forget);
       await pass(settleMs);
     },
+    /** Both cancel all fingers in one event. iOS still counts them, and Android ends the gesture. */
     async cancel() {
-      await report('onTouchesCancelled', [...fingers.values()], forget);
-      finish();
+      const cancelled = [...fingers.values()];
+      fingers.clear();
+      const fields = isIos ? { numberOfTouches: cancelled.length } : {};
+      await act(async () => send('onTouchesCancelled', cancelled, fields));
+      if (!isIos) state = State.BEGAN;
       await pass(400);
     },
   };
-  return hand;
 }

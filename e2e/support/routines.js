@@ -31,6 +31,10 @@ async function lift(page, title) {
   return finger;
 }
 
+/** From here on time passes only when the test says so, however busy the machine is. */
+const stopClock = async (page) =>
+  page.clock.pauseAt((await page.evaluate(() => Date.now())) + 30_000);
+
 module.exports = {
   TASKS,
   expectNoTicks,
@@ -39,6 +43,7 @@ module.exports = {
   openBoard,
   scrollOf,
   shownTasks,
+  stopClock,
   task,
   topOf,
 };

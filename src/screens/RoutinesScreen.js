@@ -1,26 +1,18 @@
 import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import Board from '../components/routines/Board';
 import BoardHeader from '../components/routines/BoardHeader';
-import { useIsTabShown } from '../hooks/useIsTabShown';
-import { selectToday } from '../redux/slices/clock/clockSlice';
-import { boardReset, selectShownSection } from '../redux/slices/routines/routinesSlice';
+import { boardReset } from '../redux/slices/routines/routinesSlice';
 
-const RoutinesScreen = ({ route }) => {
+const RoutinesScreen = () => {
   const dispatch = useDispatch();
-  const isShown = useIsTabShown(route);
-  const today = useSelector(selectToday);
-  const section = useSelector(selectShownSection);
-
-  useEffect(() => {
-    if (!isShown) dispatch(boardReset());
-  }, [dispatch, isShown]);
+  // Leaving the tab ends Edit and the choice of a section.
+  useEffect(() => () => void dispatch(boardReset()), [dispatch]);
 
   return (
     <>
       <BoardHeader />
-      {/* A new day or section is a new board: at its top, and with no card in hand. */}
-      <Board key={`${today} ${section}`} section={section} />
+      <Board />
     </>
   );
 };

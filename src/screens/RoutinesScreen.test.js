@@ -1,17 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { openApp, pass, press, restartApp, setAppState, type } from '../../test/app';
+import { openApp, pass, PHONE, press, restartApp, setAppState, type } from '../../test/app';
 import { disk } from '../../test/disk';
-import { FAMILY } from '../../test/household';
-import { childrenWith, storedTasks } from '../../test/routines';
-import {
-  AT_START,
-  cards,
-  openBoard,
-  routineTasks,
-  shownTasks,
-  task,
-} from '../../test/routinesBoard';
+import { FAMILY, storedEvent } from '../../test/household';
+import { childrenWith, numberedTitles, storedTasks } from '../../test/routines';
+import { AT_START, openBoard, routineTasks, shownTasks, task } from '../../test/routinesBoard';
 
 test('a screen reader moves a task by its actions, and hears where it went', async () => {
   await openBoard();
@@ -46,12 +39,128 @@ test('suspended overnight with no timer fired, the board shows the new day untic
   expect(task('Eat, Dev')).not.toBeChecked();
 });
 
-test('the minute tick redraws no task, and ticking one redraws no other', async () => {
+/** The components and views that are drawn again while `act` runs. */
+async function redrawnBy(act) {
+  const all = () => screen.UNSAFE_root.findAll(() => true);
+  const before = new Set(all().map(({ props }) => props));
+  await act();
+  return all().filter(({ props }) => !before.has(props));
+}
+
+const textsOf = (nodes) =>
+  nodes
+    .filter(({ type }) => type === 'Text')
+    .flatMap(({ props }) => props.children)
+    .filter((text) => /\w/.test(text ?? ''));
+
+test('the header has the time and the children’s next event, and a minute redraws only those', async () => {
+  const events = [
+    storedEvent('Gym', '2027-06-15T07:50', '2027-06-15T08:50', { notes: '[family: ana]' }),
+    storedEvent('School run', '2027-06-15T08:20', '2027-06-15T08:50', { notes: '[family: cleo]' }),
+  ];
+  await openBoard({ now: '2027-06-15T07:40', events });
+  expect(screen.getByTestId('next-event')).toHaveTextContent('School run in 40 min');
+  const redrawn = await redrawnBy(() => pass(60_000));
+  expect(textsOf(redrawn)).toEqual(['7:41', 'Tuesday 15 June', 'School run', '\u00a0in 39 min']);
+  expect(redrawn.length).toBeLessThanOrEqual(19);
+});
+
+test('a tick redraws its own card and its column’s count, however long the board', async () => {
+  await openBoard({ stored: childrenWith(3, numberedTitles(8)) });
+  const redrawn = await redrawnBy(() => press('Task 2, Dev', 'checkbox'));
+  expect(textsOf(redrawn)).toEqual(['1 of 8', 'Task 2']);
+  expect(redrawn.length).toBeLessThanOrEqual(31);
+});
+
+test('a finished column is filled with its colour, also after a restart', async () => {
   await openBoard();
-  const before = cards().map(({ props }) => props);
-  await pass(61_000);
-  await press('Wash, Cleo', 'checkbox');
-  expect(cards().map(({ props }, index) => props === before[index])).toEqual([false, true, true]);
+  await press('Eat, Dev', 'checkbox');
+  await restartApp();
+  await press('Routines', 'tab');
+  let head = screen.getByText('All done!');
+  while (!StyleSheet.flatten(head.props.style)?.backgroundColor) head = head.parent;
+  const dev = FAMILY.members.find(({ id }) => id === 'dev');
+  expect(StyleSheet.flatten(head.props.style).backgroundColor).toBe(dev.color);
+  expect(screen.queryByTestId('confetti', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a new task goes to several children at once, and a tap on Tue picks Tuesday alone', async () => {
+  await openBoard();
+  await press('Add task for Dev');
+  type('Title', 'wash');
+  await press('Cleo', 'checkbox');
+  await press('Tuesday', 'checkbox');
+  await press('Save');
+  expect(screen.getByText('Cleo already has “Wash” in the morning.')).toBeOnTheScreen();
+
+  type('Title', 'Swim kit');
+  await press('Save');
+  expect(screen.getByText('Added “Swim kit” for Cleo and Dev')).toBeOnTheScreen();
+  expect(disk.records('routineTasks').slice(3)).toMatchObject([
+    { ownerId: 'cleo', weekdays: [2] },
+    { ownerId: 'dev', weekdays: [2] },
+  ]);
+  await press('Undo');
+  expect(shownTasks()).toEqual(AT_START);
+});
+
+test('Undo takes back all that one Save changed', async () => {
+  await openBoard();
+  await press('Edit');
+  await press('Edit Wash, Cleo');
+  type('Title', 'Scrub');
+  await press('Dev', 'radio');
+  await press('Weekend', 'radio');
+  await press('Save');
+  expect(screen.getByText('Changed “Scrub” and moved it to the morning for Dev')).toBeOnTheScreen();
+  await press('Undo');
+  await press('Done');
+  expect(shownTasks()).toEqual(AT_START);
+  expect(disk.records('routineTasks')[0]).not.toHaveProperty('weekdays');
+});
+
+test('an Undo goes when a form opens, but outlasts a tick', async () => {
+  await openBoard();
+  await press('Edit');
+  await press('Move Wash down, Cleo');
+  await press('Done');
+  await press('Eat, Dev', 'checkbox');
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  await press('Add task for Cleo');
+  expect(screen.queryByText('Undo', { includeHiddenElements: true })).toBeNull();
+});
+
+test('Edit has the ways to fill the board, and each checklist starts whole', async () => {
+  await openBoard();
+  expect(screen.queryByRole('button', { name: 'Use starter checklist' })).toBeNull();
+  await press('Edit');
+  expect(screen.getByRole('button', { name: 'Add a child' })).toBeOnTheScreen();
+  await press('Use starter checklist');
+  await press('Brush teeth', 'checkbox');
+  await press('Slow morning', 'radio');
+  await press('Add');
+  expect(screen.getByText('Added 10 tasks')).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    ['Anna-Lena', 'Anna-Maria'],
+    ['Anna-Lena', 'Anna-Maria'],
+  ],
+  [
+    ['Anna-Lena', 'Anna-Maria', 'Bo', 'Cy', 'Di'],
+    ['AL', 'AM'],
+  ],
+])('on a phone, the pinned row tells %j apart', async (names, labels) => {
+  const members = childrenWith(names.length, []).members.map((child, at) => ({
+    ...child,
+    name: names[at],
+  }));
+  await openBoard({ size: PHONE, stored: { members } });
+  labels.forEach((label, at) => {
+    const button = screen.getByRole('button', { name: new RegExp(`^Go to ${names[at]}`) });
+    expect(within(button).getByText(label, { includeHiddenElements: true })).toBeTruthy();
+  });
 });
 
 test('a new task needs a title of 1 to 40 characters, and shows where it was put', async () => {

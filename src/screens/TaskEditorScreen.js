@@ -6,6 +6,7 @@ import Sheet from '../components/common/Sheet';
 import SwatchField from '../components/common/SwatchField';
 import TextField from '../components/common/TextField';
 import WeekdaysField from '../components/common/WeekdaysField';
+import ColumnsField from '../components/routines/ColumnsField';
 import TaskPicture from '../components/routines/TaskPicture';
 import { useTaskEditor } from '../components/routines/useTaskEditor';
 import { EVERY_DAY, SCHOOL_DAYS, SECTIONS, TASK_ICONS, WEEKEND } from '../config/routines';
@@ -15,9 +16,13 @@ import { isSame } from '../utils/collections';
 const SECTION_OPTIONS = SECTIONS.map(({ id, label, icon }) => ({ value: id, label, icon }));
 const PICTURES = Object.entries(TASK_ICONS).map(([name, value]) => ({ name, value }));
 
-/** A task's days: one of the usual sets, or any of the seven. */
+/** A task's days. Under "Every day" no single day is marked, so a tap on one picks it alone. */
 const DaysField = ({ weekdays, problem, onChange }) => (
-  <WeekdaysField label="Days" {...{ weekdays, problem, onChange }}>
+  <WeekdaysField
+    label="Days"
+    weekdays={isSame(weekdays, EVERY_DAY.weekdays) ? [] : weekdays}
+    {...{ problem, onChange }}
+  >
     <Row wrap role="radiogroup" aria-label="Usual days">
       {[EVERY_DAY, SCHOOL_DAYS, WEEKEND].map((set) => (
         <Chip
@@ -64,13 +69,22 @@ const TaskEditorScreen = ({ route }) => {
         onChangeText={(title) => form.change({ title })}
         onSubmitEditing={save}
       />
-      <ChoiceField
-        label="Column"
-        options={owners.map(({ id, name, color }) => ({ value: id, label: name, color }))}
-        value={values.ownerId}
-        problem={form.problems.ownerId}
-        onChange={(ownerId) => form.change({ ownerId })}
-      />
+      {taskId ? (
+        <ChoiceField
+          label="Column"
+          options={owners.map(({ id, name, color }) => ({ value: id, label: name, color }))}
+          value={values.ownerId}
+          problem={form.problems.columns}
+          onChange={(ownerId) => form.change({ ownerId })}
+        />
+      ) : (
+        <ColumnsField
+          owners={owners}
+          ownerIds={values.ownerIds}
+          problem={form.problems.columns}
+          onChange={(ownerIds) => form.change({ ownerIds })}
+        />
+      )}
       <ChoiceField
         label="Time of day"
         options={SECTION_OPTIONS}

@@ -6,6 +6,7 @@ import { DOUBLE_TAP_MS, TapGuardContext } from '../../hooks/useTapGuard';
 const REACH = 18;
 
 const isNear = (a, b) => Math.abs(a.x - b.x) <= REACH && Math.abs(a.y - b.y) <= REACH;
+const isSamePlace = (a, b) => isNear(a, b) || (a.target !== undefined && a.target === b.target);
 
 /**
  * Makes a double tap count once, whatever its first tap puts under the finger. Controls ask
@@ -21,7 +22,7 @@ const TapGuard = ({ children }) => {
     const taps = recent.current;
     const isByKeyOrScreenReader = !tap.x && !tap.y;
     if (isByKeyOrScreenReader) return true;
-    if ([...taps.values()].some((other) => isNear(other, tap))) return false;
+    if ([...taps.values()].some((other) => isSamePlace(other, tap))) return false;
     if (tap.repeatable) return true;
     const cover = () => {
       if (!tap.opensNothing) setCovered([...taps.values()].filter((one) => !one.opensNothing));

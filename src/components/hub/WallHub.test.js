@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { openApp, openWeek, pass, press, setAppState, type } from '../../../test/app';
+import { openApp, openKitchen, openWeek, pass, press, setAppState, type } from '../../../test/app';
 import { isIos } from '../../../test/device';
+import { disk } from '../../../test/disk';
 import { hubRecords } from '../../../test/household';
+import { KITCHEN, recipe } from '../../../test/kitchen';
 
 /** The screen's level, and on Android the window's override of it. */
 let system;
@@ -159,4 +161,63 @@ test('an idle hub keeps a form that is open over Settings', async () => {
   await pass(30_000);
   await pass(1000);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('El');
+});
+
+describe('left alone', () => {
+  async function goIdle() {
+    await pass(30_000);
+    await pass(1000);
+  }
+  const isShown = (name) => screen.queryByRole('tab', { name, selected: true }) !== null;
+
+  test.each([
+    ['Shopping', 'Today'],
+    ['Meals', 'Today'],
+    ['Routines', 'Routines'],
+  ])('the wall goes from %s to %s', async (from, to) => {
+    await openHub();
+    await press(from, 'tab');
+    await goIdle();
+    expect(isShown(to)).toBe(true);
+  });
+
+  test('the wall cancels a question, and closes the unchanged form under it', async () => {
+    await openHub();
+    await press('Settings', 'tab');
+    await press(/^Family/);
+    await press(/^Cleo/);
+    await press('Delete member');
+    await goIdle();
+    expect(isShown('Today')).toBe(true);
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+    expect(disk.records('members').filter(({ deleted }) => deleted)).toEqual([]);
+  });
+
+  test('the wall keeps a changed form, even one that was asked about', async () => {
+    await openHub();
+    await press('Add event');
+    type('Title', 'Swi');
+    await press('Close');
+    await goIdle();
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Swi');
+  });
+
+  test('the wall keeps a half-typed item', async () => {
+    await openKitchen('Shopping', {
+      ...hubRecords(),
+      settings: [{ ...KITCHEN.settings[0], hubMode: true }],
+    });
+    type('Add an item', 'Mil');
+    await goIdle();
+    expect(isShown('Shopping')).toBe(true);
+  });
+
+  test('the wall keeps an open recipe', async () => {
+    await openKitchen('Meals', { ...hubRecords(), recipes: [recipe('Toast', ['Bread'])] });
+    await press('Recipes');
+    await press(/^Toast/);
+    await goIdle();
+    expect(screen.getByRole('button', { name: 'Add ingredients to shopping' })).toBeOnTheScreen();
+  });
 });

@@ -4,7 +4,6 @@ import Animated, {
   Easing,
   useAnimatedReaction,
   useAnimatedStyle,
-  useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { useReducedMotion } from '../../hooks/useTheme';
@@ -12,23 +11,23 @@ import { MotionContext } from './useMotion';
 
 const GLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
 
-/** A view that begins at `start` and then glides to its task's spot, or follows the finger. */
-const AtTaskSpot = ({ taskId, start, isHeld, style, ...props }) => {
-  const { spots, heldSpot } = useContext(MotionContext);
-  const glides = !useReducedMotion() && !isHeld;
+/** A view at the shared value `spot`, which it takes to its task's spot, or after the finger. */
+const AtTaskSpot = ({ taskId, spot, isHeld, style, ...props }) => {
+  const { spots, heldSpot, glides } = useContext(MotionContext);
+  const mayGlide = !useReducedMotion() && !isHeld;
   // Only the held card listens to the finger, so a drag's frames stay cheap.
   const source = isHeld ? heldSpot : spots;
-  const spot = useSharedValue(start);
 
   useAnimatedReaction(
     () => (isHeld ? source.get() : source.get()[taskId]),
     (next, previous) => {
-      const last = previous ?? spot.get();
+      const isGliding = mayGlide && glides.get();
+      const last = (isGliding && previous) || spot.get();
       if (!next || (next.x === last.x && next.y === last.y)) return;
       // An animation changes the object that it starts from, so that must be a copy.
-      spot.set(glides ? withTiming({ ...next }, GLIDE) : { ...next });
+      spot.set(isGliding ? withTiming({ ...next }, GLIDE) : { ...next });
     },
-    [taskId, isHeld, glides],
+    [taskId, isHeld, mayGlide],
   );
 
   const position = useAnimatedStyle(() => ({

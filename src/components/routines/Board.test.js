@@ -1,8 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { scrollTo } from 'react-native-reanimated';
 import { pass, PHONE, press, restartApp, TABLET } from '../../../test/app';
+import { isIos } from '../../../test/device';
 import { disk } from '../../../test/disk';
+import { hubRecords } from '../../../test/household';
 import { childrenWith, numberedTitles } from '../../../test/routines';
 import {
   AT_START,
@@ -108,13 +111,94 @@ test('a slow finger scrolls, and lifts nothing', async () => {
   const { x, y } = on('Task 5, Cleo');
   const hand = newHand();
   await hand.down({ x, y });
-  for (let up = 1; up <= 12; up++) {
-    await pass(80);
+  for (let up = 2; up <= 30; up += 2) {
+    await pass(180);
     await hand.move({ x, y: y - up });
   }
   await hand.up();
-  expect(hand.hasScrolled).toBe(true);
+  expect(scrollTo.mock.lastCall[2]).toBe(14);
+  // Going active is what cancels the press of a button under the finger.
+  expect(hand.calls).toEqual(['activate', 'end']);
   expect(ticked()).toEqual([]);
+});
+
+test('a cancelled touch finishes the gesture on iOS, and leaves that to Android', async () => {
+  await openBoard();
+  const hand = newHand();
+  await hand.down(on('Wash, Cleo'), on('Eat, Dev'));
+  await hand.cancel();
+  expect(hand.calls).toEqual(isIos ? ['fail'] : []);
+  expect(ticked()).toEqual([]);
+});
+
+test('pointer type 3, which on a phone is an unknown tool and no key, ticks', async () => {
+  await openBoard();
+  const hand = newHand({ pointerType: 3 });
+  await hand.down(on('Eat, Dev'));
+  await hand.up();
+  expect(ticked()).toEqual(['Eat, Dev']);
+});
+
+test('a tap during a sibling’s drag ticks the task that has moved under it', async () => {
+  await openBoard({ stored: childrenWith(2, ['A', 'B', 'C']) });
+  const hand = await hold(on('A, Cleo'));
+  await hand.move(on('C, Dev'));
+  await pass(300);
+  await hand.up({ id: await hand.down(on('C, Cleo')) });
+  expect(ticked()).toEqual(['C, Cleo']);
+});
+
+test('Evening answers a finger that the platform does not report as a press', async () => {
+  await openBoard();
+  await act(async () => fireGestureHandler(getByGestureTestId('show evening')));
+  expect(screen.getByRole('radio', { name: 'Evening' })).toBeChecked();
+});
+
+test('the view scrolls by itself only for a screen reader', async () => {
+  await openBoard();
+  expect(scrollView().props.scrollEnabled).toBe(false);
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+  await press('Evening', 'radio');
+  expect(scrollView().props.scrollEnabled).toBe(true);
+});
+
+test('on the wall, a drop in another column asks first, and one in its own does not', async () => {
+  await openBoard({ stored: hubRecords() });
+  await drag(on('Dress, Cleo'), on('Wash, Cleo'));
+  await drag(on('Wash, Cleo'), on('Eat, Dev'));
+  expect(screen.getByText('Move “Wash” from Cleo to Dev?')).toBeOnTheScreen();
+  await press('Cancel');
+  await pass(300);
+  expect(shownTasks()).toEqual(['Dress, Cleo', 'Wash, Cleo', 'Eat, Dev']);
+
+  await drag(on('Wash, Cleo'), on('Eat, Dev'));
+  await press('Move');
+  expect(shownTasks()).toEqual(['Dress, Cleo', 'Wash, Dev', 'Eat, Dev']);
+});
+
+test('a task dropped on a pinned name goes to that child, and the board scrolls to it', async () => {
+  await openBoard({ size: PHONE, stored: LONG_LISTS });
+  await drag(on('Task 2, Cleo'), { x: PHONE.width / 2, y: -30 });
+  expect(screen.getByText(/^Moved “Task 2” to 11th for Dev/)).toBeOnTheScreen();
+  const [{ y }] = ScrollView.prototype.scrollTo.mock.lastCall;
+  const inView = pointOn(screen.getAllByRole('checkbox', { name: 'Task 2, Dev' }).at(-1)).y - y;
+  expect(inView).toBeGreaterThan(100);
+  expect(inView).toBeLessThan(VIEW_HEIGHT - 100);
+});
+
+test('back from another tab, the board has its scroll offset, and no card is on its way', async () => {
+  await openBoard({ size: PHONE, stored: LONG_LISTS });
+  fireEvent.scroll(scrollView(), { nativeEvent: { contentOffset: { y: 300 } } });
+  const home = on('Task 6, Cleo');
+  const hand = await hold({ x: home.x, y: home.y - 300 });
+  await hand.move({ x: home.x, y: home.y - 150 });
+  await press('Today', 'tab');
+  ScrollView.prototype.scrollTo.mockClear();
+  fireEvent.press(screen.getByRole('tab', { name: 'Routines' }));
+  await pass(20);
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 300, animated: false });
+  expect(on('Task 6, Cleo')).toEqual(home);
+  expect(screen.queryByTestId('drop-mark')).toBeNull();
 });
 
 test('a drop says what moved where, and Undo restores its place and its tick', async () => {
@@ -183,6 +267,14 @@ test('two children who double-tap together tick once each', async () => {
     await hand.up({ settleMs });
   }
   expect(ticked()).toEqual(['Wash, Cleo', 'Eat, Dev']);
+});
+
+test('two fingers on one card tick it once', async () => {
+  await openBoard();
+  const hand = newHand();
+  await hand.down(on('Wash, Cleo'), on('Wash, Cleo', 60));
+  await hand.up();
+  expect(ticked()).toEqual(['Wash, Cleo']);
 });
 
 test('of 200 tasks, a phone mounts fewer than 20', async () => {

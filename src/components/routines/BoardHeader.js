@@ -1,51 +1,71 @@
-import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch, useSelector } from 'react-redux';
 import { SECTIONS } from '../../config/routines';
-import { RADIUS, SPACE, TOUCH_SIZE } from '../../config/theme';
+import { RADIUS, SPACE, TABLET_WIDTH, TOUCH_SIZE } from '../../config/theme';
+import { PINNED_TEXT_SCALE } from '../../domain/routines/boardMetrics';
+import { TAP_MS } from '../../domain/routines/touches';
 import { themedStyles, useIsTablet } from '../../hooks/useTheme';
-import { selectToday } from '../../redux/slices/clock/clockSlice';
+import { selectLacking } from '../../redux/slices/routines/routineSelectors';
 import {
   selectIsEditing,
   selectShownSection,
   setEditing,
   showSection,
 } from '../../redux/slices/routines/routinesSlice';
-import { formatDay } from '../../utils/format';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Row from '../common/Row';
 import Tap from '../common/Tap';
+import BoardClock from './BoardClock';
+import { SetUpButtons } from './BoardSetUp';
 
-/** From these widths on, at the usual text size, the buttons have room for their labels. */
-const LABELLED_FROM = { checklist: 1000, edit: 260 };
+const SectionOption = ({ section: { id, label, icon }, isShown }) => {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const show = useCallback(() => dispatch(showSection(id)), [dispatch, id]);
+  // Tap hears only the first finger on the screen. A gesture also answers while a hand rests.
+  const anyFinger = useMemo(
+    () =>
+      Gesture.Tap()
+        .withTestId(`show ${id}`)
+        .runOnJS(true)
+        .maxDistance(TOUCH_SIZE)
+        .maxDuration(TAP_MS)
+        .onStart(show),
+    [id, show],
+  );
+  const tone = isShown ? 'onFill' : 'text';
+  return (
+    <GestureDetector gesture={anyFinger}>
+      <View collapsable={false} style={styles.grow}>
+        <Tap
+          role="radio"
+          aria-label={label}
+          aria-checked={isShown}
+          onPress={show}
+          style={[styles.option, isShown && styles.shown]}
+        >
+          <Icon name={isShown ? icon : `${icon}-outline`} size={22} tone={tone} />
+          <Label bold tone={tone} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+            {label}
+          </Label>
+        </Tap>
+      </View>
+    </GestureDetector>
+  );
+};
 
 const SectionSwitch = () => {
   const styles = useStyles();
-  const dispatch = useDispatch();
   const shown = useSelector(selectShownSection);
   return (
     <View role="radiogroup" aria-label="Routine" style={styles.track}>
-      {SECTIONS.map(({ id, label, icon }) => {
-        const isShown = id === shown;
-        const tone = isShown ? 'onFill' : 'text';
-        return (
-          <Tap
-            key={id}
-            role="radio"
-            aria-label={label}
-            aria-checked={isShown}
-            onPress={() => dispatch(showSection(id))}
-            style={[styles.option, isShown && styles.shown]}
-          >
-            <Icon name={isShown ? icon : `${icon}-outline`} size={22} tone={tone} />
-            <Label bold tone={tone}>
-              {label}
-            </Label>
-          </Tap>
-        );
-      })}
+      {SECTIONS.map((section) => (
+        <SectionOption key={section.id} section={section} isShown={section.id === shown} />
+      ))}
     </View>
   );
 };
@@ -53,44 +73,34 @@ const SectionSwitch = () => {
 const BoardHeader = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const { navigate } = useNavigation();
-  const isTablet = useIsTablet();
   const { width, fontScale } = useWindowDimensions();
-  const today = useSelector(selectToday);
   const isEditing = useSelector(selectIsEditing);
+  const isTablet = useIsTablet();
+  const lacking = useSelector((state) => selectLacking(state, selectShownSection(state)));
+  const isOneLine = width >= TABLET_WIDTH * fontScale;
   return (
     <View style={styles.header}>
-      <Row>
-        <Label
-          heading={1}
-          size={isTablet ? 'title' : 'large'}
-          maxFontSizeMultiplier={1.4}
-          style={styles.date}
-        >
-          {formatDay(today)}
-        </Label>
-        {isTablet && <SectionSwitch />}
-        <Row style={[styles.actions, isTablet && styles.wideActions]}>
-          <Button
-            icon="list"
-            iconOnly={width < LABELLED_FROM.checklist * fontScale}
-            label="Use starter checklist"
-            onPress={() => navigate('StarterChecklist')}
-          />
-          <Button
-            kind={isEditing ? 'primary' : 'secondary'}
-            icon={isEditing ? 'checkmark' : 'pencil'}
-            iconOnly={width < LABELLED_FROM.edit * fontScale}
-            label={isEditing ? 'Done' : 'Edit'}
-            onPress={() => dispatch(setEditing(!isEditing))}
-          />
-        </Row>
+      <Row style={isOneLine && styles.roomy}>
+        <BoardClock />
+        {isOneLine && <SectionSwitch />}
+        <Button
+          kind={isEditing ? 'primary' : 'secondary'}
+          icon={isEditing ? 'checkmark' : 'pencil'}
+          iconOnly={!isOneLine}
+          label={isEditing ? 'Done' : 'Edit'}
+          onPress={() => dispatch(setEditing(!isEditing))}
+        />
       </Row>
-      {!isTablet && <SectionSwitch />}
-      {isEditing && (
-        <Label size="small" tone="quiet" style={styles.hint}>
-          Tap a task to change it. Hold it to drag it.
-        </Label>
+      {!isOneLine && <SectionSwitch />}
+      {(isEditing || (lacking && !isTablet)) && (
+        <Row wrap style={styles.tools}>
+          {isEditing && (
+            <Label size="small" tone="quiet" style={styles.hint}>
+              Tap a task to change it. Hold it to drag it.
+            </Label>
+          )}
+          <SetUpButtons lacking={lacking} />
+        </Row>
       )}
     </View>
   );
@@ -101,13 +111,13 @@ const useStyles = themedStyles(({ colors, shadow }) =>
     header: {
       gap: SPACE.s,
       paddingHorizontal: SPACE.m,
-      paddingTop: SPACE.m,
+      paddingTop: SPACE.s,
       paddingBottom: SPACE.s,
     },
-    date: { flex: 1, minWidth: 0, paddingLeft: SPACE.xs },
-    actions: { justifyContent: 'flex-end' },
-    wideActions: { flex: 1, flexWrap: 'wrap' },
-    hint: { textAlign: 'center' },
+    roomy: { gap: SPACE.m },
+    tools: { justifyContent: 'center' },
+    hint: { flexGrow: 1, paddingLeft: SPACE.xs },
+    grow: { flexGrow: 1 },
     track: {
       maxWidth: '100%',
       flexDirection: 'row',
@@ -119,7 +129,6 @@ const useStyles = themedStyles(({ colors, shadow }) =>
     },
     option: {
       minHeight: TOUCH_SIZE,
-      flexGrow: 1,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',

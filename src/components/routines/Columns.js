@@ -1,92 +1,130 @@
+// The heads and the surfaces of a row of columns. The cards lie on top, so that they can leave them.
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { RADIUS, SPACE } from '../../config/theme';
 import { PINNED_TEXT_SCALE } from '../../domain/routines/boardMetrics';
-import { isAllDone } from '../../domain/routines/completions';
-import { themedStyles, useIsTablet, useReducedMotion } from '../../hooks/useTheme';
+import { isAllDone, progressText } from '../../domain/routines/completions';
+import { themedStyles, useIsTablet, useReducedMotion, useTheme } from '../../hooks/useTheme';
+import { selectDoneCount } from '../../redux/slices/routines/routineSelectors';
+import { inkOf } from '../../utils/color';
+import { fitText } from '../../utils/fitText';
 import Avatar from '../common/Avatar';
 import Label from '../common/Label';
 import ProgressBar from '../common/ProgressBar';
 import Row from '../common/Row';
 import Confetti from './Confetti';
-import ProgressCount from './ProgressCount';
-import { useProgress } from './useProgress';
 
-const ONE_LINE = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: PINNED_TEXT_SCALE,
-};
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: PINNED_TEXT_SCALE };
+const ALL_DONE = progressText(1, 1);
+
+/** The text sizes in a head, of which the largest that fits is taken. */
+const LARGE = { name: [24, 20, 18, 16, 14], doneName: [18, 16, 14], done: [36, 32, 28, 24] };
+const SMALL = { name: [18, 16, 14, 12], doneName: [14, 12], done: [26, 22, 20, 18] };
+
+const useIsAllDone = ({ due }) =>
+  useSelector((state) => isAllDone(selectDoneCount(state, due), due.length));
 
 /** Whether the last task was ticked just now, and not before the column was drawn or rearranged. */
-function useJustFinished(done, total) {
-  const [last, setLast] = useState({ done, total, isFinish: false });
-  if (last.done !== done || last.total !== total) {
-    setLast({ done, total, isFinish: last.total === total && isAllDone(done, total) });
+function useJustFinished(isDone, total) {
+  const [last, setLast] = useState({ isDone, total, isFinish: false });
+  if (last.isDone !== isDone || last.total !== total) {
+    setLast({ isDone, total, isFinish: isDone && last.total === total });
   }
   return last.isFinish;
 }
 
-const Header = memo(function Header({ owner, done, total, color, metrics }) {
+/** The only part of a head that an ordinary tick redraws. */
+const Progress = ({ column: { owner, due }, size }) => {
   const styles = useStyles();
-  const { avatar, nameHeight, cardWidth, isCompact, isWide } = metrics;
-  const justFinished = useJustFinished(done, total);
-  const isStill = useReducedMotion();
-  const isTablet = useIsTablet();
-  const isLarge = isTablet && !isCompact;
+  const color = inkOf(owner.color, useTheme());
+  const done = useSelector((state) => selectDoneCount(state, due));
   return (
-    <View style={styles.header}>
-      <Row style={[{ height: nameHeight }, isLarge && styles.large]}>
-        <Avatar person={owner} icon={owner.icon} size={avatar} />
-        <View style={[styles.words, (isWide || !isTablet) && styles.oneLine]}>
-          <Label {...ONE_LINE} heading={2} size={isLarge ? 'title' : 'large'} style={styles.name}>
-            {owner.name}
-          </Label>
-          <ProgressCount
-            {...{ ...ONE_LINE, done, total, color }}
-            size={isLarge ? 'large' : 'small'}
-          />
+    <View style={styles.progress}>
+      <Label {...ONE_LINE} bold size={size} style={{ color }}>
+        {progressText(done, due.length)}
+      </Label>
+      {due.length > 0 && (
+        <View style={styles.bar}>
+          <ProgressBar share={done / due.length} color={color} />
         </View>
-      </Row>
-      <ProgressBar share={total && done / total} color={color} />
-      {justFinished && !isStill && <Confetti spread={cardWidth * 0.42} rise={nameHeight} />}
+      )}
     </View>
+  );
+};
+
+/** Once all is done, the head is filled with its owner's colour, to be seen across the room. */
+const Head = memo(function Head({ column, metrics }) {
+  const styles = useStyles();
+  const { owner, due } = column;
+  const { avatar, columnWidth, padding, headerHeight, isCompact, pinnedScale } = metrics;
+  const isDone = useIsAllDone(column);
+  const justFinished = useJustFinished(isDone, due.length);
+  const isStill = useReducedMotion();
+  const sizes = useIsTablet() && !isCompact ? LARGE : SMALL;
+  const gap = isCompact ? SPACE.s : SPACE.m;
+  const room = { width: (columnWidth - 2 * padding - avatar - gap) / pinnedScale, mostLines: 1 };
+  const fitted = (text, choices) => ({ fontSize: fitText(text, room, choices).size });
+  const tone = isDone ? 'onFill' : 'text';
+  return (
+    <Row
+      style={[
+        styles.head,
+        { width: columnWidth, gap, paddingHorizontal: padding },
+        isDone && { backgroundColor: owner.color },
+      ]}
+    >
+      <Avatar person={owner} icon={owner.icon} size={avatar} />
+      <View style={styles.words}>
+        <Label
+          {...ONE_LINE}
+          heading={2}
+          tone={tone}
+          style={fitted(owner.name, isDone ? sizes.doneName : sizes.name)}
+        >
+          {owner.name}
+        </Label>
+        {isDone ? (
+          <Label {...ONE_LINE} bold tone={tone} style={[styles.done, fitted(ALL_DONE, sizes.done)]}>
+            {ALL_DONE}
+          </Label>
+        ) : (
+          <Progress column={column} size={sizes === LARGE ? 'large' : 'small'} />
+        )}
+      </View>
+      {justFinished && !isStill && (
+        <Confetti spread={columnWidth * 0.4} rise={headerHeight * 0.7} />
+      )}
+    </Row>
   );
 });
 
-const ColumnHeader = ({ column, metrics }) => (
-  <Header owner={column.owner} metrics={metrics} {...useProgress(column)} />
-);
-
-/** The bare surfaces of a row of columns. The tasks lie on top, so that they can leave them. */
-export const ColumnBodies = ({ columns, rowHeight, metrics }) => {
+/** The heads are opaque, since the tasks scroll away under them. */
+export const ColumnHeads = ({ columns, metrics }) => {
   const styles = useStyles();
-  const { headerHeight, left, gap, columnWidth } = metrics;
+  const { headerHeight, left, gap } = metrics;
   return (
-    <View style={[styles.bodies, { height: rowHeight - headerHeight, paddingLeft: left, gap }]}>
-      {columns.map(({ owner }) => (
-        <View key={owner.id} style={[styles.body, { width: columnWidth }]} />
+    <View style={[styles.heads, { height: headerHeight, paddingLeft: left, gap }]}>
+      {columns.map((column) => (
+        <Head key={column.owner.id} column={column} metrics={metrics} />
       ))}
     </View>
   );
 };
 
-/** The heads of a row of columns. They are opaque, since the tasks scroll away under them. */
-export const ColumnTops = ({ columns, metrics }) => {
+const Body = ({ column, width }) => {
   const styles = useStyles();
-  const { headerHeight, left, gap, columnWidth, padding } = metrics;
+  const frame = useIsAllDone(column) && [styles.framed, { borderColor: column.owner.color }];
+  return <View style={[styles.body, { width }, frame]} />;
+};
+
+export const ColumnBodies = ({ columns, rowHeight, metrics }) => {
+  const styles = useStyles();
+  const { headerHeight, left, gap, columnWidth } = metrics;
   return (
-    <View style={[styles.tops, { height: headerHeight, paddingLeft: left, gap }]}>
+    <View style={[styles.bodies, { height: rowHeight - headerHeight, paddingLeft: left, gap }]}>
       {columns.map((column) => (
-        <View
-          key={column.owner.id}
-          style={[
-            styles.top,
-            { width: columnWidth, paddingTop: padding, paddingHorizontal: padding },
-          ]}
-        >
-          <ColumnHeader column={column} metrics={metrics} />
-        </View>
+        <Body key={column.owner.id} column={column} width={columnWidth} />
       ))}
     </View>
   );
@@ -94,16 +132,22 @@ export const ColumnTops = ({ columns, metrics }) => {
 
 const useStyles = themedStyles(({ colors, shadow }) =>
   StyleSheet.create({
-    header: { flex: 1, justifyContent: 'space-between' },
-    large: { gap: SPACE.m },
-    words: { flex: 1 },
-    oneLine: {
+    heads: {
       flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      gap: SPACE.s,
+      paddingTop: SPACE.xs,
+      overflow: 'hidden',
+      backgroundColor: colors.background,
     },
-    name: { flexShrink: 1 },
+    head: {
+      borderTopLeftRadius: RADIUS.card,
+      borderTopRightRadius: RADIUS.card,
+      backgroundColor: colors.card,
+      boxShadow: shadow,
+    },
+    words: { flex: 1, minWidth: 0 },
+    progress: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+    bar: { flex: 1 },
+    done: { marginTop: -SPACE.xs },
     bodies: { flexDirection: 'row', paddingBottom: SPACE.m },
     body: {
       borderBottomLeftRadius: RADIUS.card,
@@ -111,18 +155,6 @@ const useStyles = themedStyles(({ colors, shadow }) =>
       backgroundColor: colors.card,
       boxShadow: shadow,
     },
-    tops: {
-      flexDirection: 'row',
-      paddingTop: SPACE.xs,
-      overflow: 'hidden',
-      backgroundColor: colors.background,
-    },
-    top: {
-      paddingBottom: SPACE.s,
-      borderTopLeftRadius: RADIUS.card,
-      borderTopRightRadius: RADIUS.card,
-      backgroundColor: colors.card,
-      boxShadow: shadow,
-    },
+    framed: { borderWidth: SPACE.xs, borderTopWidth: 0 },
   }),
 );

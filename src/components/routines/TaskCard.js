@@ -1,6 +1,6 @@
-import { memo, useContext } from 'react';
+import { memo, useCallback, useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedReaction, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { LIFTED_TRANSFORM } from '../../config/dragging';
 import { OPACITY, RADIUS, SPACE } from '../../config/theme';
 import { themedStyles, useReducedMotion } from '../../hooks/useTheme';
@@ -88,19 +88,40 @@ const CardContent = memo(function CardContent({
   );
 });
 
+/** A card's spot as a shared value. The touch rules are told of it, so they know what is where. */
+function useDrawnSpot(taskId, start) {
+  const { drawn } = useContext(MotionContext);
+  const spot = useSharedValue(start);
+  const report = useCallback(
+    (at) => {
+      'worklet';
+      drawn.modify((spots) => {
+        'worklet';
+        spots[taskId] = at && { x: at.x, y: at.y };
+        return spots;
+      }, false);
+    },
+    [drawn, taskId],
+  );
+  useAnimatedReaction(() => spot.get(), report, [report]);
+  useEffect(() => () => report(null), [report]);
+  return spot;
+}
+
 /** A task's card in its place, dimmed while pressed. The one last lifted is `isOnTop`. */
 const TaskCard = ({ x, y, isOnTop, ...card }) => {
   const styles = useStyles();
   const { isHeld } = card;
   const taskId = card.task.id;
   const { pressedIds } = useContext(MotionContext);
+  const spot = useDrawnSpot(taskId, { x, y });
   const dimming = useAnimatedStyle(() => ({
     opacity: pressedIds.get().includes(taskId) ? OPACITY.pressed : 1,
   }));
   return (
     <AtTaskSpot
       taskId={taskId}
-      start={{ x, y }}
+      spot={spot}
       isHeld={isHeld}
       style={[styles.resting, isOnTop && styles.onTop, isHeld && styles.overHeaders, dimming]}
     >

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { RADIUS } from '../../config/theme';
 import { slotOf, spotOf } from '../../domain/routines/boardLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { inkOf, mix } from '../../utils/color';
 import Button from '../common/Button';
 import AtTaskSpot from './AtTaskSpot';
-import { ColumnBodies, ColumnTops } from './Columns';
+import { ColumnBodies, ColumnHeads } from './Columns';
 import TaskCard from './TaskCard';
 import { MotionContext } from './useMotion';
 
@@ -37,14 +37,10 @@ const DropMark = ({ taskId, owners, layout }) => {
     backgroundColor: mix(inkOf(color, theme), theme.colors.card, 0.08),
   }));
   const look = useAnimatedStyle(() => ({ ...looks[(landing.get() ?? home).column] }));
+  const spot = useSharedValue(spotOf(home, layout));
   const size = { width: layout.metrics.cardWidth, height: layout.metrics.cardHeight };
   return (
-    <AtTaskSpot
-      testID="drop-mark"
-      taskId={taskId}
-      start={spotOf(home, layout)}
-      style={[styles.mark, size, look]}
-    />
+    <AtTaskSpot testID="drop-mark" taskId={taskId} spot={spot} style={[styles.mark, size, look]} />
   );
 };
 
@@ -83,7 +79,7 @@ export function boardParts({ columns, layout, lifted, isNear, ...card }) {
     const inRow = columns.slice(first, first + metrics.across);
     pinned.push(parts.length);
     parts.push(
-      <ColumnTops key={`tops ${first}`} columns={inRow} metrics={metrics} />,
+      <ColumnHeads key={`heads ${first}`} columns={inRow} metrics={metrics} />,
       <ColumnBodies key={`bodies ${first}`} columns={inRow} rowHeight={height} metrics={metrics} />,
       ...inRow.flatMap((column, at) => drawColumn(column, first + at)),
     );

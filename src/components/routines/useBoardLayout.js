@@ -2,7 +2,7 @@ import { startTransition, useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { layOut } from '../../domain/routines/boardLayout';
+import { layOut, sparePerCard } from '../../domain/routines/boardLayout';
 import { boardMetrics } from '../../domain/routines/boardMetrics';
 import { useIsTablet } from '../../hooks/useTheme';
 
@@ -35,27 +35,38 @@ function useLength(estimate) {
   return [measured, (length) => length > 0 && setMeasured(length)];
 }
 
-/** The board's `layout`, and the handlers by which its scroll view is measured. */
-export function useBoardLayout(columns, { isEditing, fills }) {
-  const { fontScale, ...screen } = useWindowDimensions();
-  const isTablet = useIsTablet();
+/** The `size` of the board's scroll view, and the handlers for `measuring` it. */
+export function useBoardSize() {
+  const screen = useWindowDimensions();
   const [width, setWidth] = useLength(screen.width);
   const [viewHeight, setViewHeight] = useLength(screen.height);
-  const columnCount = columns.length;
+  return {
+    size: { width, viewHeight, isUpright: screen.height > screen.width },
+    measuring: {
+      // The width is the content's, since a browser's scroll bar takes some of the view's.
+      onContentSizeChange: setWidth,
+      onLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height),
+    },
+  };
+}
 
-  const metrics = useMemo(
-    () => boardMetrics({ width, fontScale, columnCount, isTablet, isEditing }),
+/** The layout of these columns. On an upright tablet the cards grow into the room that is left. */
+export function useBoardLayout(columns, { width, viewHeight, isUpright, isEditing, hintHeight }) {
+  const { fontScale } = useWindowDimensions();
+  const isTablet = useIsTablet();
+  const columnCount = columns.length;
+  const order = useMemo(() => columns.map(({ shown }) => shown.map(({ id }) => id)), [columns]);
+
+  // The metrics keep their identity while no size changes, so that a move redraws few cards.
+  const options = useMemo(
+    () => ({ width, fontScale, columnCount, isTablet, isEditing }),
     [width, fontScale, columnCount, isTablet, isEditing],
   );
-  const layout = useMemo(() => {
-    const order = columns.map(({ shown }) => shown.map(({ id }) => id));
-    return layOut(order, metrics, { viewHeight, fills });
-  }, [columns, metrics, viewHeight, fills]);
-
-  return {
-    layout,
-    // The width is the content's, since a browser's scroll bar takes some of the view's.
-    onContentSizeChange: setWidth,
-    onLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height),
-  };
+  const usual = layOut(order, boardMetrics(options), { viewHeight, hintHeight });
+  const { growth } = boardMetrics(options, isTablet && isUpright ? sparePerCard(usual) : 0);
+  const metrics = useMemo(() => boardMetrics(options, growth), [options, growth]);
+  return useMemo(
+    () => layOut(order, metrics, { viewHeight, hintHeight }),
+    [order, metrics, viewHeight, hintHeight],
+  );
 }

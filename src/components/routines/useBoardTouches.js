@@ -1,141 +1,134 @@
 // Feeds the touch rules on the UI thread. React hears only of a tap, a lift and a drop.
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { Gesture, PointerType, State } from 'react-native-gesture-handler';
 import { scrollTo, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { scrolledByEdge } from '../../domain/routines/carrying';
-import { holderOf, NO_TOUCHES, outcomeOf, touchesAfter } from '../../domain/routines/touches';
+import {
+  isDragging,
+  needsFrames,
+  NO_TOUCHES,
+  outcomeOf,
+  touchesAfter,
+} from '../../domain/routines/touches';
+import { isKeyPress } from '../common/isKeyPress';
 
-/** After a stall the board scrolls on from where it was, and does not leap. */
-const LONGEST_FRAME_MS = 48;
-const PRESS_CHECK_MS = 60;
+/**
+ * iOS leaves the gesture unfinished after a cancelled touch, which can block every other control.
+ * Android finishes it, and can crash if it is finished again.
+ */
+const MUST_FINISH_CANCELLED = Platform.OS === 'ios';
 
 /**
  * The board's one gesture. It recognises nothing by itself, since the ready-made gestures and
- * Pressable all treat several fingers as one. It reports each finger to these worklets.
+ * Pressable all treat several fingers as one. It reports each finger to `onFinger`, a worklet that
+ * returns whether the board is now being dragged.
  */
-function boardGesture({ onDown, onMove, onLetGo, onCancel }) {
-  const { KEY, MOUSE } = PointerType;
+function boardGesture(onFinger) {
+  const { MOUSE } = PointerType;
   const { ACTIVE } = State;
 
-  const eachFinger = (report) => (event, manager) => {
+  const reporting = (type) => (event, manager) => {
     'worklet';
-    // A browser's Space and Enter arrive as touches too. They are the focused control's.
-    if (event.pointerType === KEY) return;
+    // Space and Enter are the focused control's.
+    if (isKeyPress(event)) return;
+    let isDragged = false;
     for (const { id, x, y, absoluteX, absoluteY } of event.changedTouches) {
-      const inWindow = { x: absoluteX, y: absoluteY };
-      report({ id, at: { x, y }, inWindow, isMouse: event.pointerType === MOUSE }, manager);
+      const finger = { id, at: { x, y }, isMouse: event.pointerType === MOUSE };
+      isDragged = onFinger(type, finger, { x: absoluteX, y: absoluteY });
+    }
+    // Being active cancels the press of any button, and so does ending without it.
+    const isActive = event.state === ACTIVE;
+    if (type === 'cancel') {
+      if (MUST_FINISH_CANCELLED) manager.fail();
+    } else if (type === 'up' && event.numberOfTouches === 0) {
+      if (isActive) manager.end();
+      else manager.fail();
+    } else if (isDragged && !isActive) {
+      manager.activate();
     }
   };
-  const letEachGo = eachFinger(onLetGo);
 
   return Gesture.Manual()
     .withTestId('board-touches')
-    .onTouchesDown(eachFinger(onDown))
-    .onTouchesMove(eachFinger(onMove))
-    .onTouchesCancelled(eachFinger(onCancel))
-    .onTouchesUp((event, manager) => {
-      'worklet';
-      letEachGo(event, manager);
-      if (event.numberOfTouches > 0) return;
-      // To end without being active would cancel the press of a button on the board.
-      if (event.state === ACTIVE) manager.end();
-      else manager.fail();
-    });
+    .onTouchesDown(reporting('down'))
+    .onTouchesMove(reporting('move'))
+    .onTouchesUp(reporting('up'))
+    .onTouchesCancelled(reporting('cancel'));
 }
 
-function connect({ touches, isWatching, motion, scrollRef, onOutcome }) {
-  const { board, scrolled, show } = motion;
+function connect({ touches, isRunning, motion, scrollRef, onOutcome }) {
+  const { scrolled, view, show } = motion;
 
-  function view() {
+  function send(event) {
     'worklet';
-    return { layout: board.get(), scrolled: scrolled.get() };
-  }
-
-  function send(type, finger) {
-    'worklet';
-    touches.set(touchesAfter(touches.get(), { ...finger, type, now: performance.now() }, view()));
-    show(touches.get(), view());
-  }
-
-  function scrollAtEdge(elapsed) {
-    'worklet';
-    const holder = holderOf(touches.get());
-    if (!holder) return;
-    const offset = scrolledByEdge(holder, view(), Math.min(elapsed, LONGEST_FRAME_MS));
-    if (offset === scrolled.get()) return;
-    scrolled.set(offset);
-    scrollTo(scrollRef, 0, offset, false);
-  }
-
-  /** Tells the rules that time passes while a finger is on a card: each frame, once it is held. */
-  function watchTime(manager) {
-    'worklet';
-    if (isWatching.get()) return;
-    isWatching.set(true);
-    let last = { now: performance.now() };
-    function check() {
-      const now = performance.now();
-      // Scrolling comes first, or the card in hand would trail the finger by a frame.
-      scrollAtEdge(now - last.now);
-      send('time');
-      const holder = holderOf(touches.get());
-      // An active gesture keeps the scroll view from taking the fingers.
-      if (holder && !last.holder) manager.activate();
-      last = { now, holder };
-      isWatching.set(touches.get().fingers.length > 0);
-      if (holder) requestAnimationFrame(check);
-      else if (isWatching.get()) setTimeout(check, PRESS_CHECK_MS);
+    const next = touchesAfter(touches.get(), event, view());
+    touches.set(next);
+    if (next.scrolled !== scrolled.get()) {
+      scrolled.set(next.scrolled);
+      scrollTo(scrollRef, 0, next.scrolled, false);
     }
-    setTimeout(check, PRESS_CHECK_MS);
+    show(next);
   }
 
-  const gesture = boardGesture({
-    onDown(finger, manager) {
-      'worklet';
-      send('down', finger);
-      watchTime(manager);
-    },
-    onMove(finger) {
-      'worklet';
-      send('move', finger);
-    },
-    onLetGo(finger) {
-      'worklet';
-      send('move', finger);
-      const outcome = outcomeOf(touches.get(), finger.id, view());
-      if (outcome) scheduleOnRN(onOutcome, outcome, finger.inWindow);
-      send('end', finger);
-    },
-    onCancel(finger) {
-      'worklet';
-      send('end', finger);
-    },
-  });
-
-  function noteScroll({ contentOffset }) {
+  function runFrames() {
     'worklet';
-    // The board's own scrolling is known already, and a browser reports its last offset twice.
-    if (Math.abs(contentOffset.y - scrolled.get()) < 1) return;
-    scrolled.set(contentOffset.y);
-    send('scroll');
+    if (isRunning.get() || !needsFrames(touches.get())) return;
+    isRunning.set(true);
+    let last = performance.now();
+    function frame() {
+      isRunning.set(needsFrames(touches.get()));
+      if (!isRunning.get()) return;
+      const now = performance.now();
+      send({ type: 'frame', now, elapsed: now - last });
+      last = now;
+      requestAnimationFrame(frame);
+    }
+    requestAnimationFrame(frame);
   }
 
-  return { gesture, noteScroll };
+  return boardGesture((type, finger, inWindow) => {
+    'worklet';
+    const event = { ...finger, type, now: performance.now() };
+    if (type === 'up') {
+      send({ ...event, type: 'move' });
+      const outcome = outcomeOf(touches.get(), event, view());
+      if (outcome) scheduleOnRN(onOutcome, outcome, inWindow);
+    }
+    send(event);
+    runFrames();
+    return isDragging(touches.get());
+  });
 }
 
 /**
- * The board's `gesture` and `onScroll`. `onOutcome` takes each tap and drop, as `outcomeOf` gives
- * it, and the finger's point in the window.
+ * The board's `gesture` and `onScroll`, and `stopFling`. `onOutcome` takes
+ * each tap and drop, as `outcomeOf` gives it, and the finger's point in the window.
  */
 export function useBoardTouches({ motion, scrollRef, onOutcome }) {
+  const { scrolled } = motion;
   const touches = useSharedValue(NO_TOUCHES);
-  const isWatching = useSharedValue(false);
-  const { gesture, noteScroll } = useMemo(
-    () => connect({ touches, isWatching, motion, scrollRef, onOutcome }),
-    [touches, isWatching, motion, scrollRef, onOutcome],
+  const isRunning = useSharedValue(false);
+  const gesture = useMemo(
+    () => connect({ touches, isRunning, motion, scrollRef, onOutcome }),
+    [touches, isRunning, motion, scrollRef, onOutcome],
   );
-  // A board that is replaced under a finger never hears it lift.
+  // A board that is replaced or hidden under a finger never hears it lift.
   useEffect(() => () => touches.set(NO_TOUCHES), [touches]);
-  return { touches, gesture, onScroll: useAnimatedScrollHandler(noteScroll) };
+
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    // The board's own scrolling comes back rounded to pixels.
+    if (Math.abs(contentOffset.y - scrolled.get()) >= 1) scrolled.set(contentOffset.y);
+  });
+
+  const stopFling = useCallback(
+    () =>
+      touches.modify((current) => {
+        'worklet';
+        return { ...current, flingSpeed: 0 };
+      }),
+    [touches],
+  );
+
+  return { touches, gesture, onScroll, stopFling };
 }

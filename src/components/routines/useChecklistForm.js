@@ -42,7 +42,10 @@ export function useChecklistForm() {
     ownerIds,
     setOwnerIds,
     checklist,
-    chooseChecklist: (name) => setChecklist(STARTER_CHECKLISTS.find((one) => one.name === name)),
+    chooseChecklist(name) {
+      if (name !== checklist.name) setLeftOut([]);
+      setChecklist(STARTER_CHECKLISTS.find((one) => one.name === name));
+    },
     rows: checklist.tasks.map((task) => ({
       title: task.title,
       detail: describeChecklistTask(task, chosen),

@@ -17,18 +17,29 @@ import { useTaskChange } from './useTaskActions';
 function startingValues(state, { taskId, ownerId }) {
   const task = selectTask(state, taskId);
   if (task) return { ...task, ownerId: selectOwnerId(state, task), weekdays: weekdaysOf(task) };
-  return { title: '', ownerId, section: selectShownSection(state), weekdays: EVERY_DAY.weekdays };
+  return {
+    title: '',
+    ownerIds: [ownerId],
+    section: selectShownSection(state),
+    weekdays: EVERY_DAY.weekdays,
+  };
 }
 
-/** The task editor's `form`, with `save`, and `remove` while there is a task to delete. */
+/**
+ * The task editor's `form`, with `save`, and `remove` while there is a task to delete. A stored task
+ * has one `ownerId`, and a new one any number of `ownerIds`.
+ */
 export function useTaskEditor({ taskId, ownerId }) {
   const store = useStore();
   const change = useTaskChange();
   const task = useSelector((state) => selectTask(state, taskId));
   const [initial] = useState(() => startingValues(store.getState(), { taskId, ownerId }));
-  const form = useForm(initial, (values) =>
-    taskProblems(values, selectColumnOf(store.getState(), values)),
-  );
+  const form = useForm(initial, (values) => {
+    const columns = (taskId ? [values.ownerId] : values.ownerIds).map((id) =>
+      selectColumnOf(store.getState(), { ...values, ownerId: id }),
+    );
+    return taskProblems(values, columns);
+  });
   return {
     form,
     owners: useSelector(selectColumnOwners),

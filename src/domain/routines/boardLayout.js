@@ -1,10 +1,11 @@
 // Where everything on the board is, by arithmetic alone, so that a drag needs nothing measured.
 // An `order` holds a list of task ids per column, a slot is `{ column, index }`, and a spot is a
 // card's top left corner. A worklet can only call those that are defined above it.
-import { TOUCH_SIZE } from '../../config/theme';
+import { MESSAGE_ROOM } from '../../config/messages';
+import { SPACE, TOUCH_SIZE } from '../../config/theme';
 
 /** Under a header, room for the first card's shadow. */
-const CARDS_INSET = 4;
+const CARDS_INSET = 8;
 
 export function clamp(value, least, most) {
   'worklet';
@@ -13,25 +14,44 @@ export function clamp(value, least, most) {
 
 /**
  * The board in a view of `viewHeight`. Each column has one slot more than it has tasks, for its
- * "Add task" button or a card that is dragged in, so the rows keep their size during a drag.
- * With `fills`, a single row takes the whole view, and so does a last row that is scrolled to.
+ * "Add task" button or a card that is dragged in, so the rows keep their size during a drag. The
+ * board ends with a hint of `hintHeight`, or else its last row can be scrolled clear of a message.
  */
-export function layOut(order, metrics, { viewHeight, fills }) {
+export function layOut(order, metrics, { viewHeight, hintHeight = 0 }) {
   const { across, headerHeight, pitch, padding } = metrics;
   const rows = [];
   let top = 0;
   for (let first = 0; first < order.length; first += across) {
-    const slots = Math.max(...order.slice(first, first + across).map((ids) => ids.length)) + 1;
-    const height = headerHeight + CARDS_INSET + slots * pitch + padding;
-    rows.push({ first, top, height });
+    const tasks = Math.max(...order.slice(first, first + across).map((ids) => ids.length));
+    const isLast = first + across >= order.length;
+    const foot =
+      isLast && !hintHeight ? TOUCH_SIZE * metrics.scale + MESSAGE_ROOM : pitch + padding;
+    const height = headerHeight + CARDS_INSET + tasks * pitch + foot;
+    rows.push({ first, top, height, tasks });
     top += height;
   }
+  // The last row fills the view. On a board that scrolls, it can then be brought to the top.
   const last = rows.at(-1);
-  const isSingle = rows.length === 1;
-  // The blank part of the last slot is no reason to scroll.
-  const needed = last.height - (isSingle ? pitch - TOUCH_SIZE : 0);
-  if (fills && (isSingle || top > viewHeight) && needed <= viewHeight) last.height = viewHeight;
-  return { order, metrics, rows, viewHeight, height: last.top + last.height };
+  const filling = top > viewHeight ? viewHeight : viewHeight - last.top;
+  if (!hintHeight) last.height = Math.max(last.height, filling);
+  const height = last.top + last.height + hintHeight;
+  return { order, metrics, rows, viewHeight, height, spareHeight: viewHeight - top - hintHeight };
+}
+
+/** By how much every card could grow before the board had to scroll, in steps of 4 points. */
+export function sparePerCard({ rows, spareHeight }) {
+  const slots = rows.reduce((sum, { tasks }) => sum + tasks, rows.length - 1);
+  return slots > 0 ? Math.max(0, Math.floor(spareHeight / slots / 4) * 4) : 0;
+}
+
+export function furthestScroll({ height, viewHeight }) {
+  'worklet';
+  return Math.max(0, height - viewHeight);
+}
+
+export function clampedScroll(offset, layout) {
+  'worklet';
+  return clamp(offset, 0, furthestScroll(layout));
 }
 
 export function rowOf(column, { rows, metrics }) {
@@ -87,14 +107,47 @@ export function slotNear({ x, y }, layout) {
   return { column, index: Math.max(0, Math.floor((y - top) / pitch)) };
 }
 
-/** The task whose card has its face under a point, and the `grip`: that point on the card. */
-export function cardAt(point, layout) {
+/** Whether a point, measured from a card's spot, is on the card's face. */
+export function isOnFace({ x, y }, { faceWidth, faceHeight }) {
   'worklet';
-  const slot = slotNear(point, layout);
-  const taskId = layout.order[slot.column][slot.index];
-  const spot = spotOf(slot, layout);
-  const grip = { x: point.x - spot.x, y: point.y - spot.y };
-  const { faceWidth, faceHeight } = layout.metrics;
-  const isOnFace = grip.x >= 0 && grip.x <= faceWidth && grip.y >= 0 && grip.y <= faceHeight;
-  return taskId && isOnFace ? { taskId, grip } : null;
+  return x >= 0 && x <= faceWidth && y >= 0 && y <= faceHeight;
+}
+
+/**
+ * The task whose face is drawn at a point of the view, and the `grip`: that point on its card.
+ * `drawn` has each card's spot by id, also on its way to another. Where cards overlap, that of
+ * `topId` lies on top, and otherwise the later one.
+ */
+export function cardAt({ x, y }, { layout, scrolled, drawn, topId }) {
+  'worklet';
+  if (y < layout.metrics.headerHeight) return null;
+  const ids = layout.order.flat().reverse();
+  for (const taskId of ids.includes(topId) ? [topId, ...ids] : ids) {
+    const spot = drawn[taskId];
+    const grip = spot && { x: x - spot.x, y: y + scrolled - spot.y };
+    if (grip && isOnFace(grip, layout.metrics)) return { taskId, grip };
+  }
+  return null;
+}
+
+/** The column whose button in the pinned row of names, just above the view, is at a point. */
+export function columnNamedAt({ x, y }, { order, metrics }) {
+  'worklet';
+  if (!metrics.nameRow || y >= 0) return null;
+  const { lines, across, width, height, gap } = metrics.nameRow;
+  const line = lines + Math.floor(y / (height + gap));
+  const inLine = clamp(Math.floor((x - SPACE.m + gap / 2) / (width + gap)), 0, across - 1);
+  const column = line * across + inLine;
+  return line >= 0 && column < order.length ? column : null;
+}
+
+/** The scroll offset that brings a task into view, clear of a message, or null if none is needed. */
+export function scrollToShow(taskId, { layout, scrolled }) {
+  const slot = slotOf(taskId, layout);
+  if (!slot) return null;
+  const { headerHeight, cardHeight } = layout.metrics;
+  const { y } = spotOf(slot, layout);
+  const bottom = y + cardHeight - layout.viewHeight;
+  if (y - headerHeight < scrolled) return clampedScroll(y - headerHeight - CARDS_INSET, layout);
+  return bottom > scrolled ? clampedScroll(bottom + MESSAGE_ROOM + cardHeight / 2, layout) : null;
 }

@@ -1,9 +1,11 @@
 // Where a finger has carried its card. A finger is `at` a point of the view, and a `view` is
 // `{ layout, scrolled }`.
-import { clamp, slotNear } from './boardLayout';
+import { clamp, columnNamedAt, slotNear } from './boardLayout';
 
 /** A drop this far outside the view still lands. */
 const OVERSHOOT = 28;
+
+/** The board scrolls within `EDGE` of an edge, once the finger has moved `TOWARDS_EDGE` to it. */
 const EDGE = 72;
 const TOWARDS_EDGE = 16;
 const POINTS_PER_MS = 0.9;
@@ -19,25 +21,30 @@ export function carriedSpot({ at, grip }, { layout, scrolled }) {
 export function landingSlot(finger, view) {
   'worklet';
   const { order, metrics, viewHeight } = view.layout;
-  const { x, y } = finger.at;
-  if (Math.max(-x, x - metrics.width, -y, y - viewHeight) > OVERSHOOT) return null;
+  const { at, start, taskId } = finger;
+  const endOf = (column) => order[column].filter((id) => id !== taskId).length;
+
+  const named = columnNamedAt(at, view.layout);
+  if (named !== null) {
+    return { column: named, index: order[named].includes(taskId) ? 0 : endOf(named) };
+  }
+  // A finger that has scrolled the board from below it, over the tab bar, has not left it.
+  const below = view.scrolled > start.scrolled ? 0 : at.y - viewHeight;
+  if (Math.max(-at.x, at.x - metrics.width, -at.y, below) > OVERSHOOT) return null;
 
   const spot = carriedSpot(finger, view);
   const middle = { x: spot.x + metrics.cardWidth / 2, y: spot.y + metrics.cardHeight / 2 };
   const { column, index } = slotNear(middle, view.layout);
-  const others = order[column].filter((id) => id !== finger.taskId);
-  return { column, index: Math.min(index, others.length) };
+  return { column, index: Math.min(index, endOf(column)) };
 }
 
-/** The scroll offset after `elapsed` ms. Only an edge that the finger has moved towards scrolls. */
-export function scrolledByEdge({ at, highest, lowest }, { layout, scrolled }, elapsed) {
+/** How fast a carried card scrolls the board, in points per ms. */
+export function edgeSpeed({ at, highest, lowest }, { viewHeight, metrics }) {
   'worklet';
-  const { viewHeight, height, metrics } = layout;
   const edge = Math.min(EDGE, viewHeight / 5);
   const pull = (distance, travelled) =>
     travelled >= TOWARDS_EDGE ? clamp(1 - distance / edge, 0, 1) : 0;
   const up = pull(at.y - metrics.headerHeight / 2, lowest - at.y);
   const down = pull(viewHeight - at.y, at.y - highest);
-  const step = Math.round((down - up) * POINTS_PER_MS * elapsed);
-  return clamp(scrolled + step, 0, Math.max(scrolled, height - viewHeight));
+  return (down - up) * POINTS_PER_MS;
 }

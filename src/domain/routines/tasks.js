@@ -29,14 +29,13 @@ export function columnsOf(allTasks, owners, aliases, section, day) {
   });
 }
 
+/** The tasks with this title, however it is spaced or capitalised. */
+export const tasksTitled = (title, tasks) =>
+  tasks.filter((task) => comparable(task.title) === comparable(title));
+
 /** Another of these tasks that would show on the same day under the same title. */
 export const findDuplicate = (task, tasks) =>
-  tasks.find(
-    (other) =>
-      other.id !== task.id &&
-      comparable(other.title) === comparable(task.title) &&
-      shareADay(other, task),
-  );
+  tasksTitled(task.title, tasks).find((other) => other.id !== task.id && shareADay(other, task));
 
 function duplicateProblem(task, { owner, tasks }) {
   const duplicate = findDuplicate(task, tasks);
@@ -46,12 +45,19 @@ function duplicateProblem(task, { owner, tasks }) {
   return `${owner.name} already has “${duplicate.title}” in the ${task.section}.`;
 }
 
-/** A message per faulty field of a task that is to be saved in a column. */
-export const taskProblems = (task, column) => ({
+function columnsProblem(columns) {
+  if (columns.length === 0) return 'Choose at least one column.';
+  return (
+    columns.includes(undefined) && 'That child is no longer on the board. Choose another column.'
+  );
+}
+
+/** A message per faulty field of a task that is to be saved in these columns. */
+export const taskProblems = (task, columns) => ({
   title:
     lineProblem('The title', task.title, LIMITS.taskTitle) ??
-    (column && duplicateProblem(task, column)),
-  ownerId: !column && 'That child is no longer on the board. Choose another column.',
+    columns.map((column) => column && duplicateProblem(task, column)).find(Boolean),
+  columns: columnsProblem(columns),
   weekdays: task.weekdays.length === 0 && 'Choose at least one day.',
 });
 
@@ -61,7 +67,3 @@ export function suggestIcon(title) {
   const name = Object.keys(TASK_ICONS).find((one) => words.includes(one.toLowerCase()));
   return TASK_ICONS[name ?? 'Star'];
 }
-
-/** Whether one of these tasks has the title, however it is spaced or capitalised. */
-export const hasTitle = (tasks, title) =>
-  tasks.some((task) => comparable(task.title) === comparable(title));

@@ -1,7 +1,7 @@
 import { EVERY_DAY, SCHOOL_DAYS, SCHOOL_NIGHTS, WEEKEND } from '../../config/routines';
 import { groupBy, isSame } from '../../utils/collections';
 import { isoWeekdayOf } from '../../utils/days';
-import { shortWeekdayName } from '../../utils/weekdays';
+import { shortWeekdayName, weekdayName } from '../../utils/weekdays';
 
 const inWeekOrder = (weekdays) => EVERY_DAY.weekdays.filter((day) => weekdays.includes(day));
 
@@ -36,4 +36,10 @@ export function describeDays(task) {
     isSame(weekdays, days),
   );
   return named?.label ?? listDays(days);
+}
+
+/** "Saturday", or "Mon–Wed, Sat". */
+export function spellDays(weekdays) {
+  const days = inWeekOrder(weekdays);
+  return days.length === 1 ? weekdayName(days[0]) : listDays(days);
 }

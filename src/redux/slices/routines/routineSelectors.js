@@ -7,14 +7,14 @@ import { selectToday } from '../clock/clockSlice';
 import { selectMemberAliases, selectMembers } from '../family/family';
 import { selectIsEditing } from './routinesSlice';
 
+export const selectTasks = records.routineTasks.selectAll;
 export const selectTask = records.routineTasks.selectOne;
 
 export const selectColumnOwners = createSelector(selectMembers, ownersAmong);
 
 const selectColumnsOn = perDate((day, section) =>
-  createSelector(
-    [records.routineTasks.selectAll, selectColumnOwners, selectMemberAliases],
-    (tasks, owners, aliases) => columnsOf(tasks, owners, aliases, section, day),
+  createSelector([selectTasks, selectColumnOwners, selectMemberAliases], (tasks, owners, aliases) =>
+    columnsOf(tasks, owners, aliases, section, day),
   ),
 );
 
@@ -28,6 +28,14 @@ export const selectShownColumns = createSelector(
   (columns, isEditing) =>
     columns.map((column) => ({ ...column, shown: isEditing ? column.tasks : column.due })),
 );
+
+/** What the board lacks, outside Edit: a "child", any "tasks" in this section, or nothing. */
+export function selectLacking(state, section) {
+  if (selectIsEditing(state)) return null;
+  const columns = selectColumns(state, section);
+  if (columns.length === 1) return 'child';
+  return columns.every(({ tasks }) => tasks.length === 0) ? 'tasks' : null;
+}
 
 /** The id of the column that a task is in, which is not its `ownerId` once members were joined. */
 export const selectOwnerId = (state, task) =>

@@ -2,20 +2,22 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { nextSortIndex, SORT_GAP } from '../../../domain/family/members';
 import {
-  describeIfHidden,
   describeAdded,
-  describeReassignment,
+  describeAddedFor,
+  describeChangeAndMove,
+  describeIfHidden,
   describeMove,
+  describeReassignment,
 } from '../../../domain/routines/messages';
 import { editsForMove } from '../../../domain/routines/ordering';
-import { hasTitle, suggestIcon } from '../../../domain/routines/tasks';
+import { suggestIcon, tasksTitled } from '../../../domain/routines/tasks';
 import { toWeekdaysField } from '../../../domain/routines/weekdays';
 import { tidy } from '../../../utils/text';
 import { records } from '../../records';
 import { selectToday } from '../clock/clockSlice';
 import { selectFamily } from '../family/family';
 import { requireColumn, requireTask, selectIsDone, selectTick } from './routineSelectors';
-import { showSection } from './routinesSlice';
+import { showTask } from './routinesSlice';
 
 const { saved, removed } = records.routineTasks;
 
@@ -43,12 +45,20 @@ function describeTask(state, id, describe) {
   return describe(task, requireColumn(state, task));
 }
 
-export const addTask = (draft) => (dispatch, getState) => {
-  const [task] = appended(getState(), draft.section, requireColumn(getState(), draft), [draft]);
-  dispatch(saved(task));
-  dispatch(showSection(task.section));
-  return { message: describeTask(getState(), task.id, describeIfHidden) };
-};
+const removing = (tasks) => (dispatch) => dispatch(removed(tasks.map(({ id }) => id)));
+
+/** Adds a task to the column of each owner. */
+export const addTask =
+  ({ ownerIds, ...draft }) =>
+  (dispatch, getState) => {
+    const columns = ownerIds.map((ownerId) => requireColumn(getState(), { ...draft, ownerId }));
+    const added = columns.flatMap((column) => appended(getState(), draft.section, column, [draft]));
+    dispatch(saved(added));
+    dispatch(showTask(added[0]));
+    const message = describeTask(getState(), added[0].id, describeIfHidden);
+    if (message || added.length === 1) return { message };
+    return { message: describeAddedFor(added[0], columns), undo: removing(added) };
+  };
 
 /** Gives each owner those of the `tasks` that their column lacks. */
 export const addChecklist =
@@ -56,14 +66,14 @@ export const addChecklist =
   (dispatch, getState) => {
     const added = ownerIds.flatMap((ownerId) => {
       const column = requireColumn(getState(), { section, ownerId });
-      const missing = tasks.filter(({ title }) => !hasTitle(column.tasks, title));
+      const missing = tasks.filter(({ title }) => tasksTitled(title, column.tasks).length === 0);
       return appended(getState(), section, column, missing);
     });
     dispatch(saved(added));
-    dispatch(showSection(section));
+    dispatch(showTask({ id: null, ...added[0], section }));
     return {
       message: describeAdded(added, selectToday(getState())),
-      undo: added.length > 0 ? () => dispatch(removed(added.map(({ id }) => id))) : undefined,
+      undo: added.length > 0 ? removing(added) : undefined,
     };
   };
 
@@ -75,22 +85,27 @@ export const deleteTask = (id) => (dispatch, getState) => {
     undo() {
       requireColumn(getState(), task);
       dispatch(saved(task));
+      dispatch(showTask(task));
     },
   };
 };
 
-/** Puts a task where it was in the state `before`, with the tick that it lost by moving. */
-const putBack = (id, before) => (dispatch, getState) => {
-  const task = requireTask(before, id);
-  const index = requireColumn(before, task).tasks.indexOf(task);
-  const home = requireColumn(getState(), task);
-  const hasLeft = !home.tasks.includes(requireTask(getState(), id));
-  const edits = editsForMove(id, home, index);
-  dispatch(saved(edits.map((edit) => ({ ...edit, section: task.section }))));
-  if (hasLeft && selectIsDone(before, id)) {
-    dispatch(records.routineCompletions.saved(selectTick(before, id)));
-  }
-};
+/** Restores a task as it was in the state `before`: its `fields`, its place and its tick. */
+const putBack =
+  (id, before, fields = []) =>
+  (dispatch, getState) => {
+    const task = requireTask(before, id);
+    const index = requireColumn(before, task).tasks.indexOf(task);
+    const home = requireColumn(getState(), task);
+    const hasLeft = !home.tasks.includes(requireTask(getState(), id));
+    const edits = editsForMove(id, home, index);
+    const former = Object.fromEntries([...fields, 'section'].map((name) => [name, task[name]]));
+    dispatch(saved([...edits, { ...former, id }]));
+    dispatch(showTask(task));
+    if (hasLeft && selectIsDone(before, id)) {
+      dispatch(records.routineCompletions.saved(selectTick(before, id)));
+    }
+  };
 
 /** Changes the given fields. Another owner or section is a move, to the end of that column. */
 export const changeTask = (id, fields) => (dispatch, getState) => {
@@ -100,9 +115,17 @@ export const changeTask = (id, fields) => (dispatch, getState) => {
   const { tasks } = requireColumn(before, changed);
   const isMove = !tasks.includes(task);
   dispatch(saved({ ...asStored(fields), id, ...(isMove && { sortIndex: nextSortIndex(tasks) }) }));
-  dispatch(showSection(changed.section));
+  dispatch(showTask(changed));
   if (!isMove) return { message: describeTask(getState(), id, describeIfHidden) };
-  return { message: describeTask(getState(), id, describeReassignment), undo: putBack(id, before) };
+  const others = Object.keys(fields).filter((name) => name !== 'ownerId' && name !== 'section');
+  return {
+    message: describeTask(
+      getState(),
+      id,
+      others.length > 0 ? describeChangeAndMove : describeReassignment,
+    ),
+    undo: putBack(id, before, others),
+  };
 };
 
 /**
@@ -116,5 +139,6 @@ export const moveTask = (id, ownerId, index) => (dispatch, getState) => {
   const edits = editsForMove(id, column, shown[index] ? tasks.indexOf(shown[index]) : Infinity);
   if (edits.length === 0) return {};
   dispatch(saved(edits));
+  dispatch(showTask(requireTask(before, id)));
   return { message: describeTask(getState(), id, describeMove), undo: putBack(id, before) };
 };

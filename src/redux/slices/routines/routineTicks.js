@@ -8,11 +8,11 @@ import {
   selectIsDone,
   selectOwnerId,
   selectTask,
+  selectTasks,
   selectTick,
 } from './routineSelectors';
 
 const { saved, removed, selectAll } = records.routineCompletions;
-const selectTasks = records.routineTasks.selectAll;
 
 const completionOf = (state, task) => ({
   taskId: task.id,

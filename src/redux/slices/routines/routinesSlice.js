@@ -6,8 +6,8 @@ import { clockTicked, selectNow } from '../clock/clockSlice';
 
 const UNTOUCHED_AFTER = 10 * MINUTE;
 
-/** With a null section, the routine board follows the time of day. */
-const initialState = { section: null, isEditing: false, touchedAt: 0 };
+/** With a null section, the board follows the time of day. It has yet to scroll to `taskToShow`. */
+const initialState = { section: null, isEditing: false, taskToShow: null, touchedAt: 0 };
 
 const touch = (payload) => ({ payload, meta: { now: Date.now() } });
 
@@ -19,6 +19,7 @@ const routinesSlice = createSlice({
       prepare: touch,
       reducer: (state, { payload, meta }) => ({ ...state, ...payload, touchedAt: meta.now }),
     },
+    taskShown: (state) => ({ ...state, taskToShow: null }),
     boardReset: () => initialState,
   },
   extraReducers: (builder) =>
@@ -35,12 +36,15 @@ const routinesSlice = createSlice({
         ),
         (state, { meta }) => ({ ...state, touchedAt: meta.now }),
       ),
-  selectors: { selectIsEditing: (state) => state.isEditing },
+  selectors: {
+    selectIsEditing: (state) => state.isEditing,
+    selectTaskToShow: (state) => state.taskToShow,
+  },
 });
 
 const { boardSet } = routinesSlice.actions;
-export const { boardReset } = routinesSlice.actions;
-export const { selectIsEditing } = routinesSlice.selectors;
+export const { boardReset, taskShown } = routinesSlice.actions;
+export const { selectIsEditing, selectTaskToShow } = routinesSlice.selectors;
 
 export const selectCurrentSection = (state) => sectionAt(selectNow(state));
 
@@ -57,5 +61,12 @@ export const setEditing = (isEditing) => (dispatch, getState) =>
 
 export const showSection = (section) => (dispatch, getState) =>
   dispatch(setBoard(section, selectIsEditing(getState())));
+
+export const showTask =
+  ({ id, section }) =>
+  (dispatch) => {
+    dispatch(showSection(section));
+    dispatch(boardSet({ taskToShow: id }));
+  };
 
 export default routinesSlice;

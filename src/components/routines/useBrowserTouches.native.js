@@ -1,2 +1,0 @@
-/** A phone needs no help: an active gesture stops the scrolling, and no click follows a touch. */
-export function useBrowserTouches() {}

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { holderOf, isDragging } from '../../domain/routines/touches';
+import { useBrowserDrag } from '../../hooks/useBrowserDrag';
+import { listen } from '../../utils/listen';
+
+/** Fingers belong to the board's gesture, so its view scrolls by itself only for a wheel or keys. */
+export function useScrollViewInput({ touches, motion, scrollRef, layout }) {
+  useBrowserDrag(scrollRef, {
+    isHeld: () => holderOf(touches.get()),
+    ownsPress: () =>
+      isDragging(touches.get()) || touches.get().fingers.some(({ taskId }) => taskId),
+  });
+  useEffect(() => {
+    const view = scrollRef.current;
+    // Scrolling is reported a frame late.
+    const pointerdown = () => motion.scrolled.set(view.scrollTop);
+    return listen(view, { pointerdown }, { capture: true });
+  }, [motion, scrollRef]);
+  // The keyboard's focus must not come to rest under the pinned names.
+  return { style: { touchAction: 'none', scrollPaddingTop: `${layout.metrics.headerHeight}px` } };
+}
