@@ -30,7 +30,7 @@ const SummaryScreen = () => {
         const person = members.find(({ id }) => id === memberId) ?? EVERYONE;
         return (
           <Row key={memberId} style={styles.row}>
-            <Avatar person={person} icon={person === EVERYONE ? 'people' : undefined} />
+            <Avatar person={person} />
             <View style={styles.text}>
               <Label heading={2}>{person.name}</Label>
               <Label>{leftToRight(sentence)}</Label>

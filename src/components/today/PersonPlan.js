@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../config/theme';
 import { describeEvent, timesOnDay } from '../../domain/calendar/eventText';
-import { EVERYONE } from '../../domain/family/members';
 import { fitChips, notesOf, stagesOf } from '../../domain/today/dayPlan';
 import { NAME_GAP } from '../../domain/today/room';
 import { themedStyles, useIsTablet, useTheme } from '../../hooks/useTheme';
@@ -117,11 +116,7 @@ const PersonPlan = ({ person, events, clashing, day, room, isFirst }) => {
         onPress={openWeek}
         style={[styles.person, isTablet && { width: room.nameWidth }]}
       >
-        <Avatar
-          person={person}
-          icon={person === EVERYONE ? 'people' : undefined}
-          size={sizes.avatar}
-        />
+        <Avatar person={person} size={sizes.avatar} />
         <Label
           bold
           numberOfLines={2}

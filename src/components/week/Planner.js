@@ -55,11 +55,7 @@ export const PlannerHeads = ({ view }) => {
             { width: columnWidth - 2 * CELL_PADDING, borderColor: lineOf(person.color, theme) },
           ]}
         >
-          <Avatar
-            person={person}
-            icon={person === EVERYONE ? 'people' : undefined}
-            size={Math.round(SIZES.headFace * size)}
-          />
+          <Avatar person={person} size={Math.round(SIZES.headFace * size)} />
           <Label
             bold
             numberOfLines={1}
