@@ -1,5 +1,5 @@
 const { LIFTS_WEEK, SCHOOL_WEEK, recordsOfPlan, weekWithLifts } = require('../test/weekPlans');
-const { PHONE, button, expect, openApp, test } = require('./support/app');
+const { PHONE, button, expect, openApp, openTab, test } = require('./support/app');
 const { expectAccessible } = require('./support/axe');
 const { fingerOn } = require('./support/finger');
 const { storedRecords } = require('./support/storage');
@@ -106,6 +106,13 @@ test('on a phone the list opens at today', async ({ page }) => {
   await openSecondView(page, SCHOOL_WEEK);
   await expect(rows(page, 'PTA meeting')).not.toBeInViewport();
   await expect(page.getByRole('heading', { name: 'Wednesday 16 June, today' })).toBeInViewport();
+
+  // Also when it was drawn ahead, behind Today.
+  await page.goto('/today');
+  await expect(page.getByTestId('week-page').first()).toBeAttached();
+  await openTab(page, 'Week');
+  await expect(rows(page, 'Drama club')).toBeInViewport();
+  await expect(rows(page, 'PTA meeting')).not.toBeInViewport();
 });
 
 for (const viewport of [SCREENS[0], SCREENS[1], PHONE]) {

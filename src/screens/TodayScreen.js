@@ -23,8 +23,8 @@ const FRAME_HEIGHT = 180;
 /** A lower window, such as a phone on its side, scrolls as a whole. */
 const LOWEST_WALL = 560;
 
-/** The least height that the cards need under the events, on an upright tablet. */
-const CARDS_HEIGHT = 280;
+/** What the three cards need to stand in one line under the events, as on an upright tablet. */
+const CARDS_IN_LINE = { width: 660, height: 280 };
 
 const Clock = (props) => (
   <Label bold maxFontSizeMultiplier={1.3} style={styles.clock} {...props}>
@@ -94,14 +94,14 @@ const SideBySide = ({ width, height }) => {
   );
 };
 
-const Stacked = ({ width, height, isTablet }) => (
-  <ScrollArea contentStyle={isTablet && styles.flush}>
+const Stacked = ({ width, height, hasCardsInLine }) => (
+  <ScrollArea contentStyle={hasCardsInLine && styles.flush}>
     <Header />
     <CalendarNotices />
-    <DayPlan width={width} height={isTablet ? height - CARDS_HEIGHT : Infinity} />
-    <View style={[styles.stack, isTablet && styles.inLine]}>
+    <DayPlan width={width} height={hasCardsInLine ? height - CARDS_IN_LINE.height : Infinity} />
+    <View style={[styles.stack, hasCardsInLine && styles.inLine]}>
       {[MealsCard, RoutineCard, ShoppingCard].map((Card, index) => (
-        <View key={index} style={isTablet && styles.filling}>
+        <View key={index} style={hasCardsInLine && styles.filling}>
           <Card />
         </View>
       ))}
@@ -117,9 +117,10 @@ const TodayScreen = () => {
   const height = window.height - top - bottom - FRAME_HEIGHT;
   const isWall =
     isTablet && window.width > window.height && window.height >= LOWEST_WALL * window.fontScale;
-  const Layout = isWall ? SideBySide : Stacked;
+  const hasCardsInLine = width >= CARDS_IN_LINE.width * window.fontScale;
   useWeekPreload();
-  return <Layout width={width} height={height} isTablet={isTablet} />;
+  if (isWall) return <SideBySide width={width} height={height} />;
+  return <Stacked width={width} height={height} hasCardsInLine={hasCardsInLine} />;
 };
 
 const styles = StyleSheet.create({
