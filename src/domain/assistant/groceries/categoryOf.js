@@ -4,7 +4,7 @@ import { phraseAt, stemsOf } from './lookup';
 const setOf = (words) => new Set(stemsOf(words));
 
 // What follows these describes the item: "tuna in olive oil", "carrots for the soup".
-const ASIDE = setOf(', for with without in from not or if to');
+const REMARK_LEAD = setOf(', for with without in from not or if to');
 const TAIL_LEAD = setOf(', a');
 const FROZEN = setOf('frozen');
 const PRESERVED = setOf('tinned canned jarred dried pickled');
@@ -27,7 +27,7 @@ function headOf(stems) {
   let head;
   let from = 0;
   for (; from < stems.length; from += 1) {
-    if (head && from >= head.to && ASIDE.has(stems[from])) break;
+    if (head && from >= head.to && REMARK_LEAD.has(stems[from])) break;
     const phrase = phraseAt(stems, from);
     const isBetter = phrase && (!head || (phrase.to > head.to && (head.isWeak || !phrase.isWeak)));
     if (isBetter) head = phrase;
@@ -42,7 +42,7 @@ function categoryByName(title) {
   const category = head?.category ?? 'other';
   if (category === 'household') return category;
 
-  // In an aside, only a plain last word counts: "(frozen)" or "in a jar", but not "(not frozen)".
+  // In a remark, only a plain last word counts: "(frozen)" or "in a jar", but not "(not frozen)".
   const isSaid = (words) =>
     stems.some(
       (stem, at) =>
