@@ -25,7 +25,7 @@ const ADDITIONS = {
   member: [(name) => saveMember({ name }), (state) => selectMembers(state).map((one) => one.name)],
   recipe: [(name) => saveRecipe({ name }), (state) => selectRecipes(state).map((one) => one.name)],
   task: [
-    (title) => addTask({ title, icon: '⭐', section: 'morning', ownerId: 'shared' }),
+    (title) => addTask({ title, icon: '⭐', section: 'morning', ownerIds: ['shared'] }),
     (state) => records.routineTasks.selectAll(state).map((one) => one.title),
   ],
   meal: [
