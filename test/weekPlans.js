@@ -2,7 +2,7 @@
 const LIFTS_WEEK = require('./liftsWeek.json');
 const SCHOOL_WEEK = require('./schoolWeek.json');
 
-const NAMES = ['Priya', 'Daniel', 'Isabella', 'Sam', 'Noah', 'Freya'];
+const NAMES = ['Priya', 'Daniel', 'Isabella', 'Sam', 'Noah', 'Freya', 'Ravi', 'Mo'];
 const COLORS = '#C2452D #2563A8 #7A47B8 #17796B #B02A6B #9A5B00 #4D7A1F #4A5568'.split(' ');
 
 const TITLES =
@@ -67,6 +67,17 @@ function weekWithLifts(seed) {
   return { ...week, members, children, events: [...events, ...shifts] };
 }
 
+/** A week of so many events, shared evenly among so many members. */
+function crowdedWeek(count, memberCount) {
+  const below = seededNumbers(count);
+  const members = NAMES.slice(0, memberCount);
+  const events = Array.from({ length: count }, (_, index) => {
+    const { title, from, to } = ordinaryEvent(below);
+    return [below(7), clock(from), clock(to), title, [members[index % memberCount]]];
+  });
+  return { members, children: members.slice(2), events };
+}
+
 /** The records of a week's plan, from Monday 14 June 2027 in London. */
 function recordsOfPlan({ members, children = [], allDay = [], dinners = [], events }) {
   const dateOf = (day) => `2027-06-${14 + day}`;
@@ -107,6 +118,7 @@ function recordsOfPlan({ members, children = [], allDay = [], dinners = [], even
 module.exports = {
   LIFTS_WEEK,
   SCHOOL_WEEK,
+  crowdedWeek,
   ordinaryEvent,
   ordinaryWeek,
   recordsOfPlan,
