@@ -36,6 +36,9 @@ for (const [name, plan, share] of [
     await openPlan(page, plan);
     for (const screen of SCREENS) {
       await page.setViewportSize(screen);
+      const sunday = button(page, 'Sunday 20 June');
+      const gapAfter = (box) => Math.abs(screen.width - box.x - box.width);
+      await expect.poll(() => sunday.boundingBox().then(gapAfter)).toBeLessThan(30);
       await expect
         .poll(() => countReadable(page), `at ${screen.width}×${screen.height}`)
         .toBeGreaterThanOrEqual(share * plan.events.length);

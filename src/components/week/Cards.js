@@ -2,7 +2,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { FONTS, RADIUS } from '../../config/theme';
-import { EVERYONE } from '../../domain/family/members';
 import { badgeRise } from '../../domain/week/cards';
 import { describeCount, describeMeal, describeOnDay } from '../../domain/week/spoken';
 import { isSame } from '../../utils/collections';
@@ -33,7 +32,6 @@ export const cardAvatar = (person, { cardSizes, initialsOf, theme }, size = card
     key={person.id}
     person={person}
     initials={initialsOf(person)}
-    icon={person === EVERYONE ? 'people' : undefined}
     size={size}
     theme={theme}
     style={styles.avatar}

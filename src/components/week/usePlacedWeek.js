@@ -6,11 +6,10 @@ import { selectDaysOfWeek } from '../../redux/slices/week/weekSelectors';
 const placeOnce = weakMapMemoize(placeDay);
 
 const placeWeek = weakMapMemoize((agendas, view) => ({
-  columns: view.columns,
   days: agendas.map((agenda, index) => placeOnce(agenda, view.columns[index], view)),
 }));
 
-/** A week's `columns` and placed `days`. A day that has not changed keeps its identity. */
+/** A week's placed `days`, worked out once for all who read them. A day that has not changed keeps its identity. */
 export const placedWeekOf = (state, week, view) => placeWeek(selectDaysOfWeek(state, week), view);
 
 export const usePlacedWeek = (week, view) =>

@@ -35,6 +35,8 @@ function placeRails(lanes, { minuteHeight }, isDrawn = () => true) {
   for (const { person, clusters, left, width } of lanes) {
     for (const cluster of clusters) {
       const share = width / cluster.length;
+      // Whole points keep rails of one width alike on any screen.
+      const railWidth = Math.max(share / 2, Math.floor(share - (cluster.length > 1 ? 1 : 0.4)));
       cluster.forEach((piece, index) => {
         if (!isDrawn(piece)) return;
         rails.push({
@@ -43,7 +45,7 @@ function placeRails(lanes, { minuteHeight }, isDrawn = () => true) {
           person,
           left: left + index * share,
           top: piece.start * minuteHeight,
-          width: share - Math.min(1, share / 4),
+          width: railWidth,
           height: (piece.end - piece.start) * minuteHeight - 1,
         });
       });

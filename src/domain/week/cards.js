@@ -86,16 +86,21 @@ function fitNote(time, { people, words }, width, { note, avatar }) {
 
 const insetOf = (hasBar, sizes) => sizes.padding + (hasBar ? sizes.bar : 1);
 
-/** The widths at which a card with a bar has whole words, its time and who on one line, and its title on one. */
+/**
+ * The widths that a card with a bar would like: the `least` for its title, a `neat` one at which
+ * neither a hyphenated word nor the time and who are parted, and one for its title on `oneLine`.
+ */
 export function widthsWanted({ event }, person, agenda, view) {
   const { cardSizes: sizes, members, hour12 } = view;
-  const who = whoOf(event, { person }, members);
   const inset = insetOf(true, sizes);
-  return [
-    inset + longestWordWidth(event.title, sizes.title.drawn),
-    inset + fitNote(startOn(event, agenda, hour12), who, Infinity, sizes).width,
-    inset + textWidth(event.title, sizes.title.drawn),
-  ];
+  const widthOf = (text) => inset + textWidth(text, sizes.title.drawn);
+  const who = whoOf(event, { person }, members);
+  const note = fitNote(startOn(event, agenda, hour12), who, Infinity, sizes);
+  return {
+    least: inset + longestWordWidth(event.title, sizes.title.drawn),
+    neat: Math.max(inset + note.width, ...event.title.split(/\s+/).map(widthOf)),
+    oneLine: widthOf(event.title),
+  };
 }
 
 /**
@@ -122,11 +127,10 @@ export function eventCard(piece, room, agenda, view) {
     title.lines === 1 &&
     title.width + sizes.padding + note.width <= firstLine;
 
-  // A long card has its end far from its words, so it says when that is.
+  // A long card has its end far from its words, so it says when that is, if nobody must give way.
   if (room.hasBar && spare >= 2 * sizes.note.lineHeight) {
     const withEnd = fitNote(timesOnDay(event, agenda, hour12), who, width, sizes);
-    if (withEnd.text && withEnd.lines === 1 && withEnd.avatars.length === note.avatars.length)
-      note = withEnd.others === note.others ? withEnd : note;
+    if (withEnd.text && withEnd.width <= width) note = withEnd;
   }
   const fitted = event.location && fitLines(event.location, sizes.note, width, 2);
   const place = fitted && fitted.isWhole && fitted.height <= spare ? fitted : undefined;

@@ -29,49 +29,50 @@ function mostAtOnce(cluster) {
   }, 0);
 }
 
-/** For each piece in each lane, the shares of the lane that its card would like. Hopeless crowds ask nothing. */
-function cardsWanted({ lanes, agenda, width }, view) {
-  const shareFor = (wanted) => Math.min(wanted, WIDEST_ASK * view.textScale) + MARGINS + 0.5;
-  return lanes.flatMap((lane) =>
+/** Each piece in each lane, with the widths that its card would like. A crowd that cannot fit asks for none. */
+const cardsWanted = ({ lanes, agenda, width }, view) =>
+  lanes.flatMap((lane) =>
     lane.clusters
       .filter((cluster) => cluster.length * NARROWEST_CARD * view.textScale <= width)
       .flatMap((cluster) => {
-        const atOnce = mostAtOnce(cluster);
-        return cluster.map((piece) => {
-          const [words, note, oneLine] = widthsWanted(piece, lane.person, agenda, view).map(
-            shareFor,
-          );
-          return { lane, piece, size: cluster.length, atOnce, words, note, oneLine };
-        });
+        const crowd = { lane, size: cluster.length, atOnce: mostAtOnce(cluster) };
+        return cluster.map((piece) => ({
+          ...crowd,
+          ...widthsWanted(piece, lane.person, agenda, view),
+          piece,
+        }));
       }),
   );
-}
 
-/**
- * The widths that the lanes ask for, as lists of `{ lane, width }`, the most pressing list first.
- * Every event should be readable in one of its lanes before any is readable in all.
- */
+/** The width of a lane that holds `count` cards side by side, with a little to spare for rounding. */
+const widthFor = (count, cardWidth, { textScale }) =>
+  count * (Math.min(cardWidth, WIDEST_ASK * textScale) + MARGINS + 0.5);
+
+/** The widths that the lanes ask for, as lists of `{ lane, width }`, the most pressing list first. */
 function widthsAsked(lanes, cards, view) {
-  const narrowest = NARROWEST_CARD * view.textScale + 0.5;
+  const narrowest = NARROWEST_CARD * view.textScale - MARGINS;
   const forCards = (widthOf) => cards.map((card) => ({ ...card, width: widthOf(card) }));
-  const forEvents = (widthOf) => {
-    const widestFirst = forCards(widthOf).sort((a, b) => b.width - a.width);
-    return [...new Map(widestFirst.map((ask) => [ask.piece, ask])).values()];
-  };
   const forLanes = (some, widthOf) => some.map((lane) => ({ lane, width: widthOf(lane) }));
+  const cheapestPerEvent = (asks) => [
+    ...new Map(asks.sort((a, b) => b.width - a.width).map((ask) => [ask.piece, ask])).values(),
+  ];
   const nameWidth = ({ person }) => headWidth(person !== EVERYONE && person.name, view);
   const busy = lanes.filter((lane) => lane.depth > 0);
   return [
-    forLanes(busy, (lane) => Math.min(lane.depth, 2) * narrowest),
-    forCards((card) => Math.min(card.atOnce, 3) * narrowest),
-    forEvents((card) => card.atOnce * card.words),
-    forCards((card) => card.atOnce * narrowest),
-    forEvents((card) => card.size * card.words),
-    forCards((card) => card.size * narrowest),
-    forCards((card) => card.size * card.words),
-    forCards((card) => card.size * card.note),
+    // A clash shows side by side.
+    forLanes(busy, ({ depth }) => widthFor(Math.min(depth, 2), narrowest, view)),
+    forCards(({ atOnce }) => widthFor(Math.min(atOnce, 3), narrowest, view)),
+    // Every event can be read in one of its lanes, and none is counted.
+    cheapestPerEvent(forCards(({ atOnce, least }) => widthFor(atOnce, least, view))),
+    forCards(({ atOnce }) => widthFor(atOnce, narrowest, view)),
+    // Every card has a slot of its own, and can be read.
+    cheapestPerEvent(forCards(({ size, least }) => widthFor(size, least, view))),
+    forCards(({ size }) => widthFor(size, narrowest, view)),
+    forCards(({ size, least }) => widthFor(size, least, view)),
+    // The rest is comfort.
+    forCards(({ size, neat }) => widthFor(size, neat, view)),
     forLanes(busy, nameWidth),
-    forCards((card) => card.size * card.oneLine),
+    forCards(({ size, oneLine }) => widthFor(size, oneLine, view)),
     forLanes(lanes, nameWidth),
   ];
 }
@@ -100,7 +101,7 @@ export function spreadLanes(day, view) {
   const unit = Math.max(0, spare) / sum(claims);
   const weights = lanes.map((lane, index) => granted.get(lane) + unit * claims[index]);
   const readable = cards.filter(
-    ({ lane, size, words }) => size * words <= weights[lanes.indexOf(lane)],
+    ({ lane, size, least }) => widthFor(size, least, view) <= weights[lanes.indexOf(lane)],
   );
   return {
     lanes: spread(weights, width).map((column, index) => ({ ...lanes[index], ...column })),
