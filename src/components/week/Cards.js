@@ -38,21 +38,6 @@ export const cardAvatar = (person, { cardSizes, initialsOf, theme }, size = card
   />
 );
 
-/** "+N" is yellow where it stands for a conflict. */
-export const CountButton = ({ label, text, fontSize, hasConflict, box, onPress, theme }) => {
-  const { colors } = theme;
-  return (
-    <Tap
-      testID="more-events"
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.count, { ...box, backgroundColor: hasConflict ? colors.badge : colors.line }]}
-    >
-      {cardText(text, 1, { fontSize }, hasConflict ? colors.onBadge : colors.text)}
-    </Tap>
-  );
-};
-
 const EventCard = ({ card, date, view }) => {
   const { event, title, note, place, bar } = card;
   const { cardSizes: sizes, theme } = view;
@@ -106,15 +91,21 @@ const MealCard = ({ card, date, view: { cardSizes: sizes, theme, hour12, actions
   );
 };
 
-const CountCard = ({ card, date, view }) => (
-  <CountButton
-    {...card}
-    label={describeCount(`+${card.pieces.length} more`, date.name, card.hasConflict)}
-    box={boxStyle(card)}
-    onPress={() => view.actions.openDay(date.day, card.person)}
-    theme={view.theme}
-  />
-);
+/** "+N" is yellow where it stands for a conflict. */
+const CountCard = ({ card, date, view: { theme, actions } }) => {
+  const { badge, onBadge, line, text } = theme.colors;
+  const [backgroundColor, color] = card.hasConflict ? [badge, onBadge] : [line, text];
+  return (
+    <Tap
+      testID="more-events"
+      aria-label={describeCount(card, date.name)}
+      onPress={() => actions.openDay(date.day, card.person)}
+      style={[styles.count, { ...boxStyle(card), backgroundColor }]}
+    >
+      {cardText(card.text, 1, { fontSize: card.fontSize }, color)}
+    </Tap>
+  );
+};
 
 /** The component for each `kind` of card. One draws again only when its own card has changed. */
 export const CARDS = {

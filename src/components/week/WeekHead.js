@@ -6,14 +6,13 @@ import { RADIUS } from '../../config/theme';
 import { daysAndTimes, describeEvent } from '../../domain/calendar/eventText';
 import { placeBanner, placeBannerCount } from '../../domain/week/banners';
 import { HEAD_AVATAR, headWidth } from '../../domain/week/laneWidths';
-import { describeCount, whoAndWhere } from '../../domain/week/spoken';
+import { whoAndWhere } from '../../domain/week/spoken';
 import { selectBanners } from '../../redux/slices/week/weekSelectors';
 import { isSame } from '../../utils/collections';
-import { shiftDay } from '../../utils/days';
 import { textWidth } from '../../utils/fitText';
 import { formatDay, formatShortDay } from '../../utils/format';
 import Tap from '../common/Tap';
-import { boxStyle, cardAvatar, cardText, CountButton } from './Cards';
+import { boxStyle, cardAvatar, CARDS, cardText } from './Cards';
 import ConflictBadge from './ConflictBadge';
 import { usePlacedWeek } from './usePlacedWeek';
 
@@ -100,23 +99,6 @@ const Banner = memo(function Banner({ banner, view }) {
   );
 }, isSame);
 
-const BannerCount = ({ count, day, view }) => {
-  const card = placeBannerCount(count, view);
-  return (
-    <CountButton
-      {...card}
-      label={describeCount(
-        `+${count.events.length} all day`,
-        formatShortDay(day),
-        card.hasConflict,
-      )}
-      box={boxStyle(card)}
-      onPress={() => view.actions.openDay(day)}
-      theme={view.theme}
-    />
-  );
-};
-
 const headsOf = ({ form, lanes }, view) =>
   form === 'wide' && view.hasColumns
     ? lanes.map(({ person, left, width }) => ({ person, left, width }))
@@ -140,14 +122,13 @@ const WeekHead = ({ week, view }) => {
       {banners.map((banner, position) => (
         <Banner key={position} banner={banner} view={view} />
       ))}
-      {counts.map((count) => (
-        <BannerCount
-          key={count.first}
-          count={count}
-          day={shiftDay(week, count.first)}
-          view={view}
-        />
-      ))}
+      {counts.map((count) => {
+        const { day } = days[count.first].agenda;
+        const date = { day, name: formatShortDay(day) };
+        return (
+          <CARDS.count key={day} card={placeBannerCount(count, view)} date={date} view={view} />
+        );
+      })}
     </>
   );
 };

@@ -102,5 +102,9 @@ export function placeBanner(banner, view) {
 export function placeBannerCount({ events, ...place }, view) {
   const box = boxOf(place, view);
   const pieces = events.map((event) => ({ event }));
-  return { ...countCard(pieces, { width: box.width, person: view.chosen }, view), ...box };
+  return {
+    ...countCard(pieces, { width: box.width, person: view.chosen }, view),
+    ...box,
+    isAllDay: true,
+  };
 }

@@ -14,5 +14,5 @@ export const whoAndWhere = (event, members) =>
 export const describeMeal = ({ title, slot }, dayName, hour12) =>
   [title, slot, dayName, formatMinutes(slotById(slot).minutes, hour12)].join(', ');
 
-export const describeCount = (count, dayName, hasConflict) =>
-  `${count}, ${dayName}${hasConflict ? ', conflict' : ''}`;
+export const describeCount = ({ pieces, isAllDay, hasConflict }, dayName) =>
+  `+${pieces.length} ${isAllDay ? 'all day' : 'more'}, ${dayName}${hasConflict ? ', conflict' : ''}`;
