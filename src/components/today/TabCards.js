@@ -6,7 +6,7 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { SECTIONS } from '../../config/routines';
 import { SPACE } from '../../config/theme';
 import { slotById } from '../../domain/meals/plan';
-import { progressText } from '../../domain/routines/completions';
+import { isAllDone, progressText } from '../../domain/routines/completions';
 import { useIsTablet, useTheme } from '../../hooks/useTheme';
 import { selectLacksAccess } from '../../redux/slices/access/accessSlice';
 import { selectToday } from '../../redux/slices/clock/clockSlice';
@@ -29,7 +29,6 @@ import Icon from '../common/Icon';
 import Label from '../common/Label';
 import ProgressBar from '../common/ProgressBar';
 import Row from '../common/Row';
-import ProgressCount from '../routines/ProgressCount';
 
 /**
  * A card that opens its `tab`, which `onOpen` can first turn to what the card shows.
@@ -110,11 +109,14 @@ const OwnerProgress = memo(function OwnerProgress({ owner, done, total, isHalf }
     <Row style={isHalf ? styles.half : styles.full}>
       {!isHalf && <Avatar person={owner} size={36} />}
       <View style={styles.figures}>
-        <Row spread>
+        <Row style={styles.count}>
           <Label bold size={isHalf ? 'body' : 'large'} numberOfLines={1} style={styles.name}>
             {owner.name}
           </Label>
-          <ProgressCount {...{ done, total, color }} size={isHalf ? 'small' : 'large'} />
+          {isAllDone(done, total) && <Icon name="star" size={isHalf ? 14 : 18} color={color} />}
+          <Label bold size={isHalf ? 'small' : 'large'} style={{ color }}>
+            {progressText(done, total)}
+          </Label>
         </Row>
         <ProgressBar share={done / total} color={color} />
       </View>
@@ -217,5 +219,6 @@ const styles = StyleSheet.create({
   full: { width: '100%', gap: SPACE.m },
   half: { width: '46%' },
   figures: { flex: 1, gap: 2 },
-  name: { flexShrink: 1 },
+  count: { gap: SPACE.xs },
+  name: { flex: 1 },
 });
