@@ -107,10 +107,10 @@ export function fitChips(chips, room) {
   for (const chip of at('later').reverse()) if (mustGiveWay()) show(chip, chip.briefNote);
   for (const chip of [...ahead].reverse()) if (mustGiveWay() && shown.delete(chip)) more += 1;
 
-  for (const chip of ahead.filter((one) => one.event.location && shown.has(one))) {
-    const { note } = shown.get(chip);
-    show(chip, `${note} · ${chip.event.location}`);
-    if (shown.get(chip).width > room.width || !fits()) show(chip, note);
+  const isAllSaid = ahead.every((chip) => shown.get(chip)?.note === chip.note);
+  for (const chip of ahead.filter(({ event }) => isAllSaid && event.location)) {
+    show(chip, `${chip.note} · ${chip.event.location}`);
+    if (shown.get(chip).width > room.width || !fits()) show(chip, chip.note);
   }
   return { shown: [...shown.values()], more };
 }
