@@ -19,8 +19,10 @@ import { usePlacedWeek } from './usePlacedWeek';
 /** The height of the dates on a tablet, where the heads of the columns lie below them. */
 const DATE_HEIGHT = 30;
 
-/** The date as `[text, size]`. The longest date decides, so that days of one width look alike. */
-function dateIn({ width, isWide }, weekday, number, textScale) {
+/** The date as `[text, size]`. The longest date and the narrowest day decide, so that days look alike. */
+function dateIn(column, weekday, number, { columns, textScale }) {
+  const { isWide } = column;
+  const width = isWide ? column.width : Math.min(...columns.map((one) => one.width));
   const fits = (longest, size) => textWidth(longest, size * textScale) < width - 4;
   if (isWide && fits('Wednesday 28', 18)) return [`${weekday} ${number}`, 18 * textScale];
   if (fits('Wed 28', 16)) return [`${weekday.slice(0, 3)} ${number}`, 16 * textScale];
@@ -52,7 +54,7 @@ const DayHeader = memo(function DayHeader({ day, isToday, index, heads, view }) 
   const { left, width, isWide } = column;
   const fullDate = formatDay(day);
   const [weekday, number] = fullDate.split(' ');
-  const [date, fontSize] = dateIn(column, weekday, number, textScale);
+  const [date, fontSize] = dateIn(column, weekday, number, view);
   const color = isToday ? theme.colors.accent : theme.colors.text;
   const isOverHeads = view.isTablet && !date.includes('\n');
   const box = {
