@@ -5,7 +5,7 @@ import { combineDuplicates, openAmong, titleWithAmount } from '../../../domain/s
 import { NO_CATEGORY, toFavorite, toItem, toReminderDetails } from '../../../domain/shopping/items';
 import { comparable } from '../../../utils/text';
 import { records } from '../../records';
-import { selectFavorite, selectFavorites } from '../favorites/favorites';
+import { selectFavorites } from '../favorites/favorites';
 import { selectAssistantOn } from '../settings/settings';
 import { readLists } from './shoppingLists';
 import { saveItem, selectItemsOfList, shoppingReadRequested } from './shoppingSlice';
@@ -13,12 +13,12 @@ import { saveItem, selectItemsOfList, shoppingReadRequested } from './shoppingSl
 export const selectSuggestedCategory = (state, title) =>
   selectAssistantOn(state) ? assistant.categoryOf(title) : NO_CATEGORY;
 
-const selectStarredTitles = createSelector(
+const selectFavoritesByTitle = createSelector(
   (state) => selectFavorites(state, 'item'),
-  (favorites) => new Set(favorites.map(({ label }) => comparable(label))),
+  (favorites) => new Map(favorites.map((one) => [comparable(one.label), one])),
 );
 
-export const selectIsStarred = (state, item) => selectStarredTitles(state).has(item.plainTitle);
+export const selectIsStarred = (state, item) => selectFavoritesByTitle(state).has(item.plainTitle);
 
 /** `fields` are the `title` and `category`. */
 export const addItem = (listId, fields) => (dispatch) => {
@@ -36,7 +36,7 @@ export const addUnlessOpen = (listId, item) => (dispatch, getState) => {
 /** Changes any of `title`, `category`, `note` and `completed`. Its favourite follows a new category. */
 export const changeItem = (item, changes) => async (dispatch, getState) => {
   const saved = await dispatch(saveItem({ item: { ...item, ...changes }, changes })).unwrap();
-  const favorite = changes.category && selectFavorite(getState(), 'item', saved.title);
+  const favorite = changes.category && selectFavoritesByTitle(getState()).get(saved.plainTitle);
   if (favorite) dispatch(records.favorites.saved({ id: favorite.id, ...toFavorite(saved) }));
 };
 
