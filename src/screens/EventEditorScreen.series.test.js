@@ -1,12 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { openWeek, pick, press, restartApp, type } from '../../test/app';
+import { openWeek, pass, pick, press, restartApp, type } from '../../test/app';
 import { device, isIos } from '../../test/device';
 import { answer, expectText, openEditor, openEvent, save, sentUpdates } from '../../test/editor';
 import { storedEvent } from '../../test/household';
 import { blocks } from '../../test/week';
+import { MINUTE } from '../utils/days';
+import { DAY_MS } from '../utils/zones';
 
 const STORY_MS = 120_000;
+const FADE_MS = 120;
+/** Six weeks, and a day's margin either side. */
+const DAYS_IN_REACH = 44;
 const CLEOS = { calendarId: 'home', notes: '[family: cleo]' };
 
 const piano = (fields) =>
@@ -17,8 +22,8 @@ const piano = (fields) =>
   });
 
 /** Fills in Cleo's lesson for six Thursdays at 16:00. Her piano overlaps the third to the fifth. */
-async function enterLesson() {
-  await openEditor('Add event', { now: '2027-06-17T15:30', events: [piano()] });
+async function enterLesson(events = [piano()]) {
+  await openEditor('Add event', { now: '2027-06-17T15:30', events });
   type('Title', 'Swim');
   await press('Cleo', 'checkbox');
   await press('Repeat, Never');
@@ -52,6 +57,47 @@ test('the clash line looks along the series, for a year at most', async () => {
   expectText('Clashes with Piano on 3 of 53 dates in a year, first on 1 July.');
 });
 
+/** The days that the device was asked for since the last call, in each reading of one calendar. */
+function takeReadings() {
+  const readings = device.calls.filter((call) => call[0] === 'listEvents' && call[3] === 'home');
+  device.calls = [];
+  return readings.map(([, start, end]) => Math.round((end - start) / DAY_MS));
+}
+
+test('the clash line reads around its dates, and once; Save reads the weeks in reach', async () => {
+  await enterLesson();
+  // Weekly had no end at first. Of its 53 dates four are in reach; the others are read with a margin.
+  expect(takeReadings().filter((days) => days !== DAYS_IN_REACH)).toEqual(Array(49).fill(3));
+
+  await press('No end', 'radio');
+  await pick('Start time', '2027-06-17T16:15');
+  await press('Ana', 'checkbox');
+  expect(takeReadings()).toEqual([]);
+  await pass(MINUTE);
+  expect(takeReadings()).toEqual([DAYS_IN_REACH]);
+
+  await press('Save');
+  await pass(FADE_MS);
+  expect(takeReadings()).toEqual([]);
+  await pass(1000);
+  expect(takeReadings()).toEqual([DAYS_IN_REACH]);
+});
+
+test('a declined meeting beyond the weeks in reach is no clash, and a failed read is told', async () => {
+  const meeting = piano({
+    reply: 'declined',
+    startDate: '2027-09-02T15:00:00.000Z',
+    endDate: '2027-09-02T16:00:00.000Z',
+    recurrenceRule: null,
+  });
+  await enterLesson([meeting]);
+  await press('No end', 'radio');
+  expect(screen.queryByText(/clash/i)).toBeNull();
+  device.refuses = (name) => name === 'listEvents';
+  await press('Monday', 'checkbox');
+  expectText(/could not be read/);
+});
+
 test('a rule made elsewhere is shown in words, and is not rewritten', async () => {
   const recurrenceRule = { frequency: 'weekly', interval: 3 };
   await openEditor(/^Piano/, { now: '2027-07-01T09:00', events: [piano({ recurrenceRule })] });
@@ -64,6 +110,21 @@ test('a rule made elsewhere is shown in words, and is not rewritten', async () =
 });
 
 if (isIos) {
+  test('Never ends a series with that date, once the question has named what goes', async () => {
+    const events = [piano({ exceptions: { '2027-07-15': { title: 'Exam' } } })];
+    await openEditor(/^Piano/, { now: '2027-07-08T09:00', events });
+    await press(/^Repeat/);
+    await press('Never', 'radio');
+    await save();
+    expectText(/replaces what was changed for 15 July\./);
+    await answer('This and following', 'Previous week');
+    expect(blocks('Piano')).toHaveLength(1);
+    await answer('Next week');
+    expect(blocks('Piano')).toHaveLength(1);
+    await answer('Next week');
+    expect([...blocks('Piano'), ...blocks('Exam')]).toEqual([]);
+  });
+
   test(
     'a term’s lesson is entered once, then skipped, moved, changed and ended early',
     async () => {
@@ -78,7 +139,7 @@ if (isIos) {
       await save('This event');
       await openNextLesson(2);
       await pick('Start time', '2027-07-15T15:30');
-      expect(screen.queryByText(/^Clashes/)).toBeNull();
+      expect(screen.queryByText(/clash/i)).toBeNull();
       await save('This and following');
       await openEvent(/^Swim/);
       await press(/^Repeat/);

@@ -35,8 +35,6 @@ export function datesToCheck(draft, event) {
   return { date, series: { dates: dates.slice(1), goesOn } };
 }
 
-export const clashDraftOf = (form, original, memberIds) => ({ ...form, memberIds });
-
 const allDates = ({ date, series }) => [...(date ? [date] : []), ...(series?.dates ?? [])];
 
 const daysOf = (date) => {
@@ -98,7 +96,7 @@ export function describeClashes({ date, series }, events, { memberIds, event, ..
   const dates = (series?.dates ?? []).map((one) => ({ ...one, clashes: clashesOn(one, others) }));
   const ofSeries = nameSeriesClashes(dates, series?.goesOn, wording);
   const [dateLead, seriesLead] =
-    date && series ? ['This date clashes', 'The following clash'] : ['Clashes', 'Clashes'];
+    date && series ? ['This date clashes', 'The following dates clash'] : ['Clashes', 'Clashes'];
   return [
     ofDate.length > 0 && `${dateLead} with ${nameClashes(ofDate, memberIds, wording)}.`,
     ofSeries && `${seriesLead} with ${ofSeries}.`,

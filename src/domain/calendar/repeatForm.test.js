@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { dayOf, isoWeekdayOf, minutesOf, shiftDay } from '../../utils/days';
 import { editedFields, formProblems, newEntryOf, newForm, withField } from './eventForm';
-import { firstYearOf } from './repeatForm';
-import { describeRule, ruleHint } from './repeatText';
+import { firstYearOf, inWeeksOf } from './repeatForm';
+import { describeReplaced, describeRule, ruleHint } from './repeatText';
 
 const TUESDAY = '2027-06-15';
 
@@ -42,6 +42,29 @@ test('a series starts on the first of its weekdays', () => {
   const form = formWith(weekly([1, 4]));
   expect(ruleHint(form)).toBe('The first is on Thursday 17 June.');
   expect(newEntryOf(form).start).toBe(Date.parse('2027-06-17T16:00'));
+});
+
+test.each([
+  [7, 'It begins with Sun 13 Jun, Thu 17 Jun and Sun 27 Jun.'],
+  [1, 'It begins with Sun 13 Jun, Thu 24 Jun and Sun 27 Jun.'],
+])('a fortnight of weeks that begin on day %i names its dates', (weekStart, hint) => {
+  const rule = inWeeksOf(weekly([4, 7], { interval: 2 }), weekly([7]), weekStart);
+  expect(ruleHint(formWith(rule, '2027-06-13'))).toBe(hint);
+});
+
+test('a fortnight keeps its weeks when it gains a day', () => {
+  const [saved, more] = [
+    [4, 7],
+    [4, 5, 7],
+  ].map((days) => weekly(days, { interval: 2 }));
+  expect(inWeeksOf(more, saved, 7)).toEqual(more);
+});
+
+test('what an edit replaces is named by its dates, in order', () => {
+  const on = (day, andFollowing = false) => ({ day: `2027-${day}`, andFollowing });
+  expect(describeReplaced([on('08-10'), on('08-03', true), on('07-01')], TUESDAY)).toBe(
+    '“This and following” replaces what was changed for 1 July, and from 3 August on.',
+  );
 });
 
 test('a new rule’s weekday moves with the start, unless the rule has that day already', () => {

@@ -195,7 +195,9 @@ function dayMapping(former, edited) {
   const lost = daysFrom(former, former.firstDay).find((day) => !hasDay(edited, day));
   const gained = daysFrom(edited, edited.firstDay).find((day) => !hasDay(former, day));
   const shift = lost && gained ? daysBetween(lost, gained) : 0;
+  const isPostponed = isSame(endless(former.rule), endless(edited.rule));
   return (day) => {
+    if (isPostponed && day === edited.firstDay) return undefined;
     if (hasDay(edited, day)) return day;
     const moved = shiftDay(day, shift);
     return hasDay(edited, moved) && !hasDay(former, moved) ? moved : undefined;
@@ -300,11 +302,16 @@ export function changeFollowing(records, day, fields, newId) {
   if (!needsSplit) parts[0] = onDevice(first);
   if (hasNewDays) parts = withDays(parts, former, edited, replaced);
 
-  const times = { start: usualTimes(edited, edited.firstDay).start, allDay: edited.allDay };
+  const { start, end } = usualTimes(edited, edited.firstDay);
   const formerUntil = untilOnDevice(later.at(-1) ?? first);
   const until = recurrenceRule
-    ? readUntil(recurrenceRule, times, ALL_DAY_ENCODINGS.utc)
+    ? readUntil(recurrenceRule, { start, allDay: edited.allDay }, ALL_DAY_ENCODINGS.utc)
     : formerUntil;
   if (hasNewDays || until !== formerUntil) parts = withEnd(parts, until, replaced);
+  // Around a clock change, this date can need times that the wall clock cannot give it.
+  if (startDate && !isSame(timesOfEvent(fields), { start, end })) {
+    const own = { [edited.firstDay]: { startDate, endDate, allDay } };
+    parts[0] = { ...parts[0], exceptions: { ...parts[0].exceptions, ...own } };
+  }
   return { records: toRecords(needsSplit ? [before, ...parts] : parts), replaced };
 }

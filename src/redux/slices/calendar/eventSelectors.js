@@ -33,7 +33,7 @@ const selectDeclinedIds = createSelector(
   BY_CONTENT,
 );
 
-export const selectLinks = createSelector(
+const selectLinks = createSelector(
   [selectOwners, selectMemberAliases, records.eventTags.selectMap, selectWritableIds],
   (owners, aliases, tags, writableIds) => ({ owners, aliases, tags, writableIds }),
 );
