@@ -42,6 +42,14 @@ export function pointOn(control, right = 0, down = 0) {
   return { x: translateX + 40 + right, y: translateY + 30 + down };
 }
 
+/** The components and views that are drawn again while `run` runs. */
+export async function redrawnBy(run) {
+  const all = () => screen.UNSAFE_root.findAll(() => true);
+  const before = new Set(all().map(({ props }) => props));
+  await run();
+  return all().filter(({ props }) => !before.has(props));
+}
+
 const inWindow = (touch) => ({ ...touch, absoluteX: touch.x, absoluteY: touch.y + 70 });
 
 /** Fingers are numbered in the order in which they land. `calls` lists what the gesture asked for. */

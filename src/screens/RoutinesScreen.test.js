@@ -1,10 +1,19 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Provider } from 'react-redux';
 import { openApp, pass, PHONE, press, restartApp, setAppState, type } from '../../test/app';
 import { disk } from '../../test/disk';
 import { FAMILY, storedEvent } from '../../test/household';
 import { childrenWith, numberedTitles, storedTasks } from '../../test/routines';
-import { AT_START, openBoard, routineTasks, shownTasks, task } from '../../test/routinesBoard';
+import {
+  AT_START,
+  openBoard,
+  redrawnBy,
+  routineTasks,
+  shownTasks,
+  task,
+} from '../../test/routinesBoard';
+import { addTask } from '../redux/slices/routines/routineTasks';
 
 test('a screen reader moves a task by its actions, and hears where it went', async () => {
   await openBoard();
@@ -38,14 +47,6 @@ test('suspended overnight with no timer fired, the board shows the new day untic
   expect(screen.getByRole('heading', { name: 'Wednesday 16 June' })).toBeOnTheScreen();
   expect(task('Eat, Dev')).not.toBeChecked();
 });
-
-/** The components and views that are drawn again while `act` runs. */
-async function redrawnBy(act) {
-  const all = () => screen.UNSAFE_root.findAll(() => true);
-  const before = new Set(all().map(({ props }) => props));
-  await act();
-  return all().filter(({ props }) => !before.has(props));
-}
 
 const textsOf = (nodes) =>
   nodes
@@ -117,6 +118,19 @@ test('Undo takes back all that one Save changed', async () => {
   await press('Done');
   expect(shownTasks()).toEqual(AT_START);
   expect(disk.records('routineTasks')[0]).not.toHaveProperty('weekdays');
+});
+
+test('an Undo goes when the tasks change again, even without a message', async () => {
+  await openBoard();
+  await press('Edit');
+  await press('Edit Wash, Cleo');
+  await press('Delete task');
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  const { store } = screen.UNSAFE_getByType(Provider).props;
+  act(
+    () => void store.dispatch(addTask({ title: 'Wash', section: 'morning', ownerIds: ['cleo'] })),
+  );
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
 test('an Undo goes when a form opens, but outlasts a tick', async () => {

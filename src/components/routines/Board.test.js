@@ -15,6 +15,7 @@ import {
   newHand,
   openBoard,
   pointOn,
+  redrawnBy,
   scrollView,
   shownTasks,
   task,
@@ -120,6 +121,18 @@ test('a slow finger scrolls, and lifts nothing', async () => {
   // Going active is what cancels the press of a button under the finger.
   expect(hand.calls).toEqual(['activate', 'end']);
   expect(ticked()).toEqual([]);
+});
+
+test('between its lift and its drop, a drag redraws nothing', async () => {
+  await openBoard();
+  const points = [on('Wash, Cleo', 30), on('Dress, Cleo'), on('Eat, Dev')];
+  const hand = await hold(on('Wash, Cleo'));
+  const redrawn = await redrawnBy(async () => {
+    for (const point of points) await hand.move(point);
+  });
+  expect(redrawn).toHaveLength(0);
+  await hand.up();
+  expect(shownTasks()).toContain('Wash, Dev');
 });
 
 test('a cancelled touch finishes the gesture on iOS, and leaves that to Android', async () => {

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
-import { holderOf, isDragging } from '../../domain/routines/touches';
+import { isDragging } from '../../domain/routines/touches';
 import { useBrowserDrag } from '../../hooks/useBrowserDrag';
 import { listen } from '../../utils/listen';
 
 /** Fingers belong to the board's gesture, so its view scrolls by itself only for a wheel or keys. */
 export function useScrollViewInput({ touches, motion, scrollRef, layout }) {
   useBrowserDrag(scrollRef, {
-    isHeld: () => holderOf(touches.get()),
+    // After a swipe that it was not kept from, Chromium flings unseen and swallows the next click.
+    isHeld: () => touches.get().fingers.length > 0,
     ownsPress: () =>
       isDragging(touches.get()) || touches.get().fingers.some(({ taskId }) => taskId),
   });
