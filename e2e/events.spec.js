@@ -92,7 +92,7 @@ test('a series that was changed from a later date on is still one series', async
   await blocks(page, 'Swim, Thu 17 Jun').tap();
   await expect(repeatRow(page)).toHaveAccessibleName('Repeat, Every Thursday');
   await page.getByLabel('Start time').fill('16:30');
-  await expect(page.getByText(/^Clashes with Piano on 1 of 53 dates/)).toBeVisible();
+  await expect(page.getByText(/^The following clash with Piano on 1 of 52 dates/)).toBeVisible();
   await answer(page, 'Save', 'This and following');
   await button(page, 'Next week').tap();
   await expect(blocks(page, 'Dive, Thu 24 Jun, 16:30')).toBeVisible();
@@ -142,4 +142,59 @@ test('on a small phone, Save brings a missing title’s message into view', asyn
   await expect(page.getByLabel('Title')).not.toBeInViewport();
   await button(page, 'Save').tap();
   await expect(page.getByText('The title cannot be empty.')).toBeInViewport({ ratio: 1 });
+});
+
+test('a tablet shows the whole form, and a save can be undone for good', async ({ page }) => {
+  const swim = storedEvent('Swim', '2027-06-15T16:00+01:00', '2027-06-15T17:00+01:00', CLEOS);
+  const piano = { ...swim, id: 'Piano', title: 'Piano' };
+  await openApp(page, '/week', { stored: { events: [swim, piano] } });
+  await blocks(page, 'Swim').tap();
+  await expect(page.getByText(/^Clashes with Piano/)).toBeVisible();
+  await expect(page.getByLabel('Notes')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Delete event')).toBeInViewport({ ratio: 1 });
+
+  await page.getByLabel('Start time').fill('14:00');
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText('Moved “Swim” to Tue 15 Jun, 14:00 – 15:00')).toBeVisible();
+  await button(page, 'Undo').tap();
+  await expect(blocks(page, 'Swim, Tue 15 Jun, 16:00 – 17:00')).toBeVisible();
+  await page.reload();
+  await expect(blocks(page, 'Swim, Tue 15 Jun, 16:00 – 17:00')).toBeVisible();
+});
+
+test('Escape leaves the form alone while an input method composes a word', async ({ page }) => {
+  await openApp(page, '/week');
+  await button(page, 'Add event').tap();
+  await page.getByLabel('Title').focus();
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Input.imeSetComposition', {
+    text: 'すい',
+    selectionStart: 2,
+    selectionEnd: 2,
+  });
+  await page.keyboard.press('Escape');
+  await browser.send('Input.insertText', { text: '水泳' });
+  await expect(page.getByLabel('Title')).toHaveValue('水泳');
+  await expect(page.getByRole('alertdialog')).toHaveCount(0);
+
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+});
+
+test('the keyboard’s focus comes back from a question that was left open a while', async ({
+  page,
+}) => {
+  const swim = storedEvent('Swim', '2027-06-15T16:00+01:00', '2027-06-15T17:00+01:00', {
+    ...CLEOS,
+    recurrenceRule: { frequency: 'weekly' },
+  });
+  await openApp(page, '/week', { stored: { events: [swim] } });
+  await blocks(page, 'Swim').tap();
+  await page.getByLabel('Title').fill('Dive');
+  await button(page, 'Save').press('Enter');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await page.clock.runFor(2000);
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Save')).toBeFocused();
 });

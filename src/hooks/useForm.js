@@ -18,7 +18,7 @@ const DISCARD = {
 export function useForm(initialValues, findProblems) {
   const navigation = useNavigation();
   const ask = useAsk();
-  const { submit, isBusy, error } = useSubmit();
+  const { submit, waitForUser, isBusy, error } = useSubmit();
   const [initial] = useState(initialValues);
   const [values, setValues] = useState(initial);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -66,6 +66,8 @@ export function useForm(initialValues, findProblems) {
     error,
     change,
     finishWith,
+    /** For a task's questions. */
+    ask: (question) => waitForUser(ask(question)),
     /** Like `finishWith`, if no field has a problem. */
     saveWith: (task) => check() && finishWith(task),
   };

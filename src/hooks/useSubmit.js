@@ -6,23 +6,38 @@ const BUSY_AFTER_MS = 100;
 /** Runs one task at a time, so that a double tap saves once, and keeps the last task's error. */
 export function useSubmit() {
   const isRunning = useRef(false);
+  const timer = useRef(null);
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState(null);
+
+  function startTiming() {
+    timer.current = setTimeout(() => setIsBusy(true), BUSY_AFTER_MS);
+  }
+
+  function stopTiming() {
+    clearTimeout(timer.current);
+    setIsBusy(false);
+  }
 
   async function submit(task) {
     if (isRunning.current) return;
     isRunning.current = true;
     if (error) setError(null);
-    const timer = setTimeout(() => setIsBusy(true), BUSY_AFTER_MS);
+    startTiming();
     try {
       await task();
     } catch (thrown) {
       setError(thrown);
     }
-    clearTimeout(timer);
     isRunning.current = false;
-    setIsBusy(false);
+    stopTiming();
   }
 
-  return { isBusy, error, submit };
+  /** A task that waits for the user is not busy, so the focus can return to its button. */
+  function waitForUser(answer) {
+    stopTiming();
+    return answer.finally(startTiming);
+  }
+
+  return { isBusy, error, submit, waitForUser };
 }

@@ -14,7 +14,9 @@ import { selectMembers } from '../../redux/slices/family/family';
 /** Moves an event or hands it over, without the editor. Both functions keep their identity. */
 export function useRearrange() {
   const { dispatch, getState } = useStore();
-  const [ask, attempt, toast] = [useAsk(), useAttempt(), useToast()];
+  const ask = useAsk();
+  const attempt = useAttempt();
+  const toast = useToast();
 
   return useMemo(() => {
     /** Says why an event cannot be moved, or handed `between` two members, if it cannot. */

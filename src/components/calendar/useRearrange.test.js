@@ -185,7 +185,7 @@ describe('any moves and hand-overs, followed by their Undos, leave all as it was
   const on = (id, from, to, fields) =>
     storedEvent(id, `2027-10-${from}`, `2027-10-${to}`, { calendarId: 'home', ...fields });
   const stored = [
-    on('Bins', '26T07:00:30', '26T07:15'),
+    on('Bins', '26T07:00:30', '26T07:15', { notes: null }),
     on('Dentist', '27T10:00', '27T11:00', { calendarId: 'ana-calendar', notes: 'Floss\r\n' }),
     on('Cubs', '28T18:00', '28T19:00', { notes: 'Hat<br>[family:&nbsp;dev, ben, stranger]' }),
     on('Tagged', '29T12:00', '29T13:00', {

@@ -21,7 +21,7 @@ import {
 import { dateInWords } from '../../../domain/calendar/eventText';
 import { withWeekStart } from '../../../domain/calendar/recurrence';
 import { namesOf, peopleOf } from '../../../domain/family/members';
-import { useAsk, useAttempt, useToast } from '../../../hooks/useFeedback';
+import { useAttempt, useToast } from '../../../hooks/useFeedback';
 import { useForm } from '../../../hooks/useForm';
 import { selectOwners, selectTargetCalendars } from '../../../redux/slices/calendar/calendarLinks';
 import {
@@ -49,7 +49,8 @@ import { tidy } from '../../../utils/text';
 export function useEventEditor(event, slot, isOverToday) {
   const { dispatch, getState } = useStore();
   const { navigate } = useNavigation();
-  const [ask, attempt, toast] = [useAsk(), useAttempt(), useToast()];
+  const attempt = useAttempt();
+  const toast = useToast();
   const calendars = useSelector(selectTargetCalendars);
   const owners = useSelector(selectOwners);
   const [original] = useState(() => event && formOf(event));
@@ -62,7 +63,7 @@ export function useEventEditor(event, slot, isOverToday) {
   const [isDraft, setIsDraft] = useState(false);
   const [refusal, setRefusal] = useState(null);
 
-  const { values, change } = form;
+  const { values, change, ask } = form;
   const isRefused = refusal !== null && values.sentence === refusal.sentence;
   // Until the user picks a calendar, it follows the members.
   const calendarId = values.calendarId ?? suggestCalendar(calendars, owners, values.memberIds)?.id;
