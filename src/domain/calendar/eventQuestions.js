@@ -42,7 +42,8 @@ export function describeEdit(event, edit, { members, hour12 }, verbs = DONE) {
 }
 
 /** The editor shows one copy's notes and location, so saving to all could replace others unseen. */
-function overwriteWarning(event, edited) {
+function overwriteWarning(event, { form, original }) {
+  const edited = editedFields(form, original);
   const differing = ['location', 'notes'].filter(
     (name) =>
       edited.includes(name) &&
@@ -51,11 +52,11 @@ function overwriteWarning(event, edited) {
   return differing.length > 0 && `They differ in their ${listed(differing)}, which this replaces.`;
 }
 
-/** For saving the `edited` fields. A `scope` that the editor has announced is not asked for. */
-export const saveQuestion = (event, rights, edited) => ({
+/** For the editor's save. A `scope` that the editor has announced is not asked for. */
+export const saveQuestion = (event, rights, edit) => ({
   verb: 'Change',
   kind: 'primary',
-  warning: overwriteWarning(event, edited),
+  warning: overwriteWarning(event, edit),
   scope: announcedScope(event, rights),
 });
 

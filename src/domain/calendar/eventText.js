@@ -4,10 +4,12 @@ import { formatDay, formatShortDay, formatTime } from '../../utils/format';
 const clockTimes = ({ start, end }, hour12) =>
   `${formatTime(start, hour12)} – ${formatTime(end, hour12)}`;
 
+export const fillsDay = (event, dayRange) =>
+  event.allDay || (event.start <= dayRange.start && event.end >= dayRange.end);
+
 /** An event's times as seen from one day: "10:00 – 11:00", "From 18:00" or "All day". */
 export function timesOnDay(event, dayRange, hour12) {
-  if (event.allDay || (event.start <= dayRange.start && event.end >= dayRange.end))
-    return 'All day';
+  if (fillsDay(event, dayRange)) return 'All day';
   if (event.start < dayRange.start) return `Until ${formatTime(event.end, hour12)}`;
   if (event.end > dayRange.end) return `From ${formatTime(event.start, hour12)}`;
   return clockTimes(event, hour12);

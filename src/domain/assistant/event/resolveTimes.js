@@ -1,21 +1,63 @@
 import { DAY_MINUTES } from '../../../utils/days';
 import { anyOf } from '../../../utils/patterns';
 import { NOON } from './clock';
-import { contains } from './sentence';
-import { certainFrom, isDoubtful } from './titleHours';
+import { contains, fold } from './sentence';
 import { TONIGHT } from './words';
+
+const HOUR = 60;
 
 const MORNING = anyOf('morning morn am');
 const NIGHT = `(?:night|late|${TONIGHT})`;
 const LATER = `(?:afternoon|arvo|evening|eve|pm|${NIGHT})`;
 
 // With no other hint, 8 to 11 are in the morning and 12 to 7 after noon.
-const USUAL_START = 8 * 60;
-const LAST_SMALL_HOUR = 5 * 60;
+const USUAL_START = 8 * HOUR;
+const LAST_SMALL_HOUR = 5 * HOUR;
+
+// These titles are about getting ready: "book dinner" is no dinner.
+const ERRAND = anyOf(`book buy order pay cancel plan prep(?:are)? defrost pack sort arrange
+  organi[sz]e confirm call ring phone email get bring make fix clean deliver collect`);
+const DETAILS = new RegExp(` ${anyOf('with w/ at @ in for from to on about after -')} .*| ?[,(].*`);
+
+// Events that leave no doubt, each with the first of the twelve hours in which it can start.
+const CERTAIN = [
+  [anyOf('breakfast(?:_club)? ^wake.* ^alarm sunrise morning ^morning_.* before_school'), 4 * HOUR],
+  [anyOf('school_(?:run|bus) (?:school|nursery|daycare)_drop[-_]?off'), 6 * HOUR],
+  [
+    anyOf(`(?:dinner|night)(?:_out|_party|_reservation)? supper drinks pub(?:_quiz)? bed_?time
+      fireworks evening ^(?:evening|night)_.*`),
+    12 * HOUR,
+  ],
+];
+
+// Events that are often held at the other end of the day, so that the usual reading is a guess.
+const OFTEN_LATE = anyOf(`cinema movies? film concert gig theat(?:re|er) babysit(?:ter|ting)? sitter
+  sleepover quiz curry meal restaurant book_club disco party date bed`);
+const OFTEN_EARLY = anyOf(
+  'flight train taxi coach ferry airport drop[-_]?off leaves? departs shift gym run',
+);
+
+/** The words that name the event itself: "family dinner" of "Family dinner at Gran's". */
+function eventOf(title) {
+  const words = fold(title).replace(DETAILS, '');
+  return contains(words, `^${ERRAND}(?! club)`) ? '' : words.replace(/^[^a-z]+|[^a-z]+$/g, '');
+}
+
+/** The minute from which the event's twelve possible hours run, if its title leaves no doubt. */
+const certainFrom = (title) =>
+  CERTAIN.find(([pattern]) => contains(eventOf(title), `${pattern}$`))?.[1];
+
+/** Whether the title makes it doubtful that the event starts at that minute of the day. */
+function isDoubtful(title, start) {
+  const event = eventOf(title);
+  if (start < 10 * HOUR)
+    return contains(event, `${OFTEN_LATE}$`) && !contains(fold(title), 'school');
+  return start >= 17 * HOUR && contains(event, `${OFTEN_EARLY}$`);
+}
 
 /** The minute from which a part of the day's twelve possible hours run. */
 function saidFrom(dayPart) {
-  if (contains(dayPart, NIGHT)) return 16 * 60;
+  if (contains(dayPart, NIGHT)) return 16 * HOUR;
   if (contains(dayPart, LATER)) return NOON;
   return contains(dayPart, MORNING) ? 60 : undefined;
 }
@@ -71,5 +113,5 @@ export function resolveTimes(time, { dayPart = '', ...context }) {
   const startOfDay = start - (start % DAY_MINUTES);
   const end = startOfDay + firstFrom(endReadings, (start % DAY_MINUTES) + 1);
   // "5pm-4pm" is a slip, not 23 hours.
-  return end - start > 22 * 60 ? null : { start, end };
+  return end - start > 22 * HOUR ? null : { start, end };
 }

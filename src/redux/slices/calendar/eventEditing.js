@@ -155,30 +155,34 @@ const undoUpdates = (updates) =>
     }),
   );
 
+/** A read-only copy takes only members, in a tag that all its dates share. */
+function scopesToSave(copy, edit, links, isRearranging) {
+  if (!copy.isWritable) {
+    const isMembersOnly = editedFields(edit.form, edit.original).join() === 'memberIds';
+    return isMembersOnly && !(isRearranging && copy.repeats) ? ['this'] : [];
+  }
+  if (isRearranging) return moveRefusalOf(copy) ? [] : ['this'];
+  return scopesForChanges(copy, entryChanges(copy, edit, links), calendar.traits);
+}
+
 const updateEvent =
-  (event, edit, { ask, question, isRearranging }) =>
+  (event, edit, { ask, question = saveQuestion(event, rightsFor(event), edit), isRearranging }) =>
   async (dispatch, getState) => {
     const state = getState();
-    const edited = editedFields(edit.form, edit.original);
+    const links = selectMemberLinks(state);
     const changesFor = (copy) => (entry) => {
-      const links = selectMemberLinks(getState());
       if (isRearranging && !isAsShown(entry, copy, links)) throw new Error(CHANGED_ELSEWHERE);
       return entryChanges(entry, edit, links);
     };
-    const candidates = candidatesOf(state, event, (copy) => {
-      const isTagOnly = edited.join() === 'memberIds' && !(isRearranging && copy.repeats);
-      if (!copy.isWritable) return isTagOnly ? ['this'] : [];
-      if (isRearranging) return moveRefusalOf(copy) ? [] : ['this'];
-      const changes = entryChanges(copy, edit, selectMemberLinks(state));
-      return scopesForChanges(copy, changes, calendar.traits);
-    });
+    const candidates = candidatesOf(state, event, (copy) =>
+      scopesToSave(copy, edit, links, isRearranging),
+    );
     for (const one of candidates.filter(({ scopes }) => scopes.includes('following'))) {
       const replaced = await calendar.replacedChanges(one.copy, changesFor(one.copy));
       one.followingWarning = describeReplaced(replaced, selectToday(state));
     }
 
-    const asked = question ?? saveQuestion(event, rightsFor(event), edited);
-    const targets = await chooseTargets(asked, event, candidates, ask);
+    const targets = await chooseTargets(question, event, candidates, ask);
     if (!targets) return null;
     if (targets.length === 0) throw new Error('Save these changes one at a time.');
     const updates = await writeEach(targets, (one) => dispatch(updateCopy(one, edit, changesFor)));
