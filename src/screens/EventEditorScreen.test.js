@@ -164,7 +164,7 @@ test('of a read-only event only the members change, on this device', async () =>
 
 test('a location shows on Today and in the editor, and is written only when edited', async () => {
   await openApp({ events: [dentist({ location: 'Smile\n1 High St' })] });
-  expectText('Smile, 1 High St');
+  expectText(/Smile, 1 High St$/);
   expect(screen.getByLabelText('Ana: Dentist, 10:00 – 11:00, Smile, 1 High St')).toBeOnTheScreen();
 
   await openWeek();
@@ -280,6 +280,7 @@ describe('an event in two calendars', () => {
     device.refuses = () => false;
     await save();
     expect(hours()).toEqual([14, 14]);
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });
 

@@ -186,7 +186,9 @@ const updateEvent =
     if (!targets) return null;
     if (targets.length === 0) throw new Error('Save these changes one at a time.');
     const updates = await writeEach(targets, (one) => dispatch(updateCopy(one, edit, changesFor)));
-    const canUndo = updates.every(({ copy, snapshot }) => snapshot || !copy.isWritable);
+    // After a retry, Undo would not reach the copies that the first try wrote.
+    const isRetry = candidates.length < copiesOf(event).length;
+    const canUndo = !isRetry && updates.every(({ copy, snapshot }) => snapshot || !copy.isWritable);
     return {
       entry: updates.at(-1).entry,
       summary: describeEdit(event, edit, selectWording(state)),
@@ -219,14 +221,14 @@ export const rearrangeEvent = (event, change, { ask, asksFirst }) =>
     return dispatch(saveEvent(event, edit, { ask, question, isRearranging: true }));
   });
 
-/** Resolves with false if the user cancels. */
+/** Resolves with whether it deleted anything. */
 export const removeEvent = (event, { ask }) =>
   rereadingOnFailure(async (dispatch, getState) => {
     const candidates = candidatesOf(getState(), event, (copy) =>
       copy.isWritable ? allowedScopes(copy, calendar.traits).remove : [],
     );
     const targets = await chooseTargets(DELETE_QUESTION, event, candidates, ask);
-    if (!targets) return false;
+    if (!targets?.length) return false;
     await writeEach(targets, async ({ copy, scope }) => {
       await calendar.deleteEntry(copy, scope);
       dispatch(entryWritten({ replacedKey: copy.key }));
