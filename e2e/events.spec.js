@@ -92,7 +92,9 @@ test('a series that was changed from a later date on is still one series', async
   await blocks(page, 'Swim, Thu 17 Jun').tap();
   await expect(repeatRow(page)).toHaveAccessibleName('Repeat, Every Thursday');
   await page.getByLabel('Start time').fill('16:30');
-  await expect(page.getByText(/^The following clash with Piano on 1 of 52 dates/)).toBeVisible();
+  await expect(
+    page.getByText(/^The following dates clash with Piano on 1 of 52 dates/),
+  ).toBeVisible();
   await answer(page, 'Save', 'This and following');
   await button(page, 'Next week').tap();
   await expect(blocks(page, 'Dive, Thu 24 Jun, 16:30')).toBeVisible();
