@@ -1,6 +1,6 @@
 const { storedEvent } = require('../test/household');
 const { PHONE, button, expect, openApp, test } = require('./support/app');
-const { centreOf, fingerOn } = require('./support/finger');
+const { centreOf, fingerOn, handOn } = require('./support/finger');
 const { storedRecords } = require('./support/storage');
 const { blocks, laneHead, rails } = require('./support/week');
 
@@ -150,6 +150,20 @@ test('a quick scroll or swipe that starts on an event only scrolls or turns', as
   await flick(500, 0);
   await expect(heading(page)).toHaveText('7 – 13 June');
   expect(await storedRecords(page, 'events')).toEqual([SWIM]);
+});
+
+test('a second finger neither turns the week nor drops a lifted event', async ({ page }) => {
+  await openWeek(page);
+  const { newFinger } = await handOn(page);
+  const [carrying, other] = [newFinger(), newFinger()];
+  const from = await centreOf(swim(page));
+  await carrying.down(from);
+  await expect(label(page)).toBeVisible();
+  await other.swipe({ x: 1000, y: 300 }, { x: 400, y: 300 });
+  await carrying.moveTo({ ...from, x: (await centreOf(dayHead(page, 19))).x });
+  await expect(label(page)).toContainText('Sat 19');
+  await carrying.up();
+  await expect(swim(page)).toHaveAccessibleName(/^Swim, Sat 19 Jun, 16:00/);
 });
 
 test('after a scroll on a phone, a slim day takes the drop', async ({ page }) => {

@@ -99,6 +99,10 @@ function dragGesture({ press, grip, finger, landing }, { onDown, onLift, onEnd }
       const isInside = press.get().stage === 'lifted' && landingAt(grip.get(), touch) !== null;
       end(isInside ? landing.get() : null);
     })
+    .onTouchesCancelled((event) => {
+      'worklet';
+      if (pressedFingerIn(event)) end(null);
+    })
     .onFinalize(() => {
       'worklet';
       end(null);

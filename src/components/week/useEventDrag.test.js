@@ -62,7 +62,7 @@ function newFinger(id = 0) {
     down: (start) => report('onTouchesDown', start),
     move: (next) => report('onTouchesMove', next),
     lift: (last) => report('onTouchesUp', last),
-    cancel: () => report('onFinalize'),
+    cancel: () => report('onTouchesCancelled'),
     async up() {
       await report('onTouchesUp');
       await report('onFinalize');
