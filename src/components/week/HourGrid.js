@@ -17,6 +17,7 @@ import Tap from '../common/Tap';
 import CarriedEvent from './CarriedEvent';
 import GridGround from './GridGround';
 import GridText from './GridText';
+import { useSwipeLock } from './Pager';
 import { useEventDrag } from './useEventDrag';
 import { usePlacedWeek } from './usePlacedWeek';
 
@@ -69,29 +70,33 @@ const EdgeHints = ({ view, topMinute, onReveal }) => {
  * Scrolls to the daytime at first and when the Week is reset, and keeps the same hour at the top
  * when the screen is turned. `exactTop` is a ref to that minute, and `topMinute` follows it in steps.
  */
-function useHourScroll({ minuteHeight, hoursHeight }) {
-  const height = DAY_MINUTES * minuteHeight;
+function useHourScroll(view) {
   const resets = useSelector(selectWeekResets);
   const ref = useRef(null);
   const exactTop = useRef(FIRST_MINUTE);
   const [topMinute, setTopMinute] = useState(FIRST_MINUTE);
-  const [firstOffset] = useState({ x: 0, y: FIRST_MINUTE * minuteHeight });
+  const [firstOffset] = useState({ x: 0, y: FIRST_MINUTE * view.minuteHeight });
 
+  // Layout and scroll events can reach a handler that was made for an earlier size.
+  const latestView = useRef(view);
   const scrollTo = (minute, animated = false) =>
-    ref.current?.scrollTo({ y: minute * minuteHeight, animated });
+    ref.current?.scrollTo({ y: minute * latestView.current.minuteHeight, animated });
   const restore = () => scrollTo(exactTop.current);
 
   useLayoutEffect(() => {
     exactTop.current = FIRST_MINUTE;
   }, [resets]);
   useLayoutEffect(() => {
-    ref.current.scrollTo({ y: exactTop.current * minuteHeight, animated: false });
-  }, [resets, minuteHeight]);
+    latestView.current = view;
+    ref.current.scrollTo({ y: exactTop.current * view.minuteHeight, animated: false });
+  }, [resets, view]);
 
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const { minuteHeight, hoursHeight } = latestView.current;
     // A new size pushes the offset about before the grid is redrawn to fit it.
     const isResizing =
-      Math.abs(contentSize.height - height) > 2 || layoutMeasurement.height > hoursHeight + 2;
+      Math.abs(contentSize.height - DAY_MINUTES * minuteHeight) > 2 ||
+      layoutMeasurement.height > hoursHeight + 2;
     if (isResizing) return;
     exactTop.current = contentOffset.y / minuteHeight;
     setTopMinute(Math.round(exactTop.current / GLIMPSE) * GLIMPSE);
@@ -100,7 +105,7 @@ function useHourScroll({ minuteHeight, hoursHeight }) {
   const scrollProps = {
     ref,
     contentOffset: firstOffset,
-    contentContainerStyle: { height },
+    contentContainerStyle: { height: DAY_MINUTES * view.minuteHeight },
     scrollEventThrottle: 16,
     onScroll,
     onLayout: restore,
@@ -114,6 +119,7 @@ const HourGrid = ({ view, children }) => {
   const isAnimated = !useReducedMotion();
   const { scrollProps, exactTop, topMinute, scrollTo } = useHourScroll(view);
   const { ref, gesture, hold, motion } = useEventDrag(view, exactTop);
+  useSwipeLock(hold !== null);
 
   return (
     <View style={styles.fill}>

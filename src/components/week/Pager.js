@@ -8,6 +8,7 @@ import {
   useLayoutEffect,
   useMemo,
   useRef,
+  useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -96,6 +97,7 @@ function createPaging(position, progress, dispatch) {
 
 const PagingContext = createContext(null);
 const PagesContext = createContext(null);
+const SwipeLockContext = createContext(null);
 
 /** Goes around a Pager and the arrows that turn it. */
 export const PagingProvider = ({ children }) => {
@@ -113,7 +115,13 @@ export const PagingProvider = ({ children }) => {
 /** The worklet `turn(step)`, or undefined where there are no pages to move. */
 export const usePageTurn = () => useContext(PagingContext)?.turn;
 
-function useSwipe(width) {
+/** Keeps every finger from swiping while `isLocked`. */
+export function useSwipeLock(isLocked) {
+  const setLocked = useContext(SwipeLockContext);
+  useLayoutEffect(() => setLocked(isLocked), [setLocked, isLocked]);
+}
+
+function useSwipe(width, isLocked) {
   const { drag, turn } = useContext(PagingContext);
   const isAnimated = !useReducedMotion();
   const isSwiping = useSharedValue(false);
@@ -124,6 +132,7 @@ function useSwipe(width) {
     () =>
       Gesture.Pan()
         .withTestId('week-swipe')
+        .enabled(!isLocked)
         .activeOffsetX([-SWIPE_STARTS_AFTER, SWIPE_STARTS_AFTER])
         .failOffsetY([-SWIPE_STARTS_AFTER, SWIPE_STARTS_AFTER])
         .onStart(() => isSwiping.set(true))
@@ -133,7 +142,7 @@ function useSwipe(width) {
           turn(isComplete && Math.abs(pages) > SHARE_THAT_TURNS ? Math.sign(pages) : 0, isAnimated);
           isSwiping.set(false);
         }),
-    [width, isAnimated, isSwiping, drag, turn],
+    [width, isLocked, isAnimated, isSwiping, drag, turn],
   );
   return { ref, gesture };
 }
@@ -220,12 +229,13 @@ export const WhileResting = ({ left = 0, children }) => {
  * unless `children` lay out Pages of their own.
  */
 const Pager = ({ width, view, Page, children = <Pages Page={Page} /> }) => {
-  const { ref, gesture } = useSwipe(width);
+  const [isLocked, setLocked] = useState(false);
+  const { ref, gesture } = useSwipe(width, isLocked);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View ref={ref} collapsable={false} style={styles.pager}>
         <DrawnWeeks width={width} view={view}>
-          {children}
+          <SwipeLockContext value={setLocked}>{children}</SwipeLockContext>
         </DrawnWeeks>
       </View>
     </GestureDetector>
