@@ -205,11 +205,12 @@ test('a header widens its day, and a chip shows one member in seven equal column
     Math.round((await page.getByRole('button', { name: `day ${day} June` }).boundingBox()).width);
   const wide = await widthOf(15);
   await button(page, 'Thursday 17 June').tap();
-  await expect.poll(() => widthOf(17)).toBe(wide);
+  // The days' edges are rounded to whole points.
+  await expect.poll(async () => Math.abs((await widthOf(17)) - wide)).toBeLessThanOrEqual(1);
 
   await page.getByRole('checkbox', { name: 'Only Ben' }).tap();
   await expect(blocks(page)).toHaveText([/Gym/]);
-  expect(await widthOf(17)).toBe(await widthOf(15));
+  expect(Math.abs((await widthOf(17)) - (await widthOf(15)))).toBeLessThanOrEqual(1);
 });
 
 for (const [name, viewport] of Object.entries({
