@@ -76,6 +76,17 @@ test.each([
   expect((await list('2027-06-22', 15)).map(({ notes }) => notes)).toEqual([all, both, all]);
 });
 
+test('a changed date that a new rule lacks is named, and does not turn up on another day', async () => {
+  await change('2027-06-22', { title: 'Gala' });
+  const target = await on('2027-06-15');
+  const changes = { rule: { ...target.rule, interval: 2, weekdays: [2, 5] } };
+  expect(await adapter.replacedChanges(target, () => changes)).toMatchObject([
+    { day: '2027-06-22' },
+  ]);
+  await change('2027-06-15', changes, 'following');
+  expect((await shown()).join()).not.toContain('Gala');
+});
+
 test('a date that is changed back has no exception', async () => {
   const before = stored();
   const changes = { notes: '[family: tom]', ...timesOn('2027-06-23', '09:00', '10:00') };

@@ -187,6 +187,8 @@ const daysFrom = ({ rule, firstDay }, day) =>
 
 const hasDay = ({ rule, firstDay }, day) => isRuleDay(endless(rule), firstDay, day);
 
+const paceOf = ({ frequency, interval, weekdays }) => [frequency, interval, weekdays?.length];
+
 /**
  * Gives a function from a former day to the day that takes its exception: itself, or the one that
  * it was moved to, or none. Once Thursdays are given up, a skipped Thursday must not cost a Monday.
@@ -194,7 +196,8 @@ const hasDay = ({ rule, firstDay }, day) => isRuleDay(endless(rule), firstDay, d
 function dayMapping(former, edited) {
   const lost = daysFrom(former, former.firstDay).find((day) => !hasDay(edited, day));
   const gained = daysFrom(edited, edited.firstDay).find((day) => !hasDay(former, day));
-  const shift = lost && gained ? daysBetween(lost, gained) : 0;
+  const isMove = isSame(paceOf(former.rule), paceOf(edited.rule));
+  const shift = isMove && lost && gained ? daysBetween(lost, gained) : 0;
   const isPostponed = isSame(endless(former.rule), endless(edited.rule));
   return (day) => {
     if (isPostponed && day === edited.firstDay) return undefined;
