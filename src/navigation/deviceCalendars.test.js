@@ -79,7 +79,7 @@ describe('what cannot be read costs only itself', () => {
     expect(['Dentist', 'Gym', 'Broken'].map(isShown)).toEqual([true, true, false]);
   });
 
-  test('an invitation whose reply cannot be had is shown, with a notice', async () => {
+  test('a meeting whose RSVP cannot be had is shown, with a notice', async () => {
     device.refuses = (name) => name === 'getAttendees';
     await openApp({ events: [event('Review', { reply: 'declined' })] });
     expect(screen.getByRole('alert')).toHaveTextContent(/may be declined.*refused getAttendees/);
@@ -90,7 +90,7 @@ describe('what cannot be read costs only itself', () => {
   });
 });
 
-test('an invitation declined in another app is gone on return, and its conflict too', async () => {
+test('a meeting declined in another app is gone on return, and its conflict too', async () => {
   const review = (reply) => event('Review', { reply });
   await openApp({ events: [event('School run'), review('accepted')] });
   expect(screen.getAllByTestId('conflict-mark')).toHaveLength(2);
