@@ -12,7 +12,6 @@ import { coalesced, createQueue } from '../../utils/async';
 import { clockTicked } from '../slices/clock/clockSlice';
 import { changesBetween, recordsLoaded } from './recordSlice';
 import {
-  transactionStarted,
   loadFinished,
   loadRequested,
   saveFinished,
@@ -21,6 +20,7 @@ import {
   selectIsSettled,
   selectReadProblems,
   tabChanged,
+  transactionStarted,
 } from './storageSlice';
 
 const TYPES = Object.keys(FAMILY_TYPES);
@@ -99,6 +99,8 @@ const persisterOf = weakMapMemoize((dispatch, getState) => {
       throw new Error(`${cause.message} Nothing was changed.`, { cause });
     } finally {
       await settle();
+      // What could not be saved before may now be gone, or fit.
+      await save();
     }
   }
 

@@ -84,5 +84,9 @@ test('the backup of a full meal plan restores, with the meal that could not be s
 
   await fresh.install();
   await restoreOn(fresh);
-  expect(fresh.disk.records('mealPlan')).toHaveLength(fullMealPlan().length + 1);
+  await old.run(old.restoreBackup(readBackup(old.files.shared.at(-1)), { withoutUndo: true }));
+  for (const phone of [fresh, old]) {
+    expect(phone.disk.records('mealPlan')).toHaveLength(fullMealPlan().length + 1);
+    expect(phone.select(phone.selectSaveError)).toBeNull();
+  }
 });
