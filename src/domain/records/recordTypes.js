@@ -49,7 +49,7 @@ const changedOccurrence = having({
 const exceptions = (value) =>
   mapOf(orNull(changedOccurrence))(value) && Object.keys(value).every(day);
 
-export const NEVER = toStamp(0);
+const NEVER = toStamp(0);
 const STAMPED = { id: [text], updatedAt: [instant, NEVER], stamps: [optional(mapOf(instant))] };
 const TOMBSTONE = { ...STAMPED, deleted: [flag], lastName: [optional(text)] };
 
