@@ -125,6 +125,7 @@ test('sharing: a file that the app is opened with is shown, at start-up and late
   shows('The Rivers');
 
   // Android recreates the activity, for a new font size say, and tells of the same file again.
+  Linking.addEventListener.mockClear();
   await restartApp();
   Linking.getInitialURL.mockResolvedValue(null);
   expect(screen.queryByText('The Rivers')).toBeNull();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { isStorageFull } from '../../api/storage';
 import { useAsk, useToast } from '../../hooks/useFeedback';
@@ -9,7 +10,7 @@ import { selectStage } from '../../redux/slices/onboarding/onboarding';
 import { deleteSnapshot, selectSnapshot } from '../../redux/slices/snapshot/snapshot';
 import { useSafetyBackup } from './useSafetyBackup';
 
-class NoRoomForUndo extends Error {}
+const NO_ROOM = new Error('Storage has no room to keep an Undo for this. Nothing was changed.');
 
 const dropQuestion = ({ name, way }) => ({
   title: `Delete the copy of ${name}?`,
@@ -29,6 +30,7 @@ export function useFamilyChange({ label, change, doneMessage }) {
   const saveBackup = useSafetyBackup('Yes, go on');
   const hasFamily = useSelector((state) => Boolean(selectFamily(state)));
   const { submit, isBusy, error } = useSubmit();
+  const [lacksRoom, setLacksRoom] = useState(false);
   useStayWhileIdle(isBusy);
 
   async function changeAndClose(options) {
@@ -42,16 +44,13 @@ export function useFamilyChange({ label, change, doneMessage }) {
 
   async function changeWithUndo() {
     try {
-      await changeAndClose();
-    } catch (cause) {
-      if (!isStorageFull(cause)) throw cause;
-      if (!selectSnapshot(getState())) {
-        const message = 'Storage has no room to keep an Undo for this. Nothing was changed.';
-        throw new NoRoomForUndo(message, { cause });
-      }
+      return await changeAndClose();
+    } catch (failure) {
+      if (!isStorageFull(failure)) throw failure;
+      if (!selectSnapshot(getState())) return setLacksRoom(true);
       // The earlier snapshot was to go anyway, and its room may be enough.
       await dispatch(deleteSnapshot());
-      await changeWithUndo();
+      return changeWithUndo();
     }
   }
 
@@ -66,7 +65,6 @@ export function useFamilyChange({ label, change, doneMessage }) {
     if (!hasFamily || (await saveBackup())) await changeAndClose({ withoutUndo: true });
   }
 
-  const lacksRoom = error instanceof NoRoomForUndo;
   const goOn = {
     label: hasFamily ? 'Save a copy and go on' : 'Go on without Undo',
     onPress: () => submit(goOnWithoutUndo),
@@ -74,8 +72,7 @@ export function useFamilyChange({ label, change, doneMessage }) {
   return {
     sheet: {
       action: { label, disabled: isBusy, onPress: () => submit(confirm) },
-      error,
-      errorAction: lacksRoom ? goOn : undefined,
+      ...(lacksRoom && !error ? { error: NO_ROOM, errorAction: goOn } : { error }),
     },
     undoNote: lacksRoom ? 'Only a saved copy leads back.' : 'You can undo that afterwards.',
   };
