@@ -214,6 +214,16 @@ test('back from another tab, the board has its scroll offset, and no card is on 
   expect(screen.queryByTestId('drop-mark')).toBeNull();
 });
 
+test('a board that was left in Edit has its cards in place in the first frame back', async () => {
+  await openBoard({ stored: childrenWith(5, ['A', 'B']) });
+  const home = on('B, Cleo');
+  await press('Edit');
+  await press('Today', 'tab');
+  fireEvent.press(screen.getByRole('tab', { name: 'Routines' }));
+  expect(on('B, Cleo')).toEqual(home);
+  await pass();
+});
+
 test('a drop says what moved where, and Undo restores its place and its tick', async () => {
   await openBoard();
   await press('Wash, Cleo', 'checkbox');

@@ -50,6 +50,8 @@ const DropMark = ({ taskId, owners, layout }) => {
  */
 export function boardParts({ columns, layout, lifted, isNear, ...card }) {
   const { metrics, rows } = layout;
+  // Cards of another size are new views, which are in place from their first frame.
+  const size = `${metrics.cardWidth} ${metrics.cardHeight}`;
 
   function drawColumn({ owner, shown }, column) {
     const cards = shown.flatMap((task, index) => {
@@ -60,7 +62,7 @@ export function boardParts({ columns, layout, lifted, isNear, ...card }) {
       if (!(index === 0 || isLast || isOnTop || isNear(spot))) return [];
       return (
         <TaskCard
-          key={task.id}
+          key={`${task.id} ${size}`}
           isHeld={isOnTop && lifted.isHeld}
           {...{ ...spot, ...card, task, owner, index, isLast, isOnTop, metrics }}
         />
