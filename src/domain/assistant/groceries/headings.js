@@ -1,122 +1,82 @@
 // A heading gives the lines under it a category, or says that they are not to be bought.
-import { isAmount } from '../../../utils/amounts';
 import { anyOf } from '../../../utils/patterns';
-import { WEEKDAY } from '../event/words';
 import { categoryOf } from './categoryOf';
 import { asks, refuses } from './chat';
-import { isListed, namesItem } from './lookup';
+import { isListed, listsSeveral, namesItem } from './lookup';
 
-const AISLES = Object.entries({
-  produce: 'produce fruits? veg veggies vegetables greengrocers?',
-  dairy: 'dairy',
-  bakery: 'bakery bakers?',
-  meat: 'meats? butchers? poultry fishmongers?',
-  pantry: 'pantry (?:store_?)?cupboard tins tinned cans canned dry baking snacks spices condiments',
+// Of two aisles in one heading, as in "Frozen veg", the first here wins.
+const AISLES = {
   frozen: 'frozen freezer',
-  drinks: 'drinks beverages booze',
-  household: 'house(?:hold)? cleaning laundry toiletries bathroom pharmacy chemist',
-  other: 'others? misc extras?',
-}).map(([category, words]) => ({ category, words: new RegExp(`\\b${anyOf(words)}\\b`, 'i') }));
-
-// The other words that headings are made of: shops, places, occasions and the list itself.
-const WORD = anyOf(`${AISLES.map(({ words }) => words.source).join(' ')} ${WEEKDAY}
-  tesco sainsbury.?s asda aldi lidl waitrose morrisons co-?op costco walmart target (?:super)?market
-  fridge chilled deli fish baby kids pets? today tomorrow week(?:ly|end)? lunch(?:es)? dinner party
-  shop(?:ping)? grocer(?:y|ies) list to_(?:buy|get) my our the this for from big fresh goods aisle`);
-const HEADING_WORDS = new RegExp(`^(?:${WORD}(?: |$))+(?:(?:and|&) \\w+)?$|^\\w+ list\\b`, 'i');
-const RECIPE_FACT = anyOf('serves makes yields? (?:prep|cook|total)(?:_time)?');
-const RECIPE_PART = new RegExp(
-  `^(?:ingredients\\b|for [^,:]+$|to serve$|${RECIPE_FACT}:? \\d)`,
-  'i',
-);
-const SPOONFUL = /[\d¼-¾] ?(?:tsp|tbsp|teaspoon|tablespoon|cup)s?\b/i;
+  produce: 'produce fruit fruits veg veggies vegetables',
+  dairy: 'dairy',
+  bakery: 'bakery',
+  meat: 'meat butcher',
+  pantry: 'pantry cupboard tins tinned canned baking snacks',
+  drinks: 'drinks beverages',
+  household: 'household cleaning laundry toiletries pharmacy',
+};
+const HEADING_WORD = anyOf(`${Object.values(AISLES).join(' ')} fridge chilled deli fish pets other
+  tesco sainsbury asda aldi lidl boots costco walmart target market s \\w+day week weekly party
+  shop shopping grocery groceries list to buy for this and fresh goods food`);
+const KNOWN_HEADING = new RegExp(`^\\W*(?:${HEADING_WORD}\\b\\W*)+$`, 'i');
+const ALWAYS_HEADING = /^#+ |^[*=-]{2}.+[*=-]{2}$|^(?:ingredients|serves \d|for the )/i;
 const STEPS = /^(?:method|instructions|directions|steps)$/i;
-const ALSO_NEED = /^(?:(?:we|i|also|and|oh) )+need\b/i;
-const BOUGHT = /^(?:(?:we|i|already) )*(?:have|got|bought|done|checked|completed)(?: already)?$/i;
-const MARKUP = /^#+ |^[*_=-]+ ?[^*_=]+[*_=]+$|^--.*--$/;
-const LABELLED = /^(?:([^:]+(?=:$)|[^:,]{1,40}):(?!\d)|([^:,]{1,40}?) [-–—] ) ?(.*)/;
+const ALSO_NEED = /^(?:we |i )?(?:also )?need\b/i;
+const BOUGHT = /^(?:already )?(?:have|got|bought|done)$/i;
 
-const wordsOf = (text) => text.replace(/^[^\p{L}\d]+|[^\p{L}\d)]{1,20}$/gu, '');
-const isKnown = (text) => [HEADING_WORDS, STEPS, BOUGHT].some((one) => one.test(wordsOf(text)));
+const aisleOf = (heading) =>
+  Object.keys(AISLES).find((aisle) =>
+    new RegExp(`\\b${anyOf(AISLES[aisle])}\\b`, 'i').test(heading),
+  );
+
 const leadsBullets = (line, next) =>
   next?.hasBullet && (!line.hasBullet || next.indent > line.indent);
 
-/** Of two aisles, as in "Frozen veg", the later in the table wins. */
-const aisleOf = (heading) => AISLES.findLast(({ words }) => words.test(heading))?.category;
-
 /** Whether a line without a colon is a heading. "Fruit" and "Tacos" may be things to buy. */
-function isBareHeading(lines, index, { isInSection, hasGroups }) {
-  const [line, next] = [lines[index], lines[index + 1]];
-  const text = wordsOf(line.text);
-  if (MARKUP.test(line.typed) || RECIPE_PART.test(text) || STEPS.test(text)) return true;
-  if (!next || line.isDone || /^\d|,/.test(text) || asks(text)) return false;
-  if (leadsBullets(line, next)) return hasGroups || isKnown(text) || !isListed(text);
-  if (line.hasBullet) return false;
-  const startsGroup = index === 0 || line.isAfterGap;
-  if (startsGroup && hasGroups) return true;
-  if (isKnown(text)) {
-    const aisle = aisleOf(text);
-    const fitsNext = aisle && !isKnown(next.text) && categoryOf(next.text, aisle) === aisle;
-    // Any two of these signs will do.
-    return [fitsNext, startsGroup || isInSection, !namesItem(text)].filter(Boolean).length > 1;
-  }
-  if (index > 0) return false;
-  const isRecipe = lines.length > 3 && lines.some((one) => SPOONFUL.test(one.text));
-  return RECIPE_PART.test(next.text) || (isRecipe && !isListed(text));
+function isBareHeading(line, next, sectionAbove, hasBulletGroups) {
+  const { text, typed, startsGroup } = line;
+  if (ALWAYS_HEADING.test(typed) || STEPS.test(text)) return true;
+  if (!next || line.isDone || asks(text) || /^\d|,/.test(text)) return false;
+  const isKnown = KNOWN_HEADING.test(text);
+  if (leadsBullets(line, next)) return hasBulletGroups || isKnown || !isListed(text);
+  if (!isKnown || line.hasBullet || !(startsGroup || sectionAbove)) return false;
+  const fitsNext = aisleOf(text) === categoryOf(next.text, aisleOf(text));
+  return fitsNext || !namesItem(text) || (startsGroup && sectionAbove);
 }
 
-/** The "Frozen" of "Frozen: berries, peas", but not the "Milk" of "Milk: 2 pints". */
+/** The two parts of "Frozen: berries, peas" or "Veg - leeks". "Milk: 2 pints" has no label. */
 function splitLabel(text) {
-  const [, beforeColon, beforeDash, rest] = LABELLED.exec(text) ?? [];
-  const label = beforeColon ?? beforeDash;
-  if (!label || isAmount(rest) || (asks(label) && namesItem(label))) return undefined;
-  const itemCount = rest.split(',').filter((part) => namesItem(part)).length;
-  const leadsItem = !rest || asks(label) || refuses(label) || (itemCount > 0 && !namesItem(label));
-  const hasColon = Boolean(beforeColon);
-  return isKnown(label) || itemCount > 1 || (hasColon && leadsItem)
-    ? { label, rest, hasColon }
-    : undefined;
-}
-
-/** Whether the note has several groups of lines, and each starts like a heading. */
-function isGrouped(lines) {
-  const leaders = lines.filter((line, at) => leadsBullets(line, lines[at + 1]));
-  const firsts = lines.filter((line, at) => at === 0 || line.isAfterGap);
-  const isSpacedOut = firsts.length * 2 > lines.length;
-  const isHeaded = firsts.every(({ text }) => isKnown(text) || !namesItem(text));
-  return leaders.length > 1 || (firsts.length > 1 && !isSpacedOut && isHeaded);
-}
-
-function sectionUnder(heading) {
-  const isBought = BOUGHT.test(heading);
-  const isRefused = !isBought && refuses(heading);
-  return { aisle: aisleOf(heading), isSteps: STEPS.test(heading), isBought, isRefused };
+  const [, label, sign, rest] = /^([^:,]+?)(:(?!\d)| - ) ?(.*)/.exec(text) ?? [];
+  if (!label) return undefined;
+  const leadsItems = !rest || listsSeveral(rest) || (namesItem(rest) && !namesItem(label));
+  return KNOWN_HEADING.test(label) || (sign === ':' && leadsItems) ? [label, rest] : undefined;
 }
 
 /**
- * The lines, each with the `section` that it is in. A line's own `heading` is taken out of its
- * `text`. It is left out altogether if it ends in a colon, heads something and is nothing to buy.
+ * The lines, each with its own `heading` taken out of its `text`, and the `section` that it is in.
+ * A section lasts until an empty line, and a recipe's steps until "Also need" or a heading.
  */
 export function underHeadings(lines) {
-  const hasGroups = isGrouped(lines);
+  const hasBulletGroups = lines.filter((line, at) => leadsBullets(line, lines[at + 1])).length > 1;
   let section;
   let isAfterHeading = false;
-  return lines.map((line, index) => {
-    const hasEnded = section?.isSteps
-      ? ALSO_NEED.test(line.text)
-      : line.isAfterGap && !isAfterHeading;
-    if (hasEnded) section = undefined;
-    const layout = { isInSection: Boolean(section), hasGroups };
-    const bare = isBareHeading(lines, index, layout) ? line.text : '';
-    const { label = bare, rest = '', hasColon } = splitLabel(line.text) ?? {};
-    isAfterHeading = Boolean(label) && !rest;
-    const isStep = section?.isSteps && !isKnown(label) && !asks(label);
-    if (!label || isStep) return { ...line, section };
+  return lines.map((line, at) => {
+    const endsSteps = ALSO_NEED.test(line.text) || KNOWN_HEADING.test(line.text.split(':')[0]);
+    if (section?.isSteps && !endsSteps) return { ...line, section };
+    const isBare = isBareHeading(line, lines[at + 1], section, hasBulletGroups);
+    const [label, rest] = splitLabel(line.text) ?? (isBare ? [line.text, ''] : []);
+    if (section?.isSteps || (line.startsGroup && !isAfterHeading)) section = undefined;
+    isAfterHeading = rest === '';
+    if (!label) return { ...line, section };
 
-    const own = sectionUnder(wordsOf(label));
-    section = isAfterHeading || own.isSteps ? own : undefined;
-    const isLeftOut = hasColon && (rest || lines[index + 1]) && (own.aisle || !namesItem(label));
-    const heading = isLeftOut ? '' : label.replace(/^[#*_ ]+|[*_ -]{1,20}$/g, '');
-    return { ...line, section: own, heading, text: rest };
+    const heading = label.replace(/^[#*= ]+|[*= -]{1,9}$/g, '');
+    const [isSteps, isBought] = [STEPS.test(heading), BOUGHT.test(heading)];
+    const isRefused = refuses(heading) && !isBought;
+    const own = { aisle: aisleOf(heading), isSteps, isBought, isRefused };
+    section = isAfterHeading || isSteps ? own : undefined;
+    // A heading with a colon needs no row, unless it heads nothing or may be a thing to buy.
+    const hasColon = line.text.startsWith(`${label}:`);
+    const isLeftOut = hasColon && (rest || lines[at + 1]) && (own.aisle || !namesItem(label));
+    return { ...line, section: own, heading: isLeftOut ? '' : heading, text: rest };
   });
 }

@@ -60,3 +60,7 @@ export function namesItem(text, { isSure = false } = {}) {
     return phrase && !(isSure && phrase.isWeak);
   });
 }
+
+/** Whether the text names items on both sides of a comma. */
+export const listsSeveral = (text) =>
+  text.split(',').filter((part) => namesItem(part, { isSure: true })).length > 1;

@@ -47,7 +47,7 @@ export function linesOf(note) {
     const letter = LETTER_BULLET.exec(typed)?.[0];
     const number = isDashed ? DASHED_NUMBER.exec(typed)?.[0] : undefined;
     const marks = readMarks(typed, letter && (isLettered || namesItem(typed)) ? letter : number);
-    const layout = { indent: lines[index].search(/\S/), isAfterGap: texts[index - 1] === '' };
+    const layout = { indent: lines[index].search(/\S/), startsGroup: !texts[index - 1] };
     return marks.text || attachments.length > 0 ? { ...marks, ...layout, typed, attachments } : [];
   });
 }
