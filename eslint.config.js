@@ -5,6 +5,23 @@ const globals = require('globals');
 /** Each folder may import only the folders after it. */
 const LAYERS = 'navigation screens components hooks redux api domain utils config'.split(' ');
 
+/** Within a layer, each subject may import only the subjects before it. */
+const SUBJECTS =
+  `common access clock settings family hub calendar assistant records favorites meals routines
+  shopping snapshot week today sample sharing backup onboarding app`.split(/\s+/);
+
+const SUBJECT_ZONES = ['components', 'redux/slices', 'domain'].flatMap((layer) =>
+  SUBJECTS.slice(0, -1).map((subject, index) => ({
+    target: `src/${layer}/${subject}`,
+    from: SUBJECTS.slice(index + 1).map((later) => `src/${layer}/${later}`),
+  })),
+);
+
+const LAYER_ZONES = LAYERS.map((layer, index) => ({
+  target: `src/${layer}`,
+  from: ['test', ...LAYERS.slice(0, index).map((above) => `src/${above}`)],
+}));
+
 const DEVICE_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   'expo-brightness',
@@ -78,15 +95,7 @@ module.exports = defineConfig([
     ignores: ['**/*.test.js'],
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: LAYERS.map((layer, index) => ({
-            target: `src/${layer}`,
-            from: ['test', ...LAYERS.slice(0, index).map((above) => `src/${above}`)],
-          })),
-        },
-      ],
+      'import/no-restricted-paths': ['error', { zones: [...LAYER_ZONES, ...SUBJECT_ZONES] }],
     },
   },
   resolvingAs('native', ['App.js', 'src/**']),

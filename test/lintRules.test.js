@@ -5,6 +5,7 @@ import path from 'node:path';
 import { ROOT } from '../scripts/run';
 
 const CYCLE = 'import/no-cycle';
+const ORDER = 'import/no-restricted-paths';
 const GLOBAL = 'no-restricted-globals';
 const HERMES = 'no-restricted-syntax';
 
@@ -20,6 +21,10 @@ const PLANTED = [
   ['browser.js', importing('inBrowser')],
   ['inBrowser.web.js', importingBack('browser'), CYCLE],
   ['inBrowser.native.js', 'export const b = 1;'],
+  ['domain/records/undo.js', importing('../sharing/merge'), ORDER],
+  ['domain/sharing/merge.js', 'export const b = 1;'],
+  ['domain/backup/restore.js', importing('../sharing/merge')],
+  ['utils/helper.js', importing('../domain/sharing/merge'), ORDER],
   ['page.js', using('document[list]'), GLOBAL],
   ['size.native.js', using('window[list]'), GLOBAL],
   ['size.web.js', using('window[list]')],
@@ -34,8 +39,11 @@ let brokenRules;
 
 beforeAll(() => {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'lint-'));
-  fs.mkdirSync(path.join(folder, 'src'));
-  for (const [name, text] of PLANTED) fs.writeFileSync(path.join(folder, 'src', name), text);
+  for (const [name, text] of PLANTED) {
+    const file = path.join(folder, 'src', name);
+    fs.mkdirSync(path.dirname(file), { recursive: true });
+    fs.writeFileSync(file, text);
+  }
   const command = ['node_modules/eslint/bin/eslint.js', 'eslint.config.js'];
   const [eslint, config] = command.map((file) => path.join(ROOT, file));
   const { stdout } = spawnSync(process.execPath, [eslint, '-c', config, '-f', 'json', 'src'], {
@@ -51,5 +59,5 @@ beforeAll(() => {
 });
 
 test.each(PLANTED.map(([name, , ...rules]) => [name, rules]))('%s breaks %j', (name, rules) =>
-  expect(brokenRules[name]).toEqual(rules),
+  expect(brokenRules[path.basename(name)]).toEqual(rules),
 );

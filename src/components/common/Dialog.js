@@ -30,7 +30,7 @@ const Dialog = ({ title, message, choices, cancelLabel = 'Cancel', onAnswer }) =
 
 const styles = StyleSheet.create({
   panel: { maxWidth: 440 },
-  content: { padding: SPACE.xl },
+  content: { padding: SPACE.xl, paddingBottom: SPACE.xl },
   sideBySide: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: SPACE.s },
   stacked: { gap: SPACE.s },
 });
