@@ -1,7 +1,7 @@
 // The parts of the planner, which has a row a day and a column a member, like a paper calendar.
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme';
-import { timesOnDay } from '../../domain/calendar/eventText';
+import { fillsDay } from '../../domain/calendar/eventText';
 import { companionsOf } from '../../domain/family/company';
 import { EVERYONE } from '../../domain/family/members';
 import { cellsOfDay } from '../../domain/week/listRows';
@@ -74,7 +74,7 @@ export const PlannerHeads = ({ view }) => {
 
 /** When an event starts, or ends if it began on an earlier day. Nothing if it fills the day. */
 function leadingTime(event, agenda, hour12) {
-  if (timesOnDay(event, agenda, hour12) === 'All day') return null;
+  if (fillsDay(event, agenda)) return null;
   return event.start < agenda.start
     ? `Until ${formatShortTime(event.end, hour12)}`
     : formatShortTime(event.start, hour12);

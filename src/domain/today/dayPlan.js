@@ -2,11 +2,9 @@
 import { textWidth } from '../../utils/fitText';
 import { formatTime } from '../../utils/format';
 import { listConflicts } from '../calendar/conflicts';
-import { timesOnDay } from '../calendar/eventText';
+import { fillsDay, timesOnDay } from '../calendar/eventText';
 import { companionsOf } from '../family/company';
 import { belongsTo, EVERYONE, namesOf } from '../family/members';
-
-const fillsDay = (event, day) => event.allDay || (event.start <= day.start && event.end >= day.end);
 
 const startsWithin = (event, day) => !fillsDay(event, day) && event.start >= day.start;
 
