@@ -74,7 +74,7 @@ test('quick taps all count, and the pages wait for a week that is not drawn yet'
 
 test('the page on screen lies in its parent, where Android lets it be touched', async () => {
   await showWeek(WEEKLY);
-  await press('Show as a list');
+  await press(/^Show as a/);
   await press('Next week');
   await pass();
   const [page] = pages().filter((one) => !isHiddenFromAccessibility(one));

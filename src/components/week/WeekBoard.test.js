@@ -105,7 +105,7 @@ test('the list follows the chips and the paging, and is remembered', async () =>
   ).toEqual([
     ['Call, Tue 15 Jun, 16:00 – 17:00, Ana, conflict', true],
     ['Soup, lunch, Tue 15 Jun, 12:30', false],
-    ['Swim, Tue 15 Jun, 16:00 – 17:00, Ana and Cleo, Lido, conflict', true],
+    ['Swim, Tue 15 Jun, 16:00 – 17:00, Cleo with Ana, Lido, conflict', true],
   ]);
   expect(screen.getByText('Lido')).toBeOnTheScreen();
   await press('Only Cleo', 'checkbox');
