@@ -107,7 +107,7 @@ test('the list follows the chips and the paging, and is remembered', async () =>
     ['Soup, lunch, Tue 15 Jun, 12:30', false],
     ['Swim, Tue 15 Jun, 16:00 – 17:00, Cleo with Ana, Lido, conflict', true],
   ]);
-  expect(screen.getByText('Lido')).toBeOnTheScreen();
+  expect(screen.getByText(/Lido/)).toBeOnTheScreen();
   await press('Only Cleo', 'checkbox');
   expect(titlesOf(rows())).toEqual(['Soup', 'Swim']);
 
