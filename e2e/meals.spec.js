@@ -1,5 +1,5 @@
 const { KITCHEN, list, reminder } = require('../test/kitchen');
-const { PHONE, button, expect, openApp, openTab, test } = require('./support/app');
+const { PHONE, button, expect, openApp, openTab, pageSettled, test } = require('./support/app');
 const { storedRecords } = require('./support/storage');
 
 const held = (page, type) => expect.poll(() => storedRecords(page, type));
@@ -79,6 +79,7 @@ test('on a phone, Meals keeps its place while another tab shows', async ({ page 
   await page.setViewportSize(PHONE);
   await openApp(page, '/meals', { now: '2027-06-14T09:00:00+01:00' });
   const sunday = button(page, 'Dinner, Sunday 20 June: not planned');
+  await pageSettled(page);
   await expect(sunday).not.toBeInViewport({ ratio: 1 });
   await sunday.scrollIntoViewIfNeeded();
   await openTab(page, 'Shopping');

@@ -52,6 +52,7 @@ function doubleText() {
 /** Runs in the page: the names of the fields in reach, each with whether it shows once focused. */
 function focusEachField(selector) {
   return [...document.querySelectorAll(selector)].map((field) => {
+    field.blur();
     field.focus();
     const { left, top } = field.getBoundingClientRect();
     // A field of several lines is typed in from its first.

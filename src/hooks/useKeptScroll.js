@@ -8,10 +8,12 @@ export function useKeptScroll({ ref: givenRef, onScroll } = {}) {
   const ownRef = useRef(null);
   const ref = givenRef ?? ownRef;
   const offset = useRef(null);
+  const isAwake = useRef(false);
 
   useLayoutEffect(() => {
-    if (!offset.current) return;
-    ref.current?.getScrollResponder().scrollTo({ ...offset.current, animated: false });
+    isAwake.current = true;
+    if (offset.current) ref.current?.getScrollResponder().scrollTo({ ...offset.current, animated: false });
+    return () => void (isAwake.current = false);
   }, [ref]);
 
   return {
@@ -19,7 +21,8 @@ export function useKeptScroll({ ref: givenRef, onScroll } = {}) {
     scrollEventThrottle: 16,
     onScroll(event) {
       const { x, y } = event.nativeEvent.contentOffset;
-      offset.current = { x, y };
+      // A scroll's last event can come after the tab was hidden, and then reports the top.
+      if (isAwake.current) offset.current = { x, y };
       onScroll?.(event);
     },
   };
