@@ -6,7 +6,6 @@ import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FONTS } from '../../config/theme';
-import { useClock } from '../../hooks/useClock';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import WallHub from '../hub/WallHub';
 import LiveTab from '../records/LiveTab';
@@ -14,6 +13,7 @@ import { useStoredData } from '../records/useStoredData';
 import CrashGuard from './CrashGuard';
 import FeedbackProvider from './FeedbackProvider';
 import TapGuard from './TapGuard';
+import { useClock } from './useClock';
 
 const FONT_FILES = {
   [FONTS.regular]: Nunito_500Medium,

@@ -8,7 +8,7 @@ import { addIngredients } from '../../redux/slices/shopping/shoppingItems';
 import { readLists } from '../../redux/slices/shopping/shoppingLists';
 import { selectLinkedLists } from '../../redux/slices/shopping/shoppingSlice';
 import Button from '../common/Button';
-import { collectionOptions } from '../common/collectionOptions';
+import { collectionOptions } from '../../utils/collectionOptions';
 import Field from '../common/Field';
 
 const AddIngredientsButton = ({ recipe }) => {

@@ -9,7 +9,7 @@ import {
   selectUpcomingMeals,
 } from '../../redux/slices/meals/mealsSlice';
 import ChoiceField from '../common/ChoiceField';
-import { collectionOptions } from '../common/collectionOptions';
+import { collectionOptions } from '../../utils/collectionOptions';
 
 const questionAbout = ({ title }) => ({
   title: `Remove the meals from “${title}”?`,

@@ -21,7 +21,7 @@ import { tidy } from '../../utils/text';
 import Button from '../common/Button';
 import Chip from '../common/Chip';
 import ChoiceField from '../common/ChoiceField';
-import { collectionOptions } from '../common/collectionOptions';
+import { collectionOptions } from '../../utils/collectionOptions';
 import Field from '../common/Field';
 import Label from '../common/Label';
 import Row from '../common/Row';

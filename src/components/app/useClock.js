@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { rsvpRecheckRequested } from '../redux/slices/calendar/calendarSlice';
-import { clockTicked } from '../redux/slices/clock/clockSlice';
-import { MINUTE } from '../utils/days';
+import { rsvpRecheckRequested } from '../../redux/slices/calendar/calendarSlice';
+import { clockTicked } from '../../redux/slices/clock/clockSlice';
+import { MINUTE } from '../../utils/days';
 
 /** Drives the one clock: on each minute, and at once on the return from the background. */
 export function useClock() {
