@@ -76,9 +76,9 @@ const TabFrame = ({ route, children }) => {
 
   return (
     <View style={[frameStyles.fill, !isShown && frameStyles.behind]}>
-      <Activity mode={isAwake ? 'visible' : 'hidden'}>
-        <CrashGuard>{children}</CrashGuard>
-      </Activity>
+      <CrashGuard>
+        <Activity mode={isAwake ? 'visible' : 'hidden'}>{children}</Activity>
+      </CrashGuard>
       {isShown && <Toast />}
     </View>
   );

@@ -116,7 +116,9 @@ export function useBoardTouches({ motion, scrollRef, onOutcome }) {
   // A board that is replaced or hidden under a finger never hears it lift.
   useEffect(() => () => touches.set(NO_TOUCHES), [touches]);
 
-  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+  const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
+    // A scroll's last event can come after the tab was hidden, and then reports the top.
+    if (layoutMeasurement?.height === 0) return;
     // The board's own scrolling comes back rounded to pixels.
     if (Math.abs(contentOffset.y - scrolled.get()) >= 1) scrolled.set(contentOffset.y);
   });
