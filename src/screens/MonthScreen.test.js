@@ -4,7 +4,7 @@ import { device, isIos } from '../../test/device';
 import { calendar as storedCalendar, CALENDARS, storedEvent } from '../../test/household';
 import { blocks, rows } from '../../test/week';
 import { calendar } from '../api/calendar';
-import { MINUTE } from '../utils/days';
+import { dayOf, MINUTE } from '../utils/days';
 
 const on = (day, title, fields) => storedEvent(title, `${day}T10:00`, `${day}T11:00`, fields);
 
@@ -55,8 +55,11 @@ describe('Find', () => {
     for (const words of ['d', 'de', '', 'den']) await find(words);
     await pass(MINUTE);
     expect(await find('dent')).toEqual(['Check-up, Thu 3 Feb', 'Dentist last time, Tue 1 Jun']);
-    const isYear = ([, [{ start, end }]]) => end - start > 365 * 24 * 60 * MINUTE;
-    expect(readEntries.mock.calls.filter(isYear)).toHaveLength(1);
+    const beyondTheWeeks = readEntries.mock.calls.filter(
+      ([, [{ end }]]) => end > Date.parse('2027-08-01'),
+    );
+    const ends = beyondTheWeeks.map(([, [{ end }]]) => dayOf(end));
+    expect(ends).toEqual(['2027-09-16', '2027-12-16', '2028-03-16', '2028-06-16']);
     readEntries.mockRestore();
 
     await press(/^Check-up/);

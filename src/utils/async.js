@@ -22,3 +22,6 @@ export function coalesced(task, enqueue = createQueue()) {
     return waiting;
   };
 }
+
+/** Lets touches be answered and the screen be drawn between two pieces of a long job. */
+export const nextTask = () => new Promise((resolve) => setTimeout(resolve));

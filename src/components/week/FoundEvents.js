@@ -2,10 +2,11 @@ import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'rea
 import { StyleSheet, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { SPACE } from '../../config/theme';
-import { findEvents, indexEvents, rangeToSearch } from '../../domain/week/findEvents';
+import { findEvents, indexEvents, rangesToSearch } from '../../domain/week/findEvents';
 import { readEvents } from '../../redux/slices/calendar/calendarReading';
 import { selectNow, selectToday } from '../../redux/slices/clock/clockSlice';
 import { selectHour12 } from '../../redux/slices/settings/settings';
+import { nextTask } from '../../utils/async';
 import { dayOf, lastDayOf } from '../../utils/days';
 import { formatDay, formatTime } from '../../utils/format';
 import { counted } from '../../utils/text';
@@ -16,23 +17,33 @@ import EventRow from './EventRow';
 
 const DATE_WIDTH = 84;
 
-/** Reads the year that Find looks in, once `isWanted` holds. Gives its `index`, or an `error`. */
+const STARTING = { index: [], isReading: true };
+
+/** Reads the year that Find looks in, once `isWanted` holds. Its `index` grows range by range. */
 function useEventIndex(isWanted) {
-  const store = useStore();
+  const { dispatch, getState } = useStore();
   const [reading, setReading] = useState(null);
-  if (isWanted && !reading) setReading({ isPending: true });
-  const isPending = reading?.isPending;
+  if (isWanted && !reading) setReading(STARTING);
+  const isReading = reading?.isReading;
 
   useEffect(() => {
-    if (!isPending) return;
-    const state = store.getState();
-    store.dispatch(readEvents([rangeToSearch(selectToday(state))])).then(
-      (events) => setReading({ index: indexEvents(events, selectNow(state)) }),
-      (error) => setReading({ error }),
-    );
-  }, [isPending, store]);
+    if (!isReading) return undefined;
+    let isOpen = true;
+    async function readYear() {
+      let index = [];
+      for (const range of rangesToSearch(selectToday(getState()))) {
+        if (!isOpen) return;
+        index = indexEvents(await dispatch(readEvents([range])), selectNow(getState()), index);
+        setReading({ index, isReading: true });
+        await nextTask();
+      }
+      setReading({ index });
+    }
+    readYear().catch((error) => setReading({ index: [], error }));
+    return () => void (isOpen = false);
+  }, [isReading, dispatch, getState]);
 
-  return { ...reading, retry: () => setReading(null) };
+  return { index: STARTING.index, ...reading, retry: () => setReading(null) };
 }
 
 const Result = ({ event, startsThePast, onOpen }) => {
@@ -58,8 +69,8 @@ const Result = ({ event, startsThePast, onOpen }) => {
   );
 };
 
-function describeSearch(index, count) {
-  if (!index) return 'Reading the calendar…';
+function describeSearch(isReading, count) {
+  if (isReading) return 'Reading the calendar…';
   return count > 0 ? counted(count, 'event') : 'Nothing found, from a month ago to a year ahead';
 }
 
@@ -67,8 +78,8 @@ function describeSearch(index, count) {
 const FoundEvents = ({ query, onChoose, children }) => {
   const today = useSelector(selectToday);
   const words = useDeferredValue(query.trim());
-  const { index, error, retry } = useEventIndex(words !== '');
-  const results = useMemo(() => (index && words ? findEvents(index, words) : []), [index, words]);
+  const { index, isReading, error, retry } = useEventIndex(words !== '');
+  const results = useMemo(() => (words ? findEvents(index, words) : []), [index, words]);
 
   // One that began earlier and still runs is shown on today.
   const open = useCallback(
@@ -94,7 +105,7 @@ const FoundEvents = ({ query, onChoose, children }) => {
           <Notice message={error.message} action={{ label: 'Try again', onPress: retry }} />
         ) : (
           <Label role="status" size="small" tone="quiet">
-            {describeSearch(index, results.length)}
+            {describeSearch(isReading, results.length)}
           </Label>
         )
       }

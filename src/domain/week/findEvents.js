@@ -8,26 +8,40 @@ const ODD_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 const searchable = (text) => comparable(text).replace(ODD_LETTER, (one) => PLAIN_LETTERS[one]);
 
-/** From a month back to a year ahead. */
-export const rangeToSearch = (today) => ({
-  start: instantOf(shiftMonth(today, -1)),
-  end: instantOf(shiftDay(shiftMonth(today, 12), 1)),
-});
+/** In months from today. The coming month is first, so that its results show while the rest is read. */
+const SPANS = [
+  [0, 1],
+  [1, 3],
+  [3, 6],
+  [6, 9],
+  [9, 12],
+  [-1, 0],
+];
+
+/** From a month back to a year ahead, both days included, in the order in which to read it. */
+export const rangesToSearch = (today) =>
+  SPANS.map(([from, to]) => ({
+    start: instantOf(shiftMonth(today, from)),
+    end: instantOf(shiftDay(shiftMonth(today, to), 1)),
+  }));
 
 /**
  * Prepares events, sorted by start, for any number of searches: those still to come, soonest first,
- * and then those that are over, latest first.
+ * and then those that are over, latest first. They join the `index` of the ranges read before.
  */
-export function indexEvents(events, now) {
+export function indexEvents(events, now, index = []) {
+  const knownKeys = new Set(index.map(({ event }) => event.key));
   const texts = new Map();
-  const entries = events.map((event) => {
-    const text = `${event.title} ${event.location}`;
-    if (!texts.has(text)) texts.set(text, searchable(text));
-    return { event, text: texts.get(text), isOver: event.end <= now };
-  });
+  const added = events
+    .filter(({ key }) => !knownKeys.has(key))
+    .map((event) => {
+      const text = `${event.title} ${event.location}`;
+      if (!texts.has(text)) texts.set(text, searchable(text));
+      return { event, text: texts.get(text), isOver: event.end <= now };
+    });
   return [
-    ...entries.filter((one) => !one.isOver),
-    ...entries.filter((one) => one.isOver).reverse(),
+    ...[...index, ...added].filter(({ isOver }) => !isOver),
+    ...[...index, ...added.reverse()].filter(({ isOver }) => isOver),
   ];
 }
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { dayOf, instantOf, lastDayOf } from '../../utils/days';
-import { findEvents, indexEvents, rangeToSearch } from './findEvents';
+import { joined, touches } from '../../utils/intervals';
+import { findEvents, indexEvents, rangesToSearch } from './findEvents';
 
 const on = (day, title, fields) => ({
   title,
@@ -55,6 +56,27 @@ test('any title finds its event, also typed in lower case', () => {
 });
 
 test('it looks from a month back to a year ahead', () => {
-  const range = rangeToSearch('2027-03-31');
+  const [range, ...gaps] = joined(rangesToSearch('2027-03-31'));
+  expect(gaps).toEqual([]);
   expect([dayOf(range.start), lastDayOf(range)]).toEqual(['2027-02-28', '2028-03-31']);
+});
+
+test('read range by range, the index is the one of the whole year', () => {
+  const now = instantOf('2027-06-15', 630);
+  const events = Array.from({ length: 1200 }, (_, index) => {
+    const start = instantOf('2027-05-15', index * 470);
+    return { key: index, title: 'Camp', location: '', start, end: start + (index % 5) * 5e7 + 1 };
+  });
+  const inRanges = rangesToSearch('2027-06-15').reduce(
+    (index, range) =>
+      indexEvents(
+        events.filter((event) => touches(event, range)),
+        now,
+        index,
+      ),
+    [],
+  );
+  const isOverOrNot = ({ event, isOver }) => (isOver ? 'over' : event.key);
+  expect(inRanges.map(isOverOrNot)).toEqual(indexEvents(events, now).map(isOverOrNot));
+  expect(new Set(inRanges.map(({ event }) => event)).size).toBe(events.length);
 });

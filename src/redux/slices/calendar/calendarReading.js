@@ -4,7 +4,7 @@ import { calendar } from '../../../api/calendar';
 import { WEEKS_DRAWN } from '../../../config/week';
 import { rememberIdentities } from '../../../domain/calendar/calendarLinks';
 import { dueForRecheck, withUnknownRsvp } from '../../../domain/calendar/rsvps';
-import { coalesced, createQueue } from '../../../utils/async';
+import { coalesced, createQueue, nextTask } from '../../../utils/async';
 import { isSame, unique } from '../../../utils/collections';
 import { rangeOfDays, shiftDay, weekStartOf } from '../../../utils/days';
 import { joined } from '../../../utils/intervals';
@@ -113,7 +113,7 @@ export const readDays = (days, signal) => async (dispatch) => {
   const pieces = [];
   try {
     for (let at = 0; at < days.length; at += DAYS_AT_ONCE) {
-      await new Promise((resolve) => setTimeout(resolve));
+      await nextTask();
       if (signal.aborted) break;
       const ranges = days.slice(at, at + DAYS_AT_ONCE).map((day) => rangeOfDays(day));
       pieces.push(await dispatch(readBeyond(ranges)));
