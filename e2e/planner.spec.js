@@ -12,7 +12,7 @@ const SCREENS = [
   { width: 1920, height: 1080 },
 ];
 
-const SHARED_WEEKS = [
+const FIXED_WEEKS = [
   ['the school week', SCHOOL_WEEK],
   ['the week of lifts', LIFTS_WEEK],
 ];
@@ -55,7 +55,7 @@ const entriesOf = ({ events, allDay }) =>
     ...allDay.map(([first, last, , names]) => [last - first + 1, names]),
   ].reduce((count, [dayCount, names]) => count + dayCount * Math.max(1, new Set(names).size), 0);
 
-for (const [name, plan] of SHARED_WEEKS) {
+for (const [name, plan] of FIXED_WEEKS) {
   test(`the planner shows all of ${name} without scrolling`, async ({ page }) => {
     await openSecondView(page, plan);
     expect(await page.evaluate(readableEvents, ROW)).toHaveLength(entriesOf(plan));
@@ -65,7 +65,7 @@ for (const [name, plan] of SHARED_WEEKS) {
 }
 
 for (const [name, plan] of [
-  ...SHARED_WEEKS,
+  ...FIXED_WEEKS,
   ...SEEDS.map((seed) => [`week ${seed}`, weekWithLifts(seed)]),
 ]) {
   test(`every title of ${name} can be read in the second view`, async ({ page }) => {
