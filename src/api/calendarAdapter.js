@@ -49,13 +49,16 @@ export function createCalendarAdapter(store) {
     return writtenEntry({ ...found.entry, ...changes, id, isDetached }, encoding);
   }
 
-  /** `{ entries, meetings, failures }` for these calendars and ranges, the entries by start. */
-  async function readEntries(calendarIds, ranges) {
+  /**
+   * `{ entries, meetings, failures }` for these calendars and ranges, the entries by start. With
+   * the option `isTimedOnly` less is read, and all-day entries may be missing.
+   */
+  async function readEntries(calendarIds, ranges, options) {
     const readings = [];
     if (calendarIds.length > 0) {
       await withCollections(calendarIds, async (calendars) => {
         for (const calendar of calendars)
-          readings.push(await readCalendar(store, calendar, ranges));
+          readings.push(await readCalendar(store, calendar, ranges, options));
       });
     }
     return {

@@ -6,11 +6,12 @@ import { touches } from '../utils/intervals';
 import { DAY_MS } from '../utils/zones';
 
 /** All-day events stored in UTC can lie up to a day outside the local range. */
-const MARGIN = DAY_MS;
+const ALL_DAY_MARGIN = DAY_MS;
 
 /** `found` has `{ calendar, event, entry }` for each event, and `unread` has `{ event, error }`. */
-export async function listAround(store, calendar, { start, end }) {
-  const events = await calendar.listEvents(new Date(start - MARGIN), new Date(end + MARGIN));
+export async function listAround(store, calendar, { start, end }, { isTimedOnly } = {}) {
+  const margin = isTimedOnly ? 0 : ALL_DAY_MARGIN;
+  const events = await calendar.listEvents(new Date(start - margin), new Date(end + margin));
   const read = await store.entryReader(calendar, events);
   const [found, unread] = [[], []];
   for (const event of events) {
@@ -41,12 +42,12 @@ function toMeeting(store, found) {
  * The `entries` that touch any of the ranges, other people's `meetings` among them, and any
  * `failures`: `{ calendarId, error }`, with `isWhole` for the whole calendar and `isOwn` for a meal or carrier.
  */
-export async function readCalendar(store, calendar, ranges) {
+export async function readCalendar(store, calendar, ranges, options) {
   const [entries, meetings, failures] = [new Map(), new Map(), []];
   const calendarId = calendar.id;
   try {
     for (const range of ranges) {
-      const { found, unread } = await listAround(store, calendar, range);
+      const { found, unread } = await listAround(store, calendar, range, options);
       for (const { event, error } of unread) {
         failures.push({
           calendarId,

@@ -66,8 +66,8 @@ function takeReadings() {
 
 test('the clash line reads around its dates, and once; Save reads the weeks in reach', async () => {
   await enterLesson();
-  // Weekly had no end at first. Of its 53 dates four are in reach; the others are read with a margin.
-  expect(takeReadings().filter((days) => days !== DAYS_IN_REACH)).toEqual(Array(49).fill(3));
+  // Weekly had no end at first. Of its 53 dates four are in reach; the others are read a day each.
+  expect(takeReadings().filter((days) => days !== DAYS_IN_REACH)).toEqual(Array(49).fill(1));
 
   await press('No end', 'radio');
   await pick('Start time', '2027-06-17T16:15');

@@ -7,7 +7,10 @@ export const DAY_MS = DAY_MINUTES * MINUTE;
 
 const PARTS = ['year', 'month', 'day', 'hour', 'minute'];
 
-export const deviceZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+/** Intl is slow, so the name is kept until `refreshTimeZone`. */
+export const deviceZone = weakMapMemoize(
+  () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+);
 
 /** Whether this is a zone's name. Intl is slow, and says no by throwing. */
 export const isZone = weakMapMemoize((timeZone) => {
@@ -18,7 +21,13 @@ export const isZone = weakMapMemoize((timeZone) => {
   }
 });
 
-export const utcDayOf = (instant) => new Date(instant).toISOString().slice(0, 10);
+// Every series asks for the same few days, and writing a date is slow.
+const utcDayByNumber = weakMapMemoize(
+  (days) => new Date(days * DAY_MS).toISOString().slice(0, 10),
+  { maxSize: 1000 },
+);
+
+export const utcDayOf = (instant) => utcDayByNumber(Math.floor(instant / DAY_MS));
 
 /** A function from an instant to the milliseconds by which the zone is then ahead of UTC. */
 function offsetsIn(timeZone, onDevice) {
@@ -63,6 +72,7 @@ const MONTHS_PAST_CACHE = 36;
  * out and looks at the zone again only for a new date, so this asks for more than it can keep.
  */
 export function refreshTimeZone() {
+  deviceZone.clearCache();
   const year = new Date().getUTCFullYear();
   for (let month = 0; month < MONTHS_PAST_CACHE; month++) {
     new Date(Date.UTC(year + 2, month)).getTimezoneOffset();

@@ -73,10 +73,10 @@ function describeFailures(failures, calendars) {
 }
 
 /** Reads the shown calendars. `failedIds` are those that gave nothing, and `error` says why. */
-async function readShown(state, ranges) {
+async function readShown(state, ranges, options) {
   const shown = selectShownCalendars(state);
   const ids = shown.map(({ id }) => id);
-  const { failures, ...read } = await calendar.readEntries(ids, ranges);
+  const { failures, ...read } = await calendar.readEntries(ids, ranges, options);
   const failedIds = failures.filter(({ isWhole }) => isWhole).map(({ calendarId }) => calendarId);
   return { ...read, failedIds, error: describeFailures(failures, shown) };
 }
@@ -95,8 +95,8 @@ const askForRsvps = (meetings, picks) => async (dispatch, getState) => {
 };
 
 /** Reads ranges that the slice need not hold. It waits until it is known which are declined. */
-const readBeyond = (ranges) => async (dispatch, getState) => {
-  const read = await readShown(getState(), joined(ranges));
+const readBeyond = (ranges, options) => async (dispatch, getState) => {
+  const read = await readShown(getState(), joined(ranges), options);
   await dispatch(askForRsvps(read.meetings, [withUnknownRsvp]));
   return read;
 };
@@ -108,7 +108,7 @@ export const readEvents = (ranges) => async (dispatch, getState) => {
   return selectEventsOf(getState())(entries);
 };
 
-/** Resolves with the `entries` of these days and any `error`. An abort `signal` ends it early. */
+/** Resolves with the timed `entries` of these days and any `error`. An abort `signal` ends it early. */
 export const readDays = (days, signal) => async (dispatch) => {
   const pieces = [];
   try {
@@ -116,7 +116,7 @@ export const readDays = (days, signal) => async (dispatch) => {
       await nextTask();
       if (signal.aborted) break;
       const ranges = days.slice(at, at + DAYS_AT_ONCE).map((day) => rangeOfDays(day));
-      pieces.push(await dispatch(readBeyond(ranges)));
+      pieces.push(await dispatch(readBeyond(ranges, { isTimedOnly: true })));
     }
   } catch (error) {
     pieces.push({ entries: [], error: couldNotRead('The calendar', error) });

@@ -1,4 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit';
+import { deviceZone } from '../../../utils/zones';
 import { clockTicked } from './clockSlice';
 
 const STRETCH_MS = 19 * 24 * 3600_000;
@@ -22,4 +23,15 @@ test('each tick follows a changed zone, on an engine that keeps its offsets', ()
   });
   engine.mockRestore();
   expect(offsets).toEqual([0, -540, 420, -540]);
+});
+
+test('the zone’s name is asked for again after a tick, and only then', () => {
+  expect(deviceZone()).toBe('Europe/London');
+  const resolved = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+  resolved.mockReturnValue({ timeZone: 'Europe/Lisbon' });
+  const beforeTick = deviceZone();
+  clockTicked();
+  const afterTick = deviceZone();
+  resolved.mockRestore();
+  expect([beforeTick, afterTick]).toEqual(['Europe/London', 'Europe/Lisbon']);
 });
