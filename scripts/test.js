@@ -5,7 +5,7 @@ const os = require('node:os');
 const { install } = require('./install');
 const { ROOT } = require('./run');
 
-const { PRIORITY_NORMAL, PRIORITY_LOW } = os.constants.priority;
+const { PRIORITY_NORMAL, PRIORITY_BELOW_NORMAL } = os.constants.priority;
 
 /** Real touches go by the real clock, so the browser tests get the processor first. */
 const PRIORITIES = { 'test:browser': PRIORITY_NORMAL };
@@ -13,7 +13,7 @@ const STAGES = ['test:browser', 'test:unit', 'lint', ...process.argv.slice(2)];
 
 async function runStage(name) {
   const stage = spawn(process.execPath, [process.env.npm_execpath, 'run', name], { cwd: ROOT });
-  os.setPriority(stage.pid, Math.max(os.getPriority(), PRIORITIES[name] ?? PRIORITY_LOW));
+  os.setPriority(stage.pid, Math.max(os.getPriority(), PRIORITIES[name] ?? PRIORITY_BELOW_NORMAL));
   const output = [];
   for (const stream of [stage.stdout, stage.stderr]) stream.on('data', (data) => output.push(data));
   const [status] = await once(stage, 'close');

@@ -12,7 +12,8 @@ export function useKeptScroll({ ref: givenRef, onScroll } = {}) {
 
   useLayoutEffect(() => {
     isAwake.current = true;
-    if (offset.current) ref.current?.getScrollResponder().scrollTo({ ...offset.current, animated: false });
+    if (offset.current)
+      ref.current?.getScrollResponder().scrollTo({ ...offset.current, animated: false });
     return () => void (isAwake.current = false);
   }, [ref]);
 
