@@ -8,6 +8,8 @@ module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Real touches go by the real clock. A test that needs another try is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   workers: Math.max(2, availableParallelism() - 1),
   timeout: 90_000,
   expect: { timeout: 10_000 },

@@ -1,5 +1,5 @@
 const { LIFTS_WEEK, SCHOOL_WEEK, recordsOfPlan, weekWithLifts } = require('../test/weekPlans');
-const { PHONE, button, expect, openApp, openTab, test } = require('./support/app');
+const { PHONE, button, expect, openApp, openTab, pageSettled, test } = require('./support/app');
 const { expectAccessible } = require('./support/axe');
 const { fingerOn } = require('./support/finger');
 const { storedRecords } = require('./support/storage');
@@ -87,7 +87,9 @@ test('in the planner a swipe turns the week, an entry opens, and a cell adds', a
   await rows(page, 'Guitar').tap();
   await expect(page.getByLabel('Title')).toHaveValue('Guitar');
   await button(page, 'Close').tap();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  // A sheet that is fading out has lost its role for screen readers, but still takes touches.
+  await expect(page.locator('[role=dialog]')).toHaveCount(0);
+  await pageSettled(page);
 
   const zoe = await page.getByRole('heading', { name: 'Zoe' }).boundingBox();
   const finger = await fingerOn(page);
