@@ -53,15 +53,17 @@ const resolvingAs = (platform, files) => ({
   settings: { 'import/resolver': { node: { extensions: [`.${platform}.js`, '.js'] } } },
 });
 
-/** The browser's globals that a phone has too. The network's are left out: the app uses none. */
-const PHONE_GLOBALS = [
-  ...['setTimeout', 'clearTimeout', 'requestAnimationFrame', 'cancelAnimationFrame'],
-  ...['AbortController', 'atob', 'btoa', 'performance', 'TextDecoder', 'TextEncoder'],
-];
+/** What a phone and a browser both have. The network's globals are left out: the app uses none. */
+const SHARED_GLOBALS =
+  `console require setTimeout clearTimeout requestAnimationFrame cancelAnimationFrame
+  AbortController atob btoa performance TextDecoder TextEncoder`.split(/\s+/);
 
-const BROWSER_GLOBALS = Object.keys(globals.browser)
-  .filter((name) => !PHONE_GLOBALS.includes(name))
-  .map((name) => ({ name, message: 'Only a .web.js file may use what only a browser has.' }));
+/** Expo's settings would give every file the browser's globals. */
+function withSharedGlobals(config) {
+  if (!config.languageOptions?.globals) return config;
+  const shared = Object.fromEntries(SHARED_GLOBALS.map((name) => [name, 'readonly']));
+  return { ...config, languageOptions: { ...config.languageOptions, globals: shared } };
+}
 
 const named = (...names) => `property.name=/^(${names.join('|')})$/`;
 
@@ -79,7 +81,7 @@ const NOT_IN_HERMES = [
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'coverage']),
-  expo,
+  expo.map(withSharedGlobals),
   {
     rules: {
       'import/named': 'error',
@@ -103,16 +105,14 @@ module.exports = defineConfig([
   {
     files: ['App.js', 'index.js', 'src/**'],
     ignores: ['**/*.test.js', '**/*.web.js'],
-    rules: {
-      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
-      'no-restricted-syntax': ['error', ...NOT_IN_HERMES],
-    },
+    rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES] },
   },
   forbidding(['App.js', 'src/**'], HEAVY_ROOTS, DEVICE_LIBRARIES),
   forbidding(['src/api/**'], HEAVY_ROOTS),
   forbidding(['src/{domain,utils,config}/**'], HEAVY_ROOTS, DEVICE_LIBRARIES, UI_LIBRARIES),
+  { files: ['**/*.web.js', '{bench,e2e}/**'], languageOptions: { globals: globals.browser } },
   {
-    files: ['*.config.js', '{bench,bin,e2e,plugins,scripts,test}/**'],
+    files: ['*.config.js', '**/*.test.js', '{bench,bin,e2e,plugins,scripts,test}/**'],
     languageOptions: { globals: globals.node },
   },
   {

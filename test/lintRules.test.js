@@ -6,7 +6,7 @@ import { ROOT } from '../scripts/run';
 
 const CYCLE = 'import/no-cycle';
 const ORDER = 'import/no-restricted-paths';
-const GLOBAL = 'no-restricted-globals';
+const GLOBAL = 'no-undef';
 const HERMES = 'no-restricted-syntax';
 
 const importing = (name) => `import { b } from './${name}';\nexport const a = () => b;`;
@@ -26,6 +26,7 @@ const PLANTED = [
   ['domain/backup/restore.js', importing('../sharing/merge')],
   ['utils/helper.js', importing('../domain/sharing/merge'), ORDER],
   ['page.js', using('document[list]'), GLOBAL],
+  ['network.js', using('fetch(list)'), GLOBAL],
   ['size.native.js', using('window[list]'), GLOBAL],
   ['size.web.js', using('window[list]')],
   ['group.js', using('Object.groupBy(list, String)'), HERMES],
