@@ -6,7 +6,7 @@ import { calendar as deviceAdapter } from '../src/api/calendar';
 import { createCalendarAdapter } from '../src/api/calendarAdapter';
 import { SAVED_STORE } from '../src/api/stores/savedStore';
 import { rangeOfDays } from '../src/utils/days';
-import { device } from './device';
+import { device, isIos } from './device';
 import { disk } from './disk';
 import { calendar, storedEvent } from './household';
 
@@ -37,7 +37,8 @@ export const BUILT_IN_STORE = withList({
   stored: () => disk.records('events'),
 });
 
-export const CALENDAR_STORES = [DEVICE_STORE, BUILT_IN_STORE];
+/** The built-in store is the same under both presets, so it takes its turn under one. */
+export const CALENDAR_STORES = isIos ? [DEVICE_STORE, BUILT_IN_STORE] : [DEVICE_STORE];
 
 /** A stored event in calendar A, on Tuesday 15 June 2027 from 10:00 to 11:00. */
 export const eventInA = (title, fields) =>
