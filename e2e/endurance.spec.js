@@ -5,8 +5,7 @@ const { button, expect, openApp, openTab, pageSettled, test } = require('./suppo
 const { blocks } = require('./support/week');
 
 // Machine code that the browser compiles over the days would count as heap, though it is no leak.
-const options = launchOptions();
-test.use({ launchOptions: { ...options, args: [...options.args, '--js-flags=--jitless'] } });
+test.use({ launchOptions: launchOptions('--js-flags=--jitless') });
 
 const DAYS = 30;
 const STEP_MINUTES = 60;

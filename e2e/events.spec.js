@@ -14,6 +14,8 @@ async function answer(page, control, choice) {
   await button(page, control).tap();
   await button(page.getByRole('alertdialog'), choice).tap();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  // The series' other dates come with the read that follows a write.
+  await page.clock.runFor(1000);
 }
 
 test('a term’s lesson is entered once, then skipped, moved, changed and ended early', async ({

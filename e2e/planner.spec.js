@@ -72,8 +72,7 @@ for (const [name, plan] of [
     await openSecondView(page, plan);
     for (const screen of [...SCREENS, PHONE]) {
       await page.setViewportSize(screen);
-      await page.reload();
-      await expect(rows(page).first()).toBeAttached();
+      await pageSettled(page);
       const names = await namesOfRows(page);
       expect(names.length).toBeGreaterThanOrEqual(plan.events.length - 1);
       expect(await readThrough(page), `${screen.width} pt wide`).toEqual(names);
@@ -87,9 +86,7 @@ test('in the planner a swipe turns the week, an entry opens, and a cell adds', a
   await rows(page, 'Guitar').tap();
   await expect(page.getByLabel('Title')).toHaveValue('Guitar');
   await button(page, 'Close').tap();
-  // A sheet that is fading out has lost its role for screen readers, but still takes touches.
   await expect(page.locator('[role=dialog]')).toHaveCount(0);
-  await pageSettled(page);
 
   const zoe = await page.getByRole('heading', { name: 'Zoe' }).boundingBox();
   const finger = await fingerOn(page);

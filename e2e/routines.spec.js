@@ -211,7 +211,8 @@ test.describe('on a phone', () => {
     const swiping = await fingerOn(page);
     await swiping.swipe({ x: 200, y: 700 }, { x: 200, y: 200 });
     await expect.poll(() => scrollOf(page)).toBeGreaterThan(400);
-    await task(page, 'Task 14').click({ trial: true });
+    // The board coasts on after the finger has left.
+    await page.clock.runFor(5000);
     await task(page, 'Task 14').evaluate((card) => card.scrollIntoView({ block: 'center' }));
     expect(await storedRecords(page, 'routineTasks')).toEqual(LONG_LIST);
 

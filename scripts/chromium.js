@@ -14,9 +14,9 @@ const findChromium = () =>
   process.env.CHROMIUM ??
   [...NAMES.flatMap(onPath), chromium.executablePath()].find((file) => fs.existsSync(file));
 
-const launchOptions = () => ({
+const launchOptions = (...args) => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  args: ['--disable-gpu', '--disable-quic', ...args],
 });
 
 function installChromium() {

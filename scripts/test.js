@@ -1,19 +1,17 @@
-// Runs the stages of the tests side by side, and prints each one's output when it ends.
+// Runs the stages of the tests in two lanes, and prints each one's output when it ends.
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
-const os = require('node:os');
 const { install } = require('./install');
 const { ROOT } = require('./run');
 
-const { PRIORITY_NORMAL, PRIORITY_BELOW_NORMAL } = os.constants.priority;
-
-/** Real touches go by the real clock, so the browser tests get the processor first. */
-const PRIORITIES = { 'test:browser': PRIORITY_NORMAL };
-const STAGES = ['test:browser', 'test:unit', 'lint', ...process.argv.slice(2)];
+/** Jest and the browser each fill every core, and side by side they take longer than in turn. */
+const LANES = [
+  ['test:unit', 'test:browser'],
+  ['lint', ...process.argv.slice(2)],
+];
 
 async function runStage(name) {
   const stage = spawn(process.execPath, [process.env.npm_execpath, 'run', name], { cwd: ROOT });
-  os.setPriority(stage.pid, Math.max(os.getPriority(), PRIORITIES[name] ?? PRIORITY_BELOW_NORMAL));
   const output = [];
   for (const stream of [stage.stdout, stage.stderr]) stream.on('data', (data) => output.push(data));
   const [status] = await once(stage, 'close');
@@ -25,5 +23,7 @@ async function runStage(name) {
 }
 
 install();
-console.log(`Running ${STAGES.join(', ')}. This takes some minutes.`);
-STAGES.forEach(runStage);
+console.log(`Running ${LANES.flat().join(', ')}. This takes some minutes.`);
+LANES.forEach(async (lane) => {
+  for (const name of lane) await runStage(name);
+});

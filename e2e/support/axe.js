@@ -10,8 +10,8 @@ async function expectAccessible(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await pageSettled(page);
-    // The app has no frames, so axe can run in the page alone, which is much quicker.
-    const axe = new AxeBuilder({ page }).setLegacyMode();
+    // The app has no frames, and what passes needs no describing. Both make axe much quicker.
+    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
     if (colorScheme === 'dark') axe.withRules(COLOR_RULES);
     const { violations } = await axe.analyze();
     const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
