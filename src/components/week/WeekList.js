@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux';
 import { MESSAGE_ROOM } from '../../config/messages';
 import { SPACE, TOUCH_SIZE } from '../../config/theme';
+import { zoomOf } from '../../domain/week/gridSizes';
 import { listOfDay } from '../../domain/week/listRows';
 import { themedStyles, useIsTablet } from '../../hooks/useTheme';
 import { selectCalendarError, selectHasRead } from '../../redux/slices/calendar/calendarSlice';
@@ -24,9 +25,8 @@ const LARGEST_LABEL_SCALE = 1.3;
 const NARROWEST_COLUMN = 110;
 const NARROWEST_CARD = 330;
 
-/** The board of a 1180×820 tablet. On a larger one the planner grows, up to `LARGEST_ZOOM`. */
+/** The board of a 1180×820 tablet. */
 const USUAL_BOARD = { width: 1156, height: 686 };
-const LARGEST_ZOOM = 1.4;
 
 /** Whether the second view is the planner, and not the list. */
 export function useHasPlanner() {
@@ -39,8 +39,7 @@ export function useHasPlanner() {
 }
 
 function sizesOf({ width, height }, isPlanner, memberCount, fontScale) {
-  const larger = Math.min(width / USUAL_BOARD.width, height / USUAL_BOARD.height, LARGEST_ZOOM);
-  const zoom = isPlanner ? Math.max(1, larger) : 1;
+  const zoom = isPlanner ? zoomOf({ width, height }, USUAL_BOARD) : 1;
   const labelWidth = LABEL_WIDTH * zoom * Math.min(fontScale, LARGEST_LABEL_SCALE);
   const room = width - labelWidth;
   return {

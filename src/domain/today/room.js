@@ -1,6 +1,7 @@
 // How large the parts of a row on Today are, and how much room its chips have.
 import { SPACE } from '../../config/theme';
 import { textWidth } from '../../utils/fitText';
+import { zoomOf } from '../week/gridSizes';
 
 /**
  * In points. A chip has a `title`, smaller once it is `over`, and a `note`; `count` is the width
@@ -40,14 +41,12 @@ export const NAME_GAP = 10;
 const MOST_LINES = 4;
 export const TOMORROW_HEIGHT = 64;
 
-/** The card on a 1180×820 tablet. On a larger one everything grows, up to `LARGEST_ZOOM`. */
+/** The card on a 1180×820 tablet. */
 const USUAL_CARD = { width: 765, height: 640 };
-const LARGEST_ZOOM = 1.4;
 
 /** The room for the row of each of the `people`, who share a card of this `width` and `height`. */
 export function roomOf({ width, height }, people, isTablet, fontScale) {
-  const larger = Math.min(width / USUAL_CARD.width, height / USUAL_CARD.height, LARGEST_ZOOM);
-  const zoom = Math.max(1, larger);
+  const zoom = zoomOf({ width, height }, USUAL_CARD);
   const sizes = Object.fromEntries(
     Object.entries(SIZES[isTablet ? 'tablet' : 'phone']).map(([part, size]) => [
       part,

@@ -32,3 +32,9 @@ export function gridSizes({ width, height }, { isTablet, fontScale }) {
     minuteHeight: Math.max(hoursHeight / minutes, (LEAST_HOUR_HEIGHT * textScale) / 60),
   };
 }
+
+const LARGEST_ZOOM = 1.4;
+
+/** How much everything grows in a box that is larger than the `usual` one. */
+export const zoomOf = ({ width, height }, usual) =>
+  Math.max(1, Math.min(width / usual.width, height / usual.height, LARGEST_ZOOM));
