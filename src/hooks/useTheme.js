@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { LIGHT } from '../config/theme';
 
 export const ThemeContext = createContext(LIGHT);
@@ -21,3 +22,10 @@ export function themedStyles(build) {
     return stylesFor(useTheme());
   };
 }
+
+/** Makes a function that builds a style once for each set of arguments, for many views to share. */
+export const sharedStyle = (build) =>
+  weakMapMemoize((...values) => StyleSheet.create({ style: build(...values) }).style);
+
+export const textColor = sharedStyle((color) => ({ color }));
+export const fillColor = sharedStyle((backgroundColor) => ({ backgroundColor }));

@@ -1,5 +1,5 @@
-import { StyleSheet, Text } from 'react-native';
-import { useTheme } from '../../hooks/useTheme';
+import { Text } from 'react-native';
+import { sharedStyle, useTheme } from '../../hooks/useTheme';
 import { glyphOf, ICON_FONT } from './iconFont';
 
 /** A decorative Ionicon, in the theme colour `tone` unless a `color` is given. */
@@ -9,13 +9,18 @@ const Icon = ({ name, size = 20, tone = 'text', color, style }) => {
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.icon, { fontSize: size, color: color ?? colors[tone] }, style]}
+      style={[iconStyle(size, color ?? colors[tone]), style]}
     >
       {glyphOf(name)}
     </Text>
   );
 };
 
-const styles = StyleSheet.create({ icon: { fontFamily: ICON_FONT, userSelect: 'none' } });
+const iconStyle = sharedStyle((fontSize, color) => ({
+  fontFamily: ICON_FONT,
+  fontSize,
+  color,
+  userSelect: 'none',
+}));
 
 export default Icon;

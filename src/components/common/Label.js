@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import { FONTS, TEXT_SIZES } from '../../config/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { textColor, useTheme } from '../../hooks/useTheme';
 
 /** All text. `size` names a text size, `tone` a theme colour, and `heading` is a level. */
 const Label = ({ size = 'body', tone = 'text', bold, heading, style, ...props }) => {
@@ -12,7 +12,7 @@ const Label = ({ size = 'body', tone = 'text', bold, heading, style, ...props })
       style={[
         sizes[size],
         bold || heading ? styles.bold : styles.regular,
-        { color: colors[tone] },
+        textColor(colors[tone]),
         style,
       ]}
       {...props}

@@ -4,9 +4,10 @@ import { StyleSheet, Text, View } from 'react-native';
 import { FONTS, RADIUS } from '../../config/theme';
 import { badgeRise } from '../../domain/week/cards';
 import { describeCount, describeMeal, describeOnDay } from '../../domain/week/spoken';
+import { fillColor, sharedStyle } from '../../hooks/useTheme';
 import { isSame } from '../../utils/collections';
 import { accentRoom } from '../../utils/fitText';
-import { AvatarFace } from '../common/Avatar';
+import { avatarFace } from '../common/Avatar';
 import { glyphOf, ICON_FONT } from '../common/iconFont';
 import Tap from '../common/Tap';
 import ConflictBadge from './ConflictBadge';
@@ -21,36 +22,26 @@ export const cardText = (text, lines, { fontSize, lineHeight }, color, style) =>
   <Text
     allowFontScaling={false}
     numberOfLines={lines}
-    style={[styles.text, style, { fontSize, lineHeight, color, ...accentRoom(fontSize) }]}
+    style={[textStyle(fontSize, lineHeight, color), style]}
   >
     {text}
   </Text>
 );
 
-export const cardAvatar = (person, { cardSizes, initialsOf, theme }, size = cardSizes.avatar) => (
-  <AvatarFace
-    key={person.id}
-    person={person}
-    initials={initialsOf(person)}
-    size={size}
-    theme={theme}
-    style={styles.avatar}
-  />
-);
+export const cardAvatars = (people, { cardSizes, initialsOf, theme }, size = cardSizes.avatar) =>
+  people.map((person, key) =>
+    avatarFace(person, { initials: initialsOf(person), size, theme, style: styles.avatar, key }),
+  );
 
 const EventCard = ({ card, date, view }) => {
   const { event, title, note, place, bar } = card;
   const { cardSizes: sizes, theme } = view;
   const { tint, ink, line } = view.palette[card.person.id];
-  const frame = {
-    ...boxStyle(card),
-    paddingLeft: card.inset,
-    paddingTop: (card.wordsTop ?? 0) + card.paddingTop,
-    backgroundColor: tint,
-  };
+  const paddingTop = (card.wordsTop ?? 0) + card.paddingTop;
+  const frame = { ...boxStyle(card), paddingLeft: card.inset, paddingTop };
   const [titleFont, titleStyle] = card.isOneLine
     ? [{ ...sizes.title, lineHeight: sizes.note.lineHeight }, { marginRight: sizes.padding + 2 }]
-    : [sizes.title, [styles.ownLine, { paddingRight: card.titleMargin }]];
+    : [sizes.title, [styles.ownLine, card.titleMargin > 0 && { paddingRight: card.titleMargin }]];
   const noteStyle = note.lines > 1 ? styles.ownLine : note.avatars.length > 0 && styles.time;
   return (
     <Tap
@@ -58,14 +49,14 @@ const EventCard = ({ card, date, view }) => {
       aria-label={describeOnDay(event, date, view)}
       {...(!card.isSpoken && UNSPOKEN)}
       onPress={() => view.actions.openEvent(event)}
-      style={[styles.card, bar && styles.withBar, frame]}
+      style={[styles.card, bar && styles.withBar, fillColor(tint), frame]}
     >
       {cardText(title.text, title.lines, titleFont, theme.colors.text, titleStyle)}
       {note.text !== '' && cardText(note.text, 1, sizes.note, ink, noteStyle)}
-      {note.avatars.map((person) => cardAvatar(person, view))}
+      {cardAvatars(note.avatars, view)}
       {note.others > 0 && cardText(`+${note.others}`, 1, sizes.note, ink)}
       {place && cardText(place.text, place.lines, sizes.note, theme.colors.text, styles.place)}
-      {bar && <View style={[styles.bar, { ...bar, width: sizes.bar, backgroundColor: line }]} />}
+      {bar && <View style={[styles.bar, fillColor(line), { ...bar, width: sizes.bar }]} />}
       {card.hasConflict && (
         <ConflictBadge size={sizes.badge} style={[styles.badge, { top: -badgeRise(sizes) }]} />
       )}
@@ -114,6 +105,15 @@ export const CARDS = {
   count: memo(CountCard, isSame),
 };
 
+const textStyle = sharedStyle((fontSize, lineHeight, color) => ({
+  fontFamily: FONTS.bold,
+  fontSize,
+  lineHeight,
+  color,
+  includeFontPadding: false,
+  ...accentRoom(fontSize),
+}));
+
 const styles = StyleSheet.create({
   // The parts flow in wrapping rows, which needs no view for the row of the time and the avatars.
   card: {
@@ -125,7 +125,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.small,
   },
   withBar: { borderTopLeftRadius: 2, borderBottomLeftRadius: 2 },
-  text: { fontFamily: FONTS.bold, includeFontPadding: false },
   ownLine: { width: '100%' },
   time: { marginRight: 2 },
   avatar: { marginRight: 1 },

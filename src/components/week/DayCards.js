@@ -7,7 +7,7 @@ import { RADIUS } from '../../config/theme';
 import { covers } from '../../domain/week/boxes';
 import { wordsBoxOf } from '../../domain/week/cards';
 import { describeOnDay } from '../../domain/week/spoken';
-import { useReducedMotion } from '../../hooks/useTheme';
+import { fillColor, useReducedMotion } from '../../hooks/useTheme';
 import { selectNow } from '../../redux/slices/clock/clockSlice';
 import { selectIsAwayFromToday } from '../../redux/slices/week/weekSlice';
 import { isSame } from '../../utils/collections';
@@ -31,7 +31,8 @@ const Rail = memo(function Rail({ rail, date, view }) {
       style={[
         styles.rail,
         badge && styles.raised,
-        { ...boxStyle(rail), backgroundColor: view.palette[rail.person.id].line },
+        fillColor(view.palette[rail.person.id].line),
+        boxStyle(rail),
       ]}
     >
       {badge && (

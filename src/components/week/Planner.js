@@ -6,7 +6,7 @@ import { companionsOf } from '../../domain/family/company';
 import { EVERYONE } from '../../domain/family/members';
 import { cellsOfDay } from '../../domain/week/listRows';
 import { describeMeal } from '../../domain/week/spoken';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { fillColor, sharedStyle, textColor, themedStyles, useTheme } from '../../hooks/useTheme';
 import { inkOf, lineOf, tintOf } from '../../utils/color';
 import { textWidth } from '../../utils/fitText';
 import { formatShortDay, formatShortTime } from '../../utils/format';
@@ -29,7 +29,10 @@ const ENTRY_PADDING = { left: 6, right: 3 };
 /** In a narrower column every title has a line of its own, under its time. */
 const NARROWEST_INLINE = 150;
 
-const textStyle = (size, { zoom }) => ({ fontSize: size * zoom, lineHeight: SIZES.line * zoom });
+const textStyle = sharedStyle((size, { zoom }) => ({
+  fontSize: size * zoom,
+  lineHeight: SIZES.line * zoom,
+}));
 
 export const headHeight = ({ zoom, fontScale }) =>
   HEAD_HEIGHT * zoom * Math.max(1, fontScale * 0.75);
@@ -121,7 +124,7 @@ const EventEntry = ({ row: { event, hasConflict, isSpoken }, agenda, person, vie
       style={[
         styles.entry,
         !isInline && styles.stacked,
-        { backgroundColor: time ? tintOf(person.color, theme) : person.color },
+        fillColor(time ? tintOf(person.color, theme) : person.color),
       ]}
     >
       {time && (
@@ -130,7 +133,7 @@ const EventEntry = ({ row: { event, hasConflict, isSpoken }, agenda, person, vie
           style={[
             textStyle(SIZES.time, view),
             isInline ? styles.time : styles.timeAbove,
-            { color: inkOf(person.color, theme) },
+            textColor(inkOf(person.color, theme)),
           ]}
         >
           {time}

@@ -12,7 +12,7 @@ import { isSame } from '../../utils/collections';
 import { textWidth } from '../../utils/fitText';
 import { formatDay, formatShortDay } from '../../utils/format';
 import Tap from '../common/Tap';
-import { boxStyle, cardAvatar, CARDS, cardText } from './Cards';
+import { boxStyle, cardAvatars, CARDS, cardText } from './Cards';
 import ConflictBadge from './ConflictBadge';
 import { usePlacedWeek } from './usePlacedWeek';
 
@@ -41,7 +41,7 @@ const ColumnHead = ({ person, left, width, view }) => {
       aria-label={person.name}
       style={[styles.columnHead, { left: left + 2, width: width - 3, borderColor: line }]}
     >
-      {cardAvatar(person, view, Math.min(HEAD_AVATAR * view.textScale, width - 4))}
+      {cardAvatars([person], view, Math.floor(Math.min(HEAD_AVATAR * view.textScale, width - 4)))}
       {isNamed && cardText(person.name, 1, view.cardSizes.title, ink)}
     </View>
   );
@@ -94,7 +94,7 @@ const Banner = memo(function Banner({ banner, view }) {
       onPress={() => view.actions.openEvent(event)}
       style={[styles.banner, { ...boxStyle(box), backgroundColor }]}
     >
-      {avatars.map((one) => cardAvatar(one, view))}
+      {cardAvatars(avatars, view)}
       {title && cardText(title.text, title.lines, sizes.title, theme.colors.text, styles.title)}
       {hasConflict && <ConflictBadge size={sizes.badge} />}
     </Tap>
