@@ -39,12 +39,18 @@ export function flagConflicts(events) {
   });
 }
 
+/** The events or entries that touch an interval, and those that its timed ones overlap beyond its edges. */
+export function withOverlapping(events, range) {
+  const within = events.filter((event) => touches(event, range));
+  const reach = spanOf([range, ...within.filter(({ allDay }) => !allDay)].sort(byStart));
+  const isWider = reach.start < range.start || reach.end > range.end;
+  return isWider ? events.filter((event) => touches(event, reach)) : within;
+}
+
 /** Of flagged events, the conflicts that touch an interval, with what they overlap beyond its edges. */
 export function conflictsWithin(events, range) {
-  const flaggedWithin = (interval) =>
-    events.filter((event) => event.conflict && touches(event, interval));
-  const reach = spanOf([range, ...flaggedWithin(range)].sort(byStart));
-  return listConflicts(flaggedWithin(reach)).filter((conflict) =>
+  const flaggedEvents = events.filter((event) => event.conflict);
+  return listConflicts(withOverlapping(flaggedEvents, range)).filter((conflict) =>
     conflict.events.some((event) => touches(event, range)),
   );
 }

@@ -6,6 +6,7 @@ import {
   conflictsWithin,
   flagConflicts,
   listConflicts,
+  withOverlapping,
 } from './conflicts';
 
 const anyEvents = fc.array(
@@ -61,6 +62,24 @@ test('an interval has as many conflicts as touch it, wherever their other events
         conflict.events.some((event) => touches(event, range)),
       );
       expect(conflictsWithin(flagConflicts(events), range)).toHaveLength(touching.length);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('an interval’s flags and conflicts need only its events and those that overlap them', () => {
+  const range = { start: 15, end: 25 };
+  function outcomeOf(events) {
+    const flagged = flagConflicts(events);
+    const within = flagged.filter((event) => touches(event, range));
+    return {
+      flags: within.map(({ doubleBookedIds }) => [...(doubleBookedIds ?? [])].sort()),
+      count: conflictsWithin(flagged, range).length,
+    };
+  }
+  fc.assert(
+    fc.property(anyEvents, (events) => {
+      expect(outcomeOf(withOverlapping(events, range))).toEqual(outcomeOf(events));
     }),
     { numRuns: 1000 },
   );

@@ -1,6 +1,5 @@
 // A slot's meal comes from this device's plan, or from an event that any device wrote for it.
 // The one with the later `version` wins: the plan's stamp, then the stamp of the recipe's name.
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { LIMITS } from '../../config/limits';
 import { MEAL_SLOTS } from '../../config/meals';
 import { groupBy } from '../../utils/collections';
@@ -51,7 +50,8 @@ export function toPlannedMeal(record, recipesById) {
 export const mealNotes = (text, { date, slot, version }, token) =>
   joinMarker(text, 'meal', `${date} ${slot} ${version} ${token}`);
 
-export const isMealEntry = weakMapMemoize((entry) => splitMarker(entry.notes).name === 'meal');
+export const isMealEntry = ({ notes }) =>
+  notes.includes('[meal:') && splitMarker(notes).name === 'meal';
 
 function toMealEvent(entry) {
   const marker = splitMarker(entry.notes);

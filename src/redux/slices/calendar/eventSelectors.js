@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { calendar } from '../../../api/calendar';
+import { withOverlapping } from '../../../domain/calendar/conflicts';
 import { agendaOf, deriveEvents } from '../../../domain/calendar/events';
 import { meetingIdOf } from '../../../domain/calendar/rsvps';
+import { rangeOfDays } from '../../../utils/days';
 import { byStart } from '../../../utils/intervals';
 import { BY_CONTENT, perDate } from '../../memoize';
 import { records } from '../../records';
@@ -58,10 +60,23 @@ export const selectEvents = createSelector(selectEntries, selectDerive, (entries
 
 export const selectEvent = (state, key) => selectEvents(state).find((event) => event.key === key);
 
+/**
+ * The events of `count` days from `day` on, and those that they may conflict with. They are derived
+ * apart from the others, so that an edit or a read in another week costs these days nothing.
+ */
+export const selectEventsAround = perDate((day, count) => {
+  const selectNearby = createSelector(
+    [selectEntries, selectZoneOffset],
+    (entries) => withOverlapping(entries, rangeOfDays(day, count)),
+    BY_CONTENT,
+  );
+  return createSelector(selectNearby, selectDerive, (entries, derive) => derive(entries));
+});
+
 /** The agenda of `count` days from `day` on. It keeps its identity until one of its events changes. */
 export const selectAgenda = perDate((day, count = 1) =>
   createSelector(
-    [selectEvents, selectZoneOffset],
+    [(state) => selectEventsAround(state, day, count), selectZoneOffset],
     (events) => agendaOf(events, day, count),
     BY_CONTENT,
   ),

@@ -5,7 +5,7 @@ import { layoutBanners } from '../../../domain/week/banners';
 import { daysFrom } from '../../../utils/days';
 import { byStart } from '../../../utils/intervals';
 import { BY_CONTENT, perDate } from '../../memoize';
-import { selectAgenda, selectEvents } from '../calendar/eventSelectors';
+import { selectAgenda, selectEventsAround } from '../calendar/eventSelectors';
 import { selectToday } from '../clock/clockSlice';
 import { selectMealFinder } from '../meals/mealSelectors';
 import { selectChosenMember, selectDrops, selectShownWeek } from './weekSlice';
@@ -55,7 +55,7 @@ export function selectHoursHeight(state, week, { hoursHeight, bannerHeight }) {
 
 const selectConflictsOfWeek = perDate((week) =>
   createSelector(
-    [selectEvents, weekAgendaSelector(week), selectChosenMember],
+    [(state) => selectEventsAround(state, week, 7), weekAgendaSelector(week), selectChosenMember],
     (events, range, chosen) =>
       conflictsWithin(events, range).filter(({ memberId }) => !chosen || chosen.id === memberId),
   ),

@@ -1,6 +1,7 @@
 import { openStore, pass } from '../../../../test/app';
 import { storedEvent } from '../../../../test/household';
-import { selectHasRead } from '../calendar/calendarSlice';
+import { entryWritten, selectHasRead } from '../calendar/calendarSlice';
+import { selectEventsAround } from '../calendar/eventSelectors';
 import { clockTicked } from '../clock/clockSlice';
 import { selectShownAgenda } from './weekSelectors';
 import {
@@ -72,4 +73,18 @@ test('an overlap in another week widens nothing', async () => {
   dispatch(turnWeek(1));
   dispatch(widenOverlap(timesOf(events[0])));
   expect(selectWidenedIndex(getState())).toBeNull();
+});
+
+test('an edit derives the events of its own week again, and of no other', async () => {
+  const later = storedEvent('Later', '2027-06-24T10:00', '2027-06-24T11:00');
+  const { dispatch, getState } = await openStore({
+    events: [thursday('Swim', '10:00', '11:00'), later],
+  });
+  const weeks = () =>
+    ['2027-06-14', '2027-06-21'].map((week) => selectEventsAround(getState(), week, 7));
+  const [, untouched] = weeks();
+  const [entry] = getState().calendar.entries;
+  dispatch(entryWritten({ entry: { ...entry, title: 'Dive' } }));
+  expect(weeks().flat()).toMatchObject([{ title: 'Dive' }, { title: 'Later' }]);
+  expect(weeks()[1]).toBe(untouched);
 });
