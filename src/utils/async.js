@@ -25,3 +25,13 @@ export function coalesced(task, enqueue = createQueue()) {
 
 /** Lets touches be answered and the screen be drawn between two pieces of a long job. */
 export const nextTask = () => new Promise((resolve) => setTimeout(resolve));
+
+/** Calls back once the next frame has been painted. Returns a function that cancels this. */
+export function afterPaint(callback) {
+  let timer;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(callback)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}

@@ -1,10 +1,12 @@
 // Turning the weeks. A swipe or an arrow moves the pages on the UI thread, and the store follows
 // once that frame is painted. A week is known here by its page number, which counts up from 2000.
+import { useRoute } from '@react-navigation/native';
 import {
   createContext,
   memo,
+  startTransition,
   useContext,
-  useDeferredValue,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -17,8 +19,10 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { useSelector, useStore } from 'react-redux';
 import { WEEKS_DRAWN } from '../../config/week';
 import { useBrowserDrag } from '../../hooks/useBrowserDrag';
+import { useIsTabShown } from '../../hooks/useIsTabShown';
 import { useReducedMotion } from '../../hooks/useTheme';
 import { selectShownWeek, turnWeek } from '../../redux/slices/week/weekSlice';
+import { afterPaint } from '../../utils/async';
 import { daysBetween, shiftDay } from '../../utils/days';
 import { useTabStops } from './useTabStops';
 
@@ -52,12 +56,10 @@ function createPaging(position, progress, dispatch) {
   let turnsStored = 0;
 
   const storeTurn = (step) =>
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        turnsStored += 1;
-        dispatch(turnWeek(step));
-      }),
-    );
+    afterPaint(() => {
+      turnsStored += 1;
+      dispatch(turnWeek(step));
+    });
 
   /** The pages wait where they are until the wanted one is drawn, so that none shows blank. */
   function update(changes) {
@@ -147,12 +149,17 @@ function useSwipe(width, isLocked) {
   return { ref, gesture };
 }
 
-/** Provides the week on screen at once, and its neighbours in the background. */
+/** Provides the week on screen at once, and its neighbours in the background once it is painted. */
 const DrawnWeeks = ({ width, view, children }) => {
   const { position, noteDrawn } = useContext(PagingContext);
   const week = useSelector(selectShownWeek);
   const current = useMemo(() => ({ week, view }), [week, view]);
-  const deferred = useDeferredValue(current, null);
+  const [painted, setPainted] = useState(null);
+  const isTabShown = useIsTabShown(useRoute());
+
+  useEffect(() => {
+    if (isTabShown) return afterPaint(() => startTransition(() => setPainted(current)));
+  }, [isTabShown, current]);
 
   const pages = useMemo(() => {
     const bySlot = [];
@@ -162,10 +169,10 @@ const DrawnWeeks = ({ width, view, children }) => {
       const isShown = from === current && step === 0;
       bySlot[slotOf(page)] = { page, week: pageWeek, view: from.view, isShown, position, width };
     }
-    if (deferred) WEEKS_DRAWN.forEach((step) => add(deferred, step));
+    if (painted) WEEKS_DRAWN.forEach((step) => add(painted, step));
     add(current, 0);
     return bySlot.filter(Boolean);
-  }, [current, deferred, position, width]);
+  }, [current, painted, position, width]);
 
   useLayoutEffect(() => {
     noteDrawn(

@@ -5,6 +5,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { openApp, openWeek, pass, press } from '../../../test/app';
 import { storedEvent } from '../../../test/household';
 import { bannerLabels, blocks } from '../../../test/week';
+import { WEEKS_DRAWN } from '../../config/week';
 import { shiftDay } from '../../utils/days';
 
 const eventOn = (title, day, hour = 10) =>
@@ -82,6 +83,20 @@ test('the page on screen lies in its parent, where Android lets it be touched', 
   expect(offsetOf(page)).toBe(0);
 });
 
+test('behind another tab only the week on screen is drawn, and its neighbours once it shows', async () => {
+  await openApp({ events: WEEKLY });
+  await pass(2000);
+  const board = screen.getByTestId('week-board', { includeHiddenElements: true });
+  fireEvent(board, 'layout', { nativeEvent: { layout: { width: 1156, height: 680 } } });
+  await pass();
+  await pass();
+  const pagesOfOneWeek = 2;
+  expect(pages()).toHaveLength(pagesOfOneWeek);
+  await press('Week', 'tab');
+  await pass();
+  expect(pages()).toHaveLength(WEEKS_DRAWN.length * pagesOfOneWeek);
+});
+
 describe('what a turn draws', () => {
   const EIGHT_A_DAY = Array.from({ length: 56 * 7 }, (_, index) =>
     eventOn(`Club ${index}`, shiftDay('2027-06-07', Math.floor(index / 8)), 10 + (index % 8)),
@@ -104,13 +119,13 @@ describe('what a turn draws', () => {
     const withBanners = await countTurn([...WEEKLY, ...TRIPS]);
     expect(bannerLabels()).toHaveLength(3);
     expect(plain.commits).toBe(2);
-    expect(plain.components).toBeLessThan(170);
+    expect(plain.components).toBeLessThan(160);
     expect(withBanners.components).toBeLessThanOrEqual(plain.components);
   });
 
   test('with 56 events a week, only the week that comes into reach is drawn', async () => {
     const { commits, components } = await countTurn(EIGHT_A_DAY);
     expect(commits).toBe(2);
-    expect(components).toBeLessThan(700);
+    expect(components).toBeLessThan(660);
   });
 });
