@@ -6,7 +6,7 @@ import { findEvents, indexEvents, rangesToSearch } from '../../domain/week/findE
 import { readEvents } from '../../redux/slices/calendar/calendarReading';
 import { selectNow, selectToday } from '../../redux/slices/clock/clockSlice';
 import { selectHour12 } from '../../redux/slices/settings/settings';
-import { nextTask } from '../../utils/async';
+import { afterPaint } from '../../utils/async';
 import { dayOf, lastDayOf } from '../../utils/days';
 import { formatDay, formatTime } from '../../utils/format';
 import { counted } from '../../utils/text';
@@ -17,33 +17,31 @@ import EventRow from './EventRow';
 
 const DATE_WIDTH = 84;
 
-const STARTING = { index: [], isReading: true };
+const NOTHING_READ = { index: [], rangesRead: 0 };
 
-/** Reads the year that Find looks in, once `isWanted` holds. Its `index` grows range by range. */
+/** Reads the year that Find looks in, once `isWanted` holds. Each month is shown before the next is read. */
 function useEventIndex(isWanted) {
   const { dispatch, getState } = useStore();
+  const [ranges] = useState(() => rangesToSearch(selectToday(getState())));
   const [reading, setReading] = useState(null);
-  if (isWanted && !reading) setReading(STARTING);
-  const isReading = reading?.isReading;
+  if (isWanted && !reading) setReading(NOTHING_READ);
+  const { index, rangesRead, error } = reading ?? NOTHING_READ;
+  const range = reading && !error ? ranges[rangesRead] : undefined;
 
   useEffect(() => {
-    if (!isReading) return undefined;
-    let isOpen = true;
-    async function readYear() {
-      let index = [];
-      for (const range of rangesToSearch(selectToday(getState()))) {
-        if (!isOpen) return;
-        index = indexEvents(await dispatch(readEvents([range])), selectNow(getState()), index);
-        setReading({ index, isReading: true });
-        await nextTask();
-      }
-      setReading({ index });
+    if (!range) return undefined;
+    async function readRange() {
+      const events = await dispatch(readEvents([range]));
+      return {
+        index: indexEvents(events, selectNow(getState()), index),
+        rangesRead: rangesRead + 1,
+      };
     }
-    readYear().catch((error) => setReading({ index: [], error }));
-    return () => void (isOpen = false);
-  }, [isReading, dispatch, getState]);
+    const fail = (cause) => setReading({ ...NOTHING_READ, error: cause });
+    return afterPaint(() => readRange().then(setReading, fail));
+  }, [range, index, rangesRead, dispatch, getState]);
 
-  return { index: STARTING.index, ...reading, retry: () => setReading(null) };
+  return { index, error, isReading: range !== undefined, retry: () => setReading(null) };
 }
 
 const Result = ({ event, startsThePast, onOpen }) => {

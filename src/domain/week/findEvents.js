@@ -8,21 +8,14 @@ const ODD_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 const searchable = (text) => comparable(text).replace(ODD_LETTER, (one) => PLAIN_LETTERS[one]);
 
-/** In months from today. The coming month is first, so that its results show while the rest is read. */
-const SPANS = [
-  [0, 1],
-  [1, 3],
-  [3, 6],
-  [6, 9],
-  [9, 12],
-  [-1, 0],
-];
+/** Counted from today. The coming month is first, so that its results show while the rest is read. */
+const MONTHS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, -1];
 
 /** From a month back to a year ahead, both days included, in the order in which to read it. */
 export const rangesToSearch = (today) =>
-  SPANS.map(([from, to]) => ({
-    start: instantOf(shiftMonth(today, from)),
-    end: instantOf(shiftDay(shiftMonth(today, to), 1)),
+  MONTHS.map((month) => ({
+    start: instantOf(shiftMonth(today, month)),
+    end: instantOf(shiftDay(shiftMonth(today, month + 1), 1)),
   }));
 
 /**
