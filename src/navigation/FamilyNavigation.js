@@ -58,7 +58,10 @@ const FIRST_SCREENS = {
 };
 
 const BRIEFLY = { animation: 'timing', config: { duration: 120 } };
-const FADE = { animation: 'fade', transitionSpec: { open: BRIEFLY, close: BRIEFLY } };
+const AT_ONCE = { animation: 'timing', config: { duration: 0 } };
+
+/** A sheet closes at once, so that what was saved can be seen and touched without a wait. */
+const FADE = { animation: 'fade', transitionSpec: { open: BRIEFLY, close: AT_ONCE } };
 const INSTANT = { animation: 'none' };
 
 const DOCUMENT_TITLE = { formatter: () => 'Family Command Center' };

@@ -19,8 +19,8 @@ test('the title and the times are drawn before the other fields', async () => {
 
 // Drawing the fields again would add about 150 components.
 test.each([
-  ['quick', 0, 220],
-  ['slow', 150, 350],
+  ['quick', 0, 190],
+  ['slow', 150, 330],
 ])('a %s save draws no field again, and lists only its own event', async (name, delay, most) => {
   await openEditor(/^Dentist/, { events });
   await pick('Start time', '2027-06-15T14:00');

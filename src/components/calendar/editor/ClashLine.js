@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SPACE } from '../../../config/theme';
@@ -59,17 +59,27 @@ const ClashLine = ({ draft, event }) => {
   const hour12 = useSelector(selectHour12);
   const today = useSelector(selectToday);
   const eventsOf = useSelector(selectEventsOf);
-  const held = useSelector(selectEntries);
+  // Deferred, so that a save does not look through a year of dates again before the form closes.
+  const held = useDeferredValue(useSelector(selectEntries));
   const checked = useMemo(() => datesToCheck(draft, event), [draft, event]);
-  const other = useOtherDays(useMemo(() => daysToCheck(checked), [checked]));
+  const { entries, isComplete, error } = useOtherDays(
+    useMemo(() => daysToCheck(checked), [checked]),
+  );
 
-  // Until every date of a series has been read, its count would be too low.
-  const known = other.isComplete
-    ? checked
-    : { ...checked, series: checked.series && { dates: [] } };
-  const events = eventsOf(entriesToCheck(known, [...other.entries, ...held]));
-  const context = { memberIds: draft.memberIds, event, members, hour12, today };
-  const message = [describeClashes(known, events, context), other.error].filter(Boolean).join(' ');
+  const clashes = useMemo(() => {
+    // Until every date of a series has been read, its count would be too low.
+    const known = isComplete ? checked : { ...checked, series: checked.series && { dates: [] } };
+    const events = eventsOf(entriesToCheck(known, [...entries, ...held]));
+    return describeClashes(known, events, {
+      memberIds: draft.memberIds,
+      event,
+      members,
+      hour12,
+      today,
+    });
+  }, [isComplete, checked, eventsOf, entries, held, draft, event, members, hour12, today]);
+
+  const message = [clashes, error].filter(Boolean).join(' ');
   if (!message) return null;
   // Under large text the message scrolls, so that it leaves room for the form.
   return (

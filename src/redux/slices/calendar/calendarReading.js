@@ -165,7 +165,7 @@ const isReadTrigger = isAnyOf(
   loadFinished,
 );
 
-/** A write is shown from its own reply. The read that confirms it waits for the editor to fade. */
+/** A write is shown from its own reply. The read that confirms it waits until that is painted. */
 const CONFIRM_AFTER_MS = 300;
 
 export function keepCalendarRead({ dispatch }, listen) {
