@@ -24,9 +24,9 @@ const MomentInput = ({ mode, label, value, onChange, disabled, highlighted, faul
   // What is being typed can be incomplete; only complete values are passed on.
   const [typed, setTyped] = useState(null);
 
-  function handleChange({ target }) {
-    if (typed !== null) setTyped(target.value);
-    if (target.value && target.validity.valid) onChange(read(target.value));
+  function handleChange({ target: { value: entered, validity } }) {
+    setTyped((before) => (before === null ? null : entered));
+    if (entered && validity.valid) onChange(read(entered));
   }
 
   return (
