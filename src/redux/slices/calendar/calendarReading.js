@@ -4,7 +4,7 @@ import { calendar } from '../../../api/calendar';
 import { WEEKS_DRAWN } from '../../../config/week';
 import { rememberIdentities } from '../../../domain/calendar/calendarLinks';
 import { dueForRecheck, withUnknownRsvp } from '../../../domain/calendar/rsvps';
-import { coalesced, createQueue, nextTask } from '../../../utils/async';
+import { afterPaint, coalesced, createQueue, nextTask } from '../../../utils/async';
 import { isSame, unique } from '../../../utils/collections';
 import { rangeOfDays, shiftDay, weekStartOf } from '../../../utils/days';
 import { joined } from '../../../utils/intervals';
@@ -165,7 +165,7 @@ const isReadTrigger = isAnyOf(
   loadFinished,
 );
 
-/** A write is shown from its own reply. The read that confirms it waits until that is painted. */
+/** A write is painted from its own reply. The read that confirms it then waits for the editor to close. */
 const CONFIRM_AFTER_MS = 300;
 
 export function keepCalendarRead({ dispatch }, listen) {
@@ -191,6 +191,7 @@ export function keepCalendarRead({ dispatch }, listen) {
     actionCreator: entryWritten,
     async effect(action, { cancelActiveListeners, delay }) {
       cancelActiveListeners();
+      await new Promise(afterPaint);
       await delay(CONFIRM_AFTER_MS);
       dispatch(calendarReadRequested());
     },
