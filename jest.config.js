@@ -18,16 +18,7 @@ const forHermes = (platform) => ({
 
 const common = {
   // Looking up a global is slow inside Jest's sandbox.
-  sandboxInjectedGlobals: [
-    'Array',
-    'Error',
-    'JSON',
-    'Math',
-    'Number',
-    'Object',
-    'String',
-    'Symbol',
-  ],
+  sandboxInjectedGlobals: 'Array Error JSON Math Number Object String Symbol'.split(' '),
   testEnvironment: '<rootDir>/test/environment.js',
   modulePathIgnorePatterns: ['<rootDir>/(bench|dist|test-results)/'],
   transformIgnorePatterns: [
