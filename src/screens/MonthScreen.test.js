@@ -15,13 +15,13 @@ async function openMonth(options) {
 }
 
 /** Find reads a month in each frame. */
-async function readOn() {
+async function waitForFind() {
   for (let frame = 0; frame < 14; frame++) await pass(20);
 }
 
 async function find(words) {
   type('Find an event', words);
-  await readOn();
+  await waitForFind();
   return rows().map(({ label }) => label.split(',', 2).join());
 }
 
@@ -94,7 +94,7 @@ describe('Find', () => {
     expect(screen.queryByText(/Nothing found/)).toBeNull();
     device.refuses = () => false;
     await press('Try again');
-    await readOn();
+    await waitForFind();
     expect(rows('Fair')).toHaveLength(1);
   });
 });

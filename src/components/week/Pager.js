@@ -157,6 +157,7 @@ const DrawnWeeks = ({ width, view, children }) => {
   const [painted, setPainted] = useState(null);
   const isTabShown = useIsTabShown(useRoute());
 
+  // Behind another tab the neighbours wait, since each drawn page slows the tab's opening.
   useEffect(() => {
     if (isTabShown) return afterPaint(() => startTransition(() => setPainted(current)));
   }, [isTabShown, current]);

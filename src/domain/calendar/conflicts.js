@@ -39,7 +39,7 @@ export function flagConflicts(events) {
   });
 }
 
-/** The events or entries that touch an interval, and those that its timed ones overlap beyond its edges. */
+/** The events or entries in an interval, plus those outside it that a timed one in it may overlap. */
 export function withOverlapping(events, range) {
   const within = events.filter((event) => touches(event, range));
   const reach = spanOf([range, ...within.filter(({ allDay }) => !allDay)].sort(byStart));

@@ -165,7 +165,7 @@ const isReadTrigger = isAnyOf(
   loadFinished,
 );
 
-/** A write is painted from its own reply. The read that confirms it then waits for the editor to close. */
+/** A saved event shows at once. The calendar is read again this much later, when the editor has closed. */
 const CONFIRM_AFTER_MS = 300;
 
 export function keepCalendarRead({ dispatch }, listen) {
