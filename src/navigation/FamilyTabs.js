@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createAction } from '@reduxjs/toolkit';
-import { Activity, memo, useEffect } from 'react';
+import { Activity, memo, useDeferredValue, useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import CrashGuard from '../components/app/CrashGuard';
@@ -67,7 +67,9 @@ const tabWoke = createAction('navigation/tabWoke');
 const TabFrame = ({ route, children }) => {
   const dispatch = useDispatch();
   const isShown = useIsTabShown(route);
-  const isAwake = isShown || route.name === WAKEFUL_TAB;
+  // Falling asleep stops every effect, which can wait until the next tab is on screen.
+  const wasShown = useDeferredValue(isShown);
+  const isAwake = isShown || wasShown || route.name === WAKEFUL_TAB;
 
   // A waking component subscribes to the store again but does not read it. Any action makes it read.
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { openApp, openKitchen, pass, press } from '../../test/app';
+import { SHEETS } from './screens';
 
 test('a hidden tab draws nothing, and is up to date as soon as it shows again', async () => {
   await openApp({ now: '2027-06-15T23:58' });
@@ -10,6 +11,15 @@ test('a hidden tab draws nothing, and is up to date as soon as it shows again', 
 
   fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
   expect(screen.getByText('Wednesday 16 June')).toBeOnTheScreen();
+});
+
+test('the editor is loaded while the first screen is being read', async () => {
+  const load = jest.spyOn(SHEETS, 'EventEditor');
+  await openApp();
+  expect(load).not.toHaveBeenCalled();
+  await pass(3000);
+  expect(load).toHaveBeenCalledTimes(1);
+  load.mockRestore();
 });
 
 test('a tab keeps its half-typed text while it sleeps', async () => {
