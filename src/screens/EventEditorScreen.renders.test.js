@@ -36,3 +36,13 @@ test.each([
   expect(device.calls.filter(([call]) => call === 'listEvents')).toHaveLength(1);
   expect(components).toBeLessThan(most);
 });
+
+test('a save’s message is drawn after the editor has left', async () => {
+  await openEditor(/^Dentist/, { events });
+  await pick('Start time', '2027-06-15T14:00');
+  const stages = new Set();
+  const noteStage = () =>
+    stages.add(['Save', 'Undo'].filter((name) => screen.queryByRole('button', { name })).join());
+  await rendersDuring(() => press('Save'), noteStage);
+  expect([...stages]).toEqual(['', 'Undo']);
+});

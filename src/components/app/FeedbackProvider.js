@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TOAST_MS } from '../../config/messages';
@@ -31,8 +31,11 @@ const FeedbackProvider = ({ children }) => {
 
   const feedback = useMemo(
     () => ({
+      // In the background, so that what it tells of is painted first.
       toast: (message, ...actions) =>
-        setToast({ message, actions: actions.filter(Boolean), close: () => setToast(null) }),
+        startTransition(() =>
+          setToast({ message, actions: actions.filter(Boolean), close: () => setToast(null) }),
+        ),
       withdrawOffer: () => setToast((shown) => (shown?.actions.length > 0 ? null : shown)),
       ask: (details) =>
         new Promise((resolve) => {
