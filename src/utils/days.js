@@ -1,4 +1,5 @@
 // A day is a local calendar date written "yyyy-MM-dd", so days sort and compare as text.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -8,6 +9,9 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 
 export const MINUTE = 60_000;
 export const DAY_MINUTES = 24 * 60;
+
+/** For what is asked of the same few days again and again. It must not depend on the time zone. */
+export const rememberedByDay = (answer) => weakMapMemoize(answer, { maxSize: 1000 });
 
 /** With a time and no zone, the text is read as local. */
 export const midnightOf = (day) => new Date(`${day}T00:00:00`);
@@ -29,7 +33,7 @@ export const shiftDay = (day, count) => dayOf(addDays(midnightOf(day), count));
 export const shiftMonth = (day, count) => dayOf(addMonths(midnightOf(day), count));
 
 /** From 1 (Monday) to 7 (Sunday). */
-export const isoWeekdayOf = (day) => getISODay(midnightOf(day));
+export const isoWeekdayOf = rememberedByDay((day) => getISODay(midnightOf(day)));
 
 export const daysBetween = (from, to) => differenceInCalendarDays(midnightOf(to), midnightOf(from));
 

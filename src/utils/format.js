@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { midnightOf, minutesOf, shiftDay } from './days';
+import { midnightOf, minutesOf, rememberedByDay, shiftDay } from './days';
 
 /** "17:00" or "5:00 pm", for minutes past midnight. */
 export function formatMinutes(minutes, hour12) {
@@ -15,7 +15,9 @@ export const formatShortTime = (instant, hour12) =>
   formatTime(instant, hour12).replace(/(:00)? /, '');
 
 /** A day in a date-fns pattern; "Monday 14 June" by default. */
-export const formatDay = (day, pattern = 'EEEE d MMMM') => format(midnightOf(day), pattern);
+export const formatDay = rememberedByDay((day, pattern = 'EEEE d MMMM') =>
+  format(midnightOf(day), pattern),
+);
 
 /** "Mon 14 Jun". */
 export const formatShortDay = (day) => formatDay(day, 'EEE d MMM');

@@ -1,6 +1,6 @@
 // A wall time is what a zone's clocks show, as the epoch milliseconds of that reading in UTC.
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { DAY_MINUTES, MINUTE } from './days';
+import { DAY_MINUTES, MINUTE, rememberedByDay } from './days';
 
 /** The length of a day in UTC, and in wall time. */
 export const DAY_MS = DAY_MINUTES * MINUTE;
@@ -21,10 +21,8 @@ export const isZone = weakMapMemoize((timeZone) => {
   }
 });
 
-// Every series asks for the same few days, and writing a date is slow.
-const utcDayByNumber = weakMapMemoize(
-  (days) => new Date(days * DAY_MS).toISOString().slice(0, 10),
-  { maxSize: 1000 },
+const utcDayByNumber = rememberedByDay((days) =>
+  new Date(days * DAY_MS).toISOString().slice(0, 10),
 );
 
 export const utcDayOf = (instant) => utcDayByNumber(Math.floor(instant / DAY_MS));

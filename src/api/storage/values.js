@@ -1,5 +1,6 @@
 // One AsyncStorage key holds each record type. Opened, its value is `{ text, rows, problem }`.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { FORMAT_VERSION, readRecord, RECORD_TYPES } from '../../domain/records/recordTypes';
 import { createQueue } from '../../utils/async';
 import { byteLength } from '../../utils/text';
@@ -21,7 +22,9 @@ export function toRow(type, stored) {
   return { stored, record, key: record && RECORD_TYPES[type].keyOf(record) };
 }
 
-export const recordsIn = ({ rows }) => rows.map((row) => row.record).filter(Boolean);
+export const recordsIn = weakMapMemoize(({ rows }) =>
+  rows.map((row) => row.record).filter(Boolean),
+);
 
 function parse(type, text) {
   if (text === null) return { rows: [] };

@@ -4,11 +4,18 @@
 // hold, or than the editor can show, and is never written.
 import { addDays } from 'date-fns/addDays';
 import { unique, without } from '../../utils/collections';
-import { dayOf, daysBetween, isoWeekdayOf, rangeOfDays, shiftDay } from '../../utils/days';
+import {
+  dayOf,
+  daysBetween,
+  isoWeekdayOf,
+  rangeOfDays,
+  rememberedByDay,
+  shiftDay,
+} from '../../utils/days';
 import { DAY_MS, utcDayOf } from '../../utils/zones';
 
 // Every series is expanded at every read, so days are counted as whole numbers from 1 January 1970.
-const toNumber = (day) => Date.parse(day) / DAY_MS;
+const toNumber = rememberedByDay((day) => Date.parse(day) / DAY_MS);
 const fromNumber = (number) => utcDayOf(number * DAY_MS);
 const FIRST_WEEKDAY_OF_1970 = 4;
 

@@ -139,9 +139,11 @@ function occurrencesIn(part, range) {
   const [from, to] = [dayAt(range.start - length - SLACK), dayAt(range.end + SLACK)];
   const usual = ruleDays(rule, firstDay, from, to).filter((day) => !(day in exceptions));
   const changed = Object.keys(exceptions).filter((day) => exceptions[day]);
+  const timesOn = (day) =>
+    day in exceptions ? timesOfEvent(occurrenceOn(part, day)) : usualTimes(part, day);
   return [...usual, ...changed]
-    .map((day) => occurrenceOn(part, day))
-    .filter((occurrence) => touches(timesOfEvent(occurrence), range));
+    .filter((day) => touches(timesOn(day), range))
+    .map((day) => occurrenceOn(part, day));
 }
 
 /** `{ record, event }` for each single event and each occurrence that touches the range. */
