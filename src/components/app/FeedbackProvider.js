@@ -31,11 +31,15 @@ const FeedbackProvider = ({ children }) => {
 
   const feedback = useMemo(
     () => ({
-      // In the background, so that what it tells of is painted first.
-      toast: (message, ...actions) =>
-        startTransition(() =>
-          setToast({ message, actions: actions.filter(Boolean), close: () => setToast(null) }),
-        ),
+      toast(message, ...actions) {
+        const next = {
+          message,
+          actions: actions.filter(Boolean),
+          close: () => setToast((shown) => (shown === next ? null : shown)),
+        };
+        // In the background, so that what it tells of is painted first.
+        startTransition(() => setToast(next));
+      },
       withdrawOffer: () => setToast((shown) => (shown?.actions.length > 0 ? null : shown)),
       ask: (details) =>
         new Promise((resolve) => {
