@@ -106,6 +106,7 @@ test('a series saved from Today can be shown, and keeps its time over a clock ch
   page,
 }) => {
   await openApp(page, '/today');
+  await expect(page.getByTestId('week-board')).toBeAttached();
   await button(page, 'Add event').tap();
   await page.getByLabel('Title').fill('Swim');
   await repeatRow(page).tap();

@@ -1,5 +1,6 @@
-import { useNavigationState } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
+
+export const IsTabShownContext = createContext(true);
 
 /** Unlike `useIsFocused`, this stays true under a sheet. */
-export const useIsTabShown = (route) =>
-  useNavigationState((state) => state.routes[state.index].key === route.key);
+export const useIsTabShown = () => useContext(IsTabShownContext);

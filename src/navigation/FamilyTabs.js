@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createAction } from '@reduxjs/toolkit';
-import { Activity, memo, useDeferredValue, useEffect } from 'react';
+import { Activity, createContext, memo, useContext, useDeferredValue, useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import CrashGuard from '../components/app/CrashGuard';
@@ -9,7 +9,7 @@ import Label from '../components/common/Label';
 import Tap from '../components/common/Tap';
 import Toast from '../components/common/Toast';
 import { SPACE } from '../config/theme';
-import { useIsTabShown } from '../hooks/useIsTabShown';
+import { IsTabShownContext } from '../hooks/useIsTabShown';
 import { themedStyles, useIsTablet } from '../hooks/useTheme';
 import { SHEETS, TABS } from './screens';
 
@@ -63,10 +63,13 @@ const WAKEFUL_TAB = 'Week';
 
 const tabWoke = createAction('navigation/tabWoke');
 
+/** `useNavigationState` misses a change of tab that a sheet asks for, so the navigator tells it. */
+const ShownTabContext = createContext(null);
+
 /** A hidden tab sleeps: it keeps its state, but hears nothing from the store and draws nothing. */
 const TabFrame = ({ route, children }) => {
   const dispatch = useDispatch();
-  const isShown = useIsTabShown(route);
+  const isShown = useContext(ShownTabContext) === route.name;
   // Falling asleep stops every effect, which can wait until the next tab is on screen.
   const wasShown = useDeferredValue(isShown);
   const isAwake = isShown || wasShown || route.name === WAKEFUL_TAB;
@@ -79,13 +82,18 @@ const TabFrame = ({ route, children }) => {
   return (
     <View style={[frameStyles.fill, !isShown && frameStyles.behind]}>
       <CrashGuard>
-        <Activity mode={isAwake ? 'visible' : 'hidden'}>{children}</Activity>
+        <Activity mode={isAwake ? 'visible' : 'hidden'}>
+          <IsTabShownContext value={isShown}>{children}</IsTabShownContext>
+        </Activity>
       </CrashGuard>
       {isShown && <Toast />}
     </View>
   );
 };
 
+const frameTabs = ({ state, children }) => (
+  <ShownTabContext value={state.routes[state.index].name}>{children}</ShownTabContext>
+);
 const frameTab = (props) => <TabFrame {...props} />;
 const drawTabBar = (props) => <TabBar {...props} />;
 
@@ -101,6 +109,7 @@ const FamilyTabs = () => {
   return (
     <Tabs.Navigator
       tabBar={drawTabBar}
+      layout={frameTabs}
       screenLayout={frameTab}
       screenOptions={{ headerShown: false }}
     >

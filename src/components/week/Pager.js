@@ -1,6 +1,5 @@
 // Turning the weeks. A swipe or an arrow moves the pages on the UI thread, and the store follows
 // once that frame is painted. A week is known here by its page number, which counts up from 2000.
-import { useRoute } from '@react-navigation/native';
 import {
   createContext,
   memo,
@@ -155,7 +154,7 @@ const DrawnWeeks = ({ width, view, children }) => {
   const week = useSelector(selectShownWeek);
   const current = useMemo(() => ({ week, view }), [week, view]);
   const [painted, setPainted] = useState(null);
-  const isTabShown = useIsTabShown(useRoute());
+  const isTabShown = useIsTabShown();
 
   // Behind another tab the neighbours wait, since each drawn page slows the tab's opening.
   useEffect(() => {

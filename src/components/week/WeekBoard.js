@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import { useDeferredValue, useLayoutEffect, useReducer, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -48,7 +47,7 @@ const WeekBoard = () => {
   const { size: room, ...measured } = useSize();
   // Behind another tab the weeks are drawn in slices, between which taps are answered.
   const deferredRoom = useDeferredValue(room);
-  const size = useIsTabShown(useRoute()) ? room : deferredRoom;
+  const size = useIsTabShown() ? room : deferredRoom;
   const Week = isList ? WeekList : WeekGrid;
 
   return (
