@@ -1,16 +1,9 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { afterPaint } from '../../utils/async';
 
-/** Somebody who is only passing through has left by then. */
-const READING_MS = 1500;
-
-/** Draws the Week in the background while Today is being read, so that it opens at once. */
+/** Draws the Week in the background once Today is on screen, so that it opens at once. */
 export function useWeekPreload() {
   const { preload } = useNavigation();
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(() => preload('Week'), READING_MS);
-      return () => clearTimeout(timer);
-    }, [preload]),
-  );
+  useFocusEffect(useCallback(() => afterPaint(() => preload('Week')), [preload]));
 }
