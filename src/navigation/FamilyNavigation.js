@@ -57,8 +57,8 @@ const FIRST_SCREENS = {
   ready: { name: 'Tabs', getComponent: () => FamilyTabs },
 };
 
-/** With any other mode, a browser clips the tabs anew, and so repaints them, for each sheet. */
-const BARE = { headerShown: false, headerMode: 'float' };
+/** In any other `headerMode`, a browser repaints the tabs whenever a sheet opens or closes. */
+const NO_HEADER = { headerShown: false, headerMode: 'float' };
 
 const BRIEFLY = { animation: 'timing', config: { duration: 120 } };
 const AT_ONCE = { animation: 'timing', config: { duration: 0 } };
@@ -96,7 +96,7 @@ const FamilyNavigation = () => {
       <StorageNotices />
       <Stack.Navigator
         screenLayout={frameScreen}
-        screenOptions={{ ...BARE, ...transition, cardStyle: styles.fill }}
+        screenOptions={{ ...NO_HEADER, ...transition, cardStyle: styles.fill }}
       >
         <Stack.Screen {...FIRST_SCREENS[stage]} />
         <Stack.Group navigationKey={stage} screenOptions={{ presentation: 'transparentModal' }}>

@@ -63,7 +63,7 @@ const WAKEFUL_TAB = 'Week';
 
 const tabWoke = createAction('navigation/tabWoke');
 
-/** `useNavigationState` misses a change of tab that a sheet asks for, so the navigator tells it. */
+/** The name of the tab on screen. `useNavigationState` misses a change that a sheet makes. */
 const ShownTabContext = createContext(null);
 
 /** A hidden tab sleeps: it keeps its state, but hears nothing from the store and draws nothing. */

@@ -10,7 +10,7 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 export const MINUTE = 60_000;
 export const DAY_MINUTES = 24 * 60;
 
-/** For what is asked of the same few days again and again. It must not depend on the time zone. */
+/** Memoises a function of a day. Its result must not depend on the time zone, which can change. */
 export const rememberedByDay = (answer) => weakMapMemoize(answer, { maxSize: 1000 });
 
 /** With a time and no zone, the text is read as local. */

@@ -37,7 +37,7 @@ const FeedbackProvider = ({ children }) => {
           actions: actions.filter(Boolean),
           close: () => setToast((shown) => (shown === next ? null : shown)),
         };
-        // In the background, so that what it tells of is painted first.
+        // A transition, so that the change is painted before the message about it.
         startTransition(() => setToast(next));
       },
       withdrawOffer: () => setToast((shown) => (shown?.actions.length > 0 ? null : shown)),
